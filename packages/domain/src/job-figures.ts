@@ -1,0 +1,81 @@
+/** The figures that are stored beside each job, so that SQL only has to filter and sum them. */
+import { earlierDay } from "./days.js";
+import { missingStages, requiredStages, stagesToBits } from "./qa.js";
+import type { CompanySettings, Day, Dimensions } from "./records.js";
+import type { PhotoStage } from "./vocabulary.js";
+import { jobConcrete, type JobConcrete, type OrderAmount } from "./volume.js";
+import { dayOf, epochMs, type When } from "./zone.js";
+
+export interface DaySpan {
+  firstDay: Day;
+  lastDay: Day;
+}
+
+/** An end at exactly midnight, later than the start, belongs to the day before. */
+export function plannedSpan(startAt: When, endAt: When, zone: string): DaySpan {
+  return {
+    firstDay: dayOf(startAt, zone),
+    lastDay: dayOf(Math.max(epochMs(startAt), epochMs(endAt) - 1), zone),
+  };
+}
+
+/** Names that differ only in letter case or spacing are one client. */
+export function clientKey(client: string): string {
+  return client.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
+}
+
+export function jobRef(number: number): string {
+  return `J-${String(number).padStart(4, "0")}`;
+}
+
+export function jobPlace(job: { suburb: string; address: string }): string {
+  return job.suburb || job.address;
+}
+
+export interface JobFacts {
+  client: string;
+  startAt: When | null;
+  endAt: When | null;
+  createdAt: When;
+  signedAt: When | null;
+  measurements: readonly Dimensions[];
+  orders: readonly OrderAmount[];
+  photoStages: readonly PhotoStage[];
+}
+
+export interface JobFigures extends Omit<JobConcrete, "excavationOnly"> {
+  clientKey: string;
+  /** As scheduled. */
+  startDay: Day | null;
+  endDay: Day | null;
+  /** As scheduled, but cut short by sign-off. */
+  firstDay: Day | null;
+  lastDay: Day | null;
+  reportDay: Day;
+  requiredStageBits: number;
+  missingStageBits: number;
+}
+
+export function jobFigures(
+  job: JobFacts,
+  company: Pick<CompanySettings, "timeZone" | "qaStages">,
+): JobFigures {
+  const zone = company.timeZone;
+  const planned =
+    job.startAt !== null && job.endAt !== null ? plannedSpan(job.startAt, job.endAt, zone) : null;
+  const signedDay = job.signedAt === null ? null : dayOf(job.signedAt, zone);
+  const cut = (day: Day): Day => (signedDay ? earlierDay(day, signedDay) : day);
+  const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
+  const required = requiredStages(company.qaStages, excavationOnly);
+  return {
+    ...concrete,
+    clientKey: clientKey(job.client),
+    startDay: planned && planned.firstDay,
+    endDay: planned && planned.lastDay,
+    firstDay: planned && cut(planned.firstDay),
+    lastDay: planned && cut(planned.lastDay),
+    reportDay: signedDay ?? planned?.lastDay ?? dayOf(job.createdAt, zone),
+    requiredStageBits: stagesToBits(required),
+    missingStageBits: stagesToBits(missingStages(required, job.photoStages)),
+  };
+}

@@ -1,0 +1,20 @@
+import { isOneOf, type PhotoStage, QA_STAGES, type QaStage, SIGN_OFF_STAGES } from "./vocabulary.js";
+
+export function requiredStages(companyStages: readonly QaStage[], excavationOnly: boolean): QaStage[] {
+  return QA_STAGES.filter(
+    (stage) => isOneOf(SIGN_OFF_STAGES, stage) || (!excavationOnly && companyStages.includes(stage)),
+  );
+}
+
+export function missingStages(required: readonly QaStage[], present: readonly PhotoStage[]): QaStage[] {
+  return required.filter((stage) => !present.includes(stage));
+}
+
+/** A set of stages as one small number, for SQL to group by. */
+export function stagesToBits(stages: readonly QaStage[]): number {
+  return QA_STAGES.reduce((bits, stage, n) => (stages.includes(stage) ? bits | (1 << n) : bits), 0);
+}
+
+export function bitsToStages(bits: number): QaStage[] {
+  return QA_STAGES.filter((_, n) => bits & (1 << n));
+}

@@ -1,0 +1,234 @@
+/** What the owner's Schedule and Reports routes take and answer. */
+import type { Day, Instant, Money, Page } from "./records.js";
+import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
+
+/** Enough of a job to name it in a row. */
+export interface JobLabel {
+  id: string;
+  ref: string;
+  status: JobStatus;
+  jobType: string;
+  client: string;
+  /** The suburb, or the address when there is none. */
+  place: string;
+}
+
+export interface PlannedJob extends JobLabel {
+  startAt: Instant;
+  endAt: Instant;
+  firstDay: Day;
+  lastDay: Day;
+  assigneeIds: string[];
+  needM3: number;
+  bookedM3: number;
+  toOrderM3: number;
+  unmeasured: boolean;
+}
+
+export interface WeekJob extends PlannedJob {
+  /** Its working days in this week. */
+  workingDays: Day[];
+}
+
+/** Two open jobs that overlap for the people who are on both. */
+export interface Clash {
+  jobs: [{ id: string; ref: string }, { id: string; ref: string }];
+  userIds: string[];
+  days: Day[];
+}
+
+export interface WeekRow {
+  userId: string;
+  name: string;
+  active: boolean;
+  jobIds: string[];
+  clashDays: Day[];
+}
+
+/** GET /schedule?week=DAY */
+export interface WeekView {
+  today: Day;
+  weekStart: Day;
+  days: Day[];
+  jobs: WeekJob[];
+  rows: WeekRow[];
+  /** Each job's clashes within this week, by person. */
+  clashes: { jobId: string; userId: string; days: Day[] }[];
+}
+
+export interface ForecastWeek {
+  weekStart: Day;
+  jobCount: number;
+  unmeasuredCount: number;
+  quotedValue: Money;
+  doneValue: Money;
+  concreteM3: number;
+}
+
+/** GET /forecast?from=DAY */
+export interface Forecast {
+  today: Day;
+  weeks: ForecastWeek[];
+  /** The total of the four weeks after the first. */
+  ahead: { from: Day; to: Day; quotedValue: Money; concreteM3: number };
+}
+
+/** One job's part of a forecast week. */
+export interface WeekShare extends JobLabel {
+  daysInWeek: number;
+  daysInAll: number;
+  quotedPrice: Money;
+  value: Money;
+  concreteM3: number;
+  unmeasured: boolean;
+}
+
+/** GET /forecast/jobs?week=DAY, not paged. The items add up to the week. */
+export interface WeekShares {
+  week: ForecastWeek;
+  items: WeekShare[];
+}
+
+export interface AttentionItem {
+  kind: AttentionKind;
+  jobId: string;
+  ref: string;
+  job: PlannedJob;
+  /** For concrete_short. */
+  toOrderM3?: number;
+  /** For clash: the job's earliest clash from today on. */
+  clash?: { day: Day; userIds: string[]; otherJobId: string; otherRef: string };
+}
+
+/** GET /attention: one item per kind and job, by kind and then by first day. */
+export interface Attention {
+  today: Day;
+  items: AttentionItem[];
+}
+
+/** GET /schedule/availability?jobId=ID: each active member's other open jobs that would clash with this one. */
+export interface Availability {
+  items: { userId: string; name: string; busyRefs: string[] }[];
+}
+
+export type PlanChange = { jobId: string } & (
+  | { moveTo: Day }
+  | { loseDay: Day }
+  /** A new last day, at the same clock time: the fix for an overdue job in progress. */
+  | { endOn: Day }
+  | { swap: { from: string; to: string } }
+);
+
+/** POST /schedule/changes */
+export interface PlanRequest {
+  dryRun?: boolean;
+  leaveOrderIds?: string[];
+  changes: PlanChange[];
+}
+
+export interface ShiftedDelivery {
+  id: string;
+  jobId: string;
+  ref: string;
+  supplier: string;
+  material: string;
+  quantity: number;
+  unit: Unit;
+  wasAt: Instant;
+  /** Where it goes if it moves. */
+  deliveryAt: Instant;
+  /** False for the orders in `leaveOrderIds`, and for one whose new time would already be past. */
+  moves: boolean;
+}
+
+export interface PlanResult {
+  jobs: Pick<PlannedJob, "id" | "ref" | "startAt" | "endAt" | "firstDay" | "lastDay" | "assigneeIds">[];
+  /** Clashes of the changed jobs afterwards. `isNew` is false when that pair clashed for those people before. */
+  clashes: (Clash & { isNew: boolean })[];
+  deliveries: ShiftedDelivery[];
+  /** The people who get an alert. */
+  alertedUserIds: string[];
+}
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export interface ReportFilter extends DayRange {
+  client?: string;
+  groupBy?: Grouping;
+}
+
+export interface Totals {
+  completedCount: number;
+  quotedValue: Money;
+  completedValue: Money;
+  pouredM3: number;
+  bookedM3: number;
+  spoilM3: number;
+}
+
+export interface ReportJob extends JobLabel {
+  reportDay: Day;
+  quotedPrice: Money;
+  measuredM3: number;
+  bookedM3: number;
+  spoilM3: number;
+  /** Booked less measured on a job that has both, when that is above 0; otherwise 0. */
+  overrunM3: number;
+  unmeasured: boolean;
+  /** Filled for completed and in-progress jobs. */
+  missingStages: QaStage[];
+}
+
+/** GET /reports */
+export interface Report extends DayRange {
+  today: Day;
+  groupBy: Grouping;
+  totals: Totals;
+  previous: DayRange & Totals;
+  byStatus: { status: JobStatus; count: number; value: Money }[];
+  periods: (DayRange & Totals & { coveredCount: number })[];
+  qa: {
+    jobs: number;
+    covered: number;
+    fixable: number;
+    stages: { stage: QaStage; required: number; present: number }[];
+  };
+  /** Completed jobs with an overrun: how many, by how much in all, and the three largest. */
+  overruns: { count: number; totalM3: number; largest: ReportJob[] };
+  /** Completed jobs in the range that have no measurement, so add nothing to concrete poured. */
+  unmeasuredCount: number;
+}
+
+/** GET /reports/jobs takes these, with `cursor` and `limit`. */
+export interface ReportJobsFilter extends DayRange {
+  client?: string;
+  /** One status, or "open" or "live" for those groups. */
+  status?: JobStatus | "open" | "live";
+  qa?: "gaps" | "fixable" | "covered";
+  /** Completed jobs that require this stage. */
+  stage?: QaStage;
+  /** Completed jobs with an overrun, largest first. */
+  overrun?: boolean;
+}
+
+export interface ReportJobsPage extends Page<ReportJob> {
+  /** Over every page, so that a list can show that it adds up to its figure. */
+  sum: {
+    count: number;
+    value: Money;
+    measuredM3: number;
+    bookedM3: number;
+    spoilM3: number;
+    overrunM3: number;
+  };
+}
+
+/** POST /jobs/:id/photo-request */
+export interface PhotoRequestResult {
+  id: string;
+  missingStages: QaStage[];
+  alertedUserIds: string[];
+}

@@ -1,0 +1,71 @@
+/** Volumes in exact integer arithmetic: binary floats would order 0.8 m³ for a 3 × 2 × 0.1 slab. */
+import { litresToM3, m3ToLitres } from "./amounts.js";
+import { DEFAULT_BULKING } from "./limits.js";
+import type { Dimensions, OrderFields } from "./records.js";
+
+/** Concrete is sold in steps of 0.2 m³. */
+const STEP_LITRES = 200;
+/** Cubic millimetres, times bulking in hundredths. */
+const RAW_PER_LITRE = 100_000_000n;
+/** The same, times the waste factor in thousandths. */
+const WASTED_PER_STEP = RAW_PER_LITRE * 1000n * BigInt(STEP_LITRES);
+
+function scaled(value: number, by: number): bigint {
+  return BigInt(Math.round(value * by));
+}
+
+function rawVolume({ shape, lengthM, widthM, depthM, bulking }: Dimensions): bigint {
+  const factor = shape === "excavation" ? (bulking ?? DEFAULT_BULKING) : 1;
+  return scaled(lengthM, 1000) * scaled(widthM, 1000) * scaled(depthM, 1000) * scaled(factor, 100);
+}
+
+function volumeLitres(size: Dimensions): number {
+  return Number((rawVolume(size) + RAW_PER_LITRE / 2n) / RAW_PER_LITRE);
+}
+
+/** The parts with their waste, rounded up to a step once for them all. */
+function orderLitres(parts: readonly Dimensions[]): number {
+  const wasted = parts.reduce((sum, part) => sum + rawVolume(part) * (1000n + scaled(part.wastePct, 10)), 0n);
+  return Number((wasted + WASTED_PER_STEP - 1n) / WASTED_PER_STEP) * STEP_LITRES;
+}
+
+export function measure(size: Dimensions): { volumeM3: number; orderM3: number } {
+  return { volumeM3: litresToM3(volumeLitres(size)), orderM3: litresToM3(orderLitres([size])) };
+}
+
+export type OrderAmount = Pick<OrderFields, "isConcrete" | "unit" | "status" | "quantity">;
+
+export interface JobConcrete {
+  measuredLitres: number;
+  needLitres: number;
+  spoilLitres: number;
+  bookedLitres: number;
+  toOrderLitres: number;
+  /** Booked less measured on a job that has both, never below 0. */
+  overrunLitres: number;
+  unmeasured: boolean;
+  excavationOnly: boolean;
+}
+
+export function jobConcrete(
+  measurements: readonly Dimensions[],
+  orders: readonly OrderAmount[],
+): JobConcrete {
+  const total = (parts: Dimensions[]): number => parts.reduce((sum, part) => sum + volumeLitres(part), 0);
+  const concrete = measurements.filter((part) => part.shape !== "excavation");
+  const measuredLitres = total(concrete);
+  const needLitres = orderLitres(concrete);
+  const bookedLitres = orders
+    .filter((order) => order.isConcrete && order.unit === "m3" && order.status !== "cancelled")
+    .reduce((sum, order) => sum + m3ToLitres(order.quantity), 0);
+  return {
+    measuredLitres,
+    needLitres,
+    spoilLitres: total(measurements.filter((part) => part.shape === "excavation")),
+    bookedLitres,
+    toOrderLitres: Math.ceil(Math.max(0, needLitres - bookedLitres) / STEP_LITRES) * STEP_LITRES,
+    overrunLitres: measuredLitres > 0 ? Math.max(0, bookedLitres - measuredLitres) : 0,
+    unmeasured: measurements.length === 0,
+    excavationOnly: measurements.length > 0 && concrete.length === 0,
+  };
+}
