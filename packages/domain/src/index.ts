@@ -10,3 +10,5 @@ export * from "./views.js";
 export * from "./vocabulary.js";
 export * from "./volume.js";
 export * from "./zone.js";
+export * from "./typed-input.js";
+export * from "./validation.js";
