@@ -1,0 +1,4 @@
+import { prepare, serve } from "./prepare.mjs";
+
+prepare();
+await serve();
