@@ -1,0 +1,84 @@
+import {
+  DEFAULT_FINANCIAL_YEAR_START_MONTH,
+  DEFAULT_WASTE_PCT,
+  QA_STAGES,
+  type QaStage,
+  ROLES,
+} from "@concrete/domain";
+import { boolean, doublePrecision, index, integer, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant, recordId } from "./columns.js";
+
+export const roleEnum = pgEnum("role", ROLES);
+
+export const companies = pgTable("companies", {
+  id: recordId(),
+  name: text("name").notNull(),
+  timeZone: text("time_zone").notNull(),
+  financialYearStartMonth: integer("financial_year_start_month")
+    .notNull()
+    .default(DEFAULT_FINANCIAL_YEAR_START_MONTH),
+  qaStages: text("qa_stages")
+    .array()
+    .$type<QaStage[]>()
+    .notNull()
+    .default([...QA_STAGES]),
+  createdAt: instant("created_at").notNull().defaultNow(),
+});
+
+export const companyLink = () =>
+  uuid("company_id")
+    .notNull()
+    .references(() => companies.id);
+
+export const users = pgTable(
+  "users",
+  {
+    id: recordId(),
+    companyId: companyLink(),
+    name: text("name").notNull(),
+    /** Trimmed and in lower case. */
+    email: text("email").notNull().unique(),
+    passwordHash: text("password_hash").notNull(),
+    role: roleEnum("role").notNull(),
+    active: boolean("active").notNull().default(true),
+    defaultWastePct: doublePrecision("default_waste_pct").notNull().default(DEFAULT_WASTE_PCT),
+    pushToken: text("push_token"),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [index("users_by_company").on(table.companyId)],
+);
+
+export const userLink = (name: string) =>
+  uuid(name)
+    .notNull()
+    .references(() => users.id);
+
+/** One row for each token that still works. */
+export const signIns = pgTable(
+  "sign_ins",
+  {
+    id: recordId(),
+    userId: userLink("user_id"),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [index("sign_ins_by_user").on(table.userId)],
+);
+
+/** Secrets that the server makes at its first start. */
+export const serverSecrets = pgTable("server_secrets", {
+  name: text("name").primaryKey(),
+  value: text("value").notNull(),
+});
+
+export const invites = pgTable("invites", {
+  code: text("code").primaryKey(),
+  companyId: companyLink(),
+  role: roleEnum("role").notNull().default("crew"),
+  expiresAt: instant("expires_at").notNull(),
+  usedBy: uuid("used_by").references(() => users.id),
+});
+
+export type CompanyRow = typeof companies.$inferSelect;
+export type UserRow = typeof users.$inferSelect;
+export type InviteRow = typeof invites.$inferSelect;

@@ -1,0 +1,80 @@
+import { JOB_STATUSES } from "@concrete/domain";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { companies, companyLink, userLink, users } from "./accounts.js";
+import { day, editHistory, instant, place, recordId, wholeNumber } from "./columns.js";
+
+export const jobStatusEnum = pgEnum("job_status", JOB_STATUSES);
+
+export const jobs = pgTable(
+  "jobs",
+  {
+    id: recordId(),
+    companyId: companyLink(),
+    /** The 12 of "J-0012". */
+    number: integer("number").notNull(),
+    status: jobStatusEnum("status").notNull(),
+    jobType: text("job_type").notNull(),
+    client: text("client").notNull(),
+    clientRef: text("client_ref").notNull(),
+    address: text("address").notNull(),
+    suburb: text("suburb").notNull(),
+    ...place(),
+    startAt: instant("start_at"),
+    endAt: instant("end_at"),
+    priceCents: wholeNumber("price_cents").notNull(),
+    notes: text("notes").notNull(),
+    assigneeIds: uuid("assignee_ids").array().notNull(),
+    createdBy: userLink("created_by"),
+    ...editHistory(),
+
+    // Derived from the job and its children on every write, so that views read this table alone.
+    signedBy: uuid("signed_by").references(() => users.id),
+    openTaskAssigneeIds: uuid("open_task_assignee_ids")
+      .array()
+      .notNull()
+      .default(sql`'{}'::uuid[]`),
+    clientKey: text("client_key").notNull(),
+    startDay: day("start_day"),
+    endDay: day("end_day"),
+    firstDay: day("first_day"),
+    lastDay: day("last_day"),
+    reportDay: day("report_day").notNull(),
+    measuredLitres: wholeNumber("measured_litres").notNull(),
+    needLitres: wholeNumber("need_litres").notNull(),
+    spoilLitres: wholeNumber("spoil_litres").notNull(),
+    bookedLitres: wholeNumber("booked_litres").notNull(),
+    toOrderLitres: wholeNumber("to_order_litres").notNull(),
+    overrunLitres: wholeNumber("overrun_litres").notNull(),
+    unmeasured: boolean("unmeasured").notNull(),
+    requiredStageBits: smallint("required_stage_bits").notNull(),
+    missingStageBits: smallint("missing_stage_bits").notNull(),
+  },
+  (table) => [
+    uniqueIndex("jobs_by_number").on(table.companyId, table.number),
+    index("jobs_by_days").on(table.companyId, table.lastDay, table.firstDay),
+    index("jobs_by_report_day").on(table.companyId, table.reportDay, table.number),
+    index("jobs_by_status").on(table.companyId, table.status, table.number),
+  ],
+);
+
+/** The last ref given out. A deleted draft's ref is never given again. */
+export const jobCounters = pgTable("job_counters", {
+  companyId: uuid("company_id")
+    .primaryKey()
+    .references(() => companies.id),
+  lastNumber: integer("last_number").notNull(),
+});
+
+export type JobRow = typeof jobs.$inferSelect;
