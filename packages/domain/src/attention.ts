@@ -1,0 +1,61 @@
+/** The open jobs that need the owner, and why. */
+import { findClashes } from "./clashes.js";
+import { addDays } from "./days.js";
+import { forecastRange } from "./forecast.js";
+import type { Day } from "./records.js";
+import { isOpen } from "./status.js";
+import type { AttentionItem, PlannedJob } from "./views.js";
+import { ATTENTION_KINDS, type AttentionKind } from "./vocabulary.js";
+
+const SOON_DAYS = 7;
+
+type FirstClash = NonNullable<AttentionItem["clash"]>;
+
+function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, FirstClash> {
+  const first = new Map<string, FirstClash>();
+  for (const {
+    jobs: [a, b],
+    userIds,
+    days: [day],
+  } of findClashes(jobs, { from: today, to: forecastRange(today).to })) {
+    for (const [job, other] of [
+      [a, b],
+      [b, a],
+    ] as const) {
+      const known = first.get(job.id);
+      if (day && (!known || day < known.day)) {
+        first.set(job.id, { day, userIds, otherJobId: other.id, otherRef: other.ref });
+      }
+    }
+  }
+  return first;
+}
+
+/** One item per kind and job. Within a kind, the jobs keep the order in which they are given. */
+export function attentionItems(
+  jobs: readonly PlannedJob[],
+  activeUserIds: ReadonlySet<string>,
+  today: Day,
+): AttentionItem[] {
+  const open = jobs.filter((job) => isOpen(job.status));
+  const clashes = firstClashes(open, today);
+  const soon = addDays(today, SOON_DAYS);
+  const applies: Record<AttentionKind, (job: PlannedJob) => boolean> = {
+    overdue: (job) => job.lastDay < today,
+    not_started: (job) => job.status === "scheduled" && job.firstDay < today && job.lastDay >= today,
+    clash: (job) => clashes.has(job.id),
+    concrete_short: (job) => job.firstDay <= soon && job.toOrderM3 > 0,
+    unmeasured: (job) => job.firstDay <= soon && job.unmeasured,
+    no_crew: (job) => !job.assigneeIds.some((id) => activeUserIds.has(id)),
+  };
+  return ATTENTION_KINDS.flatMap((kind) =>
+    open.filter(applies[kind]).map((job) => ({
+      kind,
+      jobId: job.id,
+      ref: job.ref,
+      job,
+      ...(kind === "concrete_short" && { toOrderM3: job.toOrderM3 }),
+      ...(kind === "clash" && { clash: clashes.get(job.id) }),
+    })),
+  );
+}

@@ -1,0 +1,86 @@
+/** Booked work by week: each job's price and concrete, shared over its working days. */
+import { centsToMoney, litresToM3 } from "./amounts.js";
+import { addDays, mondayOf } from "./days.js";
+import type { DaySpan } from "./job-figures.js";
+import type { Day } from "./records.js";
+import type { DayRange, Forecast, ForecastWeek } from "./views.js";
+import type { JobStatus } from "./vocabulary.js";
+import { weekOf, workingDays } from "./working-days.js";
+
+const FORECAST_WEEKS = 5;
+
+/** A live job, as the forecast sees it. */
+export interface BookedJob extends DaySpan {
+  status: JobStatus;
+  priceCents: number;
+  needLitres: number;
+  unmeasured: boolean;
+}
+
+export interface JobShare<Job extends BookedJob = BookedJob> {
+  job: Job;
+  daysInRange: number;
+  daysInAll: number;
+  cents: number;
+  litres: number;
+}
+
+/** This day's week and the next four. */
+export function forecastRange(day: Day): DayRange {
+  const from = mondayOf(day);
+  return { from, to: addDays(from, 7 * FORECAST_WEEKS - 1) };
+}
+
+/** Each day gets an even share, rounded down, and the last working day gets the remainder. */
+function shareOf<Job extends BookedJob>(
+  job: Job,
+  days: readonly Day[],
+  { from, to }: DayRange,
+): JobShare<Job>[] {
+  const daysInRange = days.filter((day) => day >= from && day <= to).length;
+  if (daysInRange === 0) return [];
+  const part = (total: number): number =>
+    Math.floor(total / days.length) * daysInRange + (job.lastDay <= to ? total % days.length : 0);
+  return [
+    { job, daysInRange, daysInAll: days.length, cents: part(job.priceCents), litres: part(job.needLitres) },
+  ];
+}
+
+/** Answers, for any range, with the shares of the jobs that have a working day in it. */
+export function shareOut<Job extends BookedJob>(jobs: readonly Job[]): (range: DayRange) => JobShare<Job>[] {
+  const worked = jobs.map((job) => ({ job, days: workingDays(job.firstDay, job.lastDay) }));
+  return (range) => worked.flatMap(({ job, days }) => shareOf(job, days, range));
+}
+
+function valueOf(shares: readonly JobShare[]): string {
+  return centsToMoney(shares.reduce((sum, share) => sum + BigInt(share.cents), 0n));
+}
+
+function concreteOf(shares: readonly JobShare[]): number {
+  return litresToM3(shares.reduce((sum, share) => sum + share.litres, 0));
+}
+
+export function forecastWeek(weekStart: Day, shares: readonly JobShare[]): ForecastWeek {
+  return {
+    weekStart,
+    jobCount: shares.length,
+    unmeasuredCount: shares.filter(({ job }) => job.unmeasured).length,
+    quotedValue: valueOf(shares),
+    doneValue: valueOf(shares.filter(({ job }) => job.status === "completed")),
+    concreteM3: concreteOf(shares),
+  };
+}
+
+export function forecastFrom(day: Day, liveJobs: readonly BookedJob[]): Omit<Forecast, "today"> {
+  const { from, to } = forecastRange(day);
+  const sharesIn = shareOut(liveJobs);
+  const ahead = { from: addDays(from, 7), to };
+  const aheadShares = sharesIn(ahead);
+  return {
+    weeks: Array.from({ length: FORECAST_WEEKS }, (_, n) => {
+      const week = weekOf(addDays(from, 7 * n));
+      return forecastWeek(week.from, sharesIn(week));
+    }),
+    ahead: { ...ahead, quotedValue: valueOf(aheadShares), concreteM3: concreteOf(aheadShares) },
+  };
+}
