@@ -1,0 +1,139 @@
+/** Every write to a job or what it holds, as data that can wait in the Outbox, and how each is sent. */
+import type {
+  Instant,
+  JobCommand,
+  JobFields,
+  MeasurementFields,
+  OrderFields,
+  PhotoFields,
+  SignOffFields,
+  TaskFields,
+} from "@concrete/domain";
+
+import {
+  type Call,
+  type Connection,
+  headersFor,
+  NetworkError,
+  type RawAnswer,
+  readAnswer,
+  request,
+} from "./http";
+import { jobPath } from "./jobs";
+
+interface Update<Fields> {
+  op: "update";
+  /** Only the fields that changed. */
+  changes: Partial<Fields>;
+  /** The record's `updatedAt` when the form opened. */
+  updatedAt?: Instant;
+}
+
+type Edit<Fields> = Update<Fields> | { op: "delete" };
+
+export type JobChange = { entity: "job"; jobId: string } & (
+  | { op: "create"; fields: JobFields }
+  | { op: "command"; command: Exclude<JobCommand, "sign-off"> }
+  | Edit<JobFields>
+);
+
+export type PartChange = { jobId: string; id: string } & (
+  | ({ entity: "task" } & ({ op: "create"; fields: Omit<TaskFields, "done"> } | Edit<TaskFields>))
+  | ({ entity: "measurement" } & ({ op: "create"; fields: MeasurementFields } | Edit<MeasurementFields>))
+  | ({ entity: "material" } & ({ op: "create"; fields: OrderFields } | Edit<OrderFields>))
+  | ({ entity: "photo" } & (
+      { op: "create"; fields: PhotoFields } | Edit<Pick<PhotoFields, "stage" | "caption">>
+    ))
+);
+
+export interface SignOffChange {
+  entity: "signOff";
+  op: "create";
+  jobId: string;
+  id: string;
+  fields: SignOffFields;
+}
+
+export type Change = JobChange | PartChange | SignOffChange;
+export type NewPhoto = Extract<Change, { entity: "photo"; op: "create" }>;
+
+/** The record as the server now has it, or null after a delete. */
+export type Receipt = { id: string; editedBy?: string | null } | null;
+
+export interface Upload {
+  url: string;
+  headers: Record<string, string>;
+  fields: Record<string, string>;
+  /** A path within the app's own storage. */
+  file: string;
+  onProgress(fraction: number): void;
+}
+
+export type Uploader = (upload: Upload) => Promise<RawAnswer>;
+
+export const PART_LISTS = {
+  task: "tasks",
+  measurement: "measurements",
+  material: "materials",
+  photo: "photos",
+} as const;
+
+export function recordId(change: Change): string {
+  return change.entity === "job" ? change.jobId : change.id;
+}
+
+export function isNewPhoto(change: Change): change is NewPhoto {
+  return change.entity === "photo" && change.op === "create";
+}
+
+/** Where a new photo waits. It is relative, because iOS moves an app's folder on every update. */
+export function photoFileOf(photoId: string): string {
+  return `unsent-photos/${photoId}.jpg`;
+}
+
+function listPath(change: Change): string {
+  if (change.entity === "job") return "/jobs";
+  return `${jobPath(change.jobId)}/${change.entity === "signOff" ? "sign-off" : PART_LISTS[change.entity]}`;
+}
+
+function callFor(change: Change): Call {
+  const id = recordId(change);
+  const path = `${listPath(change)}/${id}`;
+  switch (change.op) {
+    case "create":
+      return { method: "POST", path: listPath(change), body: { ...change.fields, id } };
+    case "update":
+      return { method: "PATCH", path, body: { changes: change.changes, updatedAt: change.updatedAt } };
+    case "delete":
+      return { method: "DELETE", path };
+    case "command":
+      return { method: "POST", path: `${path}/${change.command}` };
+  }
+}
+
+function formFields({ id, fields }: NewPhoto): Record<string, string> {
+  const given = Object.entries({ ...fields, id }).filter(([, value]) => value !== null);
+  return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
+}
+
+export type Courier = (change: Change, key: string, onProgress: Upload["onProgress"]) => Promise<Receipt>;
+
+/** Sends changes as one user. Only an answer that names the record counts, as a Wi-Fi portal also says 200. */
+export function createCourier(connection: Connection, upload: Uploader): Courier {
+  return async (change, key, onProgress) => {
+    const answer = isNewPhoto(change)
+      ? readAnswer(
+          await upload({
+            url: connection.serverUrl + listPath(change),
+            headers: headersFor(connection, key),
+            fields: formFields(change),
+            file: photoFileOf(change.id),
+            onProgress,
+          }),
+        )
+      : await request<Receipt>(connection, { ...callFor(change), idempotencyKey: key });
+    const isOurs = change.op === "delete" ? answer === null : answer?.id === recordId(change);
+    if (!isOurs) throw new NetworkError();
+    return answer as Receipt;
+  };
+}

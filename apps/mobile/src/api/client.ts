@@ -1,0 +1,61 @@
+/** Calls as the signed-in user. The session plugs itself in here, so that imports run one way. */
+import { LIMITS, type Page } from "@concrete/domain";
+
+import { type Call, type Connection, exchange, rawAnswer, request, requireSuccess, withQuery } from "./http";
+
+export interface ClientHost {
+  /** Runs a call with the current sign-in, and reacts to how it ends. */
+  run<T>(call: (connection: Connection) => Promise<T>): Promise<T>;
+  afterWrite(): void;
+}
+
+let host: ClientHost | null = null;
+
+export function plugClientInto(next: ClientHost): void {
+  host = next;
+}
+
+function currentHost(): ClientHost {
+  if (!host) throw new Error("Sign in first.");
+  return host;
+}
+
+/** A call that changes nothing that screens show. */
+export async function ask<T>(call: Call): Promise<T> {
+  return currentHost().run((connection) => request<T>(connection, call));
+}
+
+export function get<T>(path: string): Promise<T> {
+  return ask<T>({ method: "GET", path });
+}
+
+/** Follows a list's cursors to its end. */
+export async function getWhole<T extends { id: string }>(path: string): Promise<Page<T>> {
+  const items = new Map<string, T>();
+  let cursor: string | null = null;
+  do {
+    const page: Page<T> = await get(withQuery(path, { limit: LIMITS.pageSize, cursor }));
+    for (const item of page.items) items.set(item.id, item);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return { items: [...items.values()], nextCursor: null };
+}
+
+/** Bytes, because decoding text would drop a CSV file's byte-order mark. */
+export async function getBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  return currentHost().run((connection) =>
+    exchange(connection, { method: "GET", path }, async (response) => {
+      if (!response.ok) requireSuccess(await rawAnswer(response));
+      return new Uint8Array(await response.arrayBuffer());
+    }),
+  );
+}
+
+/** A write that needs a connection. Screens refresh even if it fails, as only its answer may be lost. */
+export async function write<T>(call: Call): Promise<T> {
+  try {
+    return await ask<T>(call);
+  } finally {
+    host?.afterWrite();
+  }
+}

@@ -1,0 +1,132 @@
+/** The one fetch wrapper. It holds no state, so the Outbox can use it for any user on any server. */
+import type { ErrorBody, Problem } from "@concrete/domain";
+
+export interface Connection {
+  serverUrl: string;
+  token: string | null;
+}
+
+export interface Call {
+  method: "GET" | "POST" | "PATCH" | "DELETE";
+  path: string;
+  body?: unknown;
+  idempotencyKey?: string;
+}
+
+export interface RawAnswer {
+  status: number;
+  text: string;
+}
+
+/** Our server answered, and said no. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly problems: Problem[];
+
+  constructor({ statusCode, message, problems = [] }: ErrorBody) {
+    super(message);
+    this.name = "ApiError";
+    this.status = statusCode;
+    this.problems = problems;
+  }
+}
+
+/** No answer came, or it came from something else, such as a Wi-Fi portal. */
+export class NetworkError extends Error {
+  constructor(message = "Can't reach the server. Check your connection and try again.") {
+    super(message);
+    this.name = "NetworkError";
+  }
+}
+
+const ANSWER_TIMEOUT_MS = 30_000;
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null;
+}
+
+export function errorMessage(error: unknown): string {
+  return error instanceof Error && error.message ? error.message : "Something went wrong. Try again.";
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return error instanceof ApiError && statuses.includes(error.status);
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return isRecord(body) && typeof body.statusCode === "number" && typeof body.message === "string";
+}
+
+/** Throws unless the status is a success. Only an error in our own shape counts as the server's word. */
+export function requireSuccess({ status, text }: RawAnswer): void {
+  if (status >= 200 && status < 300) return;
+  const body = parseJson(text);
+  throw isErrorBody(body) ? new ApiError(body) : new NetworkError();
+}
+
+/** The answer's JSON, or null for a 204. */
+export function readAnswer(answer: RawAnswer): Record<string, unknown> | null {
+  requireSuccess(answer);
+  if (answer.status === 204) return null;
+  const body = parseJson(answer.text);
+  if (!isRecord(body)) throw new NetworkError();
+  return body;
+}
+
+export function headersFor({ token }: Connection, idempotencyKey?: string): Record<string, string> {
+  return {
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
+  };
+}
+
+/** Makes the call and reads its answer, both within the time limit. */
+export async function exchange<T>(
+  connection: Connection,
+  call: Call,
+  read: (response: Response) => Promise<T>,
+): Promise<T> {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), ANSWER_TIMEOUT_MS);
+  const hasBody = call.body !== undefined;
+  try {
+    const response = await fetch(connection.serverUrl + call.path, {
+      method: call.method,
+      headers: {
+        ...headersFor(connection, call.idempotencyKey),
+        ...(hasBody && { "Content-Type": "application/json" }),
+      },
+      body: hasBody ? JSON.stringify(call.body) : undefined,
+      signal: abort.signal,
+    });
+    return await read(response);
+  } catch (error) {
+    throw error instanceof ApiError ? error : new NetworkError();
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export async function rawAnswer(response: Response): Promise<RawAnswer> {
+  return { status: response.status, text: await response.text() };
+}
+
+export async function request<T>(connection: Connection, call: Call): Promise<T> {
+  return readAnswer(await exchange(connection, call, rawAnswer)) as T;
+}
+
+/** Leaves out empty values and sorts the rest, so that one query is always one cache key. */
+export function withQuery(path: string, query: object): string {
+  const pairs = (Object.entries(query) as [string, string | number | boolean | null | undefined][])
+    .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
+    .sort();
+  return pairs.length === 0 ? path : `${path}${path.includes("?") ? "&" : "?"}${pairs.join("&")}`;
+}

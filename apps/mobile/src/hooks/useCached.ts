@@ -1,0 +1,141 @@
+import type { Instant, Page } from "@concrete/domain";
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+
+import { get } from "../api/client";
+import { errorMessage, withQuery } from "../api/http";
+import { signedInAccount } from "../offline/state";
+import { useWorkspace } from "./useSession";
+
+export interface LoadStatus {
+  /** When the server gave the data that is shown. */
+  fetchedAt: Instant | undefined;
+  /** Also true while older data is shown. */
+  loading: boolean;
+  /** Why the last load failed. Older data may still be there. */
+  error: string | null;
+  refresh: () => Promise<void>;
+}
+
+export interface Cached<T> extends LoadStatus {
+  data: T | undefined;
+}
+
+export interface Paged<T, P> extends Cached<P> {
+  /** From every page so far; `data` is the first page. */
+  items: T[];
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** Unlike `useIsFocused`, this also works outside a screen, as in the tab bar. */
+function useInView(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [navigation?.addListener("focus", onChange), navigation?.addListener("blur", onChange)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** Fetches a path ahead of its screen. */
+export function prefetch(path: string): void {
+  void signedInAccount()?.workspace.cache.refresh(path);
+}
+
+/** A GET through the read cache. It refreshes on focus, on reconnection and after any write. */
+export function useCached<T>(path: string | null): Cached<T> {
+  const { cache } = useWorkspace();
+  const entry = useStore(cache.store, (state) => (path ? state.entries[path] : undefined));
+  const inView = useInView();
+  const revision = useStore(cache.store, (state) => (inView ? state.revision : null));
+  const refresh = useCallback(async () => {
+    if (path) await cache.refresh(path);
+  }, [cache, path]);
+
+  useEffect(() => (path ? cache.watch(path) : undefined), [cache, path]);
+  useEffect(() => {
+    if (revision !== null) void refresh();
+  }, [refresh, revision]);
+
+  return {
+    data: entry?.data as T | undefined,
+    fetchedAt: entry?.fetchedAt,
+    loading: entry?.loading ?? path !== null,
+    error: entry?.error ?? null,
+    refresh,
+  };
+}
+
+interface LaterPages<T> {
+  path: string;
+  /** The first page that these follow on from. */
+  first: Page<T>;
+  pages: Page<T>[];
+  error: string | null;
+}
+
+/** Fetches pages until there are `count` after the first, keeping those that follow the same first page. */
+async function extend<T>(
+  path: string,
+  first: Page<T>,
+  count: number,
+  held: LaterPages<T> | null,
+): Promise<LaterPages<T>> {
+  const pages = held?.first === first ? [...held.pages] : [];
+  try {
+    let cursor = (pages.at(-1) ?? first).nextCursor;
+    while (cursor && pages.length < count) {
+      const page: Page<T> = await get(withQuery(path, { cursor }));
+      pages.push(page);
+      cursor = page.nextCursor;
+    }
+    return { path, first, pages, error: null };
+  } catch (error) {
+    return { path, first, pages, error: errorMessage(error) };
+  }
+}
+
+/** A list by pages. The first is cached; the later ones are fetched again whenever it changes. */
+export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
+  path: string | null,
+): Paged<T, P> {
+  const cached = useCached<P>(path);
+  const first = cached.data;
+  const [wanted, setWanted] = useState({ path, count: 0 });
+  const [fetched, setFetched] = useState<LaterPages<T> | null>(null);
+  const later = fetched?.path === path ? fetched : null;
+  const count = wanted.path === path ? wanted.count : 0;
+  const heldCount = later?.pages.length ?? 0;
+  const hasMore = Boolean((later?.pages.at(-1) ?? first)?.nextCursor);
+  const isOutdated = later !== null && later.first !== first;
+  const loadingMore = isOutdated || (hasMore && heldCount < count && !later?.error);
+
+  useEffect(() => {
+    if (!path || !first || !loadingMore) return undefined;
+    let isCurrent = true;
+    void extend(path, first, count, later).then((next) => isCurrent && setFetched(next));
+    return () => {
+      isCurrent = false;
+    };
+  }, [path, first, count, later, loadingMore]);
+
+  const items = useMemo(() => {
+    const all = first ? [first, ...(later?.pages ?? [])].flatMap((page) => page.items) : [];
+    const seen = new Set<string>();
+    return all.filter(({ id }) => !seen.has(id) && seen.add(id));
+  }, [first, later]);
+
+  const loadMore = useCallback(() => {
+    if (!hasMore || loadingMore) return;
+    setFetched((held) => (held?.error ? { ...held, error: null } : held));
+    setWanted({ path, count: heldCount + 1 });
+  }, [hasMore, loadingMore, path, heldCount]);
+
+  return { ...cached, error: cached.error ?? later?.error ?? null, items, hasMore, loadingMore, loadMore };
+}

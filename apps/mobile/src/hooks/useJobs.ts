@@ -1,0 +1,103 @@
+import type { Job, JobSheet, Page } from "@concrete/domain";
+import { useCallback, useMemo } from "react";
+import { useStore } from "zustand";
+
+import { isNewPhoto } from "../api/changes";
+import { closedJobsPath, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { overlayJobs, overlaySheet, type ShownJob, type ShownSheet } from "../offline/overlay";
+import { type EditNotice, noticeStore } from "../offline/state";
+import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
+import { useUnsentItems } from "./useConnection";
+import { useSession, useWorkspace } from "./useSession";
+
+export type { Shown, ShownJob, ShownPhoto, ShownSheet, SyncMark } from "../offline/overlay";
+
+export interface JobList extends LoadStatus {
+  /** Every open job and the closed ones fetched so far; undefined until there is something to show. */
+  data: ShownJob[] | undefined;
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore: () => void;
+}
+
+function matches(job: Job, search: string): boolean {
+  return [job.ref, job.client, job.clientRef, job.address, job.suburb].some((text) =>
+    text.toLowerCase().includes(search),
+  );
+}
+
+/** Drafts, scheduled jobs and jobs in progress as the server has them, with the Outbox laid over. */
+export function useOpenJobs(): Cached<ShownJob[]> {
+  const { user } = useSession();
+  const items = useUnsentItems();
+  const open = useCached<Page<Job>>(OPEN_JOBS_PATH);
+  const data = useMemo(
+    () => open.data && overlayJobs(open.data.items, items, user.id),
+    [open.data, items, user.id],
+  );
+  return { ...open, data };
+}
+
+/** Open jobs are searched on the device. Closed ones are searched by the server, or in the cached page offline. */
+export function useJobList(query = ""): JobList {
+  const { user } = useSession();
+  const search = query.trim().toLowerCase();
+  const items = useUnsentItems();
+  const open = useCached<Page<Job>>(OPEN_JOBS_PATH);
+  const recent = usePaged<Job>(closedJobsPath());
+  const found = usePaged<Job>(search ? closedJobsPath(search) : null);
+  const closed = found.data ? found : recent;
+
+  const data = useMemo(() => {
+    const jobs = overlayJobs([...(open.data?.items ?? []), ...closed.items], items, user.id);
+    if (!open.data && jobs.length === 0) return undefined;
+    return search ? jobs.filter((job) => matches(job, search)) : jobs;
+  }, [open.data, closed.items, items, user.id, search]);
+
+  const { refresh: refreshOpen } = open;
+  const { refresh: refreshClosed } = search ? found : recent;
+  const refresh = useCallback(async () => {
+    await Promise.all([refreshOpen(), refreshClosed()]);
+  }, [refreshOpen, refreshClosed]);
+
+  return {
+    data,
+    fetchedAt: open.fetchedAt,
+    loading: open.loading || recent.loading || found.loading,
+    error: open.error ?? found.error ?? recent.error,
+    refresh,
+    hasMore: closed.hasMore,
+    loadingMore: closed.loadingMore,
+    loadMore: closed.loadMore,
+  };
+}
+
+/** A job with all that it holds, with the Outbox laid over it. */
+export function useJobSheet(jobId: string | null | undefined): Cached<ShownSheet> {
+  const { user } = useSession();
+  const { outbox } = useWorkspace();
+  const allItems = useUnsentItems();
+  const items = useMemo(() => allItems.filter(({ change }) => change.jobId === jobId), [allItems, jobId]);
+  const isOnlyHere = items.some(({ change }) => change.entity === "job" && change.op === "create");
+  const served = useCached<JobSheet>(jobId && !isOnlyHere ? jobPath(jobId) : null);
+  const sending = useStore(outbox.store, (state) =>
+    items.some(({ id }) => id === state.sending?.id) ? state.sending : null,
+  );
+
+  const data = useMemo(() => {
+    const sheet = overlaySheet(served.data, items, user.id);
+    const change = items.find(({ id }) => id === sending?.id)?.change;
+    if (!sheet || !change || !isNewPhoto(change)) return sheet;
+    const uploading = { uploadState: "uploading", progress: sending?.progress } as const;
+    const photos = sheet.photos.map((photo) => (photo.id === change.id ? { ...photo, ...uploading } : photo));
+    return { ...sheet, photos };
+  }, [served.data, items, user.id, sending]);
+
+  return { ...served, data };
+}
+
+/** The "edited by" notices of one job, or of all. `dismissNotice` removes one. */
+export function useEditNotices(jobId?: string): EditNotice[] {
+  const notices = useStore(noticeStore, (state) => state.notices);
+  return useMemo(() => notices.filter((notice) => !jobId || notice.jobId === jobId), [notices, jobId]);
+}

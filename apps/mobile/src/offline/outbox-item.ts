@@ -1,0 +1,65 @@
+/** What the Outbox holds, and which items have to wait for which. */
+import type { Instant, Problem } from "@concrete/domain";
+
+import { type Change, recordId } from "../api/changes";
+
+export interface Flag {
+  /** "refused" is the server's word. "unsent" ran out of retries, and is tried again on reconnection. */
+  kind: "refused" | "unsent";
+  status?: number;
+  message: string;
+  problems: Problem[];
+}
+
+export interface OutboxItem {
+  /** Also the idempotency key. */
+  id: string;
+  change: Change;
+  /** Names the job even after its sheet has left the device. */
+  jobName: string;
+  savedAt: Instant;
+  attempts: number;
+  flag: Flag | null;
+}
+
+/** One user's items on one server. Each call resolves once the disk has the change. */
+export interface OutboxStorage {
+  /** In the order saved. */
+  list(): Promise<OutboxItem[]>;
+  append(item: OutboxItem): Promise<void>;
+  /** Does nothing if the item is gone. */
+  replace(item: OutboxItem): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+function sharesField(a: object, b: object): boolean {
+  return Object.keys(a).some((field) => field in b);
+}
+
+/** True when `earlier` makes the record that `later` is about, or the job that holds it. */
+export function needsRecordOf(later: Change, earlier: Change): boolean {
+  return earlier.op === "create" && [later.jobId, recordId(later)].includes(recordId(earlier));
+}
+
+export function dependsOn(later: Change, earlier: Change): boolean {
+  if (later.jobId !== earlier.jobId) return false;
+  if (later.entity === "signOff" || needsRecordOf(later, earlier)) return true;
+  if (later.op === "command") return later.command !== "cancel" && earlier.entity === "job";
+  if (earlier.op !== "update") return false;
+  if (later.entity === "task" && earlier.entity === "job") return "assigneeIds" in earlier.changes;
+  return (
+    later.op === "update" &&
+    recordId(later) === recordId(earlier) &&
+    sharesField(later.changes, earlier.changes)
+  );
+}
+
+/** The items that can go, in order: those that are not flagged and do not wait on one that is. */
+export function sendableItems(items: readonly OutboxItem[]): OutboxItem[] {
+  const stuck: Change[] = [];
+  return items.filter(({ change, flag }) => {
+    const isStuck = flag !== null || stuck.some((earlier) => dependsOn(change, earlier));
+    if (isStuck) stuck.push(change);
+    return !isStuck;
+  });
+}

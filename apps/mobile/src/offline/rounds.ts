@@ -1,0 +1,91 @@
+/** The work that an open app repeats: hear alerts, learn of a new role, fetch sheets ahead, keep reminders. */
+import { type AlertPage, type JobSheet, toInstant } from "@concrete/domain";
+
+import { ALERTS_PATH } from "../api/alerts";
+import { jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { TEAM_PATH } from "../api/team";
+import { reportCrash } from "../services/crash-reports";
+import { pushService } from "../services/push";
+import { openDeviceStore } from "../storage/device-store";
+import { alertsToRaise, type Heard, NOTHING_HEARD, unheardAlerts, withReminders } from "./announcer";
+import { overlaySheet } from "./overlay";
+import { keepReminders, remindersFor } from "./reminders";
+import { refreshIdentity } from "./session";
+import { networkStore, requireAccount, signedInAccount, type Workspace } from "./state";
+import { ownJobIds } from "./workspace";
+
+const FETCH_AHEAD_MS = 5 * 60_000;
+
+/** Skips a call while an earlier one is still going. */
+function oneAtATime(work: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> | null = null;
+  return () =>
+    (running ??= work()
+      .catch(reportCrash)
+      .finally(() => {
+        running = null;
+      }));
+}
+
+/** Gives the function that makes one round. It never rejects. */
+export async function createRounds(workspace: Workspace, userId: string): Promise<() => Promise<void>> {
+  const { cache, outbox } = workspace;
+  const device = await openDeviceStore();
+  const setting = `heard ${workspace.owner}`;
+  let heard = (await device.readSetting<Heard>(setting)) ?? NOTHING_HEARD;
+  let fetchedAhead = { at: 0, revision: -1 };
+
+  const isCurrent = (): boolean => signedInAccount()?.workspace === workspace;
+  const canAsk = (): boolean => isCurrent() && networkStore.getState().online;
+
+  async function remember(next: Heard): Promise<void> {
+    if (JSON.stringify(next) === JSON.stringify(heard)) return;
+    heard = next;
+    await device.writeSetting(setting, next);
+  }
+
+  const hearAlerts = oneAtATime(async () => {
+    await cache.refresh(ALERTS_PATH);
+    const alerts = cache.peek<AlertPage>(ALERTS_PATH)?.items;
+    if (!alerts || !isCurrent()) return;
+    const unheard = unheardAlerts(alerts, heard);
+    await remember({ ...heard, alertIds: alerts.map(({ id }) => id) });
+    if (unheard.length > 0) cache.invalidate();
+    for (const alert of alertsToRaise(unheard, heard)) {
+      await pushService.schedule({ ...alert, sentAt: toInstant(Date.now()) });
+    }
+  });
+
+  async function fetchAhead(): Promise<void> {
+    const { revision } = cache.store.getState();
+    if (revision === fetchedAhead.revision && Date.now() - fetchedAhead.at < FETCH_AHEAD_MS) return;
+    const lists = [OPEN_JOBS_PATH, TEAM_PATH];
+    await Promise.all(lists.map((path) => cache.refresh(path)));
+    const sheets = ownJobIds(cache, userId).map(jobPath);
+    for (const path of sheets) if (canAsk()) await cache.refresh(path);
+    const { entries } = cache.store.getState();
+    if ([...lists, ...sheets].every((path) => entries[path]?.error === null))
+      fetchedAhead = { at: Date.now(), revision };
+  }
+
+  async function remind(): Promise<void> {
+    const { items } = outbox.store.getState();
+    const sheets = ownJobIds(cache, userId).flatMap((jobId) => {
+      const unsent = items.filter(({ change, flag }) => change.jobId === jobId && !flag);
+      return overlaySheet(cache.peek<JobSheet>(jobPath(jobId)), unsent, userId) ?? [];
+    });
+    const reminders = remindersFor(sheets, requireAccount().company.timeZone, Date.now());
+    await keepReminders(pushService, reminders);
+    await remember(withReminders(heard, reminders, Date.now()));
+  }
+
+  const prepareForSite = oneAtATime(async () => {
+    if (canAsk()) await fetchAhead();
+    if (isCurrent()) await remind();
+  });
+
+  return async () => {
+    if (canAsk()) await Promise.all([hearAlerts(), refreshIdentity().catch(() => undefined)]);
+    await prepareForSite();
+  };
+}

@@ -1,0 +1,74 @@
+/** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
+import type { Job, Page } from "@concrete/domain";
+
+import { ALERTS_PATH } from "../api/alerts";
+import { createCourier, type Receipt } from "../api/changes";
+import { get, getWhole } from "../api/client";
+import type { Connection } from "../api/http";
+import { closedJobsPath, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { TEAM_PATH } from "../api/team";
+import { reportCrash } from "../services/crash-reports";
+import { newId } from "../services/ids";
+import { uploadFile } from "../services/upload";
+import { openDeviceStore } from "../storage/device-store";
+import { removeKeptFile } from "../storage/files";
+import { ENTITY_NAMES } from "./describe";
+import { createOutbox } from "./outbox";
+import type { OutboxItem } from "./outbox-item";
+import { createReadCache, type ReadCache } from "./read-cache";
+import { fileReceipt } from "./receipts";
+import { createSender } from "./sender";
+import { networkStore, noticeStore, type Workspace } from "./state";
+
+const WHOLE_LISTS = [OPEN_JOBS_PATH, TEAM_PATH];
+const MOST_SHEETS_AHEAD = 60;
+
+/** The open jobs that this user is on, soonest first. Their sheets must open on site with no signal. */
+export function ownJobIds(cache: ReadCache, userId: string): string[] {
+  const jobs = cache.peek<Page<Job>>(OPEN_JOBS_PATH)?.items ?? [];
+  return jobs
+    .filter((job) => job.status !== "draft" && job.assigneeIds.includes(userId))
+    .sort((a, b) => (a.startAt ?? "").localeCompare(b.startAt ?? ""))
+    .slice(0, MOST_SHEETS_AHEAD)
+    .map((job) => job.id);
+}
+
+function noteClash({ id, change, jobName }: OutboxItem, receipt: Receipt): void {
+  if (!receipt?.editedBy) return;
+  const text = `${jobName}: this ${ENTITY_NAMES[change.entity]} was also edited by ${receipt.editedBy}. Your change replaced theirs.`;
+  noticeStore.setState(({ notices }) => ({ notices: [...notices, { id, jobId: change.jobId, text }] }));
+}
+
+export async function openWorkspace(
+  connection: Connection,
+  userId: string,
+  onUnauthorised: () => void,
+): Promise<Workspace> {
+  const device = await openDeviceStore();
+  const owner = `${userId} ${connection.serverUrl}`;
+  const outbox = createOutbox({ storage: device.outboxOf(owner), removeFile: removeKeptFile, newId });
+  const cache: ReadCache = createReadCache({
+    storage: device.cacheOf(owner),
+    read: (path) => (WHOLE_LISTS.includes(path) ? getWhole(path) : get(path)),
+    keptPaths: () => {
+      const unsentJobIds = outbox.store.getState().items.map(({ change }) => change.jobId);
+      const sheets = [...ownJobIds(cache, userId), ...unsentJobIds].map(jobPath);
+      return [...WHOLE_LISTS, closedJobsPath(), ALERTS_PATH, ...sheets];
+    },
+    onFault: reportCrash,
+  });
+  const sender = createSender({
+    outbox,
+    deliver: createCourier(connection, uploadFile),
+    isOnline: () => networkStore.getState().online,
+    async onSent(item, receipt) {
+      await fileReceipt(cache, item.change, receipt);
+      noteClash(item, receipt);
+    },
+    onAnswered: () => cache.invalidate(),
+    onUnauthorised,
+    onFault: reportCrash,
+  });
+  await Promise.all([outbox.load(), cache.load().catch(() => cache.clear())]);
+  return { owner, connection, cache, outbox, sender };
+}

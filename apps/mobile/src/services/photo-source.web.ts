@@ -1,0 +1,39 @@
+import type { Photo } from "@concrete/domain";
+import type { ImageSource } from "expo-image";
+import { useEffect, useState } from "react";
+
+import { photoFileOf } from "../api/changes";
+import { getBytes } from "../api/client";
+import { photoFilePath, type PhotoSize } from "../api/jobs";
+import { useConnection } from "../hooks/useConnection";
+import { keptBlob } from "../storage/files.web";
+
+/** An `img` element cannot send the token, so the bytes are fetched and shown from memory. */
+export function usePhotoSource(
+  { id, jobId, storagePath }: Pick<Photo, "id" | "jobId" | "storagePath">,
+  size: PhotoSize = "thumb",
+): ImageSource | null {
+  const { online } = useConnection();
+  const path = photoFilePath({ id, jobId }, size);
+  const [loaded, setLoaded] = useState<{ path: string; source: { uri: string } } | null>(null);
+  const isLoaded = loaded?.path === path;
+
+  useEffect(() => {
+    if (isLoaded || (storagePath && !online)) return undefined;
+    let isCurrent = true;
+    const reading = storagePath
+      ? getBytes(path).then((bytes) => new Blob([bytes], { type: "image/jpeg" }))
+      : keptBlob(photoFileOf(id));
+    reading.then(
+      (blob) => isCurrent && setLoaded({ path, source: { uri: URL.createObjectURL(blob) } }),
+      () => undefined,
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [id, isLoaded, online, path, storagePath]);
+
+  useEffect(() => (loaded ? () => URL.revokeObjectURL(loaded.source.uri) : undefined), [loaded]);
+
+  return isLoaded ? loaded.source : null;
+}

@@ -1,0 +1,37 @@
+import { browserDatabase, FLUSHED } from "./browser-database";
+import type { DeviceStore } from "./device-store-types";
+
+export async function openDeviceStore(): Promise<DeviceStore> {
+  const db = await browserDatabase();
+  return {
+    readSetting: async <T>(name: string) => ((await db.get("settings", name)) ?? null) as T | null,
+    async writeSetting(name, value) {
+      await db.put("settings", value, name);
+    },
+    outboxOf: (owner) => ({
+      list: async () => (await db.getAllFromIndex("unsent", "owner", owner)).map(({ item }) => item),
+      async append(item) {
+        const { store, done } = db.transaction("unsent", "readwrite", FLUSHED);
+        await Promise.all([store.add({ owner, item }), done]);
+      },
+      async replace(item) {
+        const { store, done } = db.transaction("unsent", "readwrite");
+        const row = await store.index("id").openCursor(item.id);
+        await Promise.all([row?.update({ owner, item }), done]);
+      },
+      async remove(id) {
+        const key = await db.getKeyFromIndex("unsent", "id", id);
+        if (key !== undefined) await db.delete("unsent", key);
+      },
+    }),
+    cacheOf: (owner) => ({
+      list: () => db.getAllFromIndex("answers", "owner", owner),
+      async put(answer) {
+        await db.put("answers", { ...answer, owner });
+      },
+      remove: (path) => db.delete("answers", [owner, path]),
+      // An array sorts after every string, so this range is all of the owner's paths.
+      clear: () => db.delete("answers", IDBKeyRange.bound([owner], [owner, []])),
+    }),
+  };
+}
