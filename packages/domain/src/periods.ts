@@ -59,8 +59,7 @@ export function presetRange(preset: RangePreset, today: Day, financialYearStartM
   }
 }
 
-/** For a day that picks a week or bounds a range. */
-export function dayProblems(field: string, day: unknown): Problem[] {
+function dayProblems(field: string, day: unknown): Problem[] {
   if (!isDay(day)) return [{ field, message: "Give a real date, written as YYYY-MM-DD." }];
   if (day >= LIMITS.firstDay && day <= LIMITS.lastDay) return [];
   const years = `${LIMITS.firstDay.slice(0, 4)} to ${LIMITS.lastDay.slice(0, 4)}`;
