@@ -63,6 +63,7 @@ CREATE TABLE "alerts" (
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
+	"request" text NOT NULL,
 	"answer" json,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
@@ -81,7 +82,6 @@ CREATE TABLE "material_orders" (
 	"quantity" double precision NOT NULL,
 	"unit" "unit" NOT NULL,
 	"delivery_at" timestamp (3) with time zone NOT NULL,
-	"delivery_set_at" timestamp (3) with time zone,
 	"status" "order_status" NOT NULL,
 	"is_concrete" boolean NOT NULL
 );

@@ -2,8 +2,8 @@
 import { sql } from "drizzle-orm";
 import { bigint, date, doublePrecision, jsonb, timestamp, uuid } from "drizzle-orm/pg-core";
 
-/** Who last changed each field of a row, and when (ISO 8601). */
-export type FieldEdits = Partial<Record<string, { by: string; at: string }>>;
+/** For each field of a row, when each user last changed it (ISO 8601, by user id). */
+export type FieldEdits = Partial<Record<string, Record<string, string>>>;
 
 export const recordId = () => uuid("id").primaryKey().defaultRandom();
 export const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 });

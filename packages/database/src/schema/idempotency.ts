@@ -9,6 +9,8 @@ export const idempotencyKeys = pgTable(
   {
     userId: userLink("user_id"),
     key: text("key").notNull(),
+    /** The method and path that first used the key. */
+    request: text("request").notNull(),
     answer: json("answer").$type<{ value: unknown }>(),
     createdAt: instant("created_at").notNull(),
   },

@@ -74,8 +74,6 @@ export const materialOrders = pgTable(
     quantity: doublePrecision("quantity").notNull(),
     unit: unitEnum("unit").notNull(),
     deliveryAt: instant("delivery_at").notNull(),
-    /** When `deliveryAt` was last set, if not at creation. Under 24 hours' notice gets no reminder. */
-    deliverySetAt: instant("delivery_set_at"),
     status: orderStatusEnum("status").notNull(),
     isConcrete: boolean("is_concrete").notNull(),
   },

@@ -1,0 +1,49 @@
+/** Who may see a job, and when it may change. */
+import { type JobRow, jobs, type Queryable, users } from "@concrete/database";
+import { isClosed, type Problem, STATUS_LABELS } from "@concrete/domain";
+import { and, arrayContains, eq, inArray, ne, type SQL, sql } from "drizzle-orm";
+import type { Caller } from "./caller.js";
+import { refuse } from "./errors.js";
+
+/** Managers see their company's jobs. Anyone else sees only those that they are on, and no drafts. */
+export function visibleTo(caller: Caller): SQL {
+  const inCompany = eq(jobs.companyId, caller.companyId);
+  if (caller.role === "manager") return inCompany;
+  return sql`(${inCompany} and ${ne(jobs.status, "draft")} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
+}
+
+/** One answer for a missing job and a hidden one, so that ids give nothing away. */
+export function refuseUnseenJob(): never {
+  return refuse(404, "That job was not found, or you are not on its crew.");
+}
+
+export async function findVisibleJob(db: Queryable, caller: Caller, id: string): Promise<JobRow> {
+  const [job] = await db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.id, id), visibleTo(caller)));
+  return job ?? refuseUnseenJob();
+}
+
+export function requireEditable(job: JobRow): void {
+  if (!isClosed(job.status)) return;
+  refuse(409, `This job is ${STATUS_LABELS[job.status].toLowerCase()}, so it can no longer be changed.`);
+}
+
+/** People who are being added to a crew must be active members of the company. */
+export async function newCrewProblems(
+  db: Queryable,
+  companyId: string,
+  userIds: string[],
+  field = "assigneeIds",
+): Promise<Problem[]> {
+  if (userIds.length === 0) return [];
+  const members = await db
+    .select({ name: users.name, active: users.active })
+    .from(users)
+    .where(and(eq(users.companyId, companyId), inArray(users.id, userIds)));
+  if (members.length < userIds.length) return [{ field, message: "Choose the crew from your own team." }];
+  return members
+    .filter((member) => !member.active)
+    .map(({ name }) => ({ field, message: `${name} is deactivated, so cannot be put on a job.` }));
+}

@@ -1,0 +1,86 @@
+/** Turns rows into the records that the API sends. Each field is named, so no column leaks by accident. */
+import type { JobRow, MeasurementRow, OrderRow, PhotoRow, SignOffRow, TaskRow } from "@concrete/database";
+import {
+  centsToMoney,
+  type Instant,
+  type Job,
+  jobRef,
+  type MaterialOrder,
+  measure,
+  type Measurement,
+  type Photo,
+  type Role,
+  type SignOff,
+  type Task,
+  toInstant,
+} from "@concrete/domain";
+
+type ItemStamps = "id" | "jobId" | "createdBy" | "createdAt" | "updatedAt";
+
+function instantOrNull(date: Date | null): Instant | null {
+  return date && toInstant(date);
+}
+
+function stampsOf(row: Pick<TaskRow, ItemStamps>): Pick<Task, ItemStamps> {
+  const { id, jobId, createdBy } = row;
+  return { id, jobId, createdBy, createdAt: toInstant(row.createdAt), updatedAt: toInstant(row.updatedAt) };
+}
+
+export function toJobRecord(row: JobRow, role: Role): Job {
+  return {
+    id: row.id,
+    ref: jobRef(row.number),
+    status: row.status,
+    jobType: row.jobType,
+    client: row.client,
+    clientRef: row.clientRef,
+    address: row.address,
+    suburb: row.suburb,
+    lat: row.lat,
+    lng: row.lng,
+    startAt: instantOrNull(row.startAt),
+    endAt: instantOrNull(row.endAt),
+    ...(role === "manager" && { quotedPrice: centsToMoney(row.priceCents) }),
+    notes: row.notes,
+    assigneeIds: row.assigneeIds,
+    openTaskAssigneeIds: row.openTaskAssigneeIds,
+    createdBy: row.createdBy,
+    createdAt: toInstant(row.createdAt),
+    updatedAt: toInstant(row.updatedAt),
+  };
+}
+
+export function toTaskRecord(row: TaskRow): Task {
+  const { title, assigneeId, done, dueAt, doneAt } = row;
+  return {
+    ...stampsOf(row),
+    title,
+    assigneeId,
+    done,
+    dueAt: instantOrNull(dueAt),
+    doneAt: instantOrNull(doneAt),
+  };
+}
+
+export function toMeasurementRecord(row: MeasurementRow): Measurement {
+  const { label, shape, lengthM, widthM, depthM, wastePct, bulking } = row;
+  return { ...stampsOf(row), label, shape, lengthM, widthM, depthM, wastePct, bulking, ...measure(row) };
+}
+
+export function toPhotoRecord(row: PhotoRow): Photo {
+  const { stage, caption, lat, lng, storagePath } = row;
+  const times = { takenAt: toInstant(row.takenAt), receivedAt: toInstant(row.createdAt) };
+  return { ...stampsOf(row), stage, caption, lat, lng, storagePath, uploadState: "done", ...times };
+}
+
+export function toOrderRecord(row: OrderRow): MaterialOrder {
+  const { supplier, material, quantity, unit, status, isConcrete } = row;
+  const deliveryAt = toInstant(row.deliveryAt);
+  return { ...stampsOf(row), supplier, material, quantity, unit, status, isConcrete, deliveryAt };
+}
+
+export function toSignOffRecord(row: SignOffRow): SignOff {
+  const { id, jobId, checklist, signedBy, lat, lng } = row;
+  const times = { signedAt: toInstant(row.signedAt), receivedAt: toInstant(row.receivedAt) };
+  return { id, jobId, checklist, signedBy, lat, lng, ...times };
+}

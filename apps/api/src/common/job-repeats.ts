@@ -1,0 +1,42 @@
+/** Idempotency keys: a repeated write gets its first answer and changes nothing. */
+import { idempotencyKeys, type Queryable, type Tx } from "@concrete/database";
+import { and, eq, type SQL } from "drizzle-orm";
+import { refuse } from "./errors.js";
+import type { Writer } from "./job-writer.js";
+
+export interface FirstAnswer<T> {
+  value: T;
+}
+
+function rowOf(userId: string, key: string): SQL | undefined {
+  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+}
+
+export async function findFirstAnswer<T>(
+  db: Queryable,
+  { caller, key, request }: Writer,
+): Promise<FirstAnswer<T> | null> {
+  if (key === null) return null;
+  const [first] = await db.select().from(idempotencyKeys).where(rowOf(caller.id, key));
+  if (!first) return null;
+  // Answering with another request's record would tell the sender that this one was saved.
+  if (first.request !== request) refuse(409, "That Idempotency-Key was already used for another request.");
+  return first.answer as FirstAnswer<T>;
+}
+
+/** Null when the key is new. A twin that is still in flight makes the insert wait for its outcome. */
+export async function claimKey<T>(tx: Tx, writer: Writer, now: Date): Promise<FirstAnswer<T> | null> {
+  const { caller, key, request } = writer;
+  if (key === null) return null;
+  const claimed = await tx
+    .insert(idempotencyKeys)
+    .values({ userId: caller.id, key, request, createdAt: now })
+    .onConflictDoNothing()
+    .returning({ key: idempotencyKeys.key });
+  return claimed.length > 0 ? null : findFirstAnswer<T>(tx, writer);
+}
+
+export async function keepAnswer(tx: Tx, { caller, key }: Writer, value: unknown): Promise<void> {
+  if (key === null) return;
+  await tx.update(idempotencyKeys).set({ answer: { value } }).where(rowOf(caller.id, key));
+}

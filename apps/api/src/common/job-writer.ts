@@ -1,0 +1,25 @@
+import type { IncomingMessage } from "node:http";
+import { LIMITS } from "@concrete/domain";
+import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
+import type { Caller } from "./caller.js";
+import { refuse } from "./errors.js";
+
+/** Who is writing, and what marks their request as a repeat. */
+export interface Writer {
+  caller: Caller;
+  /** The Idempotency-Key header. */
+  key: string | null;
+  /** The method and path. */
+  request: string;
+}
+
+export const CurrentWriter = createParamDecorator((_: unknown, context: ExecutionContext): Writer => {
+  const { user, headers, method, url } = context
+    .switchToHttp()
+    .getRequest<IncomingMessage & { user: Caller }>();
+  const key = String(headers["idempotency-key"] ?? "");
+  if (key.length > LIMITS.textLength) {
+    refuse(400, `An Idempotency-Key can have at most ${LIMITS.textLength} characters.`);
+  }
+  return { caller: user, key: key || null, request: `${method} ${url?.split("?")[0]}` };
+});

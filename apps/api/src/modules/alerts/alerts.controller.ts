@@ -1,0 +1,24 @@
+import type { Alert, AlertPage } from "@concrete/domain";
+import { Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { IdParam } from "../../common/id-param.js";
+import { PageQuery } from "../../common/paging.js";
+import { AlertsService } from "./alerts.service.js";
+
+@Controller("alerts")
+@Allow("member")
+export class AlertsController {
+  constructor(private readonly alerts: AlertsService) {}
+
+  @Get()
+  list(@CurrentCaller() caller: Caller, @Query() query: PageQuery): Promise<AlertPage> {
+    return this.alerts.list(caller, query);
+  }
+
+  @Post(":id/read")
+  @HttpCode(200)
+  markRead(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Alert> {
+    return this.alerts.markRead(caller, id);
+  }
+}

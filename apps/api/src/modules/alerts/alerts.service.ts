@@ -1,0 +1,49 @@
+import { type AlertRow, alerts } from "@concrete/database";
+import { type Alert, type AlertPage, toInstant } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { and, count, desc, eq, lt, not } from "drizzle-orm";
+import type { Caller } from "../../common/caller.js";
+import { refuse } from "../../common/errors.js";
+import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+
+function toAlertRecord({ id, userId, jobId, kind, text, sentAt, read, reminderForOrderId }: AlertRow): Alert {
+  return { id, userId, jobId, kind, text, sentAt: toInstant(sentAt), read, reminderForOrderId };
+}
+
+@Injectable()
+export class AlertsService {
+  constructor(private readonly database: DatabaseService) {}
+
+  /** Newest first. The unread figures cover every page. */
+  async list(caller: Caller, { cursor, limit }: PageQuery): Promise<AlertPage> {
+    const { db } = this.database;
+    const after = readCursor(cursor, isCount);
+    const own = eq(alerts.userId, caller.id);
+    const rows = await db
+      .select()
+      .from(alerts)
+      .where(and(own, after ? lt(alerts.seq, after[0]) : undefined))
+      .orderBy(desc(alerts.seq))
+      .limit(limit + 1);
+    const unread = await db
+      .select({ jobId: alerts.jobId, total: count() })
+      .from(alerts)
+      .where(and(own, not(alerts.read)))
+      .groupBy(alerts.jobId);
+    return {
+      ...toPage(rows, limit, (row) => [row.seq], toAlertRecord),
+      unreadCount: unread.reduce((sum, { total }) => sum + total, 0),
+      unreadJobIds: unread.flatMap(({ jobId }) => jobId ?? []),
+    };
+  }
+
+  async markRead(caller: Caller, id: string): Promise<Alert> {
+    const [alert] = await this.database.db
+      .update(alerts)
+      .set({ read: true })
+      .where(and(eq(alerts.id, id), eq(alerts.userId, caller.id)))
+      .returning();
+    return toAlertRecord(alert ?? refuse(404, "That alert was not found."));
+  }
+}

@@ -1,0 +1,135 @@
+import { jobs, materialOrders, measurements, photos, signOffs, tasks } from "@concrete/database";
+import {
+  clientKey,
+  CLOSED_STATUSES,
+  type Job,
+  type JobSheet,
+  type Page,
+  type Suggestions,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import {
+  and,
+  arrayContains,
+  desc,
+  eq,
+  ilike,
+  inArray,
+  like,
+  lt,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
+import type { Caller } from "../../common/caller.js";
+import { findVisibleJob, visibleTo } from "../../common/job-access.js";
+import {
+  toJobRecord,
+  toMeasurementRecord,
+  toOrderRecord,
+  toPhotoRecord,
+  toSignOffRecord,
+  toTaskRecord,
+} from "../../common/job-records.js";
+import { listItems } from "../../common/job-rows.js";
+import { isCount, readCursor, toPage } from "../../common/paging.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import type { JobListQuery } from "./dto/job.dto.js";
+
+const MOST_SUGGESTIONS = 500;
+
+function hasStatus(status: NonNullable<JobListQuery["status"]>): SQL {
+  if (status === "open") return notInArray(jobs.status, [...CLOSED_STATUSES]);
+  return status === "closed" ? inArray(jobs.status, CLOSED_STATUSES) : eq(jobs.status, status);
+}
+
+/** A LIKE pattern in which the user's own % and _ are plain characters. */
+function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+}
+
+function matches(text: string): SQL | undefined {
+  const pattern = containing(text);
+  return or(
+    sql`'J-' || to_char(${jobs.number}, 'FM9999990000') ilike ${pattern}`,
+    like(jobs.clientKey, containing(clientKey(text))),
+    ...[jobs.clientRef, jobs.address, jobs.suburb].map((column) => ilike(column, pattern)),
+  );
+}
+
+/** Crew are on all of their jobs, so theirs narrows to those with an undone task of their own. */
+function belongsTo(caller: Caller): SQL {
+  return arrayContains(caller.role === "manager" ? jobs.assigneeIds : jobs.openTaskAssigneeIds, [caller.id]);
+}
+
+/** Reads jobs. */
+@Injectable()
+export class JobLookupService {
+  constructor(private readonly database: DatabaseService) {}
+
+  async list(caller: Caller, { status, q, mine, cursor, limit }: JobListQuery): Promise<Page<Job>> {
+    const after = readCursor(cursor, isCount);
+    const rows = await this.database.db
+      .select()
+      .from(jobs)
+      .where(
+        and(
+          visibleTo(caller),
+          status && hasStatus(status),
+          q ? matches(q) : undefined,
+          mine ? belongsTo(caller) : undefined,
+          after ? lt(jobs.number, after[0]) : undefined,
+        ),
+      )
+      .orderBy(desc(jobs.number))
+      .limit(limit + 1);
+    return toPage(
+      rows,
+      limit,
+      (row) => [row.number],
+      (row) => toJobRecord(row, caller.role),
+    );
+  }
+
+  /** One snapshot, so that a sheet never shows a sign-off on a job that is still in progress. */
+  sheet(caller: Caller, id: string): Promise<JobSheet> {
+    return this.database.db.transaction(
+      async (tx) => {
+        const job = await findVisibleJob(tx, caller, id);
+        const [signOff] = await tx.select().from(signOffs).where(eq(signOffs.jobId, id));
+        return {
+          ...toJobRecord(job, caller.role),
+          tasks: (await listItems(tx, tasks, id)).map(toTaskRecord),
+          measurements: (await listItems(tx, measurements, id)).map(toMeasurementRecord),
+          photos: (await listItems(tx, photos, id)).map(toPhotoRecord),
+          materials: (await listItems(tx, materialOrders, id)).map(toOrderRecord),
+          signOff: signOff ? toSignOffRecord(signOff) : null,
+        };
+      },
+      { isolationLevel: "repeatable read", accessMode: "read only" },
+    );
+  }
+
+  /** Each name once, in its latest spelling, most recently used first. */
+  async suggestions(caller: Caller): Promise<Suggestions> {
+    const { db } = this.database;
+    const clients = await db
+      .select({ name: sql<string>`(array_agg(${jobs.client} order by ${jobs.number} desc))[1]` })
+      .from(jobs)
+      .where(visibleTo(caller))
+      .groupBy(jobs.clientKey)
+      .orderBy(sql`max(${jobs.number}) desc`)
+      .limit(MOST_SUGGESTIONS);
+    const { supplier, seq } = materialOrders;
+    const suppliers = await db
+      .select({ name: sql<string>`(array_agg(${supplier} order by ${seq} desc))[1]` })
+      .from(materialOrders)
+      .innerJoin(jobs, eq(jobs.id, materialOrders.jobId))
+      .where(visibleTo(caller))
+      .groupBy(sql`lower(${supplier})`)
+      .orderBy(sql`max(${seq}) desc`)
+      .limit(MOST_SUGGESTIONS);
+    return { clients: clients.map(({ name }) => name), suppliers: suppliers.map(({ name }) => name) };
+  }
+}

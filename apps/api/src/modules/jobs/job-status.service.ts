@@ -1,0 +1,88 @@
+import { type JobRow, jobs, photos, signOffs, tasks } from "@concrete/database";
+import {
+  commandRefusal,
+  type Job,
+  JOB_COMMANDS,
+  type JobCommand,
+  placeProblems,
+  schedulingProblems,
+  type SignOff,
+  signOffProblems,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { refuse, requireValid } from "../../common/errors.js";
+import { alertPeople, assignmentText, jobTitle } from "../../common/job-alerts.js";
+import { toJobRecord, toSignOffRecord } from "../../common/job-records.js";
+import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
+import { deviceTime } from "../../common/job-times.js";
+import type { Writer } from "../../common/job-writer.js";
+import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import type { SignOffDto } from "./dto/sign-off.dto.js";
+
+function moveStatus(write: JobWrite, job: JobRow, command: JobCommand): Promise<JobRow> {
+  const refusal = commandRefusal(command, job.status);
+  if (refusal) refuse(409, refusal);
+  return saveChanges(write, jobs, job, { status: JOB_COMMANDS[command].to });
+}
+
+/** The commands that move a job from one status to the next. */
+@Injectable()
+export class JobStatusService {
+  constructor(private readonly writes: JobWrites) {}
+
+  schedule(writer: Writer, id: string): Promise<Job> {
+    return this.command(writer, id, "schedule", async (write, job) => {
+      const scheduled = await moveStatus(write, job, "schedule");
+      requireValid(schedulingProblems(scheduled), 409);
+      await alertPeople(write, scheduled, "assignment", assignmentText(write, scheduled));
+      return scheduled;
+    });
+  }
+
+  start(writer: Writer, id: string): Promise<Job> {
+    return this.command(writer, id, "start", (write, job) => moveStatus(write, job, "start"));
+  }
+
+  cancel(writer: Writer, id: string): Promise<Job> {
+    return this.command(writer, id, "cancel", async (write, job) => {
+      const cancelled = await moveStatus(write, job, "cancel");
+      // Judged on the job as it was, so that a crew never hears of a cancelled draft.
+      await alertPeople(write, job, "assignment", `${jobTitle(job)} is cancelled.`);
+      return cancelled;
+    });
+  }
+
+  signOff(
+    writer: Writer,
+    jobId: string,
+    { checklist = {}, signedAt, ...sent }: SignOffDto,
+  ): Promise<SignOff> {
+    return this.writes.toJob(writer, jobId, async (write, job) => {
+      const { tx, caller, now } = write;
+      await moveStatus(write, job, "sign-off");
+      requireValid(placeProblems(sent));
+      const held = { tasks: await listItems(tx, tasks, jobId), photos: await listItems(tx, photos, jobId) };
+      requireValid(signOffProblems(held), 409);
+      const stamp = { signedBy: caller.id, signedAt: deviceTime(signedAt, now), receivedAt: now };
+      const rows = await tx
+        .insert(signOffs)
+        .values({ ...sent, ...stamp, jobId, checklist })
+        .onConflictDoNothing()
+        .returning();
+      return toSignOffRecord(insertedRow(rows));
+    });
+  }
+
+  /** Succeeds and changes nothing when the job already has the command's status: two workers may both tap Start. */
+  private command(
+    writer: Writer,
+    id: string,
+    command: JobCommand,
+    move: (write: JobWrite, job: JobRow) => Promise<JobRow>,
+  ): Promise<Job> {
+    return this.writes.toJob(writer, id, async (write, job) => {
+      const isDone = job.status === JOB_COMMANDS[command].to;
+      return toJobRecord(isDone ? job : await move(write, job), write.caller.role);
+    });
+  }
+}

@@ -1,0 +1,88 @@
+import type { Job, JobSheet, Page, Patched, SignOff, Suggestions } from "@concrete/domain";
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { IdParam } from "../../common/id-param.js";
+import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { JobListQuery, JobPatchDto, NewJobDto } from "./dto/job.dto.js";
+import { SignOffDto } from "./dto/sign-off.dto.js";
+import { JobLookupService } from "./job-lookup.service.js";
+import { JobStatusService } from "./job-status.service.js";
+import { JobsService } from "./jobs.service.js";
+
+@Controller()
+export class JobsController {
+  constructor(
+    private readonly jobs: JobsService,
+    private readonly lookup: JobLookupService,
+    private readonly status: JobStatusService,
+  ) {}
+
+  @Get("jobs")
+  @Allow("member")
+  list(@CurrentCaller() caller: Caller, @Query() query: JobListQuery): Promise<Page<Job>> {
+    return this.lookup.list(caller, query);
+  }
+
+  @Get("jobs/:id")
+  @Allow("member")
+  sheet(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<JobSheet> {
+    return this.lookup.sheet(caller, id);
+  }
+
+  @Get("suggestions")
+  @Allow("manager")
+  suggestions(@CurrentCaller() caller: Caller): Promise<Suggestions> {
+    return this.lookup.suggestions(caller);
+  }
+
+  @Post("jobs")
+  @Allow("manager")
+  create(@CurrentWriter() writer: Writer, @Body() dto: NewJobDto): Promise<Job> {
+    return this.jobs.create(writer, dto);
+  }
+
+  @Patch("jobs/:id")
+  @Allow("manager")
+  update(
+    @CurrentWriter() writer: Writer,
+    @IdParam() id: string,
+    @Body() dto: JobPatchDto,
+  ): Promise<Patched<Job>> {
+    return this.jobs.update(writer, id, dto);
+  }
+
+  @Delete("jobs/:id")
+  @Allow("manager")
+  @HttpCode(204)
+  remove(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<void> {
+    return this.jobs.remove(writer, id);
+  }
+
+  @Post("jobs/:id/schedule")
+  @Allow("manager")
+  @HttpCode(200)
+  schedule(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+    return this.status.schedule(writer, id);
+  }
+
+  @Post("jobs/:id/start")
+  @Allow("member")
+  @HttpCode(200)
+  start(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+    return this.status.start(writer, id);
+  }
+
+  @Post("jobs/:id/cancel")
+  @Allow("manager")
+  @HttpCode(200)
+  cancel(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+    return this.status.cancel(writer, id);
+  }
+
+  @Post("jobs/:id/sign-off")
+  @Allow("member")
+  signOff(@CurrentWriter() writer: Writer, @IdParam() id: string, @Body() dto: SignOffDto): Promise<SignOff> {
+    return this.status.signOff(writer, id, dto);
+  }
+}

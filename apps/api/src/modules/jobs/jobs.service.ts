@@ -1,0 +1,100 @@
+import { jobCounters, type JobRow, jobs, photos } from "@concrete/database";
+import { isClosed, isOpen, type Job, jobFigures, type Patched, schedulingProblems } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { eq, sql } from "drizzle-orm";
+import { refuse, requireValid } from "../../common/errors.js";
+import { findVisibleJob, requireEditable } from "../../common/job-access.js";
+import { alertPlanChange } from "../../common/job-alerts.js";
+import { refreshJobFigures } from "../../common/job-figures.js";
+import { handOverTasks } from "../../common/job-handover.js";
+import { toJobRecord } from "../../common/job-records.js";
+import { insertedRow, listItems, overwrittenEditor, saveChanges } from "../../common/job-rows.js";
+import type { Writer } from "../../common/job-writer.js";
+import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { PhotoFiles } from "../photos/photo-files.js";
+import type { JobChangesDto, JobPatchDto, NewJobDto } from "./dto/job.dto.js";
+import { BLANK_JOB, mergeJob, sentColumns } from "./job-columns.js";
+
+const NO_CHILDREN = { signedAt: null, measurements: [], orders: [], photoStages: [] };
+
+async function takeJobNumber({ tx, company }: JobWrite): Promise<number> {
+  const counters = await tx
+    .insert(jobCounters)
+    .values({ companyId: company.id, lastNumber: 1 })
+    .onConflictDoUpdate({
+      target: jobCounters.companyId,
+      set: { lastNumber: sql`${jobCounters.lastNumber} + 1` },
+    })
+    .returning();
+  return insertedRow(counters).lastNumber;
+}
+
+/** When exactly one person leaves and one joins, the newcomer takes over the undone tasks. */
+async function followSwap(write: JobWrite, before: JobRow, after: JobRow): Promise<JobRow> {
+  const [from, ...alsoLeft] = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
+  const [to, ...alsoJoined] = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
+  if (!from || !to || alsoLeft.length > 0 || alsoJoined.length > 0) return after;
+  await handOverTasks(write, after.id, from, to);
+  await refreshJobFigures(write.tx, write.company, [after.id]);
+  return findVisibleJob(write.tx, write.caller, after.id);
+}
+
+async function editJob(write: JobWrite, job: JobRow, changes: JobChangesDto): Promise<JobRow> {
+  if (Object.keys(changes).some((field) => field !== "notes")) requireEditable(job);
+  const merged = await mergeJob(write, job, changes);
+  if (isOpen(job.status)) requireValid(schedulingProblems(merged), 409);
+  const saved = await saveChanges(write, jobs, job, merged);
+  if (isClosed(job.status)) return saved;
+  await alertPlanChange(write, job, saved);
+  return followSwap(write, job, saved);
+}
+
+/** Creates, edits and deletes jobs. */
+@Injectable()
+export class JobsService {
+  constructor(
+    private readonly writes: JobWrites,
+    private readonly files: PhotoFiles,
+  ) {}
+
+  create(writer: Writer, { id, ...sent }: NewJobDto): Promise<Job> {
+    return this.writes.toJobs(writer, { jobIds: [] }, async (write) => {
+      const { tx, caller, company, now } = write;
+      const columns = { ...(await mergeJob(write, BLANK_JOB, sent)), createdAt: now };
+      const rows = await tx
+        .insert(jobs)
+        .values({
+          ...columns,
+          ...jobFigures({ ...columns, ...NO_CHILDREN }, company),
+          id,
+          companyId: company.id,
+          number: await takeJobNumber(write),
+          status: "draft",
+          createdBy: caller.id,
+          updatedAt: now,
+        })
+        .onConflictDoNothing()
+        .returning();
+      return toJobRecord(insertedRow(rows), caller.role);
+    });
+  }
+
+  update(writer: Writer, id: string, { changes, updatedAt }: JobPatchDto): Promise<Patched<Job>> {
+    return this.writes.toJob(writer, id, async (write, job) => ({
+      ...toJobRecord(await editJob(write, job, changes), write.caller.role),
+      editedBy: await overwrittenEditor(write, job, sentColumns(changes), updatedAt),
+    }));
+  }
+
+  async remove(writer: Writer, id: string): Promise<void> {
+    const storagePaths = await this.writes.toEditableJob(writer, id, async ({ tx }, job) => {
+      if (job.status !== "draft") {
+        refuse(409, "Only a draft can be deleted. Cancel this job instead, which keeps its records.");
+      }
+      const held = await listItems(tx, photos, id);
+      await tx.delete(jobs).where(eq(jobs.id, id));
+      return held.map((photo) => photo.storagePath);
+    });
+    for (const path of storagePaths) await this.files.discard(path);
+  }
+}

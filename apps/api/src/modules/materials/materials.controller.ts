@@ -1,0 +1,42 @@
+import type { MaterialOrder, Patched } from "@concrete/domain";
+import { Body, Controller, Delete, HttpCode, Patch, Post } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { IdParam } from "../../common/id-param.js";
+import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { NewOrderDto, OrderPatchDto } from "./dto/order.dto.js";
+import { MaterialsService } from "./materials.service.js";
+
+@Controller("jobs/:jobId/materials")
+@Allow("manager")
+export class MaterialsController {
+  constructor(private readonly materials: MaterialsService) {}
+
+  @Post()
+  create(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @Body() dto: NewOrderDto,
+  ): Promise<MaterialOrder> {
+    return this.materials.create(writer, jobId, dto);
+  }
+
+  @Patch(":id")
+  update(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+    @Body() dto: OrderPatchDto,
+  ): Promise<Patched<MaterialOrder>> {
+    return this.materials.update(writer, jobId, id, dto);
+  }
+
+  @Delete(":id")
+  @HttpCode(204)
+  remove(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.materials.remove(writer, jobId, id);
+  }
+}

@@ -1,0 +1,81 @@
+import { type JobRow, materialOrders, type OrderRow } from "@concrete/database";
+import {
+  AWAITED_ORDER_STATUSES,
+  capitalise,
+  isOneOf,
+  type MaterialOrder,
+  orderProblems,
+  type Patched,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { requireValid } from "../../common/errors.js";
+import { alertPeople } from "../../common/job-alerts.js";
+import { toOrderRecord } from "../../common/job-records.js";
+import {
+  addItem,
+  changedFields,
+  findItem,
+  overwrittenEditor,
+  removeItem,
+  saveChanges,
+} from "../../common/job-rows.js";
+import { toDate } from "../../common/job-times.js";
+import type { Writer } from "../../common/job-writer.js";
+import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import type { NewOrderDto, OrderPatchDto } from "./dto/order.dto.js";
+import { orderText } from "./order-text.js";
+
+async function alertCrew(write: JobWrite, job: JobRow, order: OrderRow, news: string): Promise<void> {
+  await alertPeople(write, job, "material", orderText(news, order, job, write.company.timeZone, write.now));
+}
+
+@Injectable()
+export class MaterialsService {
+  constructor(private readonly writes: JobWrites) {}
+
+  create(writer: Writer, jobId: string, dto: NewOrderDto): Promise<MaterialOrder> {
+    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+      requireValid(orderProblems(dto, write.now));
+      const order = await addItem(write, materialOrders, jobId, {
+        status: "ordered",
+        isConcrete: dto.unit === "m3",
+        ...dto,
+        deliveryAt: new Date(dto.deliveryAt),
+      });
+      await alertCrew(write, job, order, capitalise(order.status));
+      return toOrderRecord(order);
+    });
+  }
+
+  update(
+    writer: Writer,
+    jobId: string,
+    id: string,
+    { changes, updatedAt }: OrderPatchDto,
+  ): Promise<Patched<MaterialOrder>> {
+    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+      const order = await findItem(write.tx, materialOrders, jobId, id);
+      const columns = { ...changes, deliveryAt: toDate(changes.deliveryAt) };
+      const changed = changedFields(order, columns);
+      requireValid(orderProblems(columns, changed.includes("deliveryAt") ? write.now : undefined));
+      const saved = await saveChanges(write, materialOrders, order, columns);
+      if (changed.length > 0) {
+        await alertCrew(
+          write,
+          job,
+          saved,
+          changed.includes("status") ? capitalise(saved.status) : "Order changed",
+        );
+      }
+      return { ...toOrderRecord(saved), editedBy: await overwrittenEditor(write, order, changes, updatedAt) };
+    });
+  }
+
+  remove(writer: Writer, jobId: string, id: string): Promise<void> {
+    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+      const order = await findItem(write.tx, materialOrders, jobId, id);
+      await removeItem(write, materialOrders, order);
+      if (isOneOf(AWAITED_ORDER_STATUSES, order.status)) await alertCrew(write, job, order, "Order removed");
+    });
+  }
+}

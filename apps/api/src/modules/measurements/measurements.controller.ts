@@ -1,0 +1,42 @@
+import type { Measurement, Patched } from "@concrete/domain";
+import { Body, Controller, Delete, HttpCode, Patch, Post } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { IdParam } from "../../common/id-param.js";
+import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { NewMeasurementDto, MeasurementPatchDto } from "./dto/measurement.dto.js";
+import { MeasurementsService } from "./measurements.service.js";
+
+@Controller("jobs/:jobId/measurements")
+@Allow("member")
+export class MeasurementsController {
+  constructor(private readonly measurements: MeasurementsService) {}
+
+  @Post()
+  create(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @Body() dto: NewMeasurementDto,
+  ): Promise<Measurement> {
+    return this.measurements.create(writer, jobId, dto);
+  }
+
+  @Patch(":id")
+  update(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+    @Body() dto: MeasurementPatchDto,
+  ): Promise<Patched<Measurement>> {
+    return this.measurements.update(writer, jobId, id, dto);
+  }
+
+  @Delete(":id")
+  @HttpCode(204)
+  remove(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.measurements.remove(writer, jobId, id);
+  }
+}

@@ -1,0 +1,59 @@
+import { measurements } from "@concrete/database";
+import {
+  DEFAULT_BULKING,
+  type Measurement,
+  measurementProblems,
+  type Patched,
+  type Shape,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { requireValid } from "../../common/errors.js";
+import { toMeasurementRecord } from "../../common/job-records.js";
+import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
+import type { Writer } from "../../common/job-writer.js";
+import { JobWrites } from "../../common/job-writes.js";
+import type { MeasurementPatchDto, NewMeasurementDto } from "./dto/measurement.dto.js";
+
+/** The bulking when none is sent. */
+function impliedBulking(shape: Shape, current: number | null): number | null {
+  return shape === "excavation" ? (current ?? DEFAULT_BULKING) : null;
+}
+
+@Injectable()
+export class MeasurementsService {
+  constructor(private readonly writes: JobWrites) {}
+
+  create(writer: Writer, jobId: string, dto: NewMeasurementDto): Promise<Measurement> {
+    return this.writes.toEditableJob(writer, jobId, async (write) => {
+      const bulking = dto.bulking ?? impliedBulking(dto.shape, null);
+      const fields = { wastePct: write.caller.defaultWastePct, ...dto, bulking };
+      requireValid(measurementProblems(fields));
+      return toMeasurementRecord(await addItem(write, measurements, jobId, fields));
+    });
+  }
+
+  update(
+    writer: Writer,
+    jobId: string,
+    id: string,
+    { changes, updatedAt }: MeasurementPatchDto,
+  ): Promise<Patched<Measurement>> {
+    return this.writes.toEditableJob(writer, jobId, async (write) => {
+      const part = await findItem(write.tx, measurements, jobId, id);
+      const merged = { ...part, ...changes };
+      merged.bulking = changes.bulking ?? impliedBulking(merged.shape, merged.bulking);
+      requireValid(measurementProblems(merged));
+      const saved = await saveChanges(write, measurements, part, merged);
+      return {
+        ...toMeasurementRecord(saved),
+        editedBy: await overwrittenEditor(write, part, changes, updatedAt),
+      };
+    });
+  }
+
+  remove(writer: Writer, jobId: string, id: string): Promise<void> {
+    return this.writes.toEditableJob(writer, jobId, async (write) => {
+      await removeItem(write, measurements, await findItem(write.tx, measurements, jobId, id));
+    });
+  }
+}

@@ -1,0 +1,42 @@
+import type { Task, Patched } from "@concrete/domain";
+import { Body, Controller, Delete, HttpCode, Patch, Post } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { IdParam } from "../../common/id-param.js";
+import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
+import { TasksService } from "./tasks.service.js";
+
+@Controller("jobs/:jobId/tasks")
+@Allow("member")
+export class TasksController {
+  constructor(private readonly tasks: TasksService) {}
+
+  @Post()
+  create(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @Body() dto: NewTaskDto,
+  ): Promise<Task> {
+    return this.tasks.create(writer, jobId, dto);
+  }
+
+  @Patch(":id")
+  update(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+    @Body() dto: TaskPatchDto,
+  ): Promise<Patched<Task>> {
+    return this.tasks.update(writer, jobId, id, dto);
+  }
+
+  @Delete(":id")
+  @HttpCode(204)
+  remove(
+    @CurrentWriter() writer: Writer,
+    @IdParam("jobId") jobId: string,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.tasks.remove(writer, jobId, id);
+  }
+}
