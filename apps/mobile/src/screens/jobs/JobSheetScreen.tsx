@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { ConnectionStrip } from "../../components";
+import type { ScreenProps } from "../../navigation/routes";
+import { layout } from "./layout";
+import { JobSheetBody } from "./sheet/JobSheetBody";
+import { useLeave } from "./useLeave";
+
+export function JobSheetScreen({ jobId, section }: ScreenProps<"JobSheet">): ReactElement {
+  const leave = useLeave();
+  return (
+    <View style={layout.fill}>
+      <ConnectionStrip />
+      <JobSheetBody key={jobId} jobId={jobId} section={section} onDeleted={leave} />
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Instant, Place } from "@concrete/domain";
+import { Image } from "expo-image";
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { ActionButton, ButtonRow, FormPage, Notice, toast } from "../../components";
+import type { ShownSheet } from "../../hooks/useJobs";
+import { useSession } from "../../hooks/useSession";
+import type { ScreenProps } from "../../navigation/routes";
+import { savePhoto } from "../../offline/writes";
+import { successFeedback } from "../../services/haptics";
+import { newId } from "../../services/ids";
+import { pickPhoto, placeOfPhoto } from "../../services/picker";
+import { colors, radii } from "../../theme";
+import { attempt } from "./feedback";
+import { PhotoInputs, readPhoto, type TypedPhoto } from "./forms/PhotoInputs";
+import { useRecordForm } from "./forms/useRecordForm";
+import { lackingStages } from "./stages";
+import { useScreenTitle } from "./useScreenTitle";
+import { WithSheet } from "./WithSheet";
+import { useLeave } from "./useLeave";
+
+type Source = "camera" | "gallery";
+
+interface Capture {
+  uri: string;
+  takenAt: Instant;
+  /** Asked for at capture, while the caption is being typed. */
+  place: Promise<Place>;
+}
+
+const REFUSALS: Record<Source, { title: string; lines: string[] }> = {
+  camera: {
+    title: "The camera is not allowed",
+    lines: ["Choose from the gallery, or allow the camera in your phone's settings."],
+  },
+  gallery: {
+    title: "The gallery is not allowed",
+    lines: ["Take a photo, or allow photos in your phone's settings."],
+  },
+};
+
+function PhotoForm({ job }: { job: ShownSheet }): ReactElement {
+  const leave = useLeave();
+  const [nextStage = "finish"] = lackingStages(job, useSession().company.qaStages);
+  const [id] = useState(newId);
+  const [capture, setCapture] = useState<Capture | null>(null);
+  const [refused, setRefused] = useState<Source | null>(null);
+  const initial: TypedPhoto = { stage: nextStage, caption: "" };
+  const { form, busy, saving } = useRecordForm(initial, readPhoto);
+
+  const pick = (source: Source): Promise<boolean> =>
+    attempt(async () => {
+      const result = await pickPhoto(source);
+      setRefused(result.outcome === "refused" ? source : null);
+      if (result.outcome !== "picked") return;
+      form.clearErrors("root");
+      setCapture({ uri: result.photo.uri, takenAt: result.photo.takenAt, place: placeOfPhoto(result.photo) });
+    });
+
+  const save = saving(async (fields) => {
+    if (!capture) throw new Error("Take a photo or choose one first.");
+    const stamped = { ...fields, takenAt: capture.takenAt, ...(await capture.place) };
+    await savePhoto({ jobId: job.id, id, fields: stamped }, capture.uri);
+    successFeedback();
+    toast("Photo saved.");
+    leave();
+  });
+
+  return (
+    <FormPage
+      control={form.control}
+      unsaved={capture ? true : undefined}
+      footer={<ActionButton label="Save photo" busy={busy} onPress={save} />}
+    >
+      {refused && <Notice tone="warning" {...REFUSALS[refused]} />}
+      <ButtonRow>
+        <ActionButton
+          variant={capture || refused === "camera" ? "outline" : "primary"}
+          icon="camera"
+          label="Take photo"
+          onPress={() => pick("camera")}
+        />
+        <ActionButton
+          variant={refused === "camera" ? "primary" : "outline"}
+          icon="image"
+          label="From gallery"
+          onPress={() => pick("gallery")}
+        />
+      </ButtonRow>
+      {capture && (
+        <Image
+          source={{ uri: capture.uri }}
+          accessibilityLabel="The photo to save"
+          contentFit="contain"
+          style={styles.preview}
+        />
+      )}
+      <PhotoInputs control={form.control} />
+    </FormPage>
+  );
+}
+
+export function PhotoFormScreen({ jobId }: ScreenProps<"PhotoForm">): ReactElement {
+  useScreenTitle("New photo");
+  return <WithSheet jobId={jobId}>{(job) => <PhotoForm job={job} />}</WithSheet>;
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 260, borderRadius: radii.card, backgroundColor: colors.muted },
+});

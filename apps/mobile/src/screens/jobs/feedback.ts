@@ -1,0 +1,38 @@
+import { confirm, errorText, toast } from "../../components";
+import { errorFeedback, successFeedback } from "../../services/haptics";
+import type { PartChange } from "../../api/changes";
+import { ENTITY_NAMES } from "../../offline/describe";
+import { submitChange } from "../../offline/writes";
+
+export function announceSaved(words: string, outcome: "sent" | "queued"): void {
+  successFeedback();
+  toast(
+    outcome === "sent" ? `${words}.` : `${words} on this device, to be sent when the server is in reach.`,
+  );
+}
+
+/** For a button with no form to show a failure in. Resolves to whether the action worked. */
+export async function attempt(action: () => Promise<unknown>): Promise<boolean> {
+  try {
+    await action();
+    return true;
+  } catch (failure) {
+    errorFeedback();
+    toast(errorText(failure));
+    return false;
+  }
+}
+
+export async function confirmAndDelete(
+  entity: PartChange["entity"],
+  { id, jobId }: { id: string; jobId: string },
+  name: string,
+): Promise<boolean> {
+  const agreed = await confirm({
+    title: `Delete this ${ENTITY_NAMES[entity]}?`,
+    message: name,
+    confirmLabel: "Delete",
+    destructive: true,
+  });
+  return agreed && attempt(() => submitChange({ entity, op: "delete", jobId, id }));
+}

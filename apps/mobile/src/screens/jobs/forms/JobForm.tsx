@@ -1,0 +1,89 @@
+import { type Day, type JobFields, schedulingProblems } from "@concrete/domain";
+import { type ReactElement, useState } from "react";
+
+import { ActionButton, ButtonRow, FormPage } from "../../../components";
+import type { ShownSheet } from "../../../hooks/useJobs";
+import { useSession } from "../../../hooks/useSession";
+import { changedFields, submitChange } from "../../../offline/writes";
+import { newId } from "../../../services/ids";
+import { announceSaved } from "../feedback";
+import { EndJobButton } from "../sheet/EndJobButton";
+import { blankJob, readJob, type TypedJob, typedJob } from "./job-values";
+import { JobInputs } from "./JobInputs";
+import { useRecordForm } from "./useRecordForm";
+import { useLeave } from "../useLeave";
+
+interface JobFormProps {
+  job?: ShownSheet;
+  day?: Day;
+  assigneeId?: string;
+  /** Called once the job is deleted or cancelled. */
+  onEnded: () => void;
+}
+
+export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactElement {
+  const leave = useLeave();
+  const zone = useSession().company.timeZone;
+  const [{ jobId, updatedAt, status }] = useState(() => ({
+    jobId: job?.id ?? newId(),
+    updatedAt: job?.updatedAt,
+    status: job?.status ?? "draft",
+  }));
+  const [stored, setStored] = useState<Partial<JobFields> | undefined>(job);
+  const { form, busy, saving } = useRecordForm(
+    job ? typedJob(job, zone) : blankJob(zone, day, assigneeId),
+    (typed: TypedJob) => readJob(typed, zone, status),
+  );
+
+  async function store(fields: JobFields): Promise<"sent" | "queued"> {
+    const outcome = await submitChange(
+      stored
+        ? { entity: "job", jobId, op: "update", changes: changedFields(stored, fields), updatedAt }
+        : { entity: "job", jobId, op: "create", fields },
+    );
+    setStored(fields);
+    return outcome;
+  }
+
+  function close(words: string, outcome: "sent" | "queued"): void {
+    announceSaved(words, outcome);
+    leave();
+  }
+
+  const save = saving(async (fields) =>
+    close(status === "draft" ? "Draft saved" : "Job saved", await store(fields)),
+  );
+
+  /** The draft is saved first, so that a refusal to schedule loses nothing. */
+  const schedule = saving(async (fields) => {
+    await store(fields);
+    form.reset(form.getValues(), { keepValues: true, keepIsSubmitted: true, keepSubmitCount: true });
+    const problems = schedulingProblems(fields);
+    if (problems.length === 0) {
+      return close(
+        "Job scheduled",
+        await submitChange({ entity: "job", jobId, op: "command", command: "schedule" }),
+      );
+    }
+    for (const { field, message } of problems) form.setError(field as keyof TypedJob, { message });
+    form.setError("root", {
+      message: ["Saved as a draft.", ...problems.map(({ message }) => message)].join(" "),
+    });
+  });
+
+  const footer =
+    status === "draft" ? (
+      <ButtonRow>
+        <ActionButton variant="outline" label="Save draft" disabled={busy} onPress={save} />
+        <ActionButton label="Schedule" disabled={busy} onPress={schedule} />
+      </ButtonRow>
+    ) : (
+      <ActionButton label="Save job" busy={busy} onPress={save} />
+    );
+  return (
+    <FormPage control={form.control} footer={footer}>
+      <JobInputs form={form} />
+      {job && <EndJobButton job={job} onEnded={onEnded} />}
+    </FormPage>
+  );
+}

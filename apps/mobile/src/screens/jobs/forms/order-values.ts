@@ -1,0 +1,47 @@
+import { type Instant, type OrderFields, orderProblems, type When } from "@concrete/domain";
+
+import { DraftReader, type FormReading, typedNumber } from "./draft-reader";
+
+export interface TypedOrder extends Omit<OrderFields, "quantity" | "deliveryAt"> {
+  quantity: string;
+  deliveryAt: Instant | null;
+}
+
+export function typedOrder(order: OrderFields): TypedOrder {
+  const { supplier, material, unit, deliveryAt, status, isConcrete } = order;
+  return { supplier, material, quantity: typedNumber(order.quantity), unit, deliveryAt, status, isConcrete };
+}
+
+/** Given a quantity, the order is for that much concrete. */
+export function blankOrder(supplier: string, deliveryAt: Instant, quantity?: number): TypedOrder {
+  return {
+    supplier,
+    material: quantity === undefined ? "" : "Concrete",
+    quantity: typedNumber(quantity),
+    unit: "m3",
+    deliveryAt,
+    status: "ordered",
+    isConcrete: true,
+  };
+}
+
+/** A delivery time that is left as it was saved may lie in the past. */
+export function readOrder(
+  typed: TypedOrder,
+  now: When,
+  savedDeliveryAt?: Instant | null,
+): FormReading<OrderFields> {
+  const reader = new DraftReader();
+  const delivery = typed.deliveryAt
+    ? { value: typed.deliveryAt }
+    : { error: "A delivery date and time is needed." };
+  const fields: OrderFields = {
+    ...typed,
+    supplier: typed.supplier.trim(),
+    material: typed.material.trim(),
+    quantity: reader.number("quantity", typed.quantity, 3),
+    deliveryAt: reader.take("deliveryAt", delivery, ""),
+    isConcrete: typed.isConcrete && typed.unit === "m3",
+  };
+  return reader.finish(fields, orderProblems(fields, typed.deliveryAt === savedDeliveryAt ? undefined : now));
+}

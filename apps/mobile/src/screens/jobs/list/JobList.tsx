@@ -1,0 +1,171 @@
+import { isClosed, type JobStatus, STATUS_LABELS } from "@concrete/domain";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import {
+  ActionButton,
+  GroupHeader,
+  IconAction,
+  LoadState,
+  PullToRefresh,
+  RefreshButton,
+  STATUS_ICONS,
+  TabHeader,
+  TextBox,
+  ConnectionStrip,
+} from "../../../components";
+import { useAlerts } from "../../../hooks/useAlerts";
+import { type ShownJob, useJobList } from "../../../hooks/useJobs";
+import { useSession, useToday } from "../../../hooks/useSession";
+import { useAppNavigation } from "../../../navigation/routes";
+import { radii, space, statusTones } from "../../../theme";
+import { layout } from "../layout";
+import { StaleNotice } from "../StaleNotice";
+import { type ListRow, listRows } from "./job-rows";
+import { JobCard } from "./JobCard";
+import { MineChip } from "./MineChip";
+import { NoJobs } from "./NoJobs";
+
+const TYPING_PAUSE_MS = 250;
+/** How many screens of rows stay mounted. */
+const MOUNTED_SCREENS = 5;
+
+/** The text as it stood when typing last paused. */
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+interface JobListProps {
+  selectedId: string | null;
+  onOpen: (jobId: string) => void;
+}
+
+export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { user, company } = useSession();
+  const today = useToday();
+  const alerts = useAlerts();
+  const [search, setSearch] = useState("");
+  const [mine, setMine] = useState(false);
+  const [collapsed, setCollapsed] = useState<JobStatus[]>([]);
+  const query = useSettled(search).trim();
+  const jobs = useJobList(query);
+  const isManager = user.role === "manager";
+
+  const rows = useMemo(() => {
+    const shown = (jobs.data ?? []).filter(
+      (job) => !mine || (!isClosed(job.status) && job.openTaskAssigneeIds.includes(user.id)),
+    );
+    return listRows(shown, collapsed);
+  }, [jobs.data, mine, collapsed, user.id]);
+  const refresh = (): Promise<unknown> => Promise.all([jobs.refresh(), alerts.refresh()]);
+
+  const renderRow = (row: ListRow<ShownJob>): ReactElement => {
+    if (row.kind === "job") {
+      const { id } = row.job;
+      return (
+        <JobCard
+          job={row.job}
+          zone={company.timeZone}
+          today={today}
+          unread={alerts.unreadJobIds.includes(id)}
+          selected={id === selectedId}
+          onOpen={onOpen}
+        />
+      );
+    }
+    const { status } = row;
+    return (
+      <GroupHeader
+        title={STATUS_LABELS[status]}
+        tone={statusTones[status]}
+        icon={STATUS_ICONS[status]}
+        count={isClosed(status) && jobs.hasMore ? undefined : row.count}
+        open={!row.collapsed}
+        onToggle={() =>
+          setCollapsed(row.collapsed ? collapsed.filter((other) => other !== status) : [...collapsed, status])
+        }
+        style={styles.heading}
+      />
+    );
+  };
+
+  return (
+    <View style={layout.fill}>
+      <TabHeader title="Jobs" busy={jobs.loading && jobs.data !== undefined}>
+        {isManager && (
+          <ActionButton icon="plus" label="New job" onPress={() => navigation.navigate("JobEditor")} />
+        )}
+      </TabHeader>
+      <ConnectionStrip />
+      <View style={styles.filters}>
+        <View style={layout.fill}>
+          <TextBox
+            aria-label="Search jobs"
+            placeholder="Search jobs"
+            icon="search"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={search}
+            onChangeText={setSearch}
+            trailing={
+              search !== "" && (
+                <IconAction
+                  icon="x"
+                  label="Clear search"
+                  onPress={() => setSearch("")}
+                  style={styles.clear}
+                />
+              )
+            }
+          />
+        </View>
+        {!isManager && <MineChip on={mine} onChange={setMine} />}
+      </View>
+      <FlatList
+        data={rows}
+        extraData={renderRow}
+        renderItem={({ item }) => renderRow(item)}
+        windowSize={MOUNTED_SCREENS}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        contentContainerStyle={styles.rows}
+        ListHeaderComponent={<StaleNotice {...jobs} />}
+        ListEmptyComponent={
+          jobs.data ? (
+            <NoJobs searching={query !== ""} mine={mine} />
+          ) : (
+            <LoadState what="your jobs" error={jobs.error} onRetry={refresh} />
+          )
+        }
+        ListFooterComponent={
+          <View style={layout.stack}>
+            {jobs.hasMore && !mine && (
+              <ActionButton
+                variant="outline"
+                label="Show older jobs"
+                busy={jobs.loadingMore}
+                onPress={jobs.loadMore}
+              />
+            )}
+            <RefreshButton onRefresh={refresh} />
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const { gutter } = space.phone;
+const styles = StyleSheet.create({
+  filters: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: gutter, paddingTop: 10 },
+  clear: { marginRight: -12 },
+  rows: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: 4 },
+  heading: { marginTop: 8, marginBottom: 8, borderRadius: radii.card },
+});

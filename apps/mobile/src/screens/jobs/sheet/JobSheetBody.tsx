@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ComponentType, type ReactElement, useEffect, useRef } from "react";
+import { type ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton, LoadState, Notice, Page } from "../../../components";
+import { useAlerts } from "../../../hooks/useAlerts";
+import { type ShownSheet, useEditNotices, useJobSheet } from "../../../hooks/useJobs";
+import { useLayout } from "../../../hooks/useLayout";
+import { useSession } from "../../../hooks/useSession";
+import type { JobSection, ScreenProps } from "../../../navigation/routes";
+import { dismissNotice } from "../../../offline/state";
+import { StaleNotice } from "../StaleNotice";
+import { EndJobButton } from "./EndJobButton";
+import { JobSummary } from "./JobSummary";
+import { MaterialsSection } from "./MaterialsSection";
+import { MeasurementsSection } from "./MeasurementsSection";
+import { PhotosSection } from "./PhotosSection";
+import { SignOffSection } from "./SignOffSection";
+import { TasksSection } from "./TasksSection";
+
+const SECTIONS: Record<JobSection, ComponentType<{ job: ShownSheet }>> = {
+  tasks: TasksSection,
+  measurements: MeasurementsSection,
+  photos: PhotosSection,
+  materials: MaterialsSection,
+  signOff: SignOffSection,
+};
+
+/** Looking at a job reads its alerts, which clears its dot in the list. */
+function useReadAlerts(jobId: string): void {
+  const { unreadJobIds, markJobRead } = useAlerts();
+  const isDue = useIsFocused() && unreadJobIds.includes(jobId);
+  useEffect(() => {
+    if (isDue) void markJobRead(jobId);
+  }, [isDue, jobId, markJobRead]);
+}
+
+interface JobSheetBodyProps extends ScreenProps<"JobSheet"> {
+  onDeleted: () => void;
+}
+
+/** The job sheet without a header, for a screen of its own or a tablet's pane. */
+export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): ReactElement {
+  const sheet = useJobSheet(jobId);
+  const notices = useEditNotices(jobId);
+  const isManager = useSession().user.role === "manager";
+  const { gap } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const page = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  useReadAlerts(jobId);
+
+  const job = sheet.data;
+  if (!job) return <LoadState what="this job" error={sheet.error} onRetry={sheet.refresh} />;
+
+  const reveal = (name: string, y: number): void => {
+    if (name !== section || hasScrolled.current) return;
+    hasScrolled.current = true;
+    page.current?.scrollTo({ y: y - gap, animated: false });
+  };
+  return (
+    <Page ref={page} narrow onRefresh={sheet.refresh} contentContainerStyle={{ paddingBottom: gap + bottom }}>
+      <StaleNotice {...sheet} />
+      {notices.map(({ id, text }) => (
+        <Notice key={id} tone="info" title={text}>
+          <ActionButton variant="link" label="Dismiss" onPress={() => dismissNotice(id)} />
+        </Notice>
+      ))}
+      <JobSummary job={job} />
+      {Object.entries(SECTIONS).map(([name, Section]) => (
+        <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
+          <Section job={job} />
+        </View>
+      ))}
+      {isManager && <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />}
+    </Page>
+  );
+}

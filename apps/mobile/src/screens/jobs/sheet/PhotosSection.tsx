@@ -1,0 +1,82 @@
+import { capitalise, isClosed } from "@concrete/domain";
+import { Image } from "expo-image";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, Pill, Tappable } from "../../../components";
+import type { ShownPhoto, ShownSheet } from "../../../hooks/useJobs";
+import { useSession } from "../../../hooks/useSession";
+import { useAppNavigation } from "../../../navigation/routes";
+import { usePhotoSource } from "../../../services/photo-source";
+import { colors, radii } from "../../../theme";
+import { layout } from "../layout";
+import { lackingStages } from "../stages";
+import { SyncBadge } from "../SyncBadge";
+import { PhotoViewer } from "./PhotoViewer";
+import { SheetSection } from "./SheetSection";
+
+function Thumbnail({ photo, onPress }: { photo: ShownPhoto; onPress: () => void }): ReactElement {
+  const source = usePhotoSource(photo, "thumb");
+  return (
+    <Tappable onPress={onPress} style={styles.tile}>
+      <Image
+        source={source}
+        accessibilityLabel={photo.caption ?? "Photo"}
+        contentFit="cover"
+        style={styles.picture}
+      />
+      <AppText variant="label">{capitalise(photo.stage)}</AppText>
+      <View style={styles.badge}>
+        {photo.uploadState === "uploading" ? (
+          <Pill label={`${Math.round((photo.progress ?? 0) * 100)}%`} tone="info" icon="cloud-upload" />
+        ) : (
+          <SyncBadge sync={photo.sync} />
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+export function PhotosSection({ job }: { job: ShownSheet }): ReactElement {
+  const navigation = useAppNavigation();
+  const { user, company } = useSession();
+  const [viewedId, setViewedId] = useState<string | null>(null);
+  const viewed = job.photos.find(({ id }) => id === viewedId);
+  const canAdd = !isClosed(job.status);
+  const lacking = lackingStages(job, company.qaStages);
+  return (
+    <SheetSection
+      title="Photos"
+      empty="No photos."
+      add={
+        canAdd && { label: "Add photo", onPress: () => navigation.navigate("PhotoForm", { jobId: job.id }) }
+      }
+    >
+      {job.photos.length > 0 && (
+        <View style={layout.wrap}>
+          {job.photos.map((photo) => (
+            <Thumbnail key={photo.id} photo={photo} onPress={() => setViewedId(photo.id)} />
+          ))}
+        </View>
+      )}
+      {lacking.length > 0 && job.status !== "cancelled" && (
+        <AppText variant="supporting">
+          {canAdd ? "Still to take" : "Not taken"}: {lacking.join(", ")}.
+        </AppText>
+      )}
+      {viewed && (
+        <PhotoViewer
+          photo={viewed}
+          canEdit={canAdd && (user.role === "manager" || viewed.createdBy === user.id)}
+          onClose={() => setViewedId(null)}
+        />
+      )}
+    </SheetSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 104, gap: 4 },
+  picture: { width: "100%", aspectRatio: 1, borderRadius: radii.control, backgroundColor: colors.muted },
+  badge: { position: "absolute", top: 4, left: 4 },
+});

@@ -1,0 +1,55 @@
+import { isClosed, type Task } from "@concrete/domain";
+import type { ReactElement } from "react";
+
+import { TickRow } from "../../../components";
+import type { ShownSheet } from "../../../hooks/useJobs";
+import { useTeam } from "../../../hooks/useTeam";
+import { useAppNavigation } from "../../../navigation/routes";
+import { saveChange } from "../../../offline/writes";
+import { tapFeedback } from "../../../services/haptics";
+import { attempt, confirmAndDelete } from "../feedback";
+import { useShowWhen } from "../wording";
+import { PartRow, SheetSection } from "./SheetSection";
+
+function tick({ id, jobId, updatedAt }: Task, done: boolean): Promise<boolean> {
+  tapFeedback();
+  return attempt(() => saveChange({ entity: "task", op: "update", jobId, id, changes: { done }, updatedAt }));
+}
+
+export function TasksSection({ job }: { job: ShownSheet }): ReactElement {
+  const navigation = useAppNavigation();
+  const { nameOf } = useTeam();
+  const showWhen = useShowWhen();
+  const canEdit = !isClosed(job.status);
+  const hasCrew = job.assigneeIds.length > 0;
+  const open = (taskId?: string): void => navigation.navigate("TaskForm", { jobId: job.id, taskId });
+  return (
+    <SheetSection
+      title="Tasks"
+      empty={canEdit && !hasCrew ? "Give the job a crew, and you can delegate tasks to them." : "No tasks."}
+      add={canEdit && hasCrew && { label: "Add task", onPress: () => open() }}
+    >
+      {job.tasks.map((task) => (
+        <PartRow
+          key={task.id}
+          name={task.title}
+          mark={task}
+          actions={
+            canEdit && {
+              onEdit: () => open(task.id),
+              onDelete: () => confirmAndDelete("task", task, task.title),
+            }
+          }
+        >
+          <TickRow
+            label={task.title}
+            detail={nameOf(task.assigneeId) + (task.dueAt ? ` · due ${showWhen(task.dueAt)}` : "")}
+            checked={task.done}
+            disabled={!canEdit}
+            onChange={(done) => tick(task, done)}
+          />
+        </PartRow>
+      ))}
+    </SheetSection>
+  );
+}

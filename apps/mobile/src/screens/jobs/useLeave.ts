@@ -1,0 +1,9 @@
+import { useAppNavigation } from "../../navigation/routes";
+
+/** Closes the screen after a save, unless the user has left it while the server was answering. */
+export function useLeave(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
