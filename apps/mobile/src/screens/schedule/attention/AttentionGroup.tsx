@@ -1,0 +1,88 @@
+import { type Attention, ATTENTION_KINDS, type AttentionKind } from "@concrete/domain";
+import { type ReactElement, useMemo } from "react";
+
+import { AppText, Group, type IconSource, Notice } from "../../../components";
+import { useToday } from "../../../hooks/useSession";
+import type { Tone } from "../../../theme";
+import { Capped } from "../Capped";
+import { Flag } from "../Flag";
+import { JobLine } from "../JobLine";
+import type { JobActions } from "../useJobActions";
+import type { NameOf } from "../wording";
+import { attentionEntries, attentionSummary, type Fix } from "./attention-entries";
+
+const FIRST_OF_EACH_KIND = 4;
+
+const KINDS: Record<AttentionKind, { label: string; icon: IconSource; tone: Tone; many: string }> = {
+  overdue: { label: "Overdue", icon: "alarm-clock", tone: "error", many: "overdue" },
+  not_started: { label: "Not started", icon: "clock", tone: "error", many: "not started" },
+  clash: { label: "Clash", icon: "triangle-alert", tone: "error", many: "clashes" },
+  concrete_short: { label: "Needs concrete", icon: "truck", tone: "warning", many: "to order" },
+  unmeasured: { label: "Unmeasured", icon: "ruler", tone: "warning", many: "unmeasured" },
+  no_crew: { label: "No crew", icon: "user-x", tone: "error", many: "without crew" },
+};
+
+const FIX_LABELS: Record<Fix, string> = {
+  move: "Move",
+  newEnd: "New end",
+  changeCrew: "Change crew",
+  order: "Order",
+  measure: "Measure",
+};
+
+interface AttentionGroupProps {
+  attention: Attention;
+  initiallyOpen: boolean;
+  nameOf: NameOf;
+  actions: JobActions;
+}
+
+export function AttentionGroup({
+  attention,
+  initiallyOpen,
+  nameOf,
+  actions,
+}: AttentionGroupProps): ReactElement {
+  const today = useToday();
+  const entries = useMemo(() => attentionEntries(attention.items, today, nameOf), [attention, today, nameOf]);
+  if (entries.length === 0) return <Notice tone="good" title="Nothing needs your attention" />;
+  return (
+    <Group
+      title="Needs attention"
+      tone="warning"
+      icon="triangle-alert"
+      count={entries.length}
+      summary={attentionSummary(entries)}
+      initiallyOpen={initiallyOpen}
+    >
+      {ATTENTION_KINDS.map((kind) => {
+        const { many, ...flag } = KINDS[kind];
+        return (
+          <Capped
+            key={kind}
+            items={entries.filter((entry) => entry.kind === kind)}
+            first={FIRST_OF_EACH_KIND}
+            what={many}
+          >
+            {({ key, job, title, detail, fix, personId }) => (
+              <JobLine
+                key={key}
+                jobRef={job.ref}
+                onOpen={() => actions.openJob(job.id)}
+                action={{ label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) }}
+              >
+                <Flag {...flag} />
+                <AppText variant="row" numberOfLines={2}>
+                  {title}
+                </AppText>
+                <AppText variant="supporting" numberOfLines={3}>
+                  {detail}
+                </AppText>
+              </JobLine>
+            )}
+          </Capped>
+        );
+      })}
+    </Group>
+  );
+}

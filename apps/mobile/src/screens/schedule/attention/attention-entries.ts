@@ -1,0 +1,110 @@
+/** Turns the server's attention items into the words and the fix of each line. */
+import {
+  ATTENTION_KINDS,
+  type AttentionItem,
+  type AttentionKind,
+  capitalise,
+  type Day,
+  type PlannedJob,
+  showCount,
+  showDay,
+  showM3,
+} from "@concrete/domain";
+
+import type { JobAction } from "../useJobActions";
+import { dotted, jobTitle, listOf, type NameOf, nearDay } from "../wording";
+
+export type Fix = Exclude<JobAction, "open" | "choose">;
+
+export interface AttentionEntry {
+  key: string;
+  kind: AttentionKind;
+  job: PlannedJob;
+  title: string;
+  detail: string;
+  fix: Fix;
+  /** The person whom Change crew offers to replace. */
+  personId?: string;
+}
+
+const COUNTED: Record<AttentionKind, [one: string, many: string]> = {
+  overdue: ["overdue", "overdue"],
+  not_started: ["not started", "not started"],
+  clash: ["clash", "clashes"],
+  concrete_short: ["needs concrete", "need concrete"],
+  unmeasured: ["unmeasured", "unmeasured"],
+  no_crew: ["without crew", "without crew"],
+};
+
+function timing(job: PlannedJob, today: Day): string {
+  if (job.status === "in_progress") return "under way now";
+  return `${job.firstDay < today ? "was due to start" : "starts"} ${nearDay(job.firstDay, today)}`;
+}
+
+function troubleOf(
+  { kind, job, clash }: AttentionItem,
+  today: Day,
+  nameOf: NameOf,
+): Pick<AttentionEntry, "detail" | "fix" | "personId"> {
+  switch (kind) {
+    case "overdue":
+      return {
+        detail: `Was due to end ${showDay(job.lastDay, today)}`,
+        fix: job.status === "in_progress" ? "newEnd" : "move",
+      };
+    case "not_started":
+      return { detail: `Was due to start ${showDay(job.firstDay, today)}`, fix: "move" };
+    case "clash":
+      return {
+        detail: clash
+          ? `${listOf(clash.userIds.map(nameOf))} ${clash.userIds.length === 1 ? "is" : "are"} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
+          : "Its crew is on another job at the same time",
+        fix: "changeCrew",
+        personId: clash?.userIds[0],
+      };
+    case "concrete_short":
+      return { detail: `${showM3(job.toOrderM3)} short, ${timing(job, today)}`, fix: "order" };
+    case "unmeasured":
+      return { detail: capitalise(timing(job, today)), fix: "measure" };
+    case "no_crew":
+      return { detail: `Nobody on it is active, ${timing(job, today)}`, fix: "changeCrew" };
+  }
+}
+
+/**
+ * The server lists a clash under both jobs, but one fix settles it. Of two jobs that name each other, the
+ * entry stays with the one that is easier to hand over: not yet started, or else starting later.
+ */
+function withoutMirroredClashes(items: readonly AttentionItem[]): AttentionItem[] {
+  const clashing = new Map(items.filter((item) => item.clash).map((item) => [item.jobId, item]));
+  const ease = ({ job }: AttentionItem): string =>
+    `${Number(job.status === "scheduled")} ${job.startAt} ${job.ref}`;
+  return items.filter((item) => {
+    const other = item.clash && clashing.get(item.clash.otherJobId);
+    return !other || other.clash?.otherJobId !== item.jobId || ease(item) > ease(other);
+  });
+}
+
+export function attentionEntries(
+  items: readonly AttentionItem[],
+  today: Day,
+  nameOf: NameOf,
+): AttentionEntry[] {
+  return withoutMirroredClashes(items).map((item) => ({
+    key: `${item.kind} ${item.jobId}`,
+    kind: item.kind,
+    job: item.job,
+    title: jobTitle(item.job),
+    ...troubleOf(item, today, nameOf),
+  }));
+}
+
+/** "2 overdue · 1 clash · 3 need concrete" */
+export function attentionSummary(entries: readonly AttentionEntry[]): string {
+  return dotted(
+    ...ATTENTION_KINDS.map((kind) => {
+      const count = entries.filter((entry) => entry.kind === kind).length;
+      return count > 0 && showCount(count, ...COUNTED[kind]);
+    }),
+  );
+}

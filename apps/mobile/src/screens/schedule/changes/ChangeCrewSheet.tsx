@@ -1,0 +1,106 @@
+import { type Availability, type PlannedJob, showDayRange } from "@concrete/domain";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { availabilityPath } from "../../../api/schedule";
+import { ActionButton, AppText, ListRow, LoadState, Pill } from "../../../components";
+import { useCached } from "../../../hooks/useCached";
+import { useToday } from "../../../hooks/useSession";
+import { useTeam } from "../../../hooks/useTeam";
+import { dotted, jobTitle, listOf } from "../wording";
+import { Chips, planStyles, Subheading } from "./parts";
+import { PlanSheet } from "./PlanSheet";
+import { usePlan } from "./usePlan";
+
+type Candidate = Availability["items"][number];
+
+interface ChangeCrewSheetProps {
+  job: PlannedJob;
+  /** Who comes off, unless the owner picks another of the crew. */
+  personId?: string;
+  onClose: () => void;
+}
+
+function CandidateRow({ person, onPress }: { person: Candidate; onPress?: () => void }): ReactElement {
+  const free = person.busyRefs.length === 0;
+  return (
+    <ListRow
+      title={person.name}
+      detail={free ? undefined : `On ${listOf(person.busyRefs)} at the same time`}
+      trailing={
+        free ? (
+          <Pill label="Free" tone="good" icon="check" />
+        ) : (
+          <Pill label="Busy" tone="warning" icon="triangle-alert" />
+        )
+      }
+      onPress={onPress}
+      style={[planStyles.bare, planStyles.divided]}
+    />
+  );
+}
+
+export function ChangeCrewSheet({ job, personId, onClose }: ChangeCrewSheetProps): ReactElement {
+  const today = useToday();
+  const { nameOf } = useTeam();
+  const availability = useCached<Availability>(availabilityPath(job.id));
+  const [from, setFrom] = useState(
+    personId ?? (job.assigneeIds.length === 1 ? job.assigneeIds[0] : undefined),
+  );
+  const [to, setTo] = useState<Candidate>();
+  const plan = usePlan(
+    from && to ? [{ jobId: job.id, swap: { from, to: to.userId } }] : [],
+    ({ jobs }) =>
+      `${job.ref} is now with ${listOf(jobs.flatMap(({ assigneeIds }) => assigneeIds.map(nameOf)))}.`,
+    onClose,
+  );
+  const candidates = availability.data?.items
+    .filter(({ userId }) => !job.assigneeIds.includes(userId))
+    .sort((a, b) => a.busyRefs.length - b.busyRefs.length);
+
+  return (
+    <PlanSheet
+      icon="users"
+      title="Change crew"
+      subtitle={dotted(jobTitle(job), showDayRange(job.firstDay, job.lastDay, today))}
+      plan={plan}
+      confirmLabel="Swap and tell crew"
+      prompt={from ? "Choose who takes over." : "Choose who comes off the job."}
+      onClose={onClose}
+    >
+      <Subheading>Who comes off</Subheading>
+      <Chips
+        label="Who comes off"
+        choices={job.assigneeIds.map((value) => ({ value, label: nameOf(value) }))}
+        chosen={from}
+        onChoose={setFrom}
+      />
+      <View>
+        <Subheading>Who takes over, with their open tasks</Subheading>
+        {to ? (
+          <>
+            <CandidateRow person={to} />
+            <ActionButton
+              variant="link"
+              icon="arrow-left-right"
+              label="Choose someone else"
+              onPress={() => setTo(undefined)}
+            />
+          </>
+        ) : (
+          candidates?.map((person) => (
+            <CandidateRow key={person.userId} person={person} onPress={() => setTo(person)} />
+          ))
+        )}
+        {candidates?.length === 0 && (
+          <AppText variant="supporting">
+            Everyone is already on this job. Invite more people from Team.
+          </AppText>
+        )}
+        {!candidates && plan.online && (
+          <LoadState what="who is free" error={availability.error} onRetry={availability.refresh} />
+        )}
+      </View>
+    </PlanSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { type Day, nextWorkingMorning, type PlannedJob } from "@concrete/domain";
+import { useMemo, useState } from "react";
+
+import { useSession } from "../../hooks/useSession";
+import { useAppNavigation } from "../../navigation/routes";
+
+export type JobAction = "open" | "choose" | "move" | "newEnd" | "changeCrew" | "order" | "measure";
+
+/** A sheet keeps the jobs as they were when it opened, so a refresh cannot alter a plan under the owner's thumb. */
+export type OpenSheet =
+  | { kind: "choose" | "move" | "newEnd" | "changeCrew"; job: PlannedJob; personId?: string }
+  | { kind: "rainedOut"; day: Day; jobs: PlannedJob[] }
+  | { kind: "day"; day: Day; personId?: string }
+  | { kind: "shares"; weekStart: Day };
+
+export interface JobActions {
+  /** `personId` is the one through whom the job was reached, whom Change crew offers to replace. */
+  act: (action: JobAction, job: PlannedJob, personId?: string) => void;
+  openJob: (jobId: string) => void;
+  newJob: (start?: { day: Day; assigneeId: string }) => void;
+  show: (sheet: OpenSheet | null) => void;
+}
+
+export function useJobActions(): [OpenSheet | null, JobActions] {
+  const navigation = useAppNavigation();
+  const zone = useSession().company.timeZone;
+  const [sheet, show] = useState<OpenSheet | null>(null);
+
+  const actions = useMemo((): JobActions => {
+    const openJob = (jobId: string): void => {
+      show(null);
+      navigation.navigate("JobSheet", { jobId });
+    };
+    return {
+      show,
+      openJob,
+      newJob: (start) => navigation.navigate("JobEditor", start),
+      act(action, job, personId) {
+        if (action === "open") openJob(job.id);
+        else if (action === "measure") navigation.navigate("MeasurementForm", { jobId: job.id });
+        else if (action === "order") {
+          const deliveryAt = nextWorkingMorning(job, Date.now(), zone);
+          navigation.navigate("OrderForm", { jobId: job.id, quantity: job.toOrderM3, deliveryAt });
+        } else show({ kind: action, job, personId });
+      },
+    };
+  }, [navigation, zone]);
+
+  return [sheet, actions];
+}

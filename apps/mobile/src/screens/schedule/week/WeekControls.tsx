@@ -1,0 +1,68 @@
+import { addDays, type Day, showDayRange, weekOf } from "@concrete/domain";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton, DayPickerSheet, IconAction, PickerButton } from "../../../components";
+import { useLayout } from "../../../hooks/useLayout";
+import { useToday } from "../../../hooks/useSession";
+import { space } from "../../../theme";
+import { weekDates } from "../wording";
+
+const ICON_FROM_WIDTH = 360;
+
+interface WeekControlsProps {
+  day: Day;
+  onSelectDay: (day: Day) => void;
+  onSelectWeek: (weekStart: Day) => void;
+  /** Sits at the far end, on a tablet. */
+  children?: ReactNode;
+}
+
+export function WeekControls({ day, onSelectDay, onSelectWeek, children }: WeekControlsProps): ReactElement {
+  const today = useToday();
+  const { isTablet, width, gutter } = useLayout();
+  const [picking, setPicking] = useState(false);
+  const { from, to } = weekOf(day);
+  const isThisYear = [from, to].some((end) => end.slice(0, 4) === today.slice(0, 4));
+  const dates = isThisYear ? weekDates(from) : showDayRange(from, to);
+  return (
+    <View style={[styles.bar, { paddingHorizontal: isTablet ? space.card : gutter }]}>
+      <IconAction
+        outlined
+        icon="chevron-left"
+        label="Previous week"
+        onPress={() => onSelectWeek(addDays(from, -7))}
+      />
+      <PickerButton
+        centred
+        icon={width >= ICON_FROM_WIDTH ? "calendar" : undefined}
+        label={dates}
+        aria-label={`${dates}. Go to a date`}
+        onPress={() => setPicking(true)}
+        style={isTablet ? styles.shrink : styles.grow}
+      />
+      <IconAction
+        outlined
+        icon="chevron-right"
+        label="Next week"
+        onPress={() => onSelectWeek(addDays(from, 7))}
+      />
+      <ActionButton variant="outline" label="Today" onPress={() => onSelectDay(today)} />
+      {children && <View style={styles.end}>{children}</View>}
+      <DayPickerSheet
+        visible={picking}
+        title="Go to a date"
+        value={day}
+        onPick={onSelectDay}
+        onClose={() => setPicking(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 8, paddingBottom: 6 },
+  grow: { flex: 1, paddingHorizontal: 4 },
+  shrink: { flexShrink: 1 },
+  end: { flexShrink: 1, marginLeft: "auto" },
+});
