@@ -1,0 +1,32 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ConfirmHost } from "./src/components/confirm";
+import { CrashBoundary } from "./src/components/CrashBoundary";
+import { ToastHost } from "./src/components/toast";
+import { SessionGate } from "./src/navigation/SessionGate";
+import { colors } from "./src/theme";
+import { paperTheme } from "./src/theme/library-themes";
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="dark" />
+          <CrashBoundary>
+            <SessionGate />
+          </CrashBoundary>
+          <ToastHost />
+          <ConfirmHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });

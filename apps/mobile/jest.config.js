@@ -1,0 +1,24 @@
+const path = require("node:path");
+
+const lucide = path.dirname(require.resolve("lucide-react-native/icons/check"));
+
+/** Every test runs under both phones' presets. */
+function project(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/device-mocks.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/ui-mocks.ts"],
+    moduleNameMapper: {
+      "^lucide-react-native/icons/(.*)$": path.join(lucide, "$1.js"),
+      "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/components/PaperIcon.tsx",
+    },
+    transformIgnorePatterns: [
+      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@sentry/react-native|d3-|internmap))",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 60_000 };

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { colors, space } from "../theme";
+import { AppText } from "./AppText";
+import { Icon, type IconSource } from "./Icon";
+import { ListRow } from "./ListRow";
+import { Sheet, type SheetProps } from "./Sheet";
+import { TextBox } from "./TextBox";
+
+const SEARCH_FROM = 15;
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: IconSource;
+}
+
+interface ChoiceSheetProps<Value> extends Omit<SheetProps, "children" | "scroll"> {
+  choices: readonly Choice<Value>[];
+  selected?: Value;
+  /** Called after `onClose`, so it may open another sheet. */
+  onChoose: (value: Value) => unknown;
+}
+
+/** A list that applies on the tap. A long one gets a search box. */
+export function ChoiceSheet<Value>({
+  choices,
+  selected,
+  onChoose,
+  ...sheet
+}: ChoiceSheetProps<Value>): ReactElement {
+  const choose = (value: Value): void => {
+    sheet.onClose();
+    void onChoose(value);
+  };
+  return (
+    <Sheet {...sheet} scroll={false}>
+      <ChoiceList choices={choices} selected={selected} onChoose={choose} />
+    </Sheet>
+  );
+}
+
+function ChoiceList<Value>({
+  choices,
+  selected,
+  onChoose,
+}: Pick<ChoiceSheetProps<Value>, "choices" | "selected" | "onChoose">): ReactElement {
+  const [search, setSearch] = useState("");
+  const wanted = search.trim().toLowerCase();
+  return (
+    <>
+      {choices.length >= SEARCH_FROM && (
+        <View style={styles.padded}>
+          <TextBox
+            aria-label="Search"
+            placeholder="Search"
+            icon="search"
+            autoCorrect={false}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </View>
+      )}
+      <FlatList
+        data={choices.filter(({ label }) => label.toLowerCase().includes(wanted))}
+        keyExtractor={({ label }, index) => `${index} ${label}`}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <AppText style={styles.padded}>
+            {wanted ? "Nothing matches that search." : "There is nothing to choose from yet."}
+          </AppText>
+        }
+        renderItem={({ item }) => {
+          const isChosen = selected !== undefined && item.value === selected;
+          return (
+            <ListRow
+              title={item.label}
+              detail={item.detail}
+              icon={item.icon}
+              aria-current={isChosen}
+              accessibilityState={{ selected: isChosen }}
+              trailing={isChosen && <Icon name="check" />}
+              onPress={() => onChoose(item.value)}
+              style={[styles.row, isChosen && styles.chosen]}
+            />
+          );
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: space.phone.gutter, paddingBottom: 10 },
+  list: { paddingTop: 1, paddingBottom: 10 },
+  row: { paddingHorizontal: space.phone.gutter },
+  chosen: { backgroundColor: colors.selected },
+});

@@ -1,0 +1,25 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { colors } from "../theme";
+import { type IconName, ICONS } from "./icon-set";
+
+export type IconSource = IconName | LucideIcon;
+
+interface IconProps {
+  name: IconSource;
+  size?: number;
+  color?: string;
+  strokeWidth?: number;
+}
+
+/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+export function Icon({ name, size = 18, color = colors.navy, strokeWidth = 2 }: IconProps): ReactElement {
+  const Drawing = typeof name === "string" ? ICONS[name] : name;
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { type JobStatus, STATUS_LABELS } from "@concrete/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radii, statusTones, type Tone, tones } from "../theme";
+import { AppText } from "./AppText";
+import { Icon, type IconSource } from "./Icon";
+
+export const STATUS_ICONS: Record<JobStatus, IconSource> = {
+  draft: "pencil",
+  scheduled: "clock",
+  in_progress: "hammer",
+  completed: "check",
+  cancelled: "x",
+};
+
+export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconSource }): ReactElement {
+  const { fill, border, text } = tones[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
+      {icon && <Icon name={icon} size={13} color={text} strokeWidth={2.4} />}
+      <AppText variant="label" color={text}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function StatusPill({ status }: { status: JobStatus }): ReactElement {
+  return <Pill label={STATUS_LABELS[status]} tone={statusTones[status]} icon={STATUS_ICONS[status]} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+});

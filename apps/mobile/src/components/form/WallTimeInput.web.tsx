@@ -1,0 +1,48 @@
+import { instantAt, isDay, LIMITS, type WallTime, wallTime } from "@concrete/domain";
+import type { CSSProperties, ReactElement } from "react";
+import { View } from "react-native";
+
+import { colors, space } from "../../theme";
+import { boxStyles } from "../TextBox";
+import type { WallTimeInputProps } from "./WallTimeInput";
+
+const INPUT_STYLE: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  height: space.target,
+  padding: 0,
+  border: 0,
+  background: "none",
+  color: colors.text,
+  font: "16px system-ui, sans-serif",
+};
+
+function readInput(text: string): WallTime | null {
+  const [day, clock = "00:00"] = text.split("T");
+  return isDay(day) ? wallTime(`${day}T${clock}Z`, "UTC") : null;
+}
+
+export function WallTimeInput({
+  label,
+  value,
+  onChange,
+  withTime,
+  invalid,
+}: WallTimeInputProps): ReactElement {
+  const shown = value && (withTime ? instantAt(value.day, value.clockMs, "UTC").slice(0, 16) : value.day);
+  const limit = (day: string, clock: string): string => (withTime ? `${day}T${clock}` : day);
+  return (
+    <View style={[boxStyles.box, invalid && boxStyles.invalid]}>
+      <input
+        type={withTime ? "datetime-local" : "date"}
+        aria-label={label}
+        aria-invalid={invalid}
+        min={limit(LIMITS.firstDay, "00:00")}
+        max={limit(LIMITS.lastDay, "23:59")}
+        value={shown ?? ""}
+        onChange={({ target }) => onChange(readInput(target.value))}
+        style={INPUT_STYLE}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator, type NativeStackHeaderProps } from "@react-navigation/native-stack";
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { TabHeader } from "../components";
+import { useSession } from "../hooks/useSession";
+import { AlertsScreen } from "../screens/alerts/AlertsScreen";
+import { JobEditorScreen } from "../screens/jobs/JobEditorScreen";
+import { JobSheetScreen } from "../screens/jobs/JobSheetScreen";
+import { MeasurementFormScreen } from "../screens/jobs/MeasurementFormScreen";
+import { OrderFormScreen } from "../screens/jobs/OrderFormScreen";
+import { PhotoFormScreen } from "../screens/jobs/PhotoFormScreen";
+import { SignOffScreen } from "../screens/jobs/SignOffScreen";
+import { TaskFormScreen } from "../screens/jobs/TaskFormScreen";
+import { UnsentScreen } from "../screens/jobs/UnsentScreen";
+import { JobPhotosScreen } from "../screens/reports/JobPhotosScreen";
+import { ReportJobsScreen } from "../screens/reports/ReportJobsScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { TeamScreen } from "../screens/team/TeamScreen";
+import { pushService } from "../services/push";
+import { navigationTheme } from "../theme/library-themes";
+import { watchAlertToasts } from "./alert-toasts";
+import type { RootRoutes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function header({ navigation, options, route }: NativeStackHeaderProps): ReactElement {
+  return (
+    <TabHeader title={options.title ?? route.name} onBack={() => navigation.goBack()}>
+      {options.headerRight?.({ canGoBack: true })}
+    </TabHeader>
+  );
+}
+
+function formTitle(thing: string, id: string | undefined): { title: string } {
+  return { title: `${id ? "Edit" : "New"} ${thing}` };
+}
+
+export function RootStack(): ReactElement {
+  const isManager = useSession().user.role === "manager";
+  const container = useNavigationContainerRef<RootRoutes>();
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => watchAlertToasts(), []);
+  useEffect(() => {
+    if (!ready) return undefined;
+    return pushService.onOpen((jobId) =>
+      jobId ? container.navigate("JobSheet", { jobId }) : container.navigate("Alerts"),
+    );
+  }, [container, ready]);
+
+  return (
+    <SafeAreaView edges={["left", "right"]} style={styles.fill}>
+      <NavigationContainer ref={container} theme={navigationTheme} onReady={() => setReady(true)}>
+        <Stack.Navigator screenOptions={{ header }}>
+          <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+          <Stack.Screen name="JobSheet" options={{ title: "Job sheet" }}>
+            {({ route }) => <JobSheetScreen key={route.params.jobId} {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen
+            name="MeasurementForm"
+            options={({ route }) => formTitle("measurement", route.params.measurementId)}
+          >
+            {({ route }) => <MeasurementFormScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="TaskForm" options={({ route }) => formTitle("task", route.params.taskId)}>
+            {({ route }) => <TaskFormScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="PhotoForm" options={{ title: "New photo" }}>
+            {({ route }) => <PhotoFormScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="SignOff" options={{ title: "Sign-off" }}>
+            {({ route }) => <SignOffScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="JobPhotos" options={{ title: "Photos" }}>
+            {({ route }) => <JobPhotosScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="Unsent" component={UnsentScreen} options={{ title: "Unsent items" }} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          {isManager && (
+            <>
+              <Stack.Screen name="JobEditor" options={({ route }) => formTitle("job", route.params?.jobId)}>
+                {({ route }) => <JobEditorScreen {...route.params} />}
+              </Stack.Screen>
+              <Stack.Screen
+                name="OrderForm"
+                options={({ route }) => formTitle("material order", route.params.orderId)}
+              >
+                {({ route }) => <OrderFormScreen {...route.params} />}
+              </Stack.Screen>
+              <Stack.Screen name="ReportJobs" options={({ route }) => ({ title: route.params.title })}>
+                {({ route }) => <ReportJobsScreen {...route.params} />}
+              </Stack.Screen>
+              <Stack.Screen name="Team" component={TeamScreen} />
+            </>
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

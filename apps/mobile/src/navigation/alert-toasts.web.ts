@@ -1,0 +1,7 @@
+import { toast } from "../components";
+import { pushService } from "../services/push";
+
+/** A browser may not allow notifications, so an arriving alert also shows in the page. */
+export function watchAlertToasts(): () => void {
+  return pushService.onReceive(({ text }) => toast(text));
+}

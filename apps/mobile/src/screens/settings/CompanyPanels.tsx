@@ -1,0 +1,112 @@
+import {
+  capitalise,
+  companyProblems,
+  type CompanySettings,
+  isOneOf,
+  MONTH_NAMES,
+  QA_STAGES,
+  type QaStage,
+  SIGN_OFF_STAGES,
+} from "@concrete/domain";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { AppText, ChoiceSheet, ListRow, Notice, Panel, TickRow, toast } from "../../components";
+import { showZone, zoneChoices } from "../../components/time-zones";
+import { type Attempt, useAttempt } from "../../hooks/useAttempt";
+import { useSession } from "../../hooks/useSession";
+import { updateCompany } from "../../offline/session";
+import { TextSetting } from "./TextSetting";
+
+const MONTHS = MONTH_NAMES.map((label, index) => ({ label, value: index + 1 }));
+
+function useCompanyChange(): Attempt & { change: (changes: Partial<CompanySettings>) => Promise<void> } {
+  const attempt = useAttempt();
+  const change = (changes: Partial<CompanySettings>): Promise<void> =>
+    attempt.run(async () => {
+      await updateCompany(changes);
+      toast("Saved. Schedule and Reports follow this now.");
+    });
+  return { ...attempt, change };
+}
+
+export function CompanyPanel(): ReactElement {
+  const { company } = useSession();
+  const { failure, change } = useCompanyChange();
+  const [open, setOpen] = useState<"zone" | "year" | null>(null);
+  const zones = useMemo(() => zoneChoices(company.timeZone), [company.timeZone]);
+  const close = (): void => setOpen(null);
+  return (
+    <>
+      <Panel flush title="Company">
+        <TextSetting
+          icon="building-2"
+          title="Company name"
+          value={company.name}
+          check={(name) => companyProblems({ name })}
+          onSave={(name) => updateCompany({ name })}
+        />
+        <ListRow
+          icon="globe"
+          title="Time zone"
+          detail={showZone(company.timeZone)}
+          onPress={() => setOpen("zone")}
+        />
+        <ListRow
+          icon="calendar"
+          title="Financial year"
+          detail={`Starts on 1 ${MONTH_NAMES[company.financialYearStartMonth - 1]}`}
+          onPress={() => setOpen("year")}
+        />
+      </Panel>
+      {failure ? <Notice tone="error" title="Not saved" lines={[failure]} /> : null}
+      <ChoiceSheet
+        visible={open === "zone"}
+        title="Time zone"
+        subtitle="Every day and week is counted in this zone."
+        choices={zones}
+        selected={company.timeZone}
+        onChoose={(timeZone) => change({ timeZone })}
+        onClose={close}
+      />
+      <ChoiceSheet
+        visible={open === "year"}
+        title="Financial year starts in"
+        choices={MONTHS}
+        selected={company.financialYearStartMonth}
+        onChoose={(financialYearStartMonth) => change({ financialYearStartMonth })}
+        onClose={close}
+      />
+    </>
+  );
+}
+
+export function QaStagesPanel(): ReactElement {
+  const { qaStages } = useSession().company;
+  const { busy, failure, change } = useCompanyChange();
+  const toggle = (stage: QaStage, required: boolean): Promise<void> =>
+    change({
+      qaStages: QA_STAGES.filter((other) => (other === stage ? required : qaStages.includes(other))),
+    });
+  return (
+    <Panel title="Required photo stages">
+      <AppText variant="supporting">Reports counts a job as fully photographed when it has these.</AppText>
+      <View>
+        {QA_STAGES.map((stage) => {
+          const isFixed = isOneOf(SIGN_OFF_STAGES, stage);
+          return (
+            <TickRow
+              key={stage}
+              label={capitalise(stage)}
+              detail={isFixed ? "Always needed for sign-off" : undefined}
+              checked={qaStages.includes(stage)}
+              disabled={isFixed || busy}
+              onChange={(required) => toggle(stage, required)}
+            />
+          );
+        })}
+      </View>
+      {failure ? <Notice tone="error" title="Not saved" lines={[failure]} /> : null}
+    </Panel>
+  );
+}

@@ -1,0 +1,98 @@
+/** The stand-in for the server: a fixed token, a user with a role, and answers that a test supplies. */
+import type { AlertPage, Company, ErrorBody, Problem, Profile, Role, SignedIn } from "@concrete/domain";
+
+export const SERVER_URL = "https://stand-in.test";
+export const TOKEN = "fixed-token";
+
+export const COMPANY: Company = {
+  id: "company",
+  name: "Demo Concreting",
+  timeZone: "Australia/Sydney",
+  financialYearStartMonth: 7,
+  qaStages: ["before", "boxing", "pour", "finish"],
+  createdAt: "2027-01-01T00:00:00.000Z",
+};
+
+const NO_ALERTS: AlertPage = { items: [], nextCursor: null, unreadCount: 0, unreadJobIds: [] };
+
+export function profileOf(role: Role): Profile {
+  const name = role === "manager" ? "Owner" : "Crew A";
+  return {
+    id: role,
+    companyId: COMPANY.id,
+    name,
+    email: `${role}@example.com`,
+    role,
+    active: true,
+    defaultWastePct: 10,
+    pushToken: null,
+  };
+}
+
+export function signedInAs(role: Role): SignedIn {
+  return { token: TOKEN, user: profileOf(role), company: COMPANY };
+}
+
+export interface SeenCall {
+  method: string;
+  /** Without the query. */
+  path: string;
+  query: Record<string, string>;
+  body: unknown;
+}
+
+export class Refusal {
+  readonly body: ErrorBody;
+
+  constructor(statusCode: number, message: string, problems?: Problem[]) {
+    this.body = { statusCode, message, problems };
+  }
+}
+
+/** An object is sent as JSON, a string as it is, and null as 204. A function that throws is a lost connection. */
+type Answer = object | string | null;
+/** Keyed like "GET /team". */
+export type Answers = Record<string, Answer | ((call: SeenCall) => Answer | Promise<Answer>)>;
+
+export interface StandIn {
+  /** A test may change these while it runs. */
+  answers: Answers;
+  callsTo: (route: string) => SeenCall[];
+}
+
+function responseTo(answer: Answer): Response {
+  if (answer === null) return new Response(null, { status: 204 });
+  if (answer instanceof Refusal)
+    return new Response(JSON.stringify(answer.body), { status: answer.body.statusCode });
+  return new Response(typeof answer === "string" ? answer : JSON.stringify(answer));
+}
+
+export function serveStandIn(role: Role, given: Answers = {}): StandIn {
+  const calls: SeenCall[] = [];
+  const answers: Answers = {
+    "GET /me": profileOf(role),
+    "GET /company": COMPANY,
+    "GET /team": { items: [profileOf("manager"), profileOf("crew")], nextCursor: null },
+    "GET /alerts": NO_ALERTS,
+    "GET /jobs": { items: [], nextCursor: null },
+    "GET /suggestions": { clients: [], suppliers: [] },
+    "POST /auth/logout": null,
+    ...given,
+  };
+  globalThis.fetch = async (input, { method = "GET", body } = {}) => {
+    const { pathname: path, searchParams } = new URL(input as string);
+    const call: SeenCall = {
+      method,
+      path,
+      query: Object.fromEntries(searchParams),
+      body: typeof body === "string" ? JSON.parse(body) : body,
+    };
+    calls.push(call);
+    const answer = answers[`${method} ${path}`];
+    if (answer === undefined) return responseTo(new Refusal(404, `The stand-in has no ${method} ${path}.`));
+    return responseTo(
+      typeof answer === "function" ? await (answer as (call: SeenCall) => Answer)(call) : answer,
+    );
+  };
+  return { answers, callsTo: (route) => calls.filter(({ method, path }) => `${method} ${path}` === route) };
+}
