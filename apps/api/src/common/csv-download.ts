@@ -1,0 +1,41 @@
+/** The one CSV dialect: RFC 4180, with a byte-order mark and with formulas defused. */
+import { Readable } from "node:stream";
+
+import type { DayRange } from "@concrete/domain";
+import { StreamableFile } from "@nestjs/common";
+import { stringify } from "csv-stringify/sync";
+
+/** Each column's heading, and how to read its cell from a row. Null leaves the cell empty. */
+export type CsvColumns<Row> = Record<string, (row: Row) => string | number | null>;
+
+type Pages<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
+
+const DIALECT = { record_delimiter: "\r\n", quoted_match: /[\r\n]/, escape_formulas: true };
+
+export function csvVolume(m3: number): string {
+  return m3.toFixed(3);
+}
+
+async function* csvText<Row>(columns: CsvColumns<Row>, pages: Pages<Row>): AsyncGenerator<string> {
+  const readers = Object.values(columns);
+  yield stringify([Object.keys(columns)], { ...DIALECT, bom: true });
+  for await (const rows of pages) {
+    yield stringify(
+      rows.map((row) => readers.map((read) => read(row))),
+      DIALECT,
+    );
+  }
+}
+
+/** Sends each page as it is read, so that a long file is never held whole. */
+export function csvDownload<Row>(
+  name: string,
+  { from, to }: DayRange,
+  columns: CsvColumns<Row>,
+  pages: Pages<Row>,
+): StreamableFile {
+  return new StreamableFile(Readable.from(csvText(columns, pages), { objectMode: false }), {
+    type: "text/csv; charset=utf-8",
+    disposition: `attachment; filename="${name}-${from}-to-${to}.csv"`,
+  });
+}

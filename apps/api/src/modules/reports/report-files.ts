@@ -1,0 +1,92 @@
+/** The columns of the two report files, and the rows of the jobs file. */
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import { jobs, type Queryable } from "@concrete/database";
+import { type Day, isLive, type Report, type ReportFilter, type ReportJob } from "@concrete/domain";
+import { and, type SQL } from "drizzle-orm";
+
+import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
+import { readRoster } from "../../common/view-reads.js";
+import { matchingJobs } from "./report-filter.js";
+import { pastJob, REPORT_JOB_COLUMNS, REPORT_ORDER, toReportJob } from "./report-jobs.js";
+
+const ROWS_PER_PAGE = 500;
+
+interface JobLine {
+  job: ReportJob;
+  clientRef: string;
+  address: string;
+  suburb: string;
+  startDay: Day | null;
+  endDay: Day | null;
+  signer: string | null;
+  crew: string[];
+}
+
+function onceCompleted(read: (job: ReportJob) => string): (line: JobLine) => string | null {
+  return ({ job }) => (job.status === "completed" ? read(job) : null);
+}
+
+/** A job fills only the amounts that the report counts for it, so that each column sums to its figure. */
+export const JOBS_FILE: CsvColumns<JobLine> = {
+  Ref: ({ job }) => job.ref,
+  "Job type": ({ job }) => job.jobType,
+  Client: ({ job }) => job.client,
+  "Client ref": (line) => line.clientRef,
+  Address: (line) => line.address,
+  Suburb: (line) => line.suburb,
+  Status: ({ job }) => job.status,
+  "Report date": ({ job }) => job.reportDay,
+  "Start date": (line) => line.startDay,
+  "End date": (line) => line.endDay,
+  "Signed off by": (line) => line.signer,
+  Crew: (line) => line.crew.join("; "),
+  "Quoted value": ({ job }) => (isLive(job.status) ? job.quotedPrice : null),
+  "Completed value": onceCompleted((job) => job.quotedPrice),
+  "Poured m3": onceCompleted((job) => csvVolume(job.measuredM3)),
+  "Booked m3": onceCompleted((job) => csvVolume(job.bookedM3)),
+  "Spoil m3": onceCompleted((job) => csvVolume(job.spoilM3)),
+  "Missing photos": ({ job }) => job.missingStages.join("; "),
+};
+
+export const SUMMARY_FILE: CsvColumns<Report["periods"][number]> = {
+  From: (period) => period.from,
+  To: (period) => period.to,
+  "Completed jobs": (period) => period.completedCount,
+  "Quoted value": (period) => period.quotedValue,
+  "Completed value": (period) => period.completedValue,
+  "Poured m3": (period) => csvVolume(period.pouredM3),
+  "Booked m3": (period) => csvVolume(period.bookedM3),
+  "Spoil m3": (period) => csvVolume(period.spoilM3),
+  "Fully photographed jobs": (period) => period.coveredCount,
+};
+
+export async function* jobLinePages(
+  db: Queryable,
+  companyId: string,
+  filter: ReportFilter,
+): AsyncGenerator<JobLine[]> {
+  const names = new Map((await readRoster(db, companyId)).map(({ id, name }) => [id, name]));
+  const nameOf = (id: string): string => names.get(id) ?? "";
+  const { clientRef, startDay, endDay, signedBy, assigneeIds } = jobs;
+  let past: SQL | undefined;
+  for (;;) {
+    const rows = await db
+      .select({ ...REPORT_JOB_COLUMNS, clientRef, startDay, endDay, signedBy, assigneeIds })
+      .from(jobs)
+      .where(and(matchingJobs(companyId, filter), past))
+      .orderBy(...REPORT_ORDER)
+      .limit(ROWS_PER_PAGE);
+    yield rows.map((row) => ({
+      ...row,
+      job: toReportJob(row),
+      signer: row.signedBy && nameOf(row.signedBy),
+      crew: row.assigneeIds.map(nameOf),
+    }));
+    const last = rows[ROWS_PER_PAGE - 1];
+    if (!last) return;
+    past = pastJob(last.reportDay, last.number);
+    // The embedded database runs on this thread, so other requests get their turn between pages.
+    await nextTurn();
+  }
+}

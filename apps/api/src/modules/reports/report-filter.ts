@@ -1,0 +1,41 @@
+/** Which jobs a report, a list or a file covers. All three use this, so they cannot disagree. */
+import { jobs } from "@concrete/database";
+import {
+  clientKey,
+  type Day,
+  type DayRange,
+  LIVE_STATUSES,
+  OPEN_STATUSES,
+  rangeProblems,
+  type ReportJobsFilter,
+  stagesToBits,
+} from "@concrete/domain";
+import { and, between, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+
+import { requireValid } from "../../common/errors.js";
+
+export function readRange({ from, to }: Partial<DayRange>, today: Day): DayRange {
+  const range = { from: from ?? today, to: to ?? today };
+  requireValid(rangeProblems(range));
+  return range;
+}
+
+function hasStatus(status: NonNullable<ReportJobsFilter["status"]>): SQL {
+  if (status === "open") return inArray(jobs.status, OPEN_STATUSES);
+  return status === "live" ? inArray(jobs.status, LIVE_STATUSES) : eq(jobs.status, status);
+}
+
+export function matchingJobs(companyId: string, filter: ReportJobsFilter): SQL | undefined {
+  const { from, to, client, status, qa, stage, overrun } = filter;
+  const conditions = [
+    eq(jobs.companyId, companyId),
+    qa === "fixable" ? hasStatus("in_progress") : between(jobs.reportDay, from, to),
+  ];
+  if (client) conditions.push(eq(jobs.clientKey, clientKey(client)));
+  if (status) conditions.push(hasStatus(status));
+  if (qa) conditions.push(qa === "covered" ? eq(jobs.missingStageBits, 0) : gt(jobs.missingStageBits, 0));
+  if (stage) conditions.push(sql`${jobs.requiredStageBits} & ${stagesToBits([stage])}::smallint > 0`);
+  if (overrun) conditions.push(gt(jobs.overrunLitres, 0));
+  if (qa !== "fixable" && (qa || stage || overrun)) conditions.push(hasStatus("completed"));
+  return and(...conditions);
+}

@@ -1,0 +1,93 @@
+/** The jobs behind a figure, a page at a time. */
+import { type JobRow, jobs, type Queryable } from "@concrete/database";
+import {
+  bitsToStages,
+  centsToMoney,
+  type Day,
+  isDay,
+  litresToM3,
+  type Page,
+  type ReportJob,
+  type ReportJobsFilter,
+} from "@concrete/domain";
+import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+
+import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
+import { LABEL_COLUMNS, toJobLabel } from "../../common/view-reads.js";
+import { matchingJobs } from "./report-filter.js";
+
+export const REPORT_JOB_COLUMNS = {
+  ...LABEL_COLUMNS,
+  reportDay: jobs.reportDay,
+  priceCents: jobs.priceCents,
+  measuredLitres: jobs.measuredLitres,
+  bookedLitres: jobs.bookedLitres,
+  spoilLitres: jobs.spoilLitres,
+  overrunLitres: jobs.overrunLitres,
+  unmeasured: jobs.unmeasured,
+  missingStageBits: jobs.missingStageBits,
+};
+
+type ReportJobRow = Pick<JobRow, keyof typeof REPORT_JOB_COLUMNS>;
+
+export function toReportJob(row: ReportJobRow): ReportJob {
+  const begun = row.status === "completed" || row.status === "in_progress";
+  return {
+    ...toJobLabel(row),
+    reportDay: row.reportDay,
+    quotedPrice: centsToMoney(row.priceCents),
+    measuredM3: litresToM3(row.measuredLitres),
+    bookedM3: litresToM3(row.bookedLitres),
+    spoilM3: litresToM3(row.spoilLitres),
+    overrunM3: litresToM3(row.overrunLitres),
+    unmeasured: row.unmeasured,
+    missingStages: begun ? bitsToStages(row.missingStageBits) : [],
+  };
+}
+
+export const REPORT_ORDER = [jobs.reportDay, jobs.number];
+
+/** The jobs after this one in `REPORT_ORDER`. */
+export function pastJob(reportDay: Day, number: number): SQL {
+  return sql`(${jobs.reportDay}, ${jobs.number}) > (${reportDay}, ${number})`;
+}
+
+interface Ordering {
+  by: SQLWrapper[];
+  keyOf: (row: ReportJobRow) => (string | number)[];
+  past: (cursor: string | undefined) => SQL | undefined;
+}
+
+const BY_REPORT_DAY: Ordering = {
+  by: REPORT_ORDER,
+  keyOf: (row) => [row.reportDay, row.number],
+  past: (cursor) => {
+    const key = readCursor(cursor, isDay, isCount);
+    return key ? pastJob(...key) : undefined;
+  },
+};
+
+const LARGEST_OVERRUN_FIRST: Ordering = {
+  by: [desc(jobs.overrunLitres), jobs.number],
+  keyOf: (row) => [-row.overrunLitres, row.number],
+  past: (cursor) => {
+    const key = readCursor(cursor, (value): value is number => Number.isSafeInteger(value), isCount);
+    return key ? sql`(-${jobs.overrunLitres}, ${jobs.number}) > (${key[0]}, ${key[1]})` : undefined;
+  },
+};
+
+export async function readReportJobs(
+  db: Queryable,
+  companyId: string,
+  filter: ReportJobsFilter,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ReportJob>> {
+  const ordering = filter.overrun ? LARGEST_OVERRUN_FIRST : BY_REPORT_DAY;
+  const rows = await db
+    .select(REPORT_JOB_COLUMNS)
+    .from(jobs)
+    .where(and(matchingJobs(companyId, filter), ordering.past(cursor)))
+    .orderBy(sql.join(ordering.by, sql`, `))
+    .limit(limit + 1);
+  return toPage(rows, limit, ordering.keyOf, toReportJob);
+}

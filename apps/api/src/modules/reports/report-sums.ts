@@ -1,0 +1,137 @@
+/** A report's figures, from one query that sums the jobs' stored figures in small groups. */
+import { jobs, type Queryable } from "@concrete/database";
+import {
+  centsToMoney,
+  type DayRange,
+  isLive,
+  JOB_STATUSES,
+  type JobStatus,
+  litresToM3,
+  QA_STAGES,
+  type QaStage,
+  type Report,
+  type ReportJobsPage,
+  stagesToBits,
+  type Totals,
+} from "@concrete/domain";
+import { type Column, count, type SQL, sql } from "drizzle-orm";
+
+function sumOf(column: Column): SQL<number> {
+  return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
+}
+
+export const SUM_COLUMNS = {
+  count: count(),
+  /** Text, because a sum of cents can outgrow a double. */
+  cents: sql<string>`coalesce(sum(${jobs.priceCents}), 0)::text`,
+  measuredLitres: sumOf(jobs.measuredLitres),
+  bookedLitres: sumOf(jobs.bookedLitres),
+  spoilLitres: sumOf(jobs.spoilLitres),
+  overrunLitres: sumOf(jobs.overrunLitres),
+};
+
+type Sums = Record<Exclude<keyof typeof SUM_COLUMNS, "cents">, number> & { cents: string };
+
+/** Jobs that are alike in everything that a report tells apart. */
+export interface JobGroup extends Sums {
+  /** An index into the periods, or -1 before the first. */
+  period: number;
+  status: JobStatus;
+  requiredStageBits: number;
+  missingStageBits: number;
+  unmeasured: boolean;
+  overran: boolean;
+}
+
+export function readGroups(
+  db: Queryable,
+  where: SQL | undefined,
+  periods: readonly DayRange[],
+): Promise<JobGroup[]> {
+  const starts = `{${periods.map((period) => period.from).join(",")}}`;
+  const likeness = {
+    period: sql<number>`width_bucket(${jobs.reportDay}, ${starts}::text::date[]) - 1`,
+    status: jobs.status,
+    requiredStageBits: jobs.requiredStageBits,
+    missingStageBits: jobs.missingStageBits,
+    unmeasured: jobs.unmeasured,
+    overran: sql<boolean>`${jobs.overrunLitres} > 0`,
+  };
+  const positions = Object.keys(likeness).map((_, index) => sql.raw(String(index + 1)));
+  return db
+    .select({ ...likeness, ...SUM_COLUMNS })
+    .from(jobs)
+    .where(where)
+    .groupBy(...positions);
+}
+
+export function addUp(groups: readonly Sums[]): ReportJobsPage["sum"] {
+  const total = (key: Exclude<keyof Sums, "cents">): number =>
+    groups.reduce((sum, group) => sum + group[key], 0);
+  return {
+    count: total("count"),
+    value: centsToMoney(groups.reduce((sum, group) => sum + BigInt(group.cents), 0n)),
+    measuredM3: litresToM3(total("measuredLitres")),
+    bookedM3: litresToM3(total("bookedLitres")),
+    spoilM3: litresToM3(total("spoilLitres")),
+    overrunM3: litresToM3(total("overrunLitres")),
+  };
+}
+
+function completed(
+  groups: readonly JobGroup[],
+  only: (group: JobGroup) => boolean = () => true,
+): ReportJobsPage["sum"] {
+  return addUp(groups.filter((group) => group.status === "completed" && only(group)));
+}
+
+function coveredCount(groups: readonly JobGroup[]): number {
+  return completed(groups, (group) => group.missingStageBits === 0).count;
+}
+
+export function totalsOf(groups: readonly JobGroup[]): Totals {
+  const done = completed(groups);
+  return {
+    completedCount: done.count,
+    quotedValue: addUp(groups.filter((group) => isLive(group.status))).value,
+    completedValue: done.value,
+    pouredM3: done.measuredM3,
+    bookedM3: done.bookedM3,
+    spoilM3: done.spoilM3,
+  };
+}
+
+export function periodTotals(groups: readonly JobGroup[], periods: readonly DayRange[]): Report["periods"] {
+  const byPeriod = periods.map((range) => ({ range, own: [] as JobGroup[] }));
+  for (const group of groups) byPeriod[group.period]?.own.push(group);
+  return byPeriod.map(({ range, own }) => ({ ...range, ...totalsOf(own), coveredCount: coveredCount(own) }));
+}
+
+export function statusTotals(groups: readonly JobGroup[]): Report["byStatus"] {
+  return JOB_STATUSES.map((status) => {
+    const { count, value } = addUp(groups.filter((group) => group.status === status));
+    return { status, count, value };
+  });
+}
+
+export function qaCoverage(
+  groups: readonly JobGroup[],
+  companyStages: readonly QaStage[],
+): Omit<Report["qa"], "fixable"> {
+  const stages = QA_STAGES.filter((stage) => companyStages.includes(stage)).map((stage) => {
+    const bit = stagesToBits([stage]);
+    const required = completed(groups, (group) => (group.requiredStageBits & bit) > 0).count;
+    const missing = completed(groups, (group) => (group.missingStageBits & bit) > 0).count;
+    return { stage, required, present: required - missing };
+  });
+  return { jobs: completed(groups).count, covered: coveredCount(groups), stages };
+}
+
+export function overrunTotals(groups: readonly JobGroup[]): Omit<Report["overruns"], "largest"> {
+  const { count, overrunM3 } = completed(groups, (group) => group.overran);
+  return { count, totalM3: overrunM3 };
+}
+
+export function unmeasuredTotal(groups: readonly JobGroup[]): number {
+  return completed(groups, (group) => group.unmeasured).count;
+}

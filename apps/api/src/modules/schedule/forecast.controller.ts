@@ -1,0 +1,28 @@
+import type { Forecast, WeekShares } from "@concrete/domain";
+import { Controller, Get, Query, type StreamableFile } from "@nestjs/common";
+
+import { Allow } from "../../common/allow.js";
+import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { ForecastQuery, WeekQuery } from "./dto/schedule.dto.js";
+import { ForecastService } from "./forecast.service.js";
+
+@Allow("manager")
+@Controller()
+export class ForecastController {
+  constructor(private readonly forecasts: ForecastService) {}
+
+  @Get("forecast")
+  forecast(@CurrentCaller() caller: Caller, @Query() query: ForecastQuery): Promise<Forecast> {
+    return this.forecasts.forecast(caller, query.from);
+  }
+
+  @Get("forecast.csv")
+  file(@CurrentCaller() caller: Caller, @Query() query: ForecastQuery): Promise<StreamableFile> {
+    return this.forecasts.file(caller, query.from);
+  }
+
+  @Get("forecast/jobs")
+  shares(@CurrentCaller() caller: Caller, @Query() query: WeekQuery): Promise<WeekShares> {
+    return this.forecasts.shares(caller, query.week);
+  }
+}

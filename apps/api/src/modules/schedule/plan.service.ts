@@ -1,0 +1,67 @@
+import { jobs } from "@concrete/database";
+import type { PlanResult } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+
+import { requireValid } from "../../common/errors.js";
+import { newCrewProblems } from "../../common/job-access.js";
+import { alertPlanChange } from "../../common/job-alerts.js";
+import { handOverTasks } from "../../common/job-handover.js";
+import { saveChanges } from "../../common/job-rows.js";
+import type { Writer } from "../../common/job-writer.js";
+import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { carryDeliveries, carryDueDates } from "./carry-items.js";
+import { type PlanDto, readChanges } from "./dto/plan.dto.js";
+import { type JobPlan, planJob } from "./job-plan.js";
+import { clashesAfter } from "./plan-clashes.js";
+
+async function savePlans(
+  write: JobWrite,
+  plans: readonly JobPlan[],
+  leaveOrderIds: readonly string[],
+): Promise<Pick<PlanResult, "deliveries" | "alertedUserIds">> {
+  const deliveries: PlanResult["deliveries"] = [];
+  const alerted: string[] = [];
+  for (const plan of plans) {
+    const { row, after, swaps } = plan;
+    const saved = await saveChanges(write, jobs, row, {
+      startAt: new Date(after.startAt),
+      endAt: new Date(after.endAt),
+      assigneeIds: after.assigneeIds,
+    });
+    deliveries.push(...(await carryDeliveries(write, plan, leaveOrderIds)));
+    await carryDueDates(write, plan);
+    for (const { from, to } of swaps) await handOverTasks(write, row.id, from, to);
+    alerted.push(...(await alertPlanChange(write, row, saved)));
+  }
+  return { deliveries, alertedUserIds: [...new Set(alerted)] };
+}
+
+@Injectable()
+export class PlanService {
+  constructor(private readonly writes: JobWrites) {}
+
+  /** All or nothing. A dry run makes the same writes and rolls them back, so its preview is exact. */
+  apply(writer: Writer, request: PlanDto): Promise<PlanResult> {
+    const changes = readChanges(request);
+    const jobIds = changes.map((change) => change.jobId);
+    return this.writes.toJobs(writer, { jobIds, dryRun: request.dryRun }, async (write, locked) => {
+      const { tx, company } = write;
+      const joining = new Set(changes.flatMap((change) => ("swap" in change ? change.swap.to : [])));
+      requireValid(await newCrewProblems(tx, company.id, [...joining], "to"));
+      const plans = locked
+        .toSorted((a, b) => jobIds.indexOf(a.id) - jobIds.indexOf(b.id))
+        .map((row) =>
+          planJob(
+            row,
+            changes.filter((change) => change.jobId === row.id),
+            company.timeZone,
+          ),
+        );
+      return {
+        jobs: plans.map((plan) => plan.after),
+        clashes: await clashesAfter(tx, company.id, plans),
+        ...(await savePlans(write, plans, request.leaveOrderIds ?? [])),
+      };
+    });
+  }
+}

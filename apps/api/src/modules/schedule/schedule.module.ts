@@ -1,0 +1,15 @@
+import { Module } from "@nestjs/common";
+
+import { JobWritesModule } from "../../common/job-writes.module.js";
+import { ForecastController } from "./forecast.controller.js";
+import { ForecastService } from "./forecast.service.js";
+import { PlanService } from "./plan.service.js";
+import { ScheduleController } from "./schedule.controller.js";
+import { ScheduleService } from "./schedule.service.js";
+
+@Module({
+  imports: [JobWritesModule],
+  controllers: [ScheduleController, ForecastController],
+  providers: [ScheduleService, ForecastService, PlanService],
+})
+export class ScheduleModule {}
