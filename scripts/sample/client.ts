@@ -45,8 +45,9 @@ export class Account {
 
   private constructor(
     readonly url: string,
-    { token, user, company }: SignedIn,
+    private readonly signedIn: SignedIn,
   ) {
+    const { token, user, company } = signedIn;
     this.id = user.id;
     this.name = user.name;
     this.email = user.email;
@@ -67,6 +68,15 @@ export class Account {
       ...details,
     };
     return new Account(url, await call(`${url}/auth/register`, "POST", { ...body, password: PASSWORD }));
+  }
+
+  static async signIn(url: string, email: string, password = PASSWORD): Promise<Account> {
+    return new Account(url, await call(`${url}/auth/login`, "POST", { email, password }));
+  }
+
+  /** The same sign-in, at another address. */
+  at(url: string): Account {
+    return new Account(url, this.signedIn);
   }
 
   get<T>(path: string): Promise<T> {

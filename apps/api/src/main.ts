@@ -1,0 +1,37 @@
+import { describeFault } from "./common/describe-fault.js";
+import { DatabaseService } from "./infra/database/database.service.js";
+import { PhotoStore } from "./infra/storage/photo-store.js";
+import { runCommand } from "./operator/commands.js";
+import { acceptCommands } from "./operator/socket.js";
+import { type RunningServer, startServer } from "./server.js";
+import { BadSetting, readSettings } from "./settings.js";
+
+// Node's own report would print the error's message, which may quote users' text.
+process.on("uncaughtException", (error) => {
+  console.error(describeFault(error));
+  process.exit(1);
+});
+
+async function start(): Promise<RunningServer> {
+  const server = await startServer({ env: process.env });
+  const { dataDir, databaseUrl } = readSettings(process.env);
+  if (!databaseUrl) {
+    const { db } = server.app.get(DatabaseService);
+    await acceptCommands(dataDir, (command) => runCommand(db, server.app.get(PhotoStore), command));
+  }
+  return server;
+}
+
+const starting = start().catch((error: unknown) => {
+  console.error(error instanceof BadSetting ? `The server did not start. ${error.message}` : error);
+  process.exit(1);
+});
+
+async function stop(): Promise<void> {
+  await (await starting).close();
+  process.exit(0);
+}
+
+for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => void stop());
+
+console.log(`Ready. Open ${(await starting).url}/app/`);

@@ -1,0 +1,30 @@
+/**
+ * A backup is a gzipped tar file that no database engine owns:
+ * manifest.json, then tables/NAME/N.json (arrays of rows), then photos/KEY.
+ */
+export const ARCHIVE_FORMAT = 1;
+export const MANIFEST = "manifest.json";
+
+/** Each table comes after those that it refers to. */
+export const ARCHIVED_TABLES = [
+  "companies",
+  "users",
+  "invites",
+  "job_counters",
+  "jobs",
+  "tasks",
+  "measurements",
+  "photos",
+  "material_orders",
+  "sign_offs",
+  "alerts",
+  "idempotency_keys",
+] as const;
+
+/** Left out, so that holding a backup lets nobody make a token. People sign in again after a restore. */
+export const UNARCHIVED_TABLES = ["server_secrets", "sign_ins"] as const;
+
+/** A command that cannot go ahead, for a reason that the operator can act on. */
+export class OperatorError extends Error {
+  override readonly name = "OperatorError";
+}
