@@ -1,0 +1,104 @@
+import { dayOf, showDayAndTime, showDayRange, showTime } from "@concrete/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  ActionButton,
+  ConnectionStrip,
+  EmptyState,
+  LoadState,
+  Notice,
+  Page,
+  TabHeader,
+} from "../../components";
+import { useConnection } from "../../hooks/useConnection";
+import { useLayout } from "../../hooks/useLayout";
+import { useSession, useToday } from "../../hooks/useSession";
+import { colors } from "../../theme";
+import { ClientPicker } from "./controls/ClientPicker";
+import { RangePicker } from "./controls/RangePicker";
+import { ShareButton } from "./controls/ShareButton";
+import { Dashboard } from "./Dashboard";
+import { type ReportView, useReport } from "./useReport";
+import { ALL_CLIENTS } from "./wording";
+
+/** The room that the header needs to hold both pickers. */
+const PICKERS_IN_HEADER_FROM = 700;
+
+export function ReportsScreen(): ReactElement {
+  const view = useReport();
+  const { data: report, scope, fetchedAt } = view;
+  const { contentWidth, gap } = useLayout();
+  const zone = useSession().company.timeZone;
+  const today = useToday();
+
+  const covers = `${showDayRange(scope.from, scope.to, today)} · ${scope.client ?? ALL_CLIENTS}`;
+  const updated =
+    fetchedAt &&
+    (dayOf(fetchedAt, zone) === today ? showTime(fetchedAt, zone) : showDayAndTime(fetchedAt, zone, today));
+  const inHeader = contentWidth >= PICKERS_IN_HEADER_FROM;
+  const pickerStyle = inHeader ? styles.headerPicker : styles.pagePicker;
+  const pickers = (
+    <>
+      <RangePicker choice={view.rangeChoice} range={scope} onChoose={view.chooseRange} style={pickerStyle} />
+      <ClientPicker client={scope.client} onChoose={view.chooseClient} style={pickerStyle} />
+    </>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <TabHeader
+        title="Reports"
+        subtitle={updated ? `${covers} · updated ${updated}` : covers}
+        busy={view.loading && !!report}
+      >
+        {inHeader && pickers}
+        <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} />
+      </TabHeader>
+      <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
+      <Page onRefresh={view.refresh}>
+        {!inHeader && <View style={[styles.pickers, { gap }]}>{pickers}</View>}
+        <Figures view={view} />
+      </Page>
+    </View>
+  );
+}
+
+function Figures({ view }: { view: ReportView }): ReactElement {
+  const { online } = useConnection();
+  const { data: report, error, refresh } = view;
+  if (!report) {
+    if (online) return <LoadState what="the report" error={error} onRetry={refresh} />;
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title="No saved figures for this range"
+        message="They load when you are back online. Ranges that you have opened before still open."
+      />
+    );
+  }
+  return (
+    <>
+      {online && error && (
+        <Notice tone="warning" title="Could not update these figures" lines={[error]}>
+          <ActionButton
+            variant="outline"
+            icon="refresh-cw"
+            label="Retry"
+            onPress={refresh}
+            style={styles.retry}
+          />
+        </Notice>
+      )}
+      <Dashboard report={report} view={view} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  pickers: { flexDirection: "row", flexWrap: "wrap" },
+  pagePicker: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
+  headerPicker: { minWidth: 150, maxWidth: 200 },
+  retry: { alignSelf: "flex-start", marginTop: 4 },
+});

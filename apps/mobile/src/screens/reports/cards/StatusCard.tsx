@@ -1,0 +1,76 @@
+import { showCount, showMoney, STATUS_LABELS } from "@concrete/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, Icon, Panel, StatusPill, Tappable } from "../../../components";
+import { colors, statusTones, tones } from "../../../theme";
+import { Meter } from "../charts/Meter";
+import { HOW_COUNTED } from "../counting";
+import { rowStyles } from "../lists/row-styles";
+import { useWidth } from "../useWidth";
+import { showWhole } from "../wording";
+import type { CardProps } from "./card-props";
+
+/** A generous width for one character of a figure, so that the five rows line up. */
+const CHARACTER_WIDTH = 9;
+const PILL_WIDTH = 104;
+/** What the padding, gaps and chevron leave over must be this wide for a bar to be worth drawing. */
+const ROOM_FOR_BARS = 120;
+
+export function StatusCard({ report: { byStatus }, openJobs }: CardProps): ReactElement {
+  const [width, onLayout] = useWidth();
+  const counts = byStatus.map(({ count }) => count);
+  const most = Math.max(...counts);
+  const countWidth = showWhole(most).length * CHARACTER_WIDTH;
+  const valueWidth = Math.max(...byStatus.map(({ value }) => showMoney(value).length)) * CHARACTER_WIDTH;
+  const hasBars = width - PILL_WIDTH - countWidth - valueWidth >= ROOM_FOR_BARS;
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  return (
+    <Panel
+      flush
+      title="Jobs by status"
+      explanation={HOW_COUNTED.status}
+      onLayout={onLayout}
+      aside={
+        <Tappable onPress={() => openJobs("All jobs", "count", {})} style={styles.total}>
+          <AppText variant="caption">{showCount(total, "job")}</AppText>
+        </Tappable>
+      }
+    >
+      {byStatus.map(({ status, count, value }) => (
+        <Tappable
+          key={status}
+          aria-label={`${STATUS_LABELS[status]}: ${showCount(count, "job")}, ${showMoney(value)}`}
+          onPress={() => openJobs(`${STATUS_LABELS[status]} jobs`, "count", { status })}
+          style={rowStyles.row}
+        >
+          <View style={styles.figures}>
+            <View style={styles.pill}>
+              <StatusPill status={status} />
+            </View>
+            <AppText variant="section" align="right" style={{ minWidth: countWidth }}>
+              {showWhole(count)}
+            </AppText>
+            {hasBars && (
+              <View style={styles.bar}>
+                <Meter part={count} whole={most} color={tones[statusTones[status]].solid} />
+              </View>
+            )}
+            <AppText variant="row" align="right" style={[styles.value, hasBars && { minWidth: valueWidth }]}>
+              {showMoney(value)}
+            </AppText>
+          </View>
+          <Icon name="chevron-right" size={16} color={colors.secondary} />
+        </Tappable>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { minWidth: 44, alignItems: "flex-end", justifyContent: "center" },
+  figures: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
+  pill: { minWidth: PILL_WIDTH, alignItems: "flex-start" },
+  bar: { flex: 1 },
+  value: { marginLeft: "auto", maxWidth: "100%" },
+});

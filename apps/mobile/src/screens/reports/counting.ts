@@ -1,0 +1,28 @@
+/** What each card's (i) button says. */
+
+export const HOW_COUNTED = {
+  tiles: [
+    "A completed job counts on the day it was signed off, in the company's time zone. Its value is its quoted price, and its concrete is its measured slabs, footings and kerbs.",
+    "The comparison is the range just before, of the same length. Arrows appear once the range is over, because half a month is not down on a whole one.",
+  ],
+  completed: [
+    "Each completed job counts once, in the week or month in which it was signed off. Weeks run Monday to Sunday, and the first and last are cut to the range, so the columns add up to the tiles.",
+    "Value is the quoted price, ex. tax. Concrete is the measured volume, without waste or excavation.",
+  ],
+  quoted: [
+    "Quoted is the price of every scheduled, in-progress and completed job in the range. Drafts and cancelled jobs are left out.",
+    "A completed job counts on its sign-off day, and an open job on its last scheduled day. Still to finish is quoted less completed. It is not profit or cash flow.",
+  ],
+  photos: [
+    "A completed job is fully photographed when it has a photo of every stage that the company requires in Settings. A job with only excavation needs before and finish. Photos count once they have reached the server.",
+    "Jobs in progress can still be fixed, so they show whatever the range. Ask for photos sends their crew an alert that names the missing stages.",
+  ],
+  status: [
+    "Every job is in exactly one range: a completed job by its sign-off day, any other by its last scheduled day, and a draft with no dates by the day it was created.",
+    "Values are quoted prices, ex. tax.",
+  ],
+  concrete: [
+    "These figures cover the jobs completed in the range. Poured is their measured slabs, footings and kerbs, without waste. Booked is their concrete orders in m³ that were not cancelled. Spoil is excavation, with bulking, and is never added to concrete.",
+    "An overrun is booked less poured, on a job that has both. It includes the waste allowance.",
+  ],
+} as const;

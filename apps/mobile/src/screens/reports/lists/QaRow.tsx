@@ -1,0 +1,70 @@
+import type { ReportJob } from "@concrete/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, Icon, Tappable } from "../../../components";
+import { colors, space } from "../../../theme";
+import { AskForPhotos } from "../photos/AskForPhotos";
+import { useWidth } from "../useWidth";
+import { nameJob, nameMissing } from "../wording";
+import { rowStyles } from "./row-styles";
+
+/** Below this, the button's words go on two lines to leave the job's name some room. */
+const ROOM_FOR_WIDE_BUTTON = 330;
+
+/** A job and the stages that it misses. One in progress can still be asked for them. */
+export function QaRow({
+  job,
+  selected,
+  onPress,
+}: {
+  job: ReportJob;
+  selected?: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const [width, onLayout] = useWidth();
+  const isCovered = job.missingStages.length === 0;
+  const isFixable = job.status === "in_progress" && !isCovered;
+  return (
+    <View onLayout={onLayout} style={[rowStyles.row, styles.frame, selected && rowStyles.selected]}>
+      <Tappable aria-current={selected} onPress={onPress} style={styles.job}>
+        <View style={rowStyles.words}>
+          <AppText variant="row" numberOfLines={2}>
+            {nameJob(job)}
+          </AppText>
+          <AppText variant="caption" numberOfLines={1}>
+            {job.client} · {job.place}
+          </AppText>
+          <AppText
+            variant="supporting"
+            weight="500"
+            tone={isCovered ? "good" : isFixable ? "warning" : "error"}
+          >
+            {isCovered ? "Fully photographed" : nameMissing(job.missingStages)}
+          </AppText>
+        </View>
+        {!isFixable && <Icon name="chevron-right" size={16} color={colors.secondary} />}
+      </Tappable>
+      {isFixable && (
+        <AskForPhotos
+          key={job.missingStages.join()}
+          job={job}
+          style={width < ROOM_FOR_WIDE_BUTTON && styles.narrowButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingVertical: 0, paddingLeft: 0 },
+  job: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingVertical: 8,
+    paddingLeft: space.card,
+  },
+  narrowButton: { maxWidth: "36%" },
+});

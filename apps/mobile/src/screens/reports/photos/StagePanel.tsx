@@ -1,0 +1,58 @@
+import { capitalise, type Photo, type PhotoStage, showCount } from "@concrete/domain";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton, Panel, Pill } from "../../../components";
+import { useTeam } from "../../../hooks/useTeam";
+import { useWidth } from "../useWidth";
+import { PhotoCard } from "./PhotoCard";
+
+const GAP = 10;
+const NARROWEST_PHOTO = 150;
+const PHOTOS_AT_A_TIME = 12;
+
+interface StagePanelProps {
+  stage: PhotoStage;
+  photos: readonly Photo[];
+}
+
+/** One stage's photos, oldest first. A required stage with none is marked as missing. */
+export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
+  const { nameOf } = useTeam();
+  const [width, onLayout] = useWidth();
+  const [shown, setShown] = useState(PHOTOS_AT_A_TIME);
+  const title = capitalise(stage);
+  if (photos.length === 0)
+    return <Panel flush title={title} aside={<Pill tone="error" icon="image-off" label="Missing" />} />;
+
+  const across = Math.max(2, Math.floor((width + GAP) / (NARROWEST_PHOTO + GAP)));
+  const photoWidth = Math.floor((width - GAP * (across - 1)) / across);
+  const isDefect = stage === "defect";
+  return (
+    <Panel
+      title={title}
+      aside={
+        <Pill
+          tone={isDefect ? "warning" : "good"}
+          icon={isDefect ? "triangle-alert" : "check"}
+          label={showCount(photos.length, "photo")}
+        />
+      }
+    >
+      <View onLayout={onLayout} style={styles.grid}>
+        {photos.slice(0, shown).map((photo) => (
+          <PhotoCard key={photo.id} photo={photo} author={nameOf(photo.createdBy)} width={photoWidth} />
+        ))}
+      </View>
+      {photos.length > shown && (
+        <ActionButton
+          variant="outline"
+          label={`Show more ${stage} photos`}
+          onPress={() => setShown(shown + PHOTOS_AT_A_TIME)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP } });

@@ -1,0 +1,64 @@
+import {
+  type DayRange,
+  defaultGrouping,
+  type Grouping,
+  presetRange,
+  type RangePreset,
+  type Report,
+  type ReportFilter,
+} from "@concrete/domain";
+import { useState } from "react";
+
+import { reportPath } from "../../api/reports";
+import { type Cached, useCached } from "../../hooks/useCached";
+import { useSession, useToday } from "../../hooks/useSession";
+
+/** A preset is kept by name, so that it follows the date and the company's financial year. */
+export type RangeChoice = RangePreset | DayRange;
+
+export interface ReportView extends Cached<Report> {
+  rangeChoice: RangeChoice;
+  /** The range and client that every figure, list and file covers. */
+  scope: Omit<ReportFilter, "groupBy">;
+  chooseRange: (choice: RangeChoice) => void;
+  chooseClient: (client: string | undefined) => void;
+  chooseGrouping: (grouping: Grouping) => void;
+}
+
+/**
+ * The tab's filters and the report that they select. Answers are cached by their filters, so a late
+ * one cannot stand in for another range's. A change of grouping keeps the same figures up meanwhile.
+ */
+export function useReport(): ReportView {
+  const { company } = useSession();
+  const today = useToday();
+  const [rangeChoice, setRangeChoice] = useState<RangeChoice>("this_month");
+  const [client, chooseClient] = useState<string>();
+  const [groupBy, setGroupBy] = useState<Grouping>();
+
+  const range =
+    typeof rangeChoice === "string"
+      ? presetRange(rangeChoice, today, company.financialYearStartMonth)
+      : rangeChoice;
+  const scope = { from: range.from, to: range.to, client };
+  const isRegrouped = groupBy !== undefined && groupBy !== defaultGrouping(range);
+  const usual = useCached<Report>(reportPath(scope));
+  const regrouped = useCached<Report>(isRegrouped ? reportPath({ ...scope, groupBy }) : null);
+  const wanted = isRegrouped ? regrouped : usual;
+  const { data, fetchedAt } = wanted.data ? wanted : usual;
+
+  const chooseRange = (choice: RangeChoice): void => {
+    setRangeChoice(choice);
+    setGroupBy(undefined);
+  };
+  return {
+    ...wanted,
+    data,
+    fetchedAt,
+    rangeChoice,
+    scope,
+    chooseRange,
+    chooseClient,
+    chooseGrouping: setGroupBy,
+  };
+}
