@@ -1,4 +1,4 @@
-import { nextWorkingMorning, ORDER_STATUSES, type Suggestions, UNIT_LABELS, UNITS } from "@concrete/domain";
+import { ORDER_STATUSES, type Suggestions, UNIT_LABELS, UNITS } from "@concrete/domain";
 import { type ReactElement, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -19,7 +19,7 @@ import type { ShownSheet } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
 import type { ScreenProps } from "../../navigation/routes";
 import { wordChoices } from "./forms/choices";
-import { blankOrder, readOrder, type TypedOrder, typedOrder } from "./forms/order-values";
+import { blankOrder, readOrder, type TypedOrder, typedOrder, usualDelivery } from "./forms/order-values";
 import { SuggestField } from "./forms/SuggestField";
 import { usePartSaver } from "./forms/usePartSaver";
 import { useRecordForm } from "./forms/useRecordForm";
@@ -42,7 +42,7 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
   const [initial] = useState(() =>
     saved
       ? typedOrder(saved)
-      : blankOrder(usualSupplier ?? "", deliveryAt ?? nextWorkingMorning(job, Date.now(), zone), quantity),
+      : blankOrder(usualSupplier ?? "", deliveryAt ?? usualDelivery(job, Date.now(), zone), quantity),
   );
   const { form, busy, saving } = useRecordForm(initial, (typed: TypedOrder) =>
     readOrder(typed, Date.now(), saved && initial.deliveryAt),

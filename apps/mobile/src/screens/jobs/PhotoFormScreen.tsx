@@ -10,7 +10,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { savePhoto } from "../../offline/writes";
 import { successFeedback } from "../../services/haptics";
 import { newId } from "../../services/ids";
-import { pickPhoto, placeOfPhoto } from "../../services/picker";
+import { type PhotoOrigin, pickPhoto, placeOfPhoto } from "../../services/picker";
 import { colors, radii } from "../../theme";
 import { attempt } from "./feedback";
 import { PhotoInputs, readPhoto, type TypedPhoto } from "./forms/PhotoInputs";
@@ -20,8 +20,6 @@ import { useScreenTitle } from "./useScreenTitle";
 import { WithSheet } from "./WithSheet";
 import { useLeave } from "./useLeave";
 
-type Source = "camera" | "gallery";
-
 interface Capture {
   uri: string;
   takenAt: Instant;
@@ -29,30 +27,19 @@ interface Capture {
   place: Promise<Place>;
 }
 
-const REFUSALS: Record<Source, { title: string; lines: string[] }> = {
-  camera: {
-    title: "The camera is not allowed",
-    lines: ["Choose from the gallery, or allow the camera in your phone's settings."],
-  },
-  gallery: {
-    title: "The gallery is not allowed",
-    lines: ["Take a photo, or allow photos in your phone's settings."],
-  },
-};
-
 function PhotoForm({ job }: { job: ShownSheet }): ReactElement {
   const leave = useLeave();
   const [nextStage = "finish"] = lackingStages(job, useSession().company.qaStages);
   const [id] = useState(newId);
   const [capture, setCapture] = useState<Capture | null>(null);
-  const [refused, setRefused] = useState<Source | null>(null);
+  const [refused, setRefused] = useState(false);
   const initial: TypedPhoto = { stage: nextStage, caption: "" };
   const { form, busy, saving } = useRecordForm(initial, readPhoto);
 
-  const pick = (source: Source): Promise<boolean> =>
+  const pick = (source: PhotoOrigin): Promise<boolean> =>
     attempt(async () => {
       const result = await pickPhoto(source);
-      setRefused(result.outcome === "refused" ? source : null);
+      setRefused(result.outcome === "refused");
       if (result.outcome !== "picked") return;
       form.clearErrors("root");
       setCapture({ uri: result.photo.uri, takenAt: result.photo.takenAt, place: placeOfPhoto(result.photo) });
@@ -73,16 +60,22 @@ function PhotoForm({ job }: { job: ShownSheet }): ReactElement {
       unsaved={capture ? true : undefined}
       footer={<ActionButton label="Save photo" busy={busy} onPress={save} />}
     >
-      {refused && <Notice tone="warning" {...REFUSALS[refused]} />}
+      {refused && (
+        <Notice
+          tone="warning"
+          title="The camera is not allowed"
+          lines={["Choose from the gallery, or allow the camera in your phone's settings."]}
+        />
+      )}
       <ButtonRow>
         <ActionButton
-          variant={capture || refused === "camera" ? "outline" : "primary"}
+          variant={capture || refused ? "outline" : "primary"}
           icon="camera"
           label="Take photo"
           onPress={() => pick("camera")}
         />
         <ActionButton
-          variant={refused === "camera" ? "primary" : "outline"}
+          variant={refused ? "primary" : "outline"}
           icon="image"
           label="From gallery"
           onPress={() => pick("gallery")}

@@ -1,6 +1,6 @@
+import type { PartChange } from "../../api/changes";
 import { confirm, errorText, toast } from "../../components";
 import { errorFeedback, successFeedback } from "../../services/haptics";
-import type { PartChange } from "../../api/changes";
 import { ENTITY_NAMES } from "../../offline/describe";
 import { submitChange } from "../../offline/writes";
 

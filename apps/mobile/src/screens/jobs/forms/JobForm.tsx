@@ -57,7 +57,6 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
   /** The draft is saved first, so that a refusal to schedule loses nothing. */
   const schedule = saving(async (fields) => {
     await store(fields);
-    form.reset(form.getValues(), { keepValues: true, keepIsSubmitted: true, keepSubmitCount: true });
     const problems = schedulingProblems(fields);
     if (problems.length === 0) {
       return close(
@@ -65,6 +64,7 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
         await submitChange({ entity: "job", jobId, op: "command", command: "schedule" }),
       );
     }
+    form.reset(form.getValues(), { keepValues: true, keepIsSubmitted: true, keepSubmitCount: true });
     for (const { field, message } of problems) form.setError(field as keyof TypedJob, { message });
     form.setError("root", {
       message: ["Saved as a draft.", ...problems.map(({ message }) => message)].join(" "),

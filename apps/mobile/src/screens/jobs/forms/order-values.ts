@@ -1,4 +1,12 @@
-import { type Instant, type OrderFields, orderProblems, type When } from "@concrete/domain";
+import {
+  type Instant,
+  type Job,
+  nextWorkingMorning,
+  type OrderFields,
+  orderProblems,
+  plannedSpan,
+  type When,
+} from "@concrete/domain";
 
 import { DraftReader, type FormReading, typedNumber } from "./draft-reader";
 
@@ -10,6 +18,12 @@ export interface TypedOrder extends Omit<OrderFields, "quantity" | "deliveryAt">
 export function typedOrder(order: OrderFields): TypedOrder {
   const { supplier, material, unit, deliveryAt, status, isConcrete } = order;
   return { supplier, material, quantity: typedNumber(order.quantity), unit, deliveryAt, status, isConcrete };
+}
+
+/** The job's next working morning. A job with no dates is timed from its creation. */
+export function usualDelivery({ startAt, endAt, createdAt }: Job, now: When, zone: string): Instant {
+  const start = startAt ?? createdAt;
+  return nextWorkingMorning({ ...plannedSpan(start, endAt ?? start, zone), startAt: start }, now, zone);
 }
 
 /** Given a quantity, the order is for that much concrete. */
