@@ -9,6 +9,7 @@ import {
 import { Interval } from "@nestjs/schedule";
 import { and, eq, gt, inArray, isNull, lte, sql } from "drizzle-orm";
 import { Clock } from "../../common/clock.js";
+import { describeFault } from "../../common/describe-fault.js";
 import { editsOf } from "../../common/job-rows.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { orderText } from "./order-text.js";
@@ -103,10 +104,7 @@ export class DeliveryReminders implements OnApplicationBootstrap, BeforeApplicat
   @Interval(SWEEP_EVERY_MS)
   async sweep(): Promise<void> {
     if (this.stopped || this.sweeping) return;
-    // A database error quotes its query's values, which are user content, so it is not logged.
-    this.sweeping = this.sendDue().catch(() =>
-      this.logger.error("Delivery reminders failed, and will be retried."),
-    );
+    this.sweeping = this.sendDue().catch((error: unknown) => this.logger.error(describeFault(error)));
     await this.sweeping;
     this.sweeping = null;
   }
