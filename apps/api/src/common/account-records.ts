@@ -1,0 +1,17 @@
+/** Account rows as the API sends them. Fields are named one by one, so that a hash can never slip out. */
+import type { CompanyRow, UserRow } from "@concrete/database";
+import { toInstant, type Company, type Member, type Profile, type Role } from "@concrete/domain";
+
+export function toCompany(row: CompanyRow): Company {
+  const { id, name, timeZone, financialYearStartMonth, qaStages } = row;
+  return { id, name, timeZone, financialYearStartMonth, qaStages, createdAt: toInstant(row.createdAt) };
+}
+
+export function toMember({ id, name, role, active, email }: UserRow, seenBy: Role): Member {
+  return seenBy === "manager" ? { id, name, role, active, email } : { id, name, role, active };
+}
+
+export function toProfile(row: UserRow): Profile {
+  const { id, name, role, active, email, companyId, defaultWastePct, pushToken } = row;
+  return { id, name, role, active, email, companyId, defaultWastePct, pushToken };
+}

@@ -1,0 +1,4 @@
+/** The only source of the current time, so that tests can move it. */
+export abstract class Clock {
+  abstract now(): Date;
+}

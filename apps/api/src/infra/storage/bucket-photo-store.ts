@@ -1,0 +1,67 @@
+import { Client } from "minio";
+import { buffer } from "node:stream/consumers";
+import type { BucketSettings } from "../../settings.js";
+import { orStoreDown, PhotoStore } from "./photo-store.js";
+
+const TRANSFER_TIMEOUT_MS = 60_000;
+const CHECK_TIMEOUT_MS = 5000;
+
+/** minio has no timeout of its own, so a silent store would hold a request for ever. */
+function within<T>(limitMs: number, work: () => Promise<T>): Promise<T> {
+  let timer: NodeJS.Timeout;
+  const late = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => reject(new Error("The store did not answer in time.")), limitMs);
+  });
+  return orStoreDown(() => Promise.race([work(), late])).finally(() => clearTimeout(timer));
+}
+
+/** Photos in any S3-compatible store. */
+export class BucketPhotoStore extends PhotoStore {
+  private constructor(
+    private readonly client: Client,
+    private readonly bucket: string,
+  ) {
+    super();
+  }
+
+  /** Makes the bucket if it is not there. */
+  static async open({ endpoint, bucket, ...account }: BucketSettings): Promise<BucketPhotoStore> {
+    const client = new Client({
+      ...account,
+      endPoint: endpoint.hostname,
+      port: endpoint.port ? Number(endpoint.port) : undefined,
+      useSSL: endpoint.protocol === "https:",
+    });
+    await within(CHECK_TIMEOUT_MS * 2, async () => {
+      if (!(await client.bucketExists(bucket))) await client.makeBucket(bucket, account.region);
+    });
+    return new BucketPhotoStore(client, bucket);
+  }
+
+  async put(key: string, bytes: Buffer): Promise<void> {
+    await within(TRANSFER_TIMEOUT_MS, () =>
+      this.client.putObject(this.bucket, key, bytes, bytes.length, { "Content-Type": "image/jpeg" }),
+    );
+  }
+
+  get(key: string): Promise<Buffer | null> {
+    return within(TRANSFER_TIMEOUT_MS, async () => {
+      try {
+        return await buffer(await this.client.getObject(this.bucket, key));
+      } catch (error) {
+        if ((error as { code?: string }).code === "NoSuchKey") return null;
+        throw error;
+      }
+    });
+  }
+
+  remove(key: string): Promise<void> {
+    return within(TRANSFER_TIMEOUT_MS, () => this.client.removeObject(this.bucket, key));
+  }
+
+  check(): Promise<void> {
+    return within(CHECK_TIMEOUT_MS, async () => {
+      if (!(await this.client.bucketExists(this.bucket))) throw new Error("The bucket is gone.");
+    });
+  }
+}

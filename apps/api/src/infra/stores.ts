@@ -1,0 +1,41 @@
+import { causeChain, FolderInUse, openDatabase, type OpenDatabase } from "@concrete/database";
+import { chmod, mkdir } from "node:fs/promises";
+import { join } from "node:path";
+import { BadSetting, type Settings } from "../settings.js";
+import { BucketPhotoStore } from "./storage/bucket-photo-store.js";
+import { FolderPhotoStore } from "./storage/folder-photo-store.js";
+import type { PhotoStore } from "./storage/photo-store.js";
+
+export interface Stores {
+  database: OpenDatabase;
+  photos: PhotoStore;
+}
+
+/** Turns a failure to open into a message that names the setting to look at. */
+function blame(what: string): (error: unknown) => never {
+  return (error) => {
+    const root = causeChain(error).at(-1);
+    const reason =
+      error instanceof FolderInUse
+        ? `${error.message} Stop it, or choose another folder.`
+        : root?.message || root?.code || String(error);
+    throw new BadSetting(`${what} cannot be used. ${reason}`, { cause: error });
+  };
+}
+
+async function makePrivateFolder(path: string): Promise<void> {
+  await mkdir(path, { recursive: true });
+  await chmod(path, 0o700);
+}
+
+export async function openStores({ dataDir, databaseUrl, s3 }: Settings): Promise<Stores> {
+  const blameFolder = blame("DATA_DIR");
+  if (!databaseUrl || !s3) await makePrivateFolder(dataDir).catch(blameFolder);
+  const photos = s3
+    ? await BucketPhotoStore.open(s3).catch(blame("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
+    : await FolderPhotoStore.open(join(dataDir, "photos")).catch(blameFolder);
+  const database = databaseUrl
+    ? await openDatabase({ url: databaseUrl }).catch(blame("DATABASE_URL"))
+    : await openDatabase({ folder: join(dataDir, "database") }).catch(blameFolder);
+  return { database, photos };
+}

@@ -1,0 +1,23 @@
+import type { Invite, SignedIn } from "@concrete/domain";
+import { Body, Controller, Ip, Post } from "@nestjs/common";
+import { Allow } from "../../common/allow.js";
+import { CurrentCaller, type Caller } from "../../common/caller.js";
+import { RedeemDto } from "./dto/auth.dto.js";
+import { InvitesService } from "./invites.service.js";
+
+@Controller("invites")
+export class InvitesController {
+  constructor(private readonly invites: InvitesService) {}
+
+  @Post()
+  @Allow("manager")
+  create(@CurrentCaller() caller: Caller): Promise<Invite> {
+    return this.invites.create(caller);
+  }
+
+  @Post("redeem")
+  @Allow("anyone")
+  redeem(@Body() form: RedeemDto, @Ip() address: string): Promise<SignedIn> {
+    return this.invites.redeem(form, address);
+  }
+}

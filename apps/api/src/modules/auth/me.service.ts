@@ -1,0 +1,68 @@
+import { signIns, users, type UserRow } from "@concrete/database";
+import {
+  accountProblems,
+  LIMITS,
+  passwordProblems,
+  wasteProblems,
+  type Patched,
+  type Profile,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { and, eq, ne } from "drizzle-orm";
+import { toProfile } from "../../common/account-records.js";
+import type { Caller, SignedCaller } from "../../common/caller.js";
+import { refuseField, requireValid } from "../../common/errors.js";
+import { onlyRow } from "../../common/only-row.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import type { NewPasswordDto, ProfileChangesDto } from "./dto/me.dto.js";
+import { GuessLimiter, passwordAllowances } from "./guess-limiter.js";
+import { hashPassword, passwordMatches } from "./passwords.js";
+
+@Injectable()
+export class MeService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly limiter: GuessLimiter,
+  ) {}
+
+  async profile(caller: Caller): Promise<Profile> {
+    return toProfile(await this.load(caller));
+  }
+
+  async update(caller: Caller, changes: ProfileChangesDto): Promise<Patched<Profile>> {
+    requireValid([...accountProblems(changes), ...wasteProblems(changes.defaultWastePct)]);
+    if ((changes.pushToken ?? "").length > LIMITS.textLength) {
+      refuseField(400, "pushToken", `A push token can have at most ${LIMITS.textLength} characters.`);
+    }
+    if (Object.keys(changes).length > 0) {
+      await this.database.db
+        .update(users)
+        .set({ ...changes })
+        .where(eq(users.id, caller.id));
+    }
+    return { ...(await this.profile(caller)), editedBy: null };
+  }
+
+  /** A wrong current password is 400: as a 401 it would sign the user out. */
+  async changePassword(
+    caller: SignedCaller,
+    { current, next }: NewPasswordDto,
+    address: string,
+  ): Promise<void> {
+    requireValid(passwordProblems(next, "next"));
+    const user = await this.load(caller);
+    const proven = await this.limiter.attempt(passwordAllowances(user.email, address), async () =>
+      (await passwordMatches(user.passwordHash, current)) ? user : undefined,
+    );
+    if (!proven) refuseField(400, "current", "That is not your current password.");
+    const passwordHash = await hashPassword(next);
+    await this.database.transaction(async (tx) => {
+      await tx.update(users).set({ passwordHash }).where(eq(users.id, caller.id));
+      await tx.delete(signIns).where(and(eq(signIns.userId, caller.id), ne(signIns.id, caller.tokenId)));
+    });
+  }
+
+  private async load({ id }: Caller): Promise<UserRow> {
+    return onlyRow(await this.database.db.select().from(users).where(eq(users.id, id)));
+  }
+}

@@ -1,0 +1,18 @@
+import { serverSecrets } from "@concrete/database";
+import { eq } from "drizzle-orm";
+import { randomBytes } from "node:crypto";
+import { onlyRow } from "../../common/only-row.js";
+import type { DatabaseService } from "../../infra/database/database.service.js";
+
+const NAME = "token-signing";
+
+export const TOKEN_ALGORITHM = "HS256";
+
+/** Made at the first start and kept in the database, so that every server on it agrees. */
+export async function loadTokenSecret({ db }: DatabaseService): Promise<string> {
+  await db
+    .insert(serverSecrets)
+    .values({ name: NAME, value: randomBytes(48).toString("base64url") })
+    .onConflictDoNothing();
+  return onlyRow(await db.select().from(serverSecrets).where(eq(serverSecrets.name, NAME))).value;
+}

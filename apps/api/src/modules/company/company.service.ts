@@ -1,0 +1,37 @@
+import { companies } from "@concrete/database";
+import { companyProblems, findZone, QA_STAGES, type Company, type Patched } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { eq } from "drizzle-orm";
+import { toCompany } from "../../common/account-records.js";
+import type { Caller } from "../../common/caller.js";
+import { requireValid } from "../../common/errors.js";
+import { refreshCompanyFigures } from "../../common/job-figures.js";
+import { onlyRow } from "../../common/only-row.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import type { CompanyChangesDto } from "./dto/company.dto.js";
+
+@Injectable()
+export class CompanyService {
+  constructor(private readonly database: DatabaseService) {}
+
+  /** Every job's stored figures follow the zone and the required stages, in the same transaction. */
+  update(caller: Caller, changes: CompanyChangesDto): Promise<Patched<Company>> {
+    requireValid(companyProblems(changes));
+    const mine = eq(companies.id, caller.companyId);
+    return this.database.transaction(async (tx) => {
+      const before = onlyRow(await tx.select().from(companies).where(mine).for("no key update"));
+      const wanted = { ...before, ...changes };
+      const settings = {
+        name: wanted.name,
+        financialYearStartMonth: wanted.financialYearStartMonth,
+        timeZone: findZone(wanted.timeZone) ?? before.timeZone,
+        qaStages: QA_STAGES.filter((stage) => wanted.qaStages.includes(stage)),
+      };
+      const company = toCompany(onlyRow(await tx.update(companies).set(settings).where(mine).returning()));
+      if (company.timeZone !== before.timeZone || company.qaStages.join() !== before.qaStages.join()) {
+        await refreshCompanyFigures(tx, company);
+      }
+      return { ...company, editedBy: null };
+    });
+  }
+}

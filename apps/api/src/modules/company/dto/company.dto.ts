@@ -1,0 +1,12 @@
+import { QA_STAGES, type QaStage } from "@concrete/domain";
+import { ChoiceListField, NumberField, OPTIONAL, TextField } from "../../../common/fields.js";
+import { PatchOf } from "../../../common/patch.js";
+
+export class CompanyChangesDto {
+  @TextField(OPTIONAL) name?: string;
+  @TextField(OPTIONAL) timeZone?: string;
+  @NumberField(OPTIONAL) financialYearStartMonth?: number;
+  @ChoiceListField(QA_STAGES, OPTIONAL) qaStages?: QaStage[];
+}
+
+export class CompanyPatchDto extends PatchOf(CompanyChangesDto) {}

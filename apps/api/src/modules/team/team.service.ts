@@ -1,0 +1,59 @@
+import { companies, signIns, users, type UserRow } from "@concrete/database";
+import type { Member, Page, Patched } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { eq } from "drizzle-orm";
+import { toMember } from "../../common/account-records.js";
+import type { Caller } from "../../common/caller.js";
+import { refuse } from "../../common/errors.js";
+import { isId } from "../../common/fields.js";
+import { readCursor, toPage } from "../../common/paging.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import type { MemberChangesDto, TeamQuery } from "./dto/team.dto.js";
+
+/** Sorted here because the two database engines order text differently. */
+function byName(a: UserRow, b: UserRow): number {
+  return a.name.localeCompare(b.name, "en") || a.id.localeCompare(b.id);
+}
+
+function isActiveManager({ role, active }: UserRow): boolean {
+  return active && role === "manager";
+}
+
+@Injectable()
+export class TeamService {
+  constructor(private readonly database: DatabaseService) {}
+
+  /** Deactivated members are listed too, because old jobs still name them. */
+  async list(caller: Caller, { cursor, limit }: TeamQuery): Promise<Page<Member>> {
+    const [lastId] = readCursor(cursor, isId) ?? [];
+    const team = await this.database.db.select().from(users).where(eq(users.companyId, caller.companyId));
+    team.sort(byName);
+    return toPage(
+      team.slice(team.findIndex(({ id }) => id === lastId) + 1),
+      limit,
+      ({ id }) => [id],
+      (member) => toMember(member, caller.role),
+    );
+  }
+
+  update(caller: Caller, memberId: string, changes: MemberChangesDto): Promise<Patched<Member>> {
+    return this.database.transaction(async (tx) => {
+      // One change to a team at a time, or two managers could each demote the other.
+      await tx.select().from(companies).where(eq(companies.id, caller.companyId)).for("no key update");
+      const team = await tx.select().from(users).where(eq(users.companyId, caller.companyId));
+      const before =
+        team.find(({ id }) => id === memberId) ?? refuse(404, "That person is not in your team.");
+      const member = { ...before, ...changes };
+      if (!team.some((each) => isActiveManager(each === before ? member : each))) {
+        refuse(409, "The company needs at least one active manager. Make someone else a manager first.");
+      }
+      const { role, active } = member;
+      await tx
+        .update(users)
+        .set(active ? { role, active } : { role, active, pushToken: null })
+        .where(eq(users.id, memberId));
+      if (!active) await tx.delete(signIns).where(eq(signIns.userId, memberId));
+      return { ...toMember(member, caller.role), editedBy: null };
+    });
+  }
+}
