@@ -1,7 +1,8 @@
-import type { Alert, AlertPage } from "@concrete/domain";
+import type { Alert, AlertPage, Page } from "@concrete/domain";
 import { useCallback } from "react";
 
 import { ALERTS_PATH, postAlertRead } from "../api/alerts";
+import { getWhole } from "../api/client";
 import { type Paged, usePaged } from "./useCached";
 import { useWorkspace } from "./useSession";
 
@@ -30,9 +31,13 @@ export function useAlerts(): Alerts {
   );
   const markRead = useCallback((alertId: string) => markAll([alertId]), [markAll]);
   const markJobRead = useCallback(
-    (jobId: string) => {
-      const held = cache.peek<AlertPage>(ALERTS_PATH)?.items ?? [];
-      return markAll(held.filter((alert) => alert.jobId === jobId && !alert.read).map(({ id }) => id));
+    async (jobId: string) => {
+      const unreadIn = (page?: Page<Alert> | null): string[] =>
+        (page?.items ?? []).filter((alert) => alert.jobId === jobId && !alert.read).map(({ id }) => id);
+      await markAll(unreadIn(cache.peek<AlertPage>(ALERTS_PATH)));
+      const first = cache.peek<AlertPage>(ALERTS_PATH);
+      const hasOlder = first?.nextCursor && first.unreadJobIds.includes(jobId);
+      if (hasOlder) await markAll(unreadIn(await getWhole<Alert>(ALERTS_PATH).catch(() => null)));
     },
     [cache, markAll],
   );

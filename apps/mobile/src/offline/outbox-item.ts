@@ -41,25 +41,31 @@ export function needsRecordOf(later: Change, earlier: Change): boolean {
   return earlier.op === "create" && [later.jobId, recordId(later)].includes(recordId(earlier));
 }
 
-export function dependsOn(later: Change, earlier: Change): boolean {
+/** After one of these, the server may refuse whatever was saved on the job before it. */
+function narrowsJob(change: Change): boolean {
+  if (change.entity !== "job") return false;
+  if (change.op === "update") return "assigneeIds" in change.changes;
+  return change.op === "delete" || (change.op === "command" && change.command === "cancel");
+}
+
+function dependsOn(later: Change, { change: earlier, flag }: OutboxItem): boolean {
   if (later.jobId !== earlier.jobId) return false;
   if (later.entity === "signOff" || needsRecordOf(later, earlier)) return true;
-  if (later.op === "command") return later.command !== "cancel" && earlier.entity === "job";
+  const isSameRecord = recordId(later) === recordId(earlier);
+  const mayYetArrive = flag?.kind !== "refused";
+  if (mayYetArrive && (isSameRecord || narrowsJob(later))) return true;
   if (earlier.op !== "update") return false;
   if (later.entity === "task" && earlier.entity === "job") return "assigneeIds" in earlier.changes;
-  return (
-    later.op === "update" &&
-    recordId(later) === recordId(earlier) &&
-    sharesField(later.changes, earlier.changes)
-  );
+  if (later.op === "command") return isSameRecord && later.command === "schedule";
+  return isSameRecord && later.op === "update" && sharesField(later.changes, earlier.changes);
 }
 
 /** The items that can go, in order: those that are not flagged and do not wait on one that is. */
 export function sendableItems(items: readonly OutboxItem[]): OutboxItem[] {
-  const stuck: Change[] = [];
-  return items.filter(({ change, flag }) => {
-    const isStuck = flag !== null || stuck.some((earlier) => dependsOn(change, earlier));
-    if (isStuck) stuck.push(change);
+  const stuck: OutboxItem[] = [];
+  return items.filter((item) => {
+    const isStuck = item.flag !== null || stuck.some((earlier) => dependsOn(item.change, earlier));
+    if (isStuck) stuck.push(item);
     return !isStuck;
   });
 }

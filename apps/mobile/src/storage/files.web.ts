@@ -2,6 +2,8 @@
 import { browserDatabase, FLUSHED } from "./browser-database";
 
 export async function keepFile(sourceUri: string, path: string): Promise<void> {
+  // Asks the browser not to clear the site's data when space runs low. Plain HTTP has no such API.
+  if (window.isSecureContext) void navigator.storage.persist();
   const blob = await (await fetch(sourceUri)).blob();
   const { store, done } = (await browserDatabase()).transaction("files", "readwrite", FLUSHED);
   await Promise.all([store.put(blob, path), done]);

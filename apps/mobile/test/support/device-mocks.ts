@@ -15,7 +15,7 @@ jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: () =>
     jest
       .requireActual<typeof Sqlite>("./device/sqlite")
-      .openMemoryDatabase(jest.requireActual<typeof initSqlJs>("sql.js/dist/sql-asm.js")),
+      .openMemoryDatabase(jest.requireActual<typeof initSqlJs>("sql.js/dist/sql-wasm-inline.js")),
 }));
 
 jest.mock("expo-secure-store", () => {

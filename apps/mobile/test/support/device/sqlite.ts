@@ -3,7 +3,7 @@ import type { Database, SqlJsStatic } from "sql.js";
 
 import type { SqlDatabase } from "../../../src/storage/sql-store";
 
-export function asExpoDatabase(db: Database): SqlDatabase {
+function asExpoDatabase(db: Database): SqlDatabase {
   return {
     execAsync: async (sql) => void db.exec(sql),
     runAsync: async (sql, params) => db.run(sql, params),

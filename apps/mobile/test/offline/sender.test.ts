@@ -1,0 +1,125 @@
+import { randomUUID } from "node:crypto";
+
+import { type Change, type Courier, createCourier, recordId } from "../../src/api/changes";
+import { ApiError, NetworkError } from "../../src/api/http";
+import { createOutbox, type Outbox } from "../../src/offline/outbox";
+import type { OutboxStorage } from "../../src/offline/outbox-item";
+import { createSender, type Sender } from "../../src/offline/sender";
+import { openDeviceStore } from "../../src/storage/device-store";
+import { editLength, newMeasurement, newPhoto, newSignOff, SERVER } from "./fixtures";
+
+const REFUSAL = new ApiError({ statusCode: 409, message: "No." });
+
+interface Rig {
+  outbox: Outbox;
+  sender: Sender;
+  storage: OutboxStorage;
+  /** The record of each try, in order. */
+  tried: string[];
+}
+
+async function rig(
+  changes: Change[],
+  fail: (change: Change) => Error | false,
+  isOnline = () => true,
+): Promise<Rig> {
+  const storage = (await openDeviceStore()).outboxOf(randomUUID());
+  const outbox = createOutbox({ storage, removeFile: async () => undefined, newId: randomUUID });
+  const tried: string[] = [];
+  const deliver: Courier = async (change) => {
+    tried.push(recordId(change));
+    const error = fail(change);
+    if (error) throw error;
+    return { id: recordId(change) };
+  };
+  const listeners = {
+    onSent: jest.fn(),
+    onAnswered: jest.fn(),
+    onUnauthorised: jest.fn(),
+    onFault: jest.fn(),
+  };
+  const sender = createSender({ outbox, deliver, isOnline, ...listeners });
+  for (const change of changes) await outbox.add(change, "Job");
+  await sender.send();
+  return { outbox, sender, storage, tried };
+}
+
+beforeAll(openDeviceStore);
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a refused item holds back its own edits and the job's sign-off, and nothing else", async () => {
+  const changes = [
+    newMeasurement("bad"),
+    editLength("bad", 4),
+    newPhoto("photo"),
+    newSignOff(),
+    newMeasurement("far", "other"),
+  ];
+  const { tried, storage } = await rig(changes, (change) => recordId(change) === "bad" && REFUSAL);
+  expect(tried).toEqual(["bad", "photo", "far"]);
+  expect((await storage.list()).map(({ flag }) => flag?.kind)).toEqual(["refused", undefined, undefined]);
+});
+
+test("discarding a refused record takes its edits with it, and frees the sign-off", async () => {
+  const changes = [newMeasurement("bad"), editLength("bad", 4), newSignOff()];
+  const { outbox, sender, tried, storage } = await rig(
+    changes,
+    (change) => recordId(change) === "bad" && REFUSAL,
+  );
+  await outbox.discard(outbox.store.getState().items[0]?.id ?? "");
+  await sender.send();
+  expect([tried, await storage.list()]).toEqual([["bad", "sign-off"], []]);
+});
+
+test("failures back off, flag after five retries, and re-arm on reconnection in their old order", async () => {
+  let isDown = true;
+  const cancel: Change = { entity: "job", op: "command", jobId: "job", command: "cancel" };
+  const { sender, tried, storage } = await rig(
+    [newMeasurement("m"), cancel],
+    () => isDown && new NetworkError(),
+  );
+  await sender.send();
+  expect(tried).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(tried).toEqual(Array(6).fill("m"));
+  expect(await storage.list()).toMatchObject([{ flag: { kind: "unsent" } }, { flag: null }]);
+
+  isDown = false;
+  await sender.reconnected();
+  expect([tried.slice(6), await storage.list()]).toEqual([["m", "job"], []]);
+});
+
+test("losing the signal during a try uses no attempt", async () => {
+  let online = true;
+  const loseSignal = (): Error => {
+    online = false;
+    return new NetworkError();
+  };
+  const { storage } = await rig([newMeasurement("m")], loseSignal, () => online);
+  expect(await storage.list()).toMatchObject([{ attempts: 0, flag: null }]);
+});
+
+test("deleting what is already gone counts as done", async () => {
+  const gone = new ApiError({ statusCode: 404, message: "No such task." });
+  const { storage } = await rig([{ entity: "task", op: "delete", jobId: "job", id: "t" }], () => gone);
+  expect(await storage.list()).toEqual([]);
+});
+
+test("a save that the disk refuses fails, and is not shown as queued", async () => {
+  const { outbox, storage } = await rig([], () => false);
+  jest.spyOn(storage, "append").mockRejectedValueOnce(new Error("Disk full"));
+  await expect(outbox.add(newMeasurement("m"), "Job")).rejects.toThrow("Disk full");
+  await outbox.add(newMeasurement("n"), "Job");
+  expect(outbox.store.getState().items).toMatchObject([{ change: { id: "n" } }]);
+});
+
+test.each([
+  [200, "<html>Welcome</html>"],
+  [200, '{"id":"someone else"}'],
+  [204, ""],
+  [401, "<html>Log in to use this Wi-Fi</html>"],
+])("an answer of %i %s is not the server's", async (status, text) => {
+  const deliver = createCourier({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
+  await expect(deliver(newPhoto("p"), "key", jest.fn())).rejects.toBeInstanceOf(NetworkError);
+});
