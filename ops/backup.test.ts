@@ -1,0 +1,150 @@
+import { ARCHIVED_TABLES, UNARCHIVED_TABLES } from "../apps/api/src/operator/archive-format.js";
+import { readFile, stat, writeFile } from "node:fs/promises";
+import { createHash } from "node:crypto";
+import { join } from "node:path";
+import pg from "pg";
+import { expect, it } from "vitest";
+
+import { Account } from "../scripts/sample/client.js";
+import { command, emptyStores, serve } from "./processes.js";
+
+const FIXTURE = join(import.meta.dirname, "fixtures/format-1.tar.gz");
+const RANGE = "from=2021-01-01&to=2021-12-31";
+
+async function fillCompany(url) {
+  const owner = await Account.register(url, { email: "owner@example.com" });
+  const crew = await owner.hire("Crew A");
+  const job = {
+    startAt: "2021-03-01T07:00:00+11:00",
+    endAt: "2021-03-02T15:00:00+11:00",
+    assigneeIds: [crew.id],
+  };
+  await owner.addJob({
+    ...job,
+    status: "completed",
+    client: 'Ōtaki "North"',
+    quotedPrice: "12345.50",
+    signedAt: job.endAt,
+    measurements: [{ label: "Path", shape: "slab", lengthM: 10, widthM: 3, depthM: 0.1 }],
+    materials: [
+      {
+        supplier: "Readymix",
+        material: "Concrete",
+        unit: "m3",
+        quantity: 3.4,
+        deliveryAt: "2099-01-01T00:00:00Z",
+      },
+    ],
+  });
+  await owner.addJob({ ...job, quotedPrice: "100", tasks: [{ title: "Box up", assigneeId: crew.id }] });
+  return owner;
+}
+
+/** Every job sheet, both report files and a hash of each picture. */
+async function records(owner) {
+  const { items } = await owner.get("/jobs");
+  const sheets = await Promise.all(items.map((job) => owner.get(`/jobs/${job.id}`)));
+  const pictures = [];
+  for (const { jobId, id } of sheets.flatMap((sheet) => sheet.photos)) {
+    for (const size of ["", "?size=thumb"]) {
+      const answer = await fetch(`${owner.url}/jobs/${jobId}/photos/${id}/file${size}`, {
+        headers: { authorization: `Bearer ${owner.token}` },
+      });
+      expect(answer.status).toBe(200);
+      pictures.push(
+        createHash("sha256")
+          .update(Buffer.from(await answer.arrayBuffer()))
+          .digest("hex"),
+      );
+    }
+  }
+  const files = await Promise.all(
+    ["jobs", "summary"].map((name) => owner.get(`/reports/${name}.csv?${RANGE}`)),
+  );
+  return { sheets, pictures, files };
+}
+
+it.each([
+  ["embedded", "servers"],
+  ["servers", "embedded"],
+] as const)(
+  "backs up a running %s server, and restores the same records on %s stores",
+  async (fromKind, toKind) => {
+    const [from, to] = [await emptyStores(fromKind), await emptyStores(toKind)];
+    const before = await records(await fillCompany((await serve(from)).url));
+    const archive = join(from.DATA_DIR, "backup.tar.gz");
+
+    expect(await command(from, "backup", archive)).toEqual({
+      code: 0,
+      output: expect.stringContaining("2 photos"),
+    });
+    expect((await stat(archive)).mode & 0o777).toBe(0o600);
+    expect(await command(from, "backup", archive)).toEqual({
+      code: 1,
+      output: expect.stringContaining("already exists"),
+    });
+    expect(await command(from, "restore", archive)).toEqual({
+      code: 1,
+      output: expect.stringContaining("already has records"),
+    });
+    expect(await command(to, "restore", archive)).toEqual({
+      code: 0,
+      output: expect.stringContaining("Restored"),
+    });
+
+    const owner = await Account.signIn((await serve(to)).url, "owner@example.com");
+    expect(before.pictures).toHaveLength(4);
+    expect(await records(owner)).toEqual(before);
+    expect((await owner.addJob()).ref).toBe("J-0003");
+  },
+);
+
+it("restores nothing from a damaged archive, and all of one in the first format", async () => {
+  const env = await emptyStores("embedded");
+  const whole = await readFile(FIXTURE);
+  const { url } = await serve(env);
+  const damaged = join(env.DATA_DIR, "damaged");
+  for (const bytes of [whole.subarray(0, whole.length >> 1), whole.subarray(0, -4), Buffer.from("notes")]) {
+    await writeFile(damaged, bytes);
+    expect(await command(env, "restore", damaged)).toEqual({
+      code: 1,
+      output: expect.stringContaining("whole backup"),
+    });
+  }
+
+  expect((await command(env, "restore", FIXTURE)).code).toBe(0);
+  const owner = await Account.signIn(url, "owner@example.com");
+  expect((await records(owner)).pictures).toHaveLength(4);
+  expect((await owner.get(`/reports?${RANGE}`)).totals).toMatchObject({
+    quotedValue: "12445.50",
+    completedValue: "12345.50",
+    pouredM3: 3,
+    bookedM3: 3.4,
+  });
+});
+
+it("accounts for every table", async () => {
+  const env = await emptyStores("servers");
+  await serve(env);
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  const { rows } = await client
+    .query("select tablename from pg_tables where schemaname = 'public'")
+    .finally(() => client.end());
+  expect(rows.map((row) => row.tablename).sort()).toEqual([...ARCHIVED_TABLES, ...UNARCHIVED_TABLES].sort());
+});
+
+it("resets a password through a socket that only the server's owner can open", async () => {
+  const env = await emptyStores("embedded");
+  const owner = await Account.register((await serve(env)).url, { email: "owner@example.com" });
+  expect((await stat(join(env.DATA_DIR, "operator.sock"))).mode & 0o777).toBe(0o600);
+  expect(await command(env, "reset-password", "other@example.com")).toEqual({
+    code: 1,
+    output: expect.stringContaining("Nobody"),
+  });
+
+  const { output } = await command(env, "reset-password", " Owner@Example.com");
+  await expect(owner.get("/me")).rejects.toThrow("401");
+  await expect(Account.signIn(owner.url, owner.email)).rejects.toThrow("401");
+  expect((await Account.signIn(owner.url, owner.email, /is (\w+)/.exec(output)[1])).id).toBe(owner.id);
+});
