@@ -55,7 +55,7 @@ export const boxStyles = StyleSheet.create({
     borderColor: colors.axis,
     borderRadius: radii.control,
   },
-  invalid: { borderColor: tones.error.solid },
+  invalid: { borderColor: tones.error.solid, outlineColor: tones.error.solid },
 });
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ export function NavySidebar(props: BottomTabBarProps): ReactElement {
   const { user, company } = useSession();
   const { top, bottom } = props.insets;
   return (
-    <View style={[styles.side, { paddingTop: top + 12, paddingBottom: bottom }, !isWide && styles.rail]}>
+    <View style={[styles.side, { borderTopWidth: top, paddingBottom: bottom }, !isWide && styles.rail]}>
       {isWide && (
         <View style={styles.brand}>
           <Wordmark />
@@ -78,7 +78,14 @@ function SideTab({ item, isWide }: { item: TabItem; isWide: boolean }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  side: { width: space.sidebar, paddingHorizontal: 12, backgroundColor: colors.navy },
+  // The top border is the status bar's strip, kept white so that its dark clock can be read.
+  side: {
+    width: space.sidebar,
+    paddingTop: 12,
+    paddingHorizontal: 12,
+    borderTopColor: colors.card,
+    backgroundColor: colors.navy,
+  },
   rail: { width: space.rail, paddingHorizontal: 6 },
   brand: { paddingHorizontal: 12, paddingTop: 14, paddingBottom: 26 },
   tabs: { gap: 4 },

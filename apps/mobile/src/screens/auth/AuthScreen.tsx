@@ -169,7 +169,6 @@ export function AuthScreen(): ReactElement {
           variant="link"
           icon="globe"
           label={`Server: ${serverUrl.replace(/^https?:\/\//, "")}`}
-          aria-label="Change server"
           onPress={() => setShowsServer(true)}
         />
       )}
