@@ -4,9 +4,10 @@ import { join } from "node:path";
 import { chromium } from "playwright-core";
 
 import { findChromium } from "./chromium.mjs";
-import { Account, PASSWORD } from "./sample/client.js";
+import { Account } from "./sample/client.js";
 import { fillSampleCompany } from "./sample/company.js";
 import { startScratchServer } from "./sample/server.js";
+import { signIn } from "./sample/sign-in.js";
 
 const zone = "Australia/Sydney";
 const now = new Date("2027-03-17T08:15:00+11:00");
@@ -22,9 +23,7 @@ try {
     const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, timezoneId: zone });
     await page.clock.setSystemTime(now);
     await page.goto(server.url);
-    await page.getByLabel("Email", { exact: true }).fill(owner.email);
-    await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-    await page.getByRole("button", { name: "Sign in", exact: true }).click();
+    await signIn(page, owner);
     for (const [tab, text] of Object.entries(lastToLoad)) {
       await page.getByRole("tab", { name: tab }).click();
       await page.getByText(text).first().waitFor();

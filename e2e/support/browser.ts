@@ -5,10 +5,11 @@ import { afterAll, afterEach, beforeAll, expect } from "vitest";
 import { findChromium } from "../../scripts/chromium.mjs";
 import { Account, PASSWORD } from "../../scripts/sample/client.js";
 import { startScratchServer } from "../../scripts/sample/server.js";
+import { signIn } from "../../scripts/sample/sign-in.js";
 
 export { fillSampleCompany } from "../../scripts/sample/company.js";
 export { sitePicture } from "../../scripts/sample/picture.js";
-export { Account, PASSWORD };
+export { Account, PASSWORD, signIn };
 
 export const ZONE = "Australia/Sydney";
 /** Wednesday 17 March 2027, 8:15 am in Sydney. */
@@ -74,13 +75,6 @@ export function realApp(startAt = WEDNESDAY) {
     newCompany: (details?) => Account.register(server.url, details),
     open,
   };
-}
-
-export async function signIn(page, account) {
-  await page.getByLabel("Email", { exact: true }).fill(account.email);
-  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await page.getByRole("tab", { name: "Jobs" }).waitFor();
 }
 
 export async function openTab(page, name) {

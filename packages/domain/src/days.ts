@@ -8,8 +8,11 @@ export function dayNumber(day: Day): number {
   return Date.parse(day) / DAY_MS;
 }
 
+/** Built from its parts: `toISOString` is several times slower, and the forecast calls this for every job day. */
 export function dayFromNumber(number: number): Day {
-  return new Date(number * DAY_MS).toISOString().slice(0, 10);
+  const date = new Date(number * DAY_MS);
+  const padded = (part: number, digits: number): string => String(part).padStart(digits, "0");
+  return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1, 2)}-${padded(date.getUTCDate(), 2)}`;
 }
 
 /** True for a real date written as YYYY-MM-DD. */
