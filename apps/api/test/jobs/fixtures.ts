@@ -9,7 +9,7 @@ import type {
   PhotoStage,
   SignOff,
 } from "@concrete/domain";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { beforeAll } from "vitest";
 import type { Answer, Client } from "../support/client.js";
 import { type Person, START_TIME, type TestApi } from "../support/test-api.js";
@@ -32,7 +32,7 @@ export const TRUCK = {
   deliveryAt: "2027-01-14T08:00:00+11:00",
 };
 
-export function blankPicture(width = 8, height = 8): sharp.Sharp {
+export function blankPicture(width = 8, height = 8): Sharp {
   return sharp({ create: { width, height, channels: 3, background: "grey" } });
 }
 
