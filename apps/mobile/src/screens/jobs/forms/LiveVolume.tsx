@@ -10,7 +10,7 @@ import { readDimensions, type TypedMeasurement } from "./measurement-values";
 
 function Figure({ label, m3 }: { label: string; m3: number | undefined }): ReactElement {
   return (
-    <View role="group" aria-label={label} style={layout.field}>
+    <View role="group" aria-label={label} style={layout.narrowField}>
       <AppText variant="label">{label}</AppText>
       <AppText variant="figure">{m3 === undefined ? "–" : showM3(m3)}</AppText>
     </View>
