@@ -24,11 +24,12 @@ import { ALL_CLIENTS } from "./wording";
 
 /** The room that the header needs to hold both pickers. */
 const PICKERS_IN_HEADER_FROM = 700;
+const NO_BREAK_SPACE = "\u00a0";
 
 export function ReportsScreen(): ReactElement {
   const view = useReport();
   const { data: report, scope, fetchedAt } = view;
-  const { contentWidth, gap } = useLayout();
+  const { contentWidth, gutter, gap } = useLayout();
   const zone = useSession().company.timeZone;
   const today = useToday();
 
@@ -37,11 +38,13 @@ export function ReportsScreen(): ReactElement {
     fetchedAt &&
     (dayOf(fetchedAt, zone) === today ? showTime(fetchedAt, zone) : showDayAndTime(fetchedAt, zone, today));
   const inHeader = contentWidth >= PICKERS_IN_HEADER_FROM;
-  const pickerStyle = inHeader ? styles.headerPicker : styles.pagePicker;
+  const [rangeStyle, clientStyle] = inHeader
+    ? [styles.headerPicker, styles.headerPicker]
+    : [[styles.range, { minWidth: (contentWidth - gap) / 2 - gutter }], styles.client];
   const pickers = (
     <>
-      <RangePicker choice={view.rangeChoice} range={scope} onChoose={view.chooseRange} style={pickerStyle} />
-      <ClientPicker client={scope.client} onChoose={view.chooseClient} style={pickerStyle} />
+      <RangePicker choice={view.rangeChoice} range={scope} onChoose={view.chooseRange} style={rangeStyle} />
+      <ClientPicker client={scope.client} onChoose={view.chooseClient} style={clientStyle} />
     </>
   );
 
@@ -49,7 +52,7 @@ export function ReportsScreen(): ReactElement {
     <View style={styles.screen}>
       <TabHeader
         title="Reports"
-        subtitle={updated ? `${covers} · updated ${updated}` : covers}
+        subtitle={updated ? `${covers} · ${`updated ${updated}`.replaceAll(" ", NO_BREAK_SPACE)}` : covers}
         busy={view.loading && !!report}
       >
         {inHeader && pickers}
@@ -97,8 +100,9 @@ function Figures({ view }: { view: ReportView }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  pickers: { flexDirection: "row", flexWrap: "wrap" },
-  pagePicker: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
+  pickers: { flexDirection: "row" },
+  range: { maxWidth: "62%" },
+  client: { flex: 1 },
   headerPicker: { minWidth: 150, maxWidth: 200 },
   retry: { alignSelf: "flex-start", marginTop: 4 },
 });

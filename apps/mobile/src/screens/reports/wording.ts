@@ -45,6 +45,11 @@ export function nameColumn({ from, to }: DayRange, grouping: Grouping): [string,
   return [days, to <= monthEnd(from) ? monthName(from) : `${monthName(from)}–${monthName(to)}`];
 }
 
+/** Where a period starts, for an axis that names only some of them. */
+export function nameStart(from: Day, grouping: Grouping): string {
+  return `${grouping === "week" ? `${dayOfMonth(from)} ` : ""}${monthName(from)}\n${from.slice(0, 4)}`;
+}
+
 export function nameJob(job: Pick<JobLabel, "ref" | "jobType">): string {
   return `${job.ref} ${job.jobType}`;
 }
@@ -70,6 +75,12 @@ export function abbreviate(amount: number): string {
 
 export function abbreviateDollars(dollars: number): string {
   return `$${abbreviate(dollars)}`;
+}
+
+/** Shorter still, for two figures over one column: "$49k", "$7.7k", "$113k". */
+export function roughDollars(dollars: number): string {
+  const hasThreeWholeDigits = Math.floor(Math.log10(Math.max(dollars, 1))) % 3 === 2;
+  return abbreviateDollars(hasThreeWholeDigits ? dollars : Number(dollars.toPrecision(2)));
 }
 
 /** For the length of a bar only. Figures that people read keep their exact cents. */

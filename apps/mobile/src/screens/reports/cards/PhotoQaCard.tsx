@@ -88,7 +88,7 @@ function StageBar({
   const isWhole = present === required;
   const tone = required === 0 ? "neutral" : isWhole ? "good" : "warning";
   const count = required === 0 ? "Not needed" : showPart(present, required);
-  const title = `${capitalise(stage)} photos: ${count}`;
+  const title = `${capitalise(stage)}: ${count}${required === 0 ? "" : " photographed"}`;
   return (
     <Tappable aria-label={title} onPress={() => openJobs(title, "qa", { stage })} style={styles.stage}>
       <View style={styles.stageWords}>

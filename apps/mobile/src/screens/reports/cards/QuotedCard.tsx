@@ -8,7 +8,7 @@ import { ColumnChart } from "../charts/ColumnChart";
 import { type Column, periodColumn, UNFINISHED } from "../charts/columns";
 import { Meter } from "../charts/Meter";
 import { HOW_COUNTED } from "../counting";
-import { abbreviateDollars, toDollars } from "../wording";
+import { abbreviateDollars, roughDollars, toDollars } from "../wording";
 import { type CardProps, COMPLETED } from "./card-props";
 import { Headline } from "./Headline";
 
@@ -23,8 +23,8 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
       ...periodColumn(period, report),
       value,
       whole,
-      figure: abbreviateDollars(value),
-      note: whole > 0 ? `of ${abbreviateDollars(whole)}` : undefined,
+      figure: roughDollars(value),
+      note: whole > 0 ? `of ${roughDollars(whole)}` : undefined,
       reading: `${showMoney(period.completedValue)} of ${showMoney(period.quotedValue)} quoted`,
     };
   });
@@ -72,7 +72,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
         title={TITLE}
         columns={columns}
         tick={abbreviateDollars}
-        plotHeight={104}
+        plotHeight={102}
         onOpen={({ from, to }) => openJobs("Quoted value", "value", { status: "live", from, to })}
       />
     </Panel>

@@ -40,7 +40,7 @@ export function StatusCard({ report: { byStatus }, openJobs }: CardProps): React
       {byStatus.map(({ status, count, value }) => (
         <Tappable
           key={status}
-          aria-label={`${STATUS_LABELS[status]}: ${showCount(count, "job")}, ${showMoney(value)}`}
+          aria-label={`Jobs with status ${STATUS_LABELS[status]}: ${showWhole(count)}, ${showMoney(value)} in all`}
           onPress={() => openJobs(`${STATUS_LABELS[status]} jobs`, "count", { status })}
           style={rowStyles.row}
         >

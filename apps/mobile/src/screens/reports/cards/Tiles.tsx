@@ -28,8 +28,8 @@ const EDGES: Record<MeasureName, string> = {
   poured: tones.info.solid,
 };
 const TRENDS = {
-  up: { icon: ArrowUpIcon, color: tones.good.text, words: "Up on " },
-  down: { icon: ArrowDownIcon, color: tones.warning.text, words: "Down on " },
+  up: { icon: ArrowUpIcon, color: tones.good.text, words: ". Up on that" },
+  down: { icon: ArrowDownIcon, color: tones.warning.text, words: ". Down on that" },
 } as const;
 /** A bold digit's width as a share of the font size. */
 const DIGIT_WIDTH = 0.66;
@@ -123,7 +123,7 @@ function Tile({
   const change = trend && TRENDS[trend];
   return (
     <Tappable
-      aria-label={`${title}: ${figure}. ${change && !note.startsWith("None") ? change.words : ""}${note}`}
+      aria-label={`${title}: ${figure}. ${note}${change?.words ?? ""}`}
       onPress={onPress}
       // A little under its share, so that a browser's scroll bar does not push a tile onto the next line.
       style={[styles.tile, { flexBasis: width * 0.85 }]}

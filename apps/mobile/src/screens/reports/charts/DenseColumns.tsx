@@ -11,7 +11,7 @@ import { type ChartProps, firstPick, runAround, tallest } from "./columns";
 
 const SCALE_WIDTH = 48;
 const HEADROOM = 8;
-const AXIS_LABEL_WIDTH = 56;
+const AXIS_LABEL_WIDTH = 46;
 
 /** Thin columns against a scale. One is picked at a time, and its exact figures are read out underneath. */
 export function DenseColumns({
@@ -89,14 +89,7 @@ export function DenseColumns({
         ))}
         <View>
           <Svg width={plotWidth} height={base}>
-            <Rect
-              x={(index - start) * x.step()}
-              width={x.step()}
-              height={base}
-              rx={2}
-              fill={colors.cardBorder}
-              opacity={0.55}
-            />
+            <Rect x={(index - start) * x.step()} width={x.step()} height={base} fill={colors.muted} />
             {ticks.map((value) => (
               <Line
                 key={value}
@@ -128,7 +121,8 @@ export function DenseColumns({
             ))}
           </View>
         </View>
-        <View style={{ height: 34 * fontScale }}>
+        <View style={{ height: 6 + 34 * fontScale }}>
+          <View style={[styles.marker, { left: (index - start) * x.step(), width: x.step() }]} />
           {run.map(
             (column, n) =>
               n % labelEvery === 0 &&
@@ -139,7 +133,7 @@ export function DenseColumns({
                   align="center"
                   style={[styles.axis, { left: labelLeft(n), width: labelWidth }]}
                 >
-                  {column.axis.join("\n")}
+                  {column.start}
                 </AppText>
               ),
           )}
@@ -181,7 +175,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stepper: { flexDirection: "row", alignItems: "center" },
   tick: { position: "absolute", left: -10 },
-  axis: { position: "absolute", top: 4 },
+  marker: { position: "absolute", top: 1, height: 4, borderRadius: 2, backgroundColor: colors.navy },
+  axis: { position: "absolute", top: 7 },
   targets: { flexDirection: "row" },
   reading: { backgroundColor: colors.tint, borderRadius: radii.control },
   picked: { flex: 1, justifyContent: "center", paddingVertical: 6 },

@@ -6,10 +6,15 @@ import Svg from "react-native-svg";
 import { AppText, Tappable } from "../../../components";
 import { colors } from "../../../theme";
 import { Bar } from "./Bar";
-import { barHeight, type ChartProps, heightOf, tallest } from "./columns";
+import { barHeight, type ChartProps, type Column, heightOf, tallest } from "./columns";
 
 const WIDEST_BAR = 56;
 const LABELS_HEIGHT = 36;
+
+/** What is on show comes first, so that voice control can name the column. */
+function spoken({ figure, note, axis, name, reading }: Column): string {
+  return `${[figure, note, axis.join(" ")].filter(Boolean).join(", ")}. In full, ${name}: ${reading}`;
+}
 
 /** Each column is a button that reads out its exact figures and opens its jobs. */
 export function LabelledColumns({ columns, plotHeight, width, onOpen }: ChartProps): ReactElement {
@@ -23,7 +28,7 @@ export function LabelledColumns({ columns, plotHeight, width, onOpen }: ChartPro
         return (
           <Tappable
             key={column.from}
-            aria-label={`${column.name}: ${column.reading}`}
+            aria-label={spoken(column)}
             onPress={() => onOpen(column)}
             style={styles.column}
           >

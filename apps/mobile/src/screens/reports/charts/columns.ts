@@ -2,7 +2,7 @@
 import type { DayRange, Report } from "@concrete/domain";
 
 import { colors, tones } from "../../../theme";
-import { includesDay, nameColumn, nameRange } from "../wording";
+import { includesDay, nameColumn, nameRange, nameStart } from "../wording";
 
 export interface Column extends DayRange {
   /** The height of the solid part. */
@@ -14,6 +14,8 @@ export interface Column extends DayRange {
   note?: string;
   /** Short lines under the column. */
   axis: [string, string];
+  /** Stands in for those where only some columns are named. */
+  start: string;
   /** The period in full, and its exact figures. */
   name: string;
   reading: string;
@@ -42,6 +44,7 @@ export function periodColumn(
   return {
     ...period,
     axis: nameColumn(period, groupBy),
+    start: nameStart(from, groupBy),
     name: nameRange(period, today),
     current: includesDay(period, today),
   };

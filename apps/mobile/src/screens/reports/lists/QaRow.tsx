@@ -1,6 +1,6 @@
 import type { ReportJob } from "@concrete/domain";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText, Icon, Tappable } from "../../../components";
 import { colors, space } from "../../../theme";
@@ -11,6 +11,7 @@ import { rowStyles } from "./row-styles";
 
 /** Below this, the button's words go on two lines to leave the job's name some room. */
 const ROOM_FOR_WIDE_BUTTON = 330;
+const NARROW_BUTTON = 88;
 
 /** A job and the stages that it misses. One in progress can still be asked for them. */
 export function QaRow({
@@ -23,6 +24,7 @@ export function QaRow({
   onPress: () => void;
 }): ReactElement {
   const [width, onLayout] = useWidth();
+  const { fontScale } = useWindowDimensions();
   const isCovered = job.missingStages.length === 0;
   const isFixable = job.status === "in_progress" && !isCovered;
   return (
@@ -49,7 +51,7 @@ export function QaRow({
         <AskForPhotos
           key={job.missingStages.join()}
           job={job}
-          style={width < ROOM_FOR_WIDE_BUTTON && styles.narrowButton}
+          style={width < ROOM_FOR_WIDE_BUTTON * fontScale && { maxWidth: NARROW_BUTTON * fontScale }}
         />
       )}
     </View>
@@ -66,5 +68,4 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingLeft: space.card,
   },
-  narrowButton: { maxWidth: "36%" },
 });

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { jobPath } from "../../../api/jobs";
 import { ActionButton, AppText, ButtonRow, LoadState, Page, Panel, StatusPill } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
+import { useLayout } from "../../../hooks/useLayout";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { useAppNavigation } from "../../../navigation/routes";
@@ -37,6 +38,7 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
   const { company } = useSession();
   const today = useToday();
   const { nameOf } = useTeam();
+  const { gap } = useLayout();
   const { signOff } = job;
   const photos = [...job.photos].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
   const present = photos.map(({ stage }) => stage);
@@ -77,9 +79,11 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
           />
         </ButtonRow>
       </Panel>
-      {PHOTO_STAGES.filter((stage) => present.includes(stage) || isOneOf(missing, stage)).map((stage) => (
-        <StagePanel key={stage} stage={stage} photos={photos.filter((photo) => photo.stage === stage)} />
-      ))}
+      <View style={[styles.stages, { gap }]}>
+        {PHOTO_STAGES.filter((stage) => present.includes(stage) || isOneOf(missing, stage)).map((stage) => (
+          <StagePanel key={stage} stage={stage} photos={photos.filter((photo) => photo.stage === stage)} />
+        ))}
+      </View>
     </>
   );
 }
@@ -87,5 +91,6 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   name: { flex: 1 },
+  stages: { flexDirection: "row", flexWrap: "wrap" },
   facts: { gap: 4, marginTop: -4 },
 });

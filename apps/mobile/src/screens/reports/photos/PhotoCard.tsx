@@ -28,7 +28,7 @@ export function PhotoCard({
   return (
     <>
       <Tappable
-        aria-label={`${title} by ${author}, ${taken}`}
+        aria-label={`${title} by ${author}, ${taken}. ${photo.caption ?? ""}`.trim()}
         onPress={() => setOpen(true)}
         style={[styles.card, { width }]}
       >

@@ -2,13 +2,14 @@ import { capitalise, type Photo, type PhotoStage, showCount } from "@concrete/do
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, Panel, Pill } from "../../../components";
+import { ActionButton, AppText, Panel, Pill } from "../../../components";
 import { useTeam } from "../../../hooks/useTeam";
 import { useWidth } from "../useWidth";
 import { PhotoCard } from "./PhotoCard";
 
 const GAP = 10;
 const NARROWEST_PHOTO = 150;
+const WIDEST_PHOTO = 300;
 const PHOTOS_AT_A_TIME = 12;
 
 interface StagePanelProps {
@@ -23,14 +24,24 @@ export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
   const [shown, setShown] = useState(PHOTOS_AT_A_TIME);
   const title = capitalise(stage);
   if (photos.length === 0)
-    return <Panel flush title={title} aside={<Pill tone="error" icon="image-off" label="Missing" />} />;
+    return (
+      <Panel
+        title={title}
+        style={styles.small}
+        aside={<Pill tone="error" icon="image-off" label="Missing" />}
+      >
+        <AppText variant="supporting">No {stage} photo has reached the server.</AppText>
+      </Panel>
+    );
 
-  const across = Math.max(2, Math.floor((width + GAP) / (NARROWEST_PHOTO + GAP)));
-  const photoWidth = Math.floor((width - GAP * (across - 1)) / across);
+  const isSingle = photos.length === 1;
+  const across = isSingle ? 1 : Math.max(2, Math.floor((width + GAP) / (NARROWEST_PHOTO + GAP)));
+  const photoWidth = Math.min(WIDEST_PHOTO, Math.floor((width - GAP * (across - 1)) / across));
   const isDefect = stage === "defect";
   return (
     <Panel
       title={title}
+      style={isSingle ? styles.small : styles.wide}
       aside={
         <Pill
           tone={isDefect ? "warning" : "good"}
@@ -55,4 +66,9 @@ export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP } });
+const styles = StyleSheet.create({
+  /** Stages with one photo or none share a line. */
+  small: { flexGrow: 1, flexBasis: 160 },
+  wide: { width: "100%" },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+});
