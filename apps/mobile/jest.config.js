@@ -14,6 +14,8 @@ function project(platform) {
       "^lucide-react-native/icons/(.*)$": path.join(lucide, "$1.js"),
       "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/components/PaperIcon.tsx",
     },
+    // d3 ships only ES modules, in .mjs files that the preset does not transform.
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@sentry/react-native|d3-|internmap))",
       "/node_modules/@react-native/babel-preset/",
