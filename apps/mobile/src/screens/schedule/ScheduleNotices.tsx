@@ -15,7 +15,7 @@ export function RefreshFailure({ error, onRetry }: { error: string; onRetry: () 
 export function NothingBooked({ alone }: { alone: boolean }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Panel title="No work booked yet">
+    <Panel title="No work booked">
       <AppText variant="supporting">
         Give a job dates and a crew. It then shows in the week, and its price and concrete in the forecast.
       </AppText>

@@ -32,6 +32,8 @@ export function ScheduleScreen(): ReactElement {
   const zone = useSession().company.timeZone;
   const [chosen, setChosen] = useState<DaySelection | null>(null);
   const selection = chosen ?? { day: today };
+  // Choosing today clears the choice, so that a tab left open overnight moves on with the date.
+  const select = (next: DaySelection): void => setChosen(next.day === today && !next.personId ? null : next);
   const data = useScheduleData(mondayOf(selection.day));
   const [sheet, actions] = useJobActions();
 
@@ -46,7 +48,7 @@ export function ScheduleScreen(): ReactElement {
       </TabHeader>
       <ConnectionStrip fetchedAt={data.fetchedAt} offlineNote="Moving work and sharing need a connection." />
       {data.fetchedAt ? (
-        <ScheduleBody data={data} selection={selection} onSelect={setChosen} actions={actions} />
+        <ScheduleBody data={data} selection={selection} onSelect={select} actions={actions} />
       ) : (
         <LoadState what="the schedule" error={data.loading ? null : data.error} onRetry={data.refresh} />
       )}

@@ -27,6 +27,8 @@ export interface AttentionEntry {
   personId?: string;
 }
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const COUNTED: Record<AttentionKind, [one: string, many: string]> = {
   overdue: ["overdue", "overdue"],
   not_started: ["not started", "not started"],
@@ -104,7 +106,7 @@ export function attentionSummary(entries: readonly AttentionEntry[]): string {
   return dotted(
     ...ATTENTION_KINDS.map((kind) => {
       const count = entries.filter((entry) => entry.kind === kind).length;
-      return count > 0 && showCount(count, ...COUNTED[kind]);
+      return count > 0 && showCount(count, ...COUNTED[kind]).replaceAll(" ", NO_BREAK_SPACE);
     }),
   );
 }

@@ -28,7 +28,7 @@ function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
       days.map((day) => showDay(day, today)),
       2,
     );
-    return `${listOf(userIds.map(nameOf))}: ${jobs[0].ref} and ${jobs[1].ref}, ${when} (${isNew ? "new" : "as before"})`;
+    return `${listOf(userIds.map(nameOf))}: ${jobs[0].ref} and ${jobs[1].ref}, ${when} (${isNew ? "new" : "not new"})`;
   });
   if (clashes.length > lines.length) lines.push(`And ${clashes.length - lines.length} more.`);
   return (

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Tappable } from "../../../components";
+import { AppText, Icon, Tappable } from "../../../components";
 import { colors, radii } from "../../../theme";
 
 export function Subheading({ children }: { children: string }): ReactElement {
@@ -48,11 +48,13 @@ export function Chips({ label, choices, chosen, onChoose }: ChipsProps): ReactEl
             onPress={() => onChoose(choice.value)}
             style={[styles.chip, checked && styles.checked]}
           >
+            {checked && <Icon name="check" size={14} color={colors.onNavy} strokeWidth={3} />}
             <AppText
               variant="supporting"
               weight="600"
               color={checked ? colors.onNavy : colors.navy}
               numberOfLines={1}
+              style={styles.chipLabel}
             >
               {choice.label}
             </AppText>
@@ -72,14 +74,16 @@ const styles = StyleSheet.create({
   subheading: { paddingTop: 4, paddingBottom: 2, textTransform: "uppercase", letterSpacing: 0.4 },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   chip: {
-    flexGrow: 1,
+    flexDirection: "row",
+    gap: 4,
     maxWidth: "100%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 6,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     borderRadius: radii.control,
   },
+  chipLabel: { flexShrink: 1 },
   checked: { backgroundColor: colors.navy, borderColor: colors.navy },
 });

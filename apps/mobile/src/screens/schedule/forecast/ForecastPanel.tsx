@@ -111,7 +111,7 @@ function ShareForecastButton({ from, to }: DayRange): ReactElement {
   const share = async (): Promise<void> => {
     if (!online) return toast("Sharing needs a connection.");
     setBusy(true);
-    await shareCsv(forecastCsvPath(from), `forecast_${from}_to_${to}.csv`).catch((error: unknown) =>
+    await shareCsv(forecastCsvPath(from), `forecast-${from}-to-${to}.csv`).catch((error: unknown) =>
       toast(errorText(error)),
     );
     setBusy(false);

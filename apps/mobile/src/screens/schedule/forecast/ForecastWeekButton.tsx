@@ -46,7 +46,6 @@ export function ForecastWeekButton({
   const notes = notesOf(week);
   const bar = <ValueBar week={week} mostCents={mostCents} selected={selected} />;
   const button = {
-    "aria-label": [when, dates, value, volume, jobs, ...notes.map(({ text }) => text)].join(", "),
     "aria-current": selected,
     accessibilityState: { selected },
     onPress,
@@ -67,11 +66,11 @@ export function ForecastWeekButton({
           {value}
         </AppText>
         {bar}
-        <View style={[styles.notes, styles.spread]}>
+        <View>
           <AppText variant="caption">{volume}</AppText>
           <AppText variant="caption">{jobs}</AppText>
+          {noteTexts}
         </View>
-        {noteTexts}
       </Tappable>
     );
   }

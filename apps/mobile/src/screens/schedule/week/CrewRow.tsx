@@ -19,13 +19,14 @@ interface CrewRowProps {
   onPressCell: (row: LaidOutRow, cell: WeekCell) => void;
 }
 
-function cellLabel(row: LaidOutRow, { day, jobs, clash }: WeekCell, today: Day): string {
+function cellLabel(row: LaidOutRow, { day, jobs, clash, hiddenCount }: WeekCell, today: Day): string {
   const work =
     jobs.length > MOST_LANES
       ? [showCount(jobs.length, "job")]
       : jobs.map(
           (job) => `${jobTitle(job)}, ${isOverdue(job, today) ? "Overdue" : STATUS_LABELS[job.status]}`,
         );
+  if (hiddenCount > 0) work.push(`+${hiddenCount} without a bar`);
   const idle = row.active ? "Free. Add a job" : "Deactivated";
   return `${row.name}, ${showDay(day, today)}: ${work.join("; ") || idle}${clash ? ". Clash" : ""}`;
 }
@@ -39,6 +40,7 @@ export function CrewRow({
   onPressCell,
 }: CrewRowProps): ReactElement {
   const namesAbove = metrics.nameWidth === 0;
+  const selectedColumn = selected ? row.cells.findIndex((cell) => cell.day === selectedDay) : -1;
   const barsHeight = row.laneCount * metrics.laneHeight;
   return (
     <View style={[styles.row, !namesAbove && styles.beside]}>
@@ -75,7 +77,6 @@ export function CrewRow({
               isWeekend(cell.day) && styles.weekend,
               cell.day === selectedDay && styles.selectedDay,
               cell.clash && styles.clash,
-              cell.day === selectedDay && selected && styles.selectedCell,
             ]}
           >
             {row.active && cell.jobs.length === 0 && cell.day >= today && !isWeekend(cell.day) && (
@@ -102,6 +103,17 @@ export function CrewRow({
           {row.bars.map((bar) => (
             <JobBar key={bar.job.id} bar={bar} metrics={metrics} />
           ))}
+          {selectedColumn >= 0 && (
+            <View
+              style={[
+                styles.selectedCell,
+                {
+                  left: spanShare(metrics, 0, selectedColumn),
+                  width: spanShare(metrics, selectedColumn, selectedColumn + 1),
+                },
+              ]}
+            />
+          )}
         </View>
       </View>
     </View>
@@ -127,7 +139,14 @@ const styles = StyleSheet.create({
   weekend: { backgroundColor: colors.muted },
   selectedDay: { backgroundColor: colors.selected },
   clash: { backgroundColor: tones.error.fill },
-  selectedCell: { backgroundColor: colors.lightBlue },
+  selectedCell: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    borderTopWidth: 3,
+    borderBottomWidth: 3,
+    borderColor: colors.navy,
+  },
   free: {
     flexDirection: "row",
     alignItems: "center",

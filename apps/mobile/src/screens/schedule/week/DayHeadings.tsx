@@ -1,10 +1,9 @@
-import { type Day, dayOfMonth, weekdayName } from "@concrete/domain";
+import { type Day, dayOfMonth, monthName, weekdayName } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
 import { colors, radii } from "../../../theme";
-import { longDay } from "../wording";
 import { type GridMetrics, spanShare } from "./grid-metrics";
 
 interface DayHeadingsProps {
@@ -27,11 +26,12 @@ export function DayHeadings({
       {days.map((day, column) => {
         const selected = day === selectedDay;
         const isToday = day === today;
+        const name = isToday ? "Today" : weekdayName(day);
         const color = selected ? colors.onNavy : colors.navy;
         return (
           <Tappable
             key={day}
-            aria-label={isToday ? `Today, ${longDay(day)}` : longDay(day)}
+            aria-label={`${name} ${dayOfMonth(day)} ${monthName(day, "long")}`}
             aria-current={selected}
             accessibilityState={{ selected }}
             onPress={() => onPressDay(day)}
@@ -48,7 +48,7 @@ export function DayHeadings({
               numberOfLines={1}
               maxFontSizeMultiplier={1.15}
             >
-              {isToday ? "Today" : weekdayName(day)}
+              {name}
             </AppText>
             <AppText variant="section" color={color}>
               {dayOfMonth(day)}

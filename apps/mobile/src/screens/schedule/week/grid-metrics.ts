@@ -4,6 +4,8 @@ import { space } from "../../../theme";
 import { columnWidths } from "./week-layout";
 
 const NAMES_BESIDE_FROM = 390;
+/** A longer word would break in the middle in the usual name column. */
+const MOST_LETTERS = 9;
 
 export interface GridMetrics {
   /** 0 when each name goes above its row. */
@@ -20,8 +22,12 @@ export function gridMetrics(
   isTablet: boolean,
   fontScale: number,
 ): GridMetrics {
-  const namesBeside = isTablet || (width >= NAMES_BESIDE_FROM && fontScale < 1.15);
-  const nameWidth = namesBeside ? (isTablet ? 92 : 80) : 0;
+  const hasLongName = week.rows.some(({ name }) =>
+    name.split(" ").some((word) => word.length > MOST_LETTERS),
+  );
+  const needsRoom = hasLongName || fontScale >= 1.15;
+  const phoneNameWidth = width >= NAMES_BESIDE_FROM && !needsRoom ? 80 : 0;
+  const nameWidth = isTablet ? (needsRoom ? 116 : 88) : phoneNameWidth;
   return {
     nameWidth,
     columns: columnWidths(week, width - nameWidth),
