@@ -6,7 +6,7 @@ const NETWORK_CODE =
 const OUTAGE_STATE = /^(08...|53...|57P0.|58...)$/;
 /** `pg` gives these no code. */
 const LOST_CONNECTION =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* not queryable)/;
 
 /** An error and each error that caused it. */
 export function causeChain(error: unknown): NodeJS.ErrnoException[] {
