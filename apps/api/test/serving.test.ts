@@ -2,7 +2,7 @@ import { LIMITS } from "@concrete/domain";
 import { Logger } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { once } from "node:events";
-import { mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { request, type IncomingMessage } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -88,16 +88,20 @@ describe("the API", () => {
 });
 
 describe("the server", () => {
-  it("keeps its data folder to itself", () => {
-    expect(statSync(api.dataDir).mode & 0o777).toBe(0o700);
+  it("closes its data folder to others, and names the setting when it cannot use it", async () => {
+    const folder = join(webDir, "data");
+    mkdirSync(folder, { mode: 0o755 });
+    writeFileSync(join(folder, "photos"), "a file where a folder belongs");
+    await expect(startServer({ env: { PORT: "0", DATA_DIR: folder } })).rejects.toThrow(
+      /^DATA_DIR cannot be used/,
+    );
+    expect(statSync(folder).mode & 0o777).toBe(0o700);
   });
 
-  it("names the setting when its port is taken, or its folder cannot be made", async () => {
+  it("names the setting when its port is taken", async () => {
     const stores = await makeScratchStores();
     const takenPort = { ...stores.env, PORT: new URL(api.url).port };
     await expect(startServer({ env: takenPort })).rejects.toThrow(/^PORT \d+ is in use/);
-    const fileForFolder = { PORT: "0", DATA_DIR: join(webDir, "index.html") };
-    await expect(startServer({ env: fileForFolder })).rejects.toThrow(/^DATA_DIR cannot be used/);
     await stores.remove();
   });
 

@@ -1,0 +1,75 @@
+/** One company with a record of every kind, and the people who might ask for them. */
+import type { AlertPage, Invite, Job, JobSheet, JobStatus } from "@concrete/domain";
+import sharp from "sharp";
+import { days, enterJob, slab } from "./job-book.js";
+import type { Person, TestApi } from "./test-api.js";
+
+/** In the job's text and the company's name, so that a leak shows in any answer. */
+export const PRIVATE_WORD = "Wollondilly";
+export const PRIVATE_PRICE = "48213.57";
+
+export interface Cast {
+  owner: Person;
+  assigned: Person;
+  unassigned: Person;
+  /** Once a manager of the same company. */
+  deactivated: Person;
+  /** The manager of another company. */
+  outsider: Person;
+  outsiderJob: Job;
+}
+
+export interface Scene extends Cast {
+  job: JobSheet;
+  alertId: string;
+  inviteCode: string;
+}
+
+export async function photoForm(fields: object): Promise<FormData> {
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "grey" } });
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.set(name, String(value));
+  form.set("file", new Blob([new Uint8Array(await picture.jpeg().toBuffer())]), "site.jpg");
+  return form;
+}
+
+export async function gatherCast(api: TestApi): Promise<Cast> {
+  const owner = await api.newOwner({ name: `${PRIVATE_WORD} Boss`, companyName: `${PRIVATE_WORD} Concrete` });
+  const assigned = await api.newCrew(owner);
+  const unassigned = await api.newCrew(owner);
+  const deactivated = await api.newCrew(owner);
+  await owner.patch(`/team/${deactivated.id}`, { role: "manager", active: false });
+  const outsider = await api.newOwner();
+  const outsiderJob = await enterJob(outsider, days("01-11"));
+  return { owner, assigned, unassigned, deactivated, outsider, outsiderJob };
+}
+
+/** A fresh job that is ready for sign-off, but misses two QA stages. */
+export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in_progress"): Promise<Scene> {
+  const { owner, assigned } = cast;
+  const { id } = await enterJob(owner, {
+    ...days("01-11", "01-12"),
+    status,
+    client: `${PRIVATE_WORD} Shire`,
+    address: `1 ${PRIVATE_WORD} Rd`,
+    quotedPrice: PRIVATE_PRICE,
+    assigneeIds: [assigned.id],
+    parts: [slab(3)],
+    booked: [1],
+  });
+  for (const stage of ["before", "finish"]) {
+    const author = status === "draft" ? owner : assigned;
+    await author.post(
+      `/jobs/${id}/photos`,
+      await photoForm({ stage, takenAt: api.clock.now().toISOString() }),
+    );
+  }
+  await owner.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
+  const alerts = await assigned.get<AlertPage>("/alerts");
+  return {
+    ...cast,
+    job: await owner.get<JobSheet>(`/jobs/${id}`),
+    alertId: alerts.items[0]?.id ?? "",
+    inviteCode: (await owner.post<Invite>("/invites")).code,
+  };
+}
