@@ -5,6 +5,7 @@ import {
   centsToMoney,
   type Day,
   isDay,
+  LIMITS,
   litresToM3,
   type Page,
   type ReportJob,
@@ -52,6 +53,10 @@ export function pastJob(reportDay: Day, number: number): SQL {
   return sql`(${jobs.reportDay}, ${jobs.number}) > (${reportDay}, ${number})`;
 }
 
+function isReportDay(value: unknown): value is Day {
+  return isDay(value) && value >= LIMITS.firstDay;
+}
+
 interface Ordering {
   by: SQLWrapper[];
   keyOf: (row: ReportJobRow) => (string | number)[];
@@ -62,7 +67,7 @@ const BY_REPORT_DAY: Ordering = {
   by: REPORT_ORDER,
   keyOf: (row) => [row.reportDay, row.number],
   past: (cursor) => {
-    const key = readCursor(cursor, isDay, isCount);
+    const key = readCursor(cursor, isReportDay, isCount);
     return key ? pastJob(...key) : undefined;
   },
 };

@@ -48,9 +48,11 @@ export function readGroups(
   where: SQL | undefined,
   periods: readonly DayRange[],
 ): Promise<JobGroup[]> {
-  const starts = `{${periods.map((period) => period.from).join(",")}}`;
+  const firstDays = `{${periods.map((period) => period.from).join(",")}}`;
+  // As a subquery the list is parsed once. A bare cast would parse it again for every job.
+  const starts = sql`(select ${firstDays}::text::date[])`;
   const likeness = {
-    period: sql<number>`width_bucket(${jobs.reportDay}, ${starts}::text::date[]) - 1`,
+    period: sql<number>`width_bucket(${jobs.reportDay}, ${starts}) - 1`,
     status: jobs.status,
     requiredStageBits: jobs.requiredStageBits,
     missingStageBits: jobs.missingStageBits,
