@@ -3,6 +3,7 @@ import {
   isOneOf,
   SIGN_OFF_CHECKLIST,
   SIGN_OFF_STAGES,
+  type SignOffFields,
   signOffProblems,
   toInstant,
 } from "@concrete/domain";
@@ -25,6 +26,10 @@ import { useLeave } from "./useLeave";
 
 const UNTICKED: Record<string, boolean> = Object.fromEntries(SIGN_OFF_CHECKLIST.map((item) => [item, false]));
 
+async function hereAndNow(): Promise<Omit<SignOffFields, "checklist">> {
+  return { signedAt: toInstant(Date.now()), ...(await currentPlace()) };
+}
+
 function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const leave = useLeave();
@@ -37,7 +42,7 @@ function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
   const jobId = job.id;
 
   const sign = saving(async (checklist) => {
-    const fields = { checklist, signedAt: toInstant(Date.now()), ...(await currentPlace()) };
+    const fields = { checklist, ...(await hereAndNow()) };
     announceSaved(
       "Job signed off",
       await submitChange({ entity: "signOff", op: "create", jobId, id, fields }),
