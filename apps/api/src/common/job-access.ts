@@ -9,7 +9,8 @@ import { refuse } from "./errors.js";
 export function visibleTo(caller: Caller): SQL {
   const inCompany = eq(jobs.companyId, caller.companyId);
   if (caller.role === "manager") return inCompany;
-  return sql`(${inCompany} and ${ne(jobs.status, "draft")} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
+  const leftDraft = and(ne(jobs.status, "draft"), eq(jobs.cancelledAsDraft, false));
+  return sql`(${inCompany} and ${leftDraft} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
 }
 
 /** One answer for a missing job and a hidden one, so that ids give nothing away. */

@@ -79,6 +79,13 @@ describe("who sees a job", () => {
     expect(await listedIds(firm.cam)).toContain(job.id);
   });
 
+  it("keeps a draft hidden from its crew once it is cancelled, but not a scheduled job", async () => {
+    const [draft, scheduled] = [await firm.draft(), await firm.scheduled()];
+    for (const job of [draft, scheduled]) await firm.owner.post(`/jobs/${job.id}/cancel`);
+    expect((await firm.cam.send("GET", `/jobs/${draft.id}`)).status).toBe(404);
+    expect((await firm.cam.send("GET", `/jobs/${scheduled.id}`)).status).toBe(200);
+  });
+
   it("hides a draft from its own crew", async () => {
     const job = await firm.draft();
     const { reads, crewWrites } = await routesOf(job);

@@ -25,6 +25,8 @@ export const jobs = pgTable(
     /** The 12 of "J-0012". */
     number: integer("number").notNull(),
     status: jobStatusEnum("status").notNull(),
+    /** Its crew never saw it, so it stays hidden from them. */
+    cancelledAsDraft: boolean("cancelled_as_draft").notNull().default(false),
     jobType: text("job_type").notNull(),
     client: text("client").notNull(),
     clientRef: text("client_ref").notNull(),

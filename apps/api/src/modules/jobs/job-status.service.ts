@@ -22,7 +22,8 @@ import type { SignOffDto } from "./dto/sign-off.dto.js";
 function moveStatus(write: JobWrite, job: JobRow, command: JobCommand): Promise<JobRow> {
   const refusal = commandRefusal(command, job.status);
   if (refusal) refuse(409, refusal);
-  return saveChanges(write, jobs, job, { status: JOB_COMMANDS[command].to });
+  const cancelledAsDraft = command === "cancel" && job.status === "draft";
+  return saveChanges(write, jobs, job, { status: JOB_COMMANDS[command].to, cancelledAsDraft });
 }
 
 /** The commands that move a job from one status to the next. */

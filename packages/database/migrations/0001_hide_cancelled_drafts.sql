@@ -1,0 +1,1 @@
+ALTER TABLE "jobs" ADD COLUMN "cancelled_as_draft" boolean DEFAULT false NOT NULL;
