@@ -11,6 +11,12 @@ if (!hasBrowser && process.env.CI) {
 
 prepare();
 run("npm", ["test", "--workspaces", "--if-present"]);
-run("npx", ["vitest", "run", "--config", "e2e/vitest.config.ts", ...(hasBrowser ? [] : ["outbox"])]);
+run("npx", [
+  "vitest",
+  "run",
+  "--config",
+  "e2e/vitest.config.ts",
+  ...(hasBrowser ? [] : ["outbox-simulation", "outbox-races"]),
+]);
 if (!hasBrowser)
   console.warn(`\nLeft out: the browser tests in e2e/, because Chromium is missing. ${advice}`);

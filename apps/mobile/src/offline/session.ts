@@ -20,6 +20,7 @@ import { hasStatus, NetworkError } from "../api/http";
 import { reportCrash } from "../services/crash-reports";
 import { defaultServerUrl } from "../services/default-server";
 import { recheckNetwork } from "../services/network";
+import { forgetViewedPhotos } from "../services/photo-cache";
 import { openDeviceStore } from "../storage/device-store";
 import { readToken, writeToken } from "../storage/token";
 import { readServerUrl } from "./server-address";
@@ -61,6 +62,7 @@ async function closeSession(workspace: Workspace, reason: string | null): Promis
   sessionStore.setState({ status: "signedOut", signOutNotice });
   noticeStore.setState({ notices: [] });
   await Promise.all([writeToken(null), storeIdentity(null), workspace.cache.clear()]);
+  forgetViewedPhotos().catch(reportCrash);
 }
 
 function onRejectedToken(workspace: Workspace): void {
