@@ -1,0 +1,92 @@
+/** A small company's week, as the server would answer it on Wednesday 17 March 2027 in Sydney. */
+import {
+  addDays,
+  type AttentionItem,
+  type AttentionKind,
+  type Day,
+  eachDay,
+  type Forecast,
+  HOUR_MS,
+  instantAt,
+  type PlanResult,
+  type WeekJob,
+  type WeekView,
+  workingDays,
+} from "@concrete/domain";
+
+export const NOW = "2027-03-16T21:15:00.000Z";
+export const TODAY = "2027-03-17";
+export const MONDAY = "2027-03-15";
+export const NAMES: Record<string, string> = { ana: "Ana", ben: "Ben", cal: "Cal" };
+
+export const march = (date: number): Day => `2027-03-${date}`;
+export const at = (date: number, hour: number): string =>
+  instantAt(march(date), hour * HOUR_MS, "Australia/Sydney");
+
+export function job(number: number, first: number, last: number, more: Partial<WeekJob> = {}): WeekJob {
+  return {
+    id: `job${number}`,
+    ref: `J-${String(number).padStart(4, "0")}`,
+    status: "scheduled",
+    jobType: "Footpath",
+    client: "Northside Council",
+    place: "Epping",
+    startAt: at(first, 7),
+    endAt: at(last, 15),
+    firstDay: march(first),
+    lastDay: march(last),
+    workingDays: workingDays(march(first), march(last)),
+    assigneeIds: ["ana"],
+    needM3: 3.4,
+    bookedM3: 3.4,
+    toOrderM3: 0,
+    unmeasured: false,
+    ...more,
+  };
+}
+
+export function weekWith(jobs: WeekJob[], weekStart = MONDAY): WeekView {
+  return {
+    today: TODAY,
+    weekStart,
+    days: eachDay(weekStart, addDays(weekStart, 6)),
+    jobs,
+    rows: Object.entries(NAMES).map(([userId, name]) => ({
+      userId,
+      name,
+      active: true,
+      jobIds: jobs.filter(({ assigneeIds }) => assigneeIds.includes(userId)).map(({ id }) => id),
+      clashDays: [],
+    })),
+    clashes: [],
+  };
+}
+
+export function forecastOf(jobCount: number): Forecast {
+  return {
+    today: TODAY,
+    weeks: [0, 1, 2, 3, 4].map((n) => ({
+      weekStart: addDays(MONDAY, 7 * n),
+      jobCount,
+      unmeasuredCount: n === 1 ? jobCount : 0,
+      quotedValue: `${jobCount * 1000}.00`,
+      doneValue: "0.00",
+      concreteM3: jobCount * 2,
+    })),
+    ahead: {
+      from: march(22),
+      to: "2027-04-18",
+      quotedValue: `${jobCount * 4000}.00`,
+      concreteM3: jobCount * 8,
+    },
+  };
+}
+
+export function trouble(kind: AttentionKind, subject: WeekJob, other?: WeekJob): AttentionItem {
+  const clash = other && { day: march(18), userIds: ["ana"], otherJobId: other.id, otherRef: other.ref };
+  return { kind, jobId: subject.id, ref: subject.ref, job: subject, clash };
+}
+
+export function resultWith(jobs: WeekJob[], more: Partial<PlanResult> = {}): PlanResult {
+  return { jobs, clashes: [], deliveries: [], alertedUserIds: ["ana"], ...more };
+}
