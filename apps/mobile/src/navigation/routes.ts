@@ -5,7 +5,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 export type JobSection = "tasks" | "measurements" | "photos" | "materials" | "signOff";
 
 /** The figure that a list of report jobs adds up to. */
-export type ReportFigure = "value" | "poured" | "booked" | "spoil" | "overrun" | "photos";
+export type ReportFigure = "count" | "value" | "poured" | "booked" | "spoil" | "overrun" | "qa";
 
 export type TabRoutes = {
   Jobs: undefined;
