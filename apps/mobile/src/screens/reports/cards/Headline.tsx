@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: 6,
     marginTop: -8,
+    paddingVertical: 6,
   },
   part: { maxWidth: "100%" },
 });

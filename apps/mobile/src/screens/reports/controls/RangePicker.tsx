@@ -53,7 +53,7 @@ export function RangePicker({ choice, range, onChoose, style }: RangePickerProps
         onPress={() => setSheet("presets")}
         style={style}
       />
-      <ChoiceSheet
+      <ChoiceSheet<RangePreset | "custom">
         visible={sheet === "presets"}
         title="Range"
         choices={[

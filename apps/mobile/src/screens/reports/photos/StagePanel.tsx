@@ -9,7 +9,7 @@ import { PhotoCard } from "./PhotoCard";
 
 const GAP = 10;
 const NARROWEST_PHOTO = 150;
-const WIDEST_PHOTO = 300;
+const WIDEST_PHOTO = 380;
 const PHOTOS_AT_A_TIME = 12;
 
 interface StagePanelProps {
