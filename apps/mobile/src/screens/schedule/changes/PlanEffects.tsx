@@ -31,13 +31,9 @@ function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
     return `${listOf(userIds.map(nameOf))}: ${jobs[0].ref} and ${jobs[1].ref}, ${when} (${isNew ? "new" : "not new"})`;
   });
   if (clashes.length > lines.length) lines.push(`And ${clashes.length - lines.length} more.`);
-  return (
-    <Notice
-      tone="error"
-      title={`${showCount(clashes.length, "clash", "clashes")} after this change`}
-      lines={lines}
-    />
-  );
+  const newCount = clashes.filter(({ isNew }) => isNew).length;
+  if (newCount === 0) return <Notice tone="warning" title="No new clashes" lines={lines} />;
+  return <Notice tone="error" title={showCount(newCount, "new clash", "new clashes")} lines={lines} />;
 }
 
 function Deliveries({ deliveries, plan }: { deliveries: ShiftedDelivery[]; plan: Plan }): ReactElement {

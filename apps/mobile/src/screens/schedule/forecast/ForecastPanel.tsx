@@ -30,7 +30,7 @@ const EXPLANATION = [
 const DIGIT_WIDTH = 9.4;
 /** What a row needs for its dates and its bar, beside the value. */
 const ROW_WIDTH = 230;
-const TILE_PADDING = 20;
+const TILE_PADDING = 14;
 
 interface ForecastPanelProps {
   forecast: Forecast;
