@@ -4,6 +4,7 @@ import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 
+import { jobLinePages } from "../src/modules/reports/report-files.js";
 import { at, days, enterJob, readCsv, slab } from "./support/job-book.js";
 import { useTestApi } from "./support/test-api.js";
 
@@ -98,7 +99,7 @@ it("writes the summary and the forecast with no totals row", async () => {
   ]);
 });
 
-it("writes every job of a long file once, in order", async () => {
+it("writes every job of a long file once, in order, even one that is re-dated meanwhile", async () => {
   const owner = await api.newOwner();
   const { id } = await enterJob(owner, days("01-12"));
   const originals = await api.db.select().from(jobs).where(eq(jobs.id, id));
@@ -109,4 +110,11 @@ it("writes every job of a long file once, in order", async () => {
     }
   }
   expect((await readCsv(owner, JOBS_FILE)).map((row) => row.Ref)).toEqual([1, ...numbers].map(jobRef));
+
+  const written = [];
+  for await (const page of jobLinePages(api.db, owner.company.id, { from: "2027-01-01", to: "2027-01-31" })) {
+    written.push(...page.map(({ job }) => job.ref));
+    await owner.patch(`/jobs/${id}`, days("01-20"));
+  }
+  expect(written).toEqual([1, ...numbers].map(jobRef));
 });

@@ -35,7 +35,7 @@ import InfoIcon from "lucide-react-native/icons/info";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import LockIcon from "lucide-react-native/icons/lock";
 import LogOutIcon from "lucide-react-native/icons/log-out";
-import MapPinIcon from "lucide-react-native/icons/map-pin";
+import PinIcon from "lucide-react-native/icons/map-pin";
 import MenuIcon from "lucide-react-native/icons/menu";
 import MinusIcon from "lucide-react-native/icons/minus";
 import PencilIcon from "lucide-react-native/icons/pencil";
@@ -94,7 +94,7 @@ export const ICONS = {
   "list-checks": ListChecksIcon,
   lock: LockIcon,
   "log-out": LogOutIcon,
-  "map-pin": MapPinIcon,
+  "map-pin": PinIcon,
   menu: MenuIcon,
   minus: MinusIcon,
   pencil: PencilIcon,

@@ -3,12 +3,12 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { jobs, type Queryable } from "@concrete/database";
 import { type Day, isLive, type Report, type ReportFilter, type ReportJob } from "@concrete/domain";
-import { and, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
 import { readRoster } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
-import { pastJob, REPORT_JOB_COLUMNS, REPORT_ORDER, toReportJob } from "./report-jobs.js";
+import { REPORT_JOB_COLUMNS, REPORT_ORDER, toReportJob } from "./report-jobs.js";
 
 const ROWS_PER_PAGE = 500;
 
@@ -61,31 +61,41 @@ export const SUMMARY_FILE: CsvColumns<Report["periods"][number]> = {
   "Fully photographed jobs": (period) => period.coveredCount,
 };
 
+/** The jobs and their order are fixed first, so one that is re-dated meanwhile is neither missed nor repeated. */
 export async function* jobLinePages(
   db: Queryable,
   companyId: string,
   filter: ReportFilter,
 ): AsyncGenerator<JobLine[]> {
+  const [chosen] = await db
+    .select({
+      numbers: sql<number[] | null>`json_agg(${jobs.number} order by ${sql.join(REPORT_ORDER, sql`, `)})`,
+    })
+    .from(jobs)
+    .where(matchingJobs(companyId, filter));
+  const numbers = chosen?.numbers ?? [];
   const names = new Map((await readRoster(db, companyId)).map(({ id, name }) => [id, name]));
   const nameOf = (id: string): string => names.get(id) ?? "";
   const { clientRef, startDay, endDay, signedBy, assigneeIds } = jobs;
-  let past: SQL | undefined;
-  for (;;) {
+  for (let done = 0; done < numbers.length; done += ROWS_PER_PAGE) {
+    const page = numbers.slice(done, done + ROWS_PER_PAGE);
     const rows = await db
       .select({ ...REPORT_JOB_COLUMNS, clientRef, startDay, endDay, signedBy, assigneeIds })
       .from(jobs)
-      .where(and(matchingJobs(companyId, filter), past))
-      .orderBy(...REPORT_ORDER)
-      .limit(ROWS_PER_PAGE);
-    yield rows.map((row) => ({
-      ...row,
-      job: toReportJob(row),
-      signer: row.signedBy && nameOf(row.signedBy),
-      crew: row.assigneeIds.map(nameOf),
-    }));
-    const last = rows[ROWS_PER_PAGE - 1];
-    if (!last) return;
-    past = pastJob(last.reportDay, last.number);
+      .where(and(eq(jobs.companyId, companyId), sql`${jobs.number} = any(${sql.param(page)})`));
+    const byNumber = new Map(rows.map((row) => [row.number, row]));
+    yield page
+      .flatMap((number) => byNumber.get(number) ?? [])
+      .map((row) => ({
+        job: toReportJob(row),
+        clientRef: row.clientRef,
+        address: row.address,
+        suburb: row.suburb,
+        startDay: row.startDay,
+        endDay: row.endDay,
+        signer: row.signedBy && nameOf(row.signedBy),
+        crew: row.assigneeIds.map(nameOf),
+      }));
     // The embedded database runs on this thread, so other requests get their turn between pages.
     await nextTurn();
   }

@@ -48,11 +48,6 @@ export function toReportJob(row: ReportJobRow): ReportJob {
 
 export const REPORT_ORDER = [jobs.reportDay, jobs.number];
 
-/** The jobs after this one in `REPORT_ORDER`. */
-export function pastJob(reportDay: Day, number: number): SQL {
-  return sql`(${jobs.reportDay}, ${jobs.number}) > (${reportDay}, ${number})`;
-}
-
 function isReportDay(value: unknown): value is Day {
   return isDay(value) && value >= LIMITS.firstDay;
 }
@@ -68,7 +63,7 @@ const BY_REPORT_DAY: Ordering = {
   keyOf: (row) => [row.reportDay, row.number],
   past: (cursor) => {
     const key = readCursor(cursor, isReportDay, isCount);
-    return key ? pastJob(...key) : undefined;
+    return key ? sql`(${jobs.reportDay}, ${jobs.number}) > (${key[0]}, ${key[1]})` : undefined;
   },
 };
 
