@@ -10,7 +10,7 @@ export type CsvColumns<Row> = Record<string, (row: Row) => string | number | nul
 
 type Pages<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
 
-const DIALECT = { record_delimiter: "\r\n", quoted_match: /[\r\n]/, escape_formulas: true };
+const DIALECT = { record_delimiter: "\r\n", quote_record_delimiter: true, escape_formulas: true };
 
 export function csvVolume(m3: number): string {
   return m3.toFixed(3);

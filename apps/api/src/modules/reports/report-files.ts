@@ -6,11 +6,16 @@ import { type Day, isLive, type Report, type ReportFilter, type ReportJob } from
 import { and, eq, sql } from "drizzle-orm";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
+import { readJobsAsJson } from "../../common/json-rows.js";
 import { readRoster } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
 import { REPORT_JOB_COLUMNS, REPORT_ORDER, toReportJob } from "./report-jobs.js";
 
 const ROWS_PER_PAGE = 500;
+const LINE_COLUMNS = [
+  ...(Object.keys(REPORT_JOB_COLUMNS) as (keyof typeof REPORT_JOB_COLUMNS)[]),
+  ...(["clientRef", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
+];
 
 interface JobLine {
   job: ReportJob;
@@ -76,13 +81,10 @@ export async function* jobLinePages(
   const numbers = chosen?.numbers ?? [];
   const names = new Map((await readRoster(db, companyId)).map(({ id, name }) => [id, name]));
   const nameOf = (id: string): string => names.get(id) ?? "";
-  const { clientRef, startDay, endDay, signedBy, assigneeIds } = jobs;
   for (let done = 0; done < numbers.length; done += ROWS_PER_PAGE) {
     const page = numbers.slice(done, done + ROWS_PER_PAGE);
-    const rows = await db
-      .select({ ...REPORT_JOB_COLUMNS, clientRef, startDay, endDay, signedBy, assigneeIds })
-      .from(jobs)
-      .where(and(eq(jobs.companyId, companyId), sql`${jobs.number} = any(${sql.param(page)})`));
+    const onPage = and(eq(jobs.companyId, companyId), sql`${jobs.number} = any(${sql.param(page)})`);
+    const rows = await readJobsAsJson(db, LINE_COLUMNS, onPage);
     const byNumber = new Map(rows.map((row) => [row.number, row]));
     yield page
       .flatMap((number) => byNumber.get(number) ?? [])
