@@ -38,7 +38,7 @@ it("finishes a request under way on SIGTERM", async () => {
   expect((await ended).code).toBe(0);
 });
 
-it("keeps refs, invites and sign-offs single with two servers on one database", async () => {
+it("keeps refs, invites, sign-offs and reminders single with two servers on one database", async () => {
   const env = await emptyStores("servers");
   const [first, second] = [await serve(env), await serve(env)];
   const owner = await Account.register(first.url);
@@ -65,4 +65,14 @@ it("keeps refs, invites and sign-offs single with two servers on one database", 
     photos: ["before", "finish"],
   });
   expect(await race(10, (who) => who.post(`/jobs/${job.id}/sign-off`, { checklist: {} }))).toHaveLength(1);
+
+  const crew = await owner.hire("Crew A");
+  const deliveryAt = new Date(Date.now() + 24 * 3_600_000 + 10_000).toISOString();
+  const materials = [{ supplier: "Readymix", material: "Concrete", unit: "m3", quantity: 3, deliveryAt }];
+  await owner.addJob({ startAt: deliveryAt, assigneeIds: [crew.id], materials });
+  const reminders = async () => (await crew.get("/alerts")).items.filter((alert) => alert.reminderForOrderId);
+  await expect.poll(reminders, { timeout: 60_000, interval: 500 }).not.toHaveLength(0);
+  // Long enough for both servers to have looked again.
+  await sleep(11_000);
+  expect(await reminders()).toHaveLength(1);
 });
