@@ -17,6 +17,7 @@ it("serves the API and the web app from the installed tarball", { timeout: 900_0
     join(import.meta.dirname, ".."),
     "pack",
     "--silent",
+    "--ignore-scripts",
     "--pack-destination",
     folder,
   );

@@ -17,5 +17,8 @@ weed server -dir="$folder" -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.telemetry=fa
 weed=$!
 trap 'kill -9 "$weed" || true; wait "$weed" 2>/dev/null || true; rm -rf "$folder"' EXIT
 
-curl -s -o /dev/null --retry 90 --retry-delay 1 --retry-connrefused "$TEST_S3_ENDPOINT" || { tail "$folder/log"; exit 1; }
+# Its ports answer some seconds before it can store anything, so wait for a write to succeed as well.
+await() { curl -s -o /dev/null --retry 90 --retry-delay 1 --retry-all-errors "$@" || { tail "$folder/log"; exit 1; }; }
+await "$TEST_S3_ENDPOINT"
+await --fail -F "file=@$0" "http://127.0.0.1:$((base + 3))/ready"
 "$@"
