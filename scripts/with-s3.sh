@@ -17,8 +17,12 @@ weed server -dir="$folder" -ip=127.0.0.1 -ip.bind=127.0.0.1 -master.telemetry=fa
 weed=$!
 trap 'kill -9 "$weed" || true; wait "$weed" 2>/dev/null || true; rm -rf "$folder"' EXIT
 
-# Its ports answer some seconds before it can store anything, so wait for a write to succeed as well.
-await() { curl -s -o /dev/null --retry 90 --retry-delay 1 --retry-all-errors "$@" || { tail "$folder/log"; exit 1; }; }
-await "$TEST_S3_ENDPOINT"
-await --fail -F "file=@$0" "http://127.0.0.1:$((base + 3))/ready"
+# It is ready once a write succeeds.
+put() {
+  curl -fs -o /dev/null --retry 90 --retry-delay 1 --retry-all-errors -X PUT --aws-sigv4 aws:amz:us-east-1:s3 \
+    --user "$TEST_S3_ACCESS_KEY:$TEST_S3_SECRET_KEY" -H 'x-amz-content-sha256: UNSIGNED-PAYLOAD' "$@" ||
+    { tail "$folder/log"; exit 1; }
+}
+put "$TEST_S3_ENDPOINT/ready"
+put "$TEST_S3_ENDPOINT/ready/note" -H 'content-type: text/plain' --data-binary ready
 "$@"

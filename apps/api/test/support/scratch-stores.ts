@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { Client } from "minio";
 import pg from "pg";
 import type { Environment } from "../../src/settings.js";
 
@@ -44,4 +45,13 @@ export async function makeScratchStores(): Promise<ScratchStores> {
       await removeFolder();
     },
   };
+}
+
+/** The name of every file in the photo store that these settings name. */
+export async function listPhotoStore(env: ScratchStores["env"]): Promise<string[]> {
+  const { S3_ENDPOINT, S3_BUCKET = "", S3_ACCESS_KEY: accessKey, S3_SECRET_KEY: secretKey } = env;
+  if (!S3_ENDPOINT) return readdir(env.DATA_DIR, { recursive: true });
+  const { hostname, port } = new URL(S3_ENDPOINT);
+  const client = new Client({ endPoint: hostname, port: Number(port), useSSL: false, accessKey, secretKey });
+  return (await client.listObjectsV2(S3_BUCKET, "", true).toArray()).map(({ name }) => name);
 }

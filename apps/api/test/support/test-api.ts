@@ -7,7 +7,7 @@ import { DatabaseService } from "../../src/infra/database/database.service.js";
 import { startServer, type RunningServer } from "../../src/server.js";
 import type { Environment } from "../../src/settings.js";
 import { Client } from "./client.js";
-import { makeScratchStores, type ScratchStores } from "./scratch-stores.js";
+import { listPhotoStore, makeScratchStores, type ScratchStores } from "./scratch-stores.js";
 
 export const PASSWORD = "correct horse";
 /** Monday 11 January 2027, 08:00 in Sydney. */

@@ -4,6 +4,7 @@ import type { BucketSettings } from "../../settings.js";
 import { orStoreDown, PhotoStore } from "./photo-store.js";
 
 const TRANSFER_TIMEOUT_MS = 60_000;
+const OPEN_TIMEOUT_MS = 30_000;
 const CHECK_TIMEOUT_MS = 5000;
 
 /** minio has no timeout of its own, so a silent store would hold a request for ever. */
@@ -30,10 +31,15 @@ export class BucketPhotoStore extends PhotoStore {
       ...account,
       endPoint: endpoint.hostname,
       port: endpoint.port ? Number(endpoint.port) : undefined,
+      retryOptions: { maximumRetryCount: 3 },
       useSSL: endpoint.protocol === "https:",
     });
-    await within(CHECK_TIMEOUT_MS * 2, async () => {
-      if (!(await client.bucketExists(bucket))) await client.makeBucket(bucket, account.region);
+    await within(OPEN_TIMEOUT_MS, async () => {
+      if (await client.bucketExists(bucket)) return;
+      await client.makeBucket(bucket, account.region).catch(async (error: unknown) => {
+        // Another server may have made it meanwhile.
+        if (!(await client.bucketExists(bucket))) throw error;
+      });
     });
     return new BucketPhotoStore(client, bucket);
   }
