@@ -1,4 +1,3 @@
-import { readdir } from "node:fs/promises";
 import type {
   Alert,
   AlertPage,
@@ -72,7 +71,7 @@ export function verdict({ status, body }: Answer<ErrorBody>): (number | string)[
 }
 
 export async function storedPictures(api: TestApi): Promise<string[]> {
-  return (await readdir(api.dataDir, { recursive: true })).filter((name) => name.endsWith(".jpg")).sort();
+  return (await api.storedFiles()).filter((name) => name.endsWith(".jpg")).sort();
 }
 
 /** A company with an owner, two crew who are put on its jobs, and one who is not. */

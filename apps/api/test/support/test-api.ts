@@ -56,6 +56,10 @@ export class TestApi {
 
   constructor(private readonly env: Environment = {}) {}
 
+  storedFiles(): Promise<string[]> {
+    return listPhotoStore(this.stores.env);
+  }
+
   get url(): string {
     return this.server.url;
   }
