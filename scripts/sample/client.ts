@@ -91,6 +91,10 @@ export class Account {
     return call(this.url + path, "PATCH", { changes }, this.token);
   }
 
+  async delete(path: string): Promise<void> {
+    await call(this.url + path, "DELETE", undefined, this.token);
+  }
+
   async hire(name: string, email = anyEmail()): Promise<Account> {
     const { code } = await this.post<Invite>("/invites");
     return new Account(
