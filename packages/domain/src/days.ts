@@ -8,7 +8,7 @@ export function dayNumber(day: Day): number {
   return Date.parse(day) / DAY_MS;
 }
 
-/** Built from its parts: `toISOString` is several times slower, and the forecast calls this for every job day. */
+/** Built from its parts: `toISOString` is several times slower, and the schedule calls this for every job day. */
 export function dayFromNumber(number: number): Day {
   const date = new Date(number * DAY_MS);
   const padded = (part: number, digits: number): string => String(part).padStart(digits, "0");
@@ -37,13 +37,21 @@ export function eachDay(from: Day, to: Day): Day[] {
   return Array.from({ length: Math.max(0, dayNumber(to) - first + 1) }, (_, n) => dayFromNumber(first + n));
 }
 
+function weekdayIndexAt(number: number): number {
+  return (((number + 3) % 7) + 7) % 7;
+}
+
 /** Monday is 0 and Sunday 6. */
 export function weekdayIndex(day: Day): number {
-  return (((dayNumber(day) + 3) % 7) + 7) % 7;
+  return weekdayIndexAt(dayNumber(day));
+}
+
+export function isWeekendAt(number: number): boolean {
+  return weekdayIndexAt(number) > 4;
 }
 
 export function isWeekend(day: Day): boolean {
-  return weekdayIndex(day) > 4;
+  return isWeekendAt(dayNumber(day));
 }
 
 export function mondayOf(day: Day): Day {

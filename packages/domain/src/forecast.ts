@@ -1,11 +1,11 @@
 /** Booked work by week: each job's price and concrete, shared over its working days. */
 import { centsToMoney, litresToM3 } from "./amounts.js";
-import { addDays, mondayOf } from "./days.js";
+import { addDays, dayNumber, mondayOf } from "./days.js";
 import type { DaySpan } from "./job-figures.js";
 import type { Day } from "./records.js";
 import type { DayRange, Forecast, ForecastWeek } from "./views.js";
 import type { JobStatus } from "./vocabulary.js";
-import { weekOf, workingDays } from "./working-days.js";
+import { weekOf, workingDayNumbers } from "./working-days.js";
 
 const FORECAST_WEEKS = 5;
 
@@ -34,22 +34,32 @@ export function forecastRange(day: Day): DayRange {
 /** Each day gets an even share, rounded down, and the last working day gets the remainder. */
 function shareOf<Job extends BookedJob>(
   job: Job,
-  days: readonly Day[],
-  { from, to }: DayRange,
-): JobShare<Job>[] {
-  const daysInRange = days.filter((day) => day >= from && day <= to).length;
-  if (daysInRange === 0) return [];
+  days: readonly number[],
+  from: number,
+  to: number,
+): JobShare<Job> {
+  const daysInRange = days.reduce((count, day) => count + Number(day >= from && day <= to), 0);
+  const endsInRange = days.every((day) => day <= to);
   const part = (total: number): number =>
-    Math.floor(total / days.length) * daysInRange + (job.lastDay <= to ? total % days.length : 0);
-  return [
-    { job, daysInRange, daysInAll: days.length, cents: part(job.priceCents), litres: part(job.needLitres) },
-  ];
+    Math.floor(total / days.length) * daysInRange + (endsInRange ? total % days.length : 0);
+  return {
+    job,
+    daysInRange,
+    daysInAll: days.length,
+    cents: part(job.priceCents),
+    litres: part(job.needLitres),
+  };
 }
 
 /** Answers, for any range, with the shares of the jobs that have a working day in it. */
 export function shareOut<Job extends BookedJob>(jobs: readonly Job[]): (range: DayRange) => JobShare<Job>[] {
-  const worked = jobs.map((job) => ({ job, days: workingDays(job.firstDay, job.lastDay) }));
-  return (range) => worked.flatMap(({ job, days }) => shareOf(job, days, range));
+  const worked = jobs.map((job) => ({ job, days: workingDayNumbers(job) }));
+  return (range) => {
+    const [from, to] = [dayNumber(range.from), dayNumber(range.to)];
+    return worked
+      .filter(({ days }) => days.some((day) => day >= from && day <= to))
+      .map(({ job, days }) => shareOf(job, days, from, to));
+  };
 }
 
 function valueOf(shares: readonly JobShare[]): string {

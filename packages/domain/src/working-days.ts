@@ -1,14 +1,5 @@
 /** Which days a job is worked, and steps that count weekdays only. */
-import {
-  addDays,
-  dayFromNumber,
-  dayNumber,
-  earlierDay,
-  eachDay,
-  isWeekend,
-  laterDay,
-  mondayOf,
-} from "./days.js";
+import { addDays, dayFromNumber, dayNumber, isWeekendAt, mondayOf } from "./days.js";
 import type { DaySpan } from "./job-figures.js";
 import type { Day, Instant } from "./records.js";
 import type { DayRange } from "./views.js";
@@ -17,20 +8,28 @@ import { dayOf, epochMs, HOUR_MS, instantAt, toInstant, type When } from "./zone
 const MORNING_MS = 7 * HOUR_MS;
 
 /** A weekend in the middle of a job is skipped. One that it starts or ends in is worked. */
-export function worksOn({ firstDay, lastDay }: DaySpan, day: Day): boolean {
-  if (day < firstDay || day > lastDay) return false;
-  if (!isWeekend(day)) return true;
-  return [firstDay, lastDay].some((end) => isWeekend(end) && mondayOf(end) === mondayOf(day));
+export function workingDayNumbers(span: DaySpan, within?: DayRange): number[] {
+  const first = dayNumber(span.firstDay);
+  const last = dayNumber(span.lastDay);
+  const sharesWeekend = (day: number, end: number): boolean => isWeekendAt(end) && Math.abs(day - end) <= 1;
+  const to = within ? Math.min(last, dayNumber(within.to)) : last;
+  const worked: number[] = [];
+  for (let day = within ? Math.max(first, dayNumber(within.from)) : first; day <= to; day += 1) {
+    if (!isWeekendAt(day) || sharesWeekend(day, first) || sharesWeekend(day, last)) worked.push(day);
+  }
+  return worked;
 }
 
-export function workingDaysWithin(span: DaySpan, { from, to }: DayRange): Day[] {
-  return eachDay(laterDay(span.firstDay, from), earlierDay(span.lastDay, to)).filter((day) =>
-    worksOn(span, day),
-  );
+export function worksOn(span: DaySpan, day: Day): boolean {
+  return workingDayNumbers(span, { from: day, to: day }).length > 0;
+}
+
+export function workingDaysWithin(span: DaySpan, range: DayRange): Day[] {
+  return workingDayNumbers(span, range).map(dayFromNumber);
 }
 
 export function workingDays(firstDay: Day, lastDay: Day): Day[] {
-  return workingDaysWithin({ firstDay, lastDay }, { from: firstDay, to: lastDay });
+  return workingDayNumbers({ firstDay, lastDay }).map(dayFromNumber);
 }
 
 /** Weekdays since Monday 1969-12-29. A weekend counts as the Friday before it or as the Monday after. */

@@ -26,7 +26,24 @@ function stampsOf(row: Pick<TaskRow, ItemStamps>): Pick<Task, ItemStamps> {
   return { id, jobId, createdBy, createdAt: toInstant(row.createdAt), updatedAt: toInstant(row.updatedAt) };
 }
 
-export function toJobRecord(row: JobRow, role: Role): Job {
+export const JOB_RECORD_COLUMNS = [
+  ...([
+    "id",
+    "number",
+    "status",
+    "jobType",
+    "client",
+    "clientRef",
+    "address",
+    "suburb",
+    "lat",
+    "lng",
+  ] as const),
+  ...(["startAt", "endAt", "priceCents", "notes", "assigneeIds", "openTaskAssigneeIds"] as const),
+  ...(["createdBy", "createdAt", "updatedAt"] as const),
+];
+
+export function toJobRecord(row: Pick<JobRow, (typeof JOB_RECORD_COLUMNS)[number]>, role: Role): Job {
   return {
     id: row.id,
     ref: jobRef(row.number),

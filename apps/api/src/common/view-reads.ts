@@ -1,23 +1,16 @@
 /** What the Schedule and Reports routes both read. */
-import { type JobRow, jobs, type Queryable, type UserRow, users } from "@concrete/database";
+import { type JobRow, type Queryable, type UserRow, users } from "@concrete/database";
 import { type JobLabel, jobPlace, jobRef } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
 
-export const LABEL_COLUMNS = {
-  id: jobs.id,
-  number: jobs.number,
-  status: jobs.status,
-  jobType: jobs.jobType,
-  client: jobs.client,
-  suburb: jobs.suburb,
-  address: jobs.address,
-};
+export const LABEL_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
 
-export type LabelRow = Pick<JobRow, keyof typeof LABEL_COLUMNS>;
+export type LabelRow = Pick<JobRow, (typeof LABEL_COLUMNS)[number]>;
 
-export function toJobLabel(row: LabelRow): JobLabel {
+/** A job's label with more fields. They are assigned, because a spread followed by fields is slow in Node 20. */
+export function labelled<More extends object>(row: LabelRow, more: More): JobLabel & More {
   const { id, status, jobType, client } = row;
-  return { id, ref: jobRef(row.number), status, jobType, client, place: jobPlace(row) };
+  return Object.assign({ id, ref: jobRef(row.number), status, jobType, client, place: jobPlace(row) }, more);
 }
 
 export type RosterEntry = Pick<UserRow, "id" | "name" | "active">;

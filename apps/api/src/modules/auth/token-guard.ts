@@ -1,6 +1,6 @@
 import type { CanActivate } from "@nestjs/common";
 import { AuthGuard, PassportStrategy } from "@nestjs/passport";
-import { randomUUID } from "node:crypto";
+import { createSecretKey, randomUUID } from "node:crypto";
 import { ExtractJwt, Strategy } from "passport-jwt";
 import type { SignedCaller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
@@ -29,7 +29,9 @@ export function createTokenGuard(secret: string, signIns: SignInsService): CanAc
   // A strategy adds itself to that list as it is made.
   void new TokenStrategy({
     jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
-    secretOrKey: secret,
+    // Given text, jsonwebtoken first tries it as a public key, which costs a millisecond on every request.
+    // passport-jwt hands the key on untouched, although its types know only text and buffers.
+    secretOrKey: createSecretKey(secret, "utf8") as unknown as Buffer,
     algorithms: [TOKEN_ALGORITHM],
   });
   return new TokenGuard();

@@ -2,29 +2,18 @@ import { jobs, materialOrders, measurements, photos, signOffs, tasks } from "@co
 import {
   clientKey,
   CLOSED_STATUSES,
+  isClosed,
   type Job,
+  JOB_STATUSES,
   type JobSheet,
   type Page,
-  type Suggestions,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import {
-  and,
-  arrayContains,
-  desc,
-  eq,
-  ilike,
-  inArray,
-  like,
-  lt,
-  notInArray,
-  or,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, arrayContains, desc, eq, ilike, inArray, like, lt, or, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { findVisibleJob, visibleTo } from "../../common/job-access.js";
 import {
+  JOB_RECORD_COLUMNS,
   toJobRecord,
   toMeasurementRecord,
   toOrderRecord,
@@ -32,15 +21,18 @@ import {
   toSignOffRecord,
   toTaskRecord,
 } from "../../common/job-records.js";
+import { jobReader } from "../../common/job-reader.js";
 import { listItems } from "../../common/job-rows.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { JobListQuery } from "./dto/job.dto.js";
 
-const MOST_SUGGESTIONS = 500;
+const readRecords = jobReader(JOB_RECORD_COLUMNS);
+/** Listed, because an index cannot find "not closed". */
+const UNCLOSED_STATUSES = JOB_STATUSES.filter((status) => !isClosed(status));
 
 function hasStatus(status: NonNullable<JobListQuery["status"]>): SQL {
-  if (status === "open") return notInArray(jobs.status, [...CLOSED_STATUSES]);
+  if (status === "open") return inArray(jobs.status, UNCLOSED_STATUSES);
   return status === "closed" ? inArray(jobs.status, CLOSED_STATUSES) : eq(jobs.status, status);
 }
 
@@ -70,20 +62,17 @@ export class JobLookupService {
 
   async list(caller: Caller, { status, q, mine, cursor, limit }: JobListQuery): Promise<Page<Job>> {
     const after = readCursor(cursor, isCount);
-    const rows = await this.database.db
-      .select()
-      .from(jobs)
-      .where(
-        and(
-          visibleTo(caller),
-          status && hasStatus(status),
-          q ? matches(q) : undefined,
-          mine ? belongsTo(caller) : undefined,
-          after ? lt(jobs.number, after[0]) : undefined,
-        ),
-      )
-      .orderBy(desc(jobs.number))
-      .limit(limit + 1);
+    const rows = await readRecords(this.database.db, {
+      where: and(
+        visibleTo(caller),
+        status && hasStatus(status),
+        q ? matches(q) : undefined,
+        mine ? belongsTo(caller) : undefined,
+        after ? lt(jobs.number, after[0]) : undefined,
+      ),
+      orderBy: [desc(jobs.number)],
+      limit: limit + 1,
+    });
     return toPage(
       rows,
       limit,
@@ -109,27 +98,5 @@ export class JobLookupService {
       },
       { isolationLevel: "repeatable read", accessMode: "read only" },
     );
-  }
-
-  /** Each name once, in its latest spelling, most recently used first. */
-  async suggestions(caller: Caller): Promise<Suggestions> {
-    const { db } = this.database;
-    const clients = await db
-      .select({ name: sql<string>`(array_agg(${jobs.client} order by ${jobs.number} desc))[1]` })
-      .from(jobs)
-      .where(visibleTo(caller))
-      .groupBy(jobs.clientKey)
-      .orderBy(sql`max(${jobs.number}) desc`)
-      .limit(MOST_SUGGESTIONS);
-    const { supplier, seq } = materialOrders;
-    const suppliers = await db
-      .select({ name: sql<string>`(array_agg(${supplier} order by ${seq} desc))[1]` })
-      .from(materialOrders)
-      .innerJoin(jobs, eq(jobs.id, materialOrders.jobId))
-      .where(visibleTo(caller))
-      .groupBy(sql`lower(${supplier})`)
-      .orderBy(sql`max(${seq}) desc`)
-      .limit(MOST_SUGGESTIONS);
-    return { clients: clients.map(({ name }) => name), suppliers: suppliers.map(({ name }) => name) };
   }
 }

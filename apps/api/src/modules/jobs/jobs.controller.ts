@@ -9,6 +9,7 @@ import { SignOffDto } from "./dto/sign-off.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
 import { JobStatusService } from "./job-status.service.js";
 import { JobsService } from "./jobs.service.js";
+import { SuggestionsService } from "./suggestions.service.js";
 
 @Controller()
 export class JobsController {
@@ -16,6 +17,7 @@ export class JobsController {
     private readonly jobs: JobsService,
     private readonly lookup: JobLookupService,
     private readonly status: JobStatusService,
+    private readonly suggested: SuggestionsService,
   ) {}
 
   @Get("jobs")
@@ -33,7 +35,7 @@ export class JobsController {
   @Get("suggestions")
   @Allow("manager")
   suggestions(@CurrentCaller() caller: Caller): Promise<Suggestions> {
-    return this.lookup.suggestions(caller);
+    return this.suggested.names(caller);
   }
 
   @Post("jobs")

@@ -13,28 +13,24 @@ import {
 } from "@concrete/domain";
 import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
+import { jobReader } from "../../common/job-reader.js";
 import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
-import { LABEL_COLUMNS, toJobLabel } from "../../common/view-reads.js";
+import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
 
-export const REPORT_JOB_COLUMNS = {
+export const REPORT_JOB_COLUMNS = [
   ...LABEL_COLUMNS,
-  reportDay: jobs.reportDay,
-  priceCents: jobs.priceCents,
-  measuredLitres: jobs.measuredLitres,
-  bookedLitres: jobs.bookedLitres,
-  spoilLitres: jobs.spoilLitres,
-  overrunLitres: jobs.overrunLitres,
-  unmeasured: jobs.unmeasured,
-  missingStageBits: jobs.missingStageBits,
-};
+  ...(["reportDay", "priceCents", "unmeasured", "missingStageBits"] as const),
+  ...(["measuredLitres", "bookedLitres", "spoilLitres", "overrunLitres"] as const),
+];
 
-type ReportJobRow = Pick<JobRow, keyof typeof REPORT_JOB_COLUMNS>;
+export type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
+
+const readRows = jobReader(REPORT_JOB_COLUMNS);
 
 export function toReportJob(row: ReportJobRow): ReportJob {
   const begun = row.status === "completed" || row.status === "in_progress";
-  return {
-    ...toJobLabel(row),
+  return labelled(row, {
     reportDay: row.reportDay,
     quotedPrice: centsToMoney(row.priceCents),
     measuredM3: litresToM3(row.measuredLitres),
@@ -43,7 +39,7 @@ export function toReportJob(row: ReportJobRow): ReportJob {
     overrunM3: litresToM3(row.overrunLitres),
     unmeasured: row.unmeasured,
     missingStages: begun ? bitsToStages(row.missingStageBits) : [],
-  };
+  });
 }
 
 export const REPORT_ORDER = [jobs.reportDay, jobs.number];
@@ -83,11 +79,10 @@ export async function readReportJobs(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportJob>> {
   const ordering = filter.overrun ? LARGEST_OVERRUN_FIRST : BY_REPORT_DAY;
-  const rows = await db
-    .select(REPORT_JOB_COLUMNS)
-    .from(jobs)
-    .where(and(matchingJobs(companyId, filter), ordering.past(cursor)))
-    .orderBy(sql.join(ordering.by, sql`, `))
-    .limit(limit + 1);
+  const rows = await readRows(db, {
+    where: and(matchingJobs(companyId, filter), ordering.past(cursor)),
+    orderBy: ordering.by,
+    limit: limit + 1,
+  });
   return toPage(rows, limit, ordering.keyOf, toReportJob);
 }

@@ -16,7 +16,8 @@ import { Clock } from "../../common/clock.js";
 import { csvDownload } from "../../common/csv-download.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { ReportJobsQuery, ReportQuery } from "./dto/report.dto.js";
-import { jobLinePages, JOBS_FILE, SUMMARY_FILE } from "./report-files.js";
+import { jobLinePages } from "./job-lines.js";
+import { JOBS_FILE, SUMMARY_FILE } from "./report-files.js";
 import { matchingJobs, readRange } from "./report-filter.js";
 import { readReportJobs } from "./report-jobs.js";
 import {

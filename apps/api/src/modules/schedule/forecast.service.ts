@@ -1,8 +1,8 @@
-import { jobs } from "@concrete/database";
 import {
   centsToMoney,
   type Day,
   dayOf,
+  type DaySpan,
   type Forecast,
   forecastFrom,
   forecastRange,
@@ -15,24 +15,22 @@ import {
   type WeekShares,
 } from "@concrete/domain";
 import { Injectable, type StreamableFile } from "@nestjs/common";
-import { sql } from "drizzle-orm";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { type CsvColumns, csvDownload, csvVolume } from "../../common/csv-download.js";
-import { LABEL_COLUMNS, toJobLabel } from "../../common/view-reads.js";
+import { jobReader } from "../../common/job-reader.js";
+import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
 
-/** The days are never null on a job that was chosen by its days. */
-const BOOKED_COLUMNS = {
-  status: jobs.status,
-  firstDay: sql<Day>`${jobs.firstDay}::text`,
-  lastDay: sql<Day>`${jobs.lastDay}::text`,
-  priceCents: jobs.priceCents,
-  needLitres: jobs.needLitres,
-  unmeasured: jobs.unmeasured,
-};
+const BOOKED_COLUMNS = ["firstDay", "lastDay", "priceCents", "needLitres", "unmeasured"] as const;
+const readBookings = jobReader(["status", ...BOOKED_COLUMNS]);
+const readLabelledBookings = jobReader([...LABEL_COLUMNS, ...BOOKED_COLUMNS]);
+
+function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row is Row & DaySpan {
+  return row.firstDay !== null && row.lastDay !== null;
+}
 
 const FORECAST_FILE: CsvColumns<ForecastWeek> = {
   "Week start": (week) => week.weekStart,
@@ -50,11 +48,9 @@ export class ForecastService {
   ) {}
 
   async forecast(caller: Caller, from: Day = this.today(caller)): Promise<Forecast> {
-    const liveJobs = await this.database.db
-      .select(BOOKED_COLUMNS)
-      .from(jobs)
-      .where(onSchedule(caller.companyId, LIVE_STATUSES, forecastRange(from)));
-    return { today: this.today(caller), ...forecastFrom(from, liveJobs) };
+    const where = onSchedule(caller.companyId, LIVE_STATUSES, forecastRange(from));
+    const liveJobs = await readBookings(this.database.db, { where });
+    return { today: this.today(caller), ...forecastFrom(from, liveJobs.filter(isDated)) };
   }
 
   async file(caller: Caller, from: Day = this.today(caller)): Promise<StreamableFile> {
@@ -64,23 +60,21 @@ export class ForecastService {
 
   async shares(caller: Caller, day: Day = this.today(caller)): Promise<WeekShares> {
     const week = weekOf(day);
-    const liveJobs = await this.database.db
-      .select({ ...LABEL_COLUMNS, ...BOOKED_COLUMNS })
-      .from(jobs)
-      .where(onSchedule(caller.companyId, LIVE_STATUSES, week))
-      .orderBy(...SCHEDULE_ORDER);
-    const shares = shareOut(liveJobs)(week);
+    const where = onSchedule(caller.companyId, LIVE_STATUSES, week);
+    const liveJobs = await readLabelledBookings(this.database.db, { where, orderBy: SCHEDULE_ORDER });
+    const shares = shareOut(liveJobs.filter(isDated))(week);
     return {
       week: forecastWeek(week.from, shares),
-      items: shares.map(({ job, daysInRange, daysInAll, cents, litres }) => ({
-        ...toJobLabel(job),
-        daysInWeek: daysInRange,
-        daysInAll,
-        quotedPrice: centsToMoney(job.priceCents),
-        value: centsToMoney(cents),
-        concreteM3: litresToM3(litres),
-        unmeasured: job.unmeasured,
-      })),
+      items: shares.map(({ job, daysInRange, daysInAll, cents, litres }) =>
+        labelled(job, {
+          daysInWeek: daysInRange,
+          daysInAll,
+          quotedPrice: centsToMoney(job.priceCents),
+          value: centsToMoney(cents),
+          concreteM3: litresToM3(litres),
+          unmeasured: job.unmeasured,
+        }),
+      ),
     };
   }
 

@@ -3,7 +3,8 @@ import { jobs, type Queryable } from "@concrete/database";
 import { type DayRange, type JobStatus, litresToM3, type PlannedJob } from "@concrete/domain";
 import { and, eq, gte, inArray, lte, type SQL } from "drizzle-orm";
 
-import { LABEL_COLUMNS, toJobLabel } from "../../common/view-reads.js";
+import { jobReader } from "../../common/job-reader.js";
+import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
 
@@ -20,39 +21,18 @@ export function onSchedule(
   );
 }
 
+const readPlans = jobReader([
+  ...LABEL_COLUMNS,
+  ...(["startAt", "endAt", "firstDay", "lastDay", "assigneeIds"] as const),
+  ...(["needLitres", "bookedLitres", "toOrderLitres", "unmeasured"] as const),
+]);
+
 /** A draft without dates is left out. */
 export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Promise<PlannedJob[]> {
-  const {
-    startAt,
-    endAt,
-    firstDay,
-    lastDay,
-    assigneeIds,
-    needLitres,
-    bookedLitres,
-    toOrderLitres,
-    unmeasured,
-  } = jobs;
-  const rows = await db
-    .select({
-      ...LABEL_COLUMNS,
-      startAt,
-      endAt,
-      firstDay,
-      lastDay,
-      assigneeIds,
-      needLitres,
-      bookedLitres,
-      toOrderLitres,
-      unmeasured,
-    })
-    .from(jobs)
-    .where(where)
-    .orderBy(...SCHEDULE_ORDER);
+  const rows = await readPlans(db, { where, orderBy: SCHEDULE_ORDER });
   return rows.flatMap((row) =>
     row.startAt && row.endAt && row.firstDay && row.lastDay
-      ? {
-          ...toJobLabel(row),
+      ? labelled(row, {
           startAt: row.startAt.toISOString(),
           endAt: row.endAt.toISOString(),
           firstDay: row.firstDay,
@@ -62,7 +42,7 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
           bookedM3: litresToM3(row.bookedLitres),
           toOrderM3: litresToM3(row.toOrderLitres),
           unmeasured: row.unmeasured,
-        }
+        })
       : [],
   );
 }

@@ -11,18 +11,21 @@ import {
 
 import type { RosterEntry } from "../../common/view-reads.js";
 
-function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): WeekView["clashes"] {
-  const found = new Map<string, { jobId: string; userId: string; days: Set<Day> }>();
+/** For each person, the days on which each of their jobs clashes. */
+function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): Map<string, Map<string, Set<Day>>> {
+  const found = new Map<string, Map<string, Set<Day>>>();
   for (const clash of findClashes(jobs, week)) {
-    for (const { id: jobId } of clash.jobs) {
-      for (const userId of clash.userIds) {
-        const entry = found.get(jobId + userId) ?? { jobId, userId, days: new Set() };
-        for (const day of clash.days) entry.days.add(day);
-        found.set(jobId + userId, entry);
+    for (const userId of clash.userIds) {
+      const byJob = found.get(userId) ?? new Map<string, Set<Day>>();
+      found.set(userId, byJob);
+      for (const { id } of clash.jobs) {
+        const days = byJob.get(id) ?? new Set();
+        for (const day of clash.days) days.add(day);
+        byJob.set(id, days);
       }
     }
   }
-  return [...found.values()].map((entry) => ({ ...entry, days: [...entry.days].sort() }));
+  return found;
 }
 
 /** Every active member has a row. A deactivated one has a row only when they have a job in the week. */
@@ -33,24 +36,30 @@ export function weekView(
 ): Omit<WeekView, "today"> {
   const days = eachDay(week.from, week.to);
   const jobs = liveJobs
-    .map((job) => ({ ...job, workingDays: workingDaysWithin(job, week) }))
+    .map((job) => ({ workingDays: workingDaysWithin(job, week), ...job }))
     .filter((job) => job.workingDays.length > 0);
-  const clashes = clashesByPerson(jobs, week);
+  const byPerson = clashesByPerson(jobs, week);
   const rows = roster.map(({ id: userId, name, active }) => {
-    const own = clashes.filter((clash) => clash.userId === userId);
+    const own = [...(byPerson.get(userId)?.values() ?? [])];
     return {
       userId,
       name,
       active,
       jobIds: jobs.filter((job) => job.assigneeIds.includes(userId)).map((job) => job.id),
-      clashDays: days.filter((day) => own.some((clash) => clash.days.includes(day))),
+      clashDays: days.filter((day) => own.some((clashing) => clashing.has(day))),
     };
   });
   return {
     weekStart: week.from,
     days,
     jobs,
-    clashes,
+    clashes: [...byPerson].flatMap(([userId, byJob]) =>
+      [...byJob].map(([jobId, clashing]) => ({
+        jobId,
+        userId,
+        days: days.filter((day) => clashing.has(day)),
+      })),
+    ),
     rows: rows.filter((row) => row.active || row.jobIds.length > 0),
   };
 }
