@@ -103,13 +103,18 @@ export class Account {
     );
   }
 
-  async addPhoto(jobId: string, stage: PhotoStage, takenAt = new Date().toISOString()): Promise<Photo> {
+  async addPhoto(
+    jobId: string,
+    stage: PhotoStage,
+    takenAt = new Date().toISOString(),
+    picture?: Buffer,
+  ): Promise<Photo> {
     const form = new FormData();
     form.set("stage", stage);
     form.set("takenAt", takenAt);
     form.set(
       "file",
-      new Blob([new Uint8Array(await sitePicture(stage))], { type: "image/jpeg" }),
+      new Blob([new Uint8Array(picture ?? (await sitePicture(stage)))], { type: "image/jpeg" }),
       "site.jpg",
     );
     return this.post(`/jobs/${jobId}/photos`, form);

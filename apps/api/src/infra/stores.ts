@@ -1,8 +1,7 @@
 import { causeChain, FolderInUse, openDatabase, type OpenDatabase } from "@concrete/database";
 import { chmod, mkdir } from "node:fs/promises";
 import { join } from "node:path";
-import { BadSetting, type Settings } from "../settings.js";
-import { BucketPhotoStore } from "./storage/bucket-photo-store.js";
+import { BadSetting, type BucketSettings, type Settings } from "../settings.js";
 import { FolderPhotoStore } from "./storage/folder-photo-store.js";
 import type { PhotoStore } from "./storage/photo-store.js";
 
@@ -28,11 +27,17 @@ async function makePrivateFolder(path: string): Promise<void> {
   await chmod(path, 0o700);
 }
 
+/** The S3 client is loaded only where it is used, which saves memory and start-up time elsewhere. */
+async function openBucket(settings: BucketSettings): Promise<PhotoStore> {
+  const { BucketPhotoStore } = await import("./storage/bucket-photo-store.js");
+  return BucketPhotoStore.open(settings);
+}
+
 export async function openStores({ dataDir, databaseUrl, s3 }: Settings): Promise<Stores> {
   const blameFolder = blame("DATA_DIR");
   if (!databaseUrl || !s3) await makePrivateFolder(dataDir).catch(blameFolder);
   const photos = s3
-    ? await BucketPhotoStore.open(s3).catch(blame("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
+    ? await openBucket(s3).catch(blame("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
     : await FolderPhotoStore.open(join(dataDir, "photos")).catch(blameFolder);
   const database = databaseUrl
     ? await openDatabase({ url: databaseUrl }).catch(blame("DATABASE_URL"))

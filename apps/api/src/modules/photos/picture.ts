@@ -13,6 +13,9 @@ const QUALITY: Record<PhotoSize, number> = { full: 88, thumb: 75 };
 /** The first bytes of JPEG, PNG and WebP, in hex. No other decoder ever sees an upload. */
 const KNOWN_FORMATS = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+// No picture is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
 export function refusePicture(status: number, message: string): never {
   return refuse(status, message, [{ field: "file", message }]);
 }
@@ -23,13 +26,16 @@ function refuseDamaged(): never {
 
 function render(bytes: Buffer, size: PhotoSize): Promise<Buffer> {
   // Some phones write JPEGs that decode well but raise warnings, so only errors refuse one.
-  return sharp(bytes, { failOn: "error", limitInputPixels: LIMITS.photoPixels })
-    .autoOrient()
-    .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: QUALITY[size] })
-    .toBuffer()
-    .catch(refuseDamaged);
+  return (
+    sharp(bytes, { failOn: "error", limitInputPixels: LIMITS.photoPixels })
+      .autoOrient()
+      .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      // Optimised coding saves little, and holds the whole picture in memory.
+      .jpeg({ quality: QUALITY[size], optimiseCoding: false })
+      .toBuffer()
+      .catch(refuseDamaged)
+  );
 }
 
 export async function preparePicture(bytes: Buffer): Promise<Picture> {
