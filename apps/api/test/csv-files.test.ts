@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 
-import { jobLinePages } from "../src/modules/reports/report-files.js";
+import { jobLinePages } from "../src/modules/reports/job-lines.js";
 import { at, days, enterJob, readCsv, slab } from "./support/job-book.js";
 import { useTestApi } from "./support/test-api.js";
 
@@ -103,10 +103,12 @@ it("writes every job of a long file once, in order, even one that is re-dated me
   const owner = await api.newOwner();
   const { id } = await enterJob(owner, days("01-12"));
   const originals = await api.db.select().from(jobs).where(eq(jobs.id, id));
-  const numbers = Array.from({ length: 1000 }, (_, index) => 9500 + index);
+  const numbers = Array.from({ length: 4500 }, (_, index) => 9500 + index);
   for (const original of originals) {
-    for (const half of [numbers.slice(0, 500), numbers.slice(500)]) {
-      await api.db.insert(jobs).values(half.map((number) => ({ ...original, id: randomUUID(), number })));
+    for (let at = 0; at < numbers.length; at += 500) {
+      await api.db
+        .insert(jobs)
+        .values(numbers.slice(at, at + 500).map((number) => ({ ...original, id: randomUUID(), number })));
     }
   }
   expect((await readCsv(owner, JOBS_FILE)).map((row) => row.Ref)).toEqual([1, ...numbers].map(jobRef));

@@ -1,4 +1,5 @@
 /** Keeps the derived columns of the jobs table in step with each job's children. */
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import {
   type JobRow,
@@ -104,5 +105,7 @@ export async function refreshCompanyFigures(tx: Tx, company: FigureSettings): Pr
   const ids = rows.map((row) => row.id);
   for (let at = 0; at < ids.length; at += JOBS_PER_BATCH) {
     await refreshJobFigures(tx, company, ids.slice(at, at + JOBS_PER_BATCH));
+    // The embedded database runs on this thread, and its folder's lock lapses unless a timer renews it.
+    await nextTurn();
   }
 }

@@ -3,15 +3,16 @@ import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
-import type { ReportFilter, ReportJob } from "@concrete/domain";
-import { and, eq, sql } from "drizzle-orm";
+import type { Day, ReportFilter, ReportJob } from "@concrete/domain";
+import { and, eq, gt, sql } from "drizzle-orm";
 
 import { jobReader } from "../../common/job-reader.js";
 import { readRoster } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
-import { REPORT_JOB_COLUMNS, REPORT_ORDER, toReportJob } from "./report-jobs.js";
+import { REPORT_JOB_COLUMNS, toReportJob } from "./report-jobs.js";
 
-const ROWS_PER_PAGE = 500;
+const ROWS_PER_PAGE = 250;
+const NUMBERS_PER_SCAN = 4000;
 const PAGES_AT_ONCE = 3;
 const LINE_COLUMNS = [
   ...REPORT_JOB_COLUMNS,
@@ -28,7 +29,30 @@ export interface JobLine {
 }
 
 const readRows = jobReader(LINE_COLUMNS);
-const readNumbers = jobReader(["number"]);
+const readPlaces = jobReader(["number", "reportDay"]);
+
+/**
+ * The numbers of the file's jobs, by report day and then by number. They are found by number, which never
+ * changes, so a job that is re-dated during the export is neither missed nor repeated.
+ */
+async function chooseJobs(db: Queryable, companyId: string, filter: ReportFilter): Promise<number[]> {
+  const byDay = new Map<Day, number[]>();
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const found: Pick<JobRow, "number" | "reportDay">[] = await readPlaces(db, {
+      where: and(matchingJobs(companyId, filter), gt(jobs.number, after)),
+      orderBy: [jobs.number],
+      limit: NUMBERS_PER_SCAN,
+    });
+    for (const { number, reportDay } of found) {
+      const sameDay = byDay.get(reportDay) ?? [];
+      byDay.set(reportDay, sameDay);
+      sameDay.push(number);
+    }
+    after = found[NUMBERS_PER_SCAN - 1]?.number;
+    await nextTurn();
+  }
+  return [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []);
+}
 
 /** In the order of the numbers. A draft that was deleted meanwhile is left out. */
 async function readPage(db: Queryable, companyId: string, numbers: number[]): Promise<LineRow[]> {
@@ -42,14 +66,12 @@ async function readPage(db: Queryable, companyId: string, numbers: number[]): Pr
   return numbers.flatMap((number) => byNumber.get(number) ?? []);
 }
 
-/** The jobs and their order are fixed first, so one that is re-dated meanwhile is neither missed nor repeated. */
 export async function* jobLinePages(
   db: Queryable,
   companyId: string,
   filter: ReportFilter,
 ): AsyncGenerator<JobLine[]> {
-  const chosen = await readNumbers(db, { where: matchingJobs(companyId, filter), orderBy: REPORT_ORDER });
-  const numbers = chosen.map((row) => row.number);
+  const numbers = await chooseJobs(db, companyId, filter);
   const names = new Map((await readRoster(db, companyId)).map(({ id, name }) => [id, name]));
   const nameOf = (id: string): string => names.get(id) ?? "";
   const pages = Array.from({ length: Math.ceil(numbers.length / ROWS_PER_PAGE) }, (_, n) =>

@@ -42,8 +42,6 @@ export function toReportJob(row: ReportJobRow): ReportJob {
   });
 }
 
-export const REPORT_ORDER = [jobs.reportDay, jobs.number];
-
 function isReportDay(value: unknown): value is Day {
   return isDay(value) && value >= LIMITS.firstDay;
 }
@@ -55,7 +53,7 @@ interface Ordering {
 }
 
 const BY_REPORT_DAY: Ordering = {
-  by: REPORT_ORDER,
+  by: [jobs.reportDay, jobs.number],
   keyOf: (row) => [row.reportDay, row.number],
   past: (cursor) => {
     const key = readCursor(cursor, isReportDay, isCount);
