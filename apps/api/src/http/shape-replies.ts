@@ -1,21 +1,8 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 
-/** Security headers, caching and compression for every answer. */
+/** Caching and compression for every answer. Data is never run as a page, so it needs no page's headers. */
 export async function shapeReplies(app: NestFastifyApplication): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", "data:", "blob:"],
-        // The sign-in screen can name another server, and crash reports go to the owner's Sentry.
-        connectSrc: ["*", "data:", "blob:"],
-        // A server on the site's own network is reached over plain HTTP.
-        upgradeInsecureRequests: null,
-      },
-    },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   // A bearer token is the only credential, so another origin gains nothing without one.
   app.enableCors({
     origin: "*",
@@ -28,7 +15,7 @@ export async function shapeReplies(app: NestFastifyApplication): Promise<void> {
     .getHttpAdapter()
     .getInstance()
     .addHook("onRequest", (_, reply, done) => {
-      reply.header("Cache-Control", "no-store");
+      reply.headers({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
       done();
     });
 }
