@@ -16,5 +16,6 @@ export * from "./attention.js";
 export * from "./clashes.js";
 export * from "./forecast.js";
 export * from "./moving.js";
+export * from "./open-jobs.js";
 export * from "./periods.js";
 export * from "./working-days.js";

@@ -57,7 +57,7 @@ export function toJobRecord(row: Pick<JobRow, (typeof JOB_RECORD_COLUMNS)[number
     lng: row.lng,
     startAt: instantOrNull(row.startAt),
     endAt: instantOrNull(row.endAt),
-    ...(role === "manager" && { quotedPrice: centsToMoney(row.priceCents) }),
+    quotedPrice: role === "manager" ? centsToMoney(row.priceCents) : undefined,
     notes: row.notes,
     assigneeIds: row.assigneeIds,
     openTaskAssigneeIds: row.openTaskAssigneeIds,

@@ -91,6 +91,7 @@ export const ROUTES: Record<string, Route> = {
   "GET /suggestions": { who: "manager" },
 
   "GET /jobs": { who: "member", fields: () => ({ ...PAGE, status: "open", q: "", mine: false }) },
+  "GET /jobs/open": { who: "member", fields: () => ({ held: "" }) },
   "POST /jobs": { who: "manager", fields: withId(job) },
   "GET /jobs/:id": { who: "crew" },
   "PATCH /jobs/:id": { who: "manager", fields: job },

@@ -6,10 +6,11 @@ import {
   type Job,
   JOB_STATUSES,
   type JobSheet,
+  type OpenJobsUpdate,
   type Page,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, arrayContains, desc, eq, ilike, inArray, like, lt, or, type SQL, sql } from "drizzle-orm";
+import { and, arrayContains, desc, eq, inArray, like, lt, or, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { findVisibleJob, visibleTo } from "../../common/job-access.js";
 import {
@@ -25,7 +26,8 @@ import { jobReader } from "../../common/job-reader.js";
 import { listItems } from "../../common/job-rows.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import type { JobListQuery } from "./dto/job.dto.js";
+import type { JobListQuery, OpenJobsQuery } from "./dto/job.dto.js";
+import { openJobsUpdate } from "./open-jobs-update.js";
 
 const readRecords = jobReader(JOB_RECORD_COLUMNS);
 /** Listed, because an index cannot find "not closed". */
@@ -41,12 +43,14 @@ function containing(text: string): string {
   return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
+/** Every job may have to be tried, so its texts are lowered in one go, and its ref only if that could match. */
 function matches(text: string): SQL | undefined {
   const pattern = containing(text);
+  const couldBeRef = /^j?-?\d*$/i.test(text);
   return or(
-    sql`'J-' || to_char(${jobs.number}, 'FM9999990000') ilike ${pattern}`,
     like(jobs.clientKey, containing(clientKey(text))),
-    ...[jobs.clientRef, jobs.address, jobs.suburb].map((column) => ilike(column, pattern)),
+    sql`lower(${jobs.clientRef} || E'\\n' || ${jobs.address} || E'\\n' || ${jobs.suburb}) like lower(${pattern})`,
+    couldBeRef ? sql`'j-' || to_char(${jobs.number}, 'FM9999990000') like lower(${pattern})` : undefined,
   );
 }
 
@@ -78,6 +82,15 @@ export class JobLookupService {
       limit,
       (row) => [row.number],
       (row) => toJobRecord(row, caller.role),
+    );
+  }
+
+  async open(caller: Caller, { held = "" }: OpenJobsQuery): Promise<OpenJobsUpdate> {
+    const where = and(visibleTo(caller), hasStatus("open"));
+    const rows = await readRecords(this.database.db, { where, orderBy: [desc(jobs.number)] });
+    return openJobsUpdate(
+      rows.map((row) => toJobRecord(row, caller.role)),
+      held.split("."),
     );
   }
 

@@ -1,10 +1,10 @@
-import type { Job, JobSheet, Page, Patched, SignOff, Suggestions } from "@concrete/domain";
+import type { Job, JobSheet, OpenJobsUpdate, Page, Patched, SignOff, Suggestions } from "@concrete/domain";
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
-import { JobListQuery, JobPatchDto, NewJobDto } from "./dto/job.dto.js";
+import { JobListQuery, JobPatchDto, NewJobDto, OpenJobsQuery } from "./dto/job.dto.js";
 import { SignOffDto } from "./dto/sign-off.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
 import { JobStatusService } from "./job-status.service.js";
@@ -24,6 +24,12 @@ export class JobsController {
   @Allow("member")
   list(@CurrentCaller() caller: Caller, @Query() query: JobListQuery): Promise<Page<Job>> {
     return this.lookup.list(caller, query);
+  }
+
+  @Get("jobs/open")
+  @Allow("member")
+  open(@CurrentCaller() caller: Caller, @Query() query: OpenJobsQuery): Promise<OpenJobsUpdate> {
+    return this.lookup.open(caller, query);
   }
 
   @Get("jobs/:id")

@@ -46,3 +46,7 @@ export class JobListQuery extends PageQuery {
   @TextField(OPTIONAL) q?: string;
   @FlagField() mine?: boolean;
 }
+
+export class OpenJobsQuery {
+  @TextField(OPTIONAL) held?: string;
+}

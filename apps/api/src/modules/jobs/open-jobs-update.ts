@@ -1,0 +1,16 @@
+import { createHash } from "node:crypto";
+import { type Job, OPEN_JOB_PARTS, openJobPart, type OpenJobsUpdate } from "@concrete/domain";
+
+const TAG_LENGTH = 12;
+
+function tagOf(part: Job[]): string {
+  return createHash("sha256").update(JSON.stringify(part)).digest("base64url").slice(0, TAG_LENGTH);
+}
+
+/** A held tag that is missing or garbled matches nothing, so its part is sent. */
+export function openJobsUpdate(openJobs: Job[], heldTags: string[]): OpenJobsUpdate {
+  const parts = Array.from({ length: OPEN_JOB_PARTS }, (): Job[] => []);
+  for (const job of openJobs) parts[openJobPart(job)]?.push(job);
+  const tags = parts.map(tagOf);
+  return { tags, items: openJobs.filter((job) => tags[openJobPart(job)] !== heldTags[openJobPart(job)]) };
+}
