@@ -3,7 +3,8 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "r
 
 import { colors, radii, space, tones } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { Tappable } from "./Tappable";
 
 const LOOKS = {
@@ -18,8 +19,8 @@ export interface ActionButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof LOOKS;
-  icon?: IconSource;
-  trailingIcon?: IconSource;
+  icon?: IconName;
+  trailingIcon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;

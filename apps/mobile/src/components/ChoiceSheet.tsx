@@ -3,7 +3,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { colors, space } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { ListRow } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
 import { TextBox } from "./TextBox";
@@ -14,7 +15,7 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   detail?: string;
-  icon?: IconSource;
+  icon?: IconName;
 }
 
 interface ChoiceSheetProps<Value> extends Omit<SheetProps, "children" | "scroll"> {

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 
 interface EmptyStateProps {
-  icon: IconSource;
+  icon: IconName;
   title: string;
   message?: string;
   /** The button that says what to do next. */

@@ -4,13 +4,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { colors, radii, space, type Tone, tones } from "../theme";
 import { AppText } from "./AppText";
 import { CountBadge } from "./CountBadge";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { Tappable } from "./Tappable";
 
 interface GroupHeaderProps {
   title: string;
   tone: Tone;
-  icon?: IconSource;
+  icon?: IconName;
   count?: number;
   /** A second line, shown while the group is closed. */
   summary?: string;

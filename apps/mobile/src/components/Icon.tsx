@@ -1,25 +1,24 @@
-import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { memo, type ReactElement } from "react";
 
 import { colors } from "../theme";
-import { type IconName, ICONS } from "./icon-set";
-
-export type IconSource = IconName | LucideIcon;
+import type { IconName } from "./icon-set";
+import { IconDrawing } from "./IconDrawing";
 
 interface IconProps {
-  name: IconSource;
+  name: IconName;
   size?: number;
   color?: string;
   strokeWidth?: number;
 }
 
+export type DrawingProps = Required<IconProps>;
+
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 18, color = colors.navy, strokeWidth = 2 }: IconProps): ReactElement {
-  const Drawing = typeof name === "string" ? ICONS[name] : name;
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={color} strokeWidth={strokeWidth} />
-    </View>
-  );
-}
+export const Icon = memo(function Icon({
+  name,
+  size = 18,
+  color = colors.navy,
+  strokeWidth = 2,
+}: IconProps): ReactElement {
+  return <IconDrawing name={name} size={size} color={color} strokeWidth={strokeWidth} />;
+});

@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors, radii, space } from "../theme";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { Tappable } from "./Tappable";
 
 interface IconActionProps {
-  icon: IconSource;
+  icon: IconName;
   /** What a screen reader says. */
   label: string;
   onPress: () => unknown;

@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, space } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { Tappable, type TappableProps } from "./Tappable";
 
 interface ListRowProps extends Omit<TappableProps, "children"> {
   title: string;
   detail?: string;
-  icon?: IconSource;
+  icon?: IconName;
   /** Replaces the chevron. */
   trailing?: ReactNode;
 }

@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, space, type Tone, tones } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 
-const TONE_ICONS: Record<Tone, IconSource> = {
+const TONE_ICONS: Record<Tone, IconName> = {
   neutral: "info",
   info: "info",
   warning: "triangle-alert",
@@ -16,7 +17,7 @@ const TONE_ICONS: Record<Tone, IconSource> = {
 interface NoticeProps {
   tone: Tone;
   title: string;
-  icon?: IconSource;
+  icon?: IconName;
   lines?: readonly string[];
   children?: ReactNode;
 }

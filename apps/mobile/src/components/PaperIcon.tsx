@@ -1,18 +1,19 @@
-import SquareIcon from "lucide-react-native/icons/square";
-import SquareCheckIcon from "lucide-react-native/icons/square-check";
 import type { ReactElement } from "react";
 
-import { Icon, type IconSource } from "./Icon";
-import { ICONS } from "./icon-set";
+import { Icon } from "./Icon";
+import { type IconName, ICONS } from "./icon-set";
 
-const BY_PAPER_NAME: Record<string, IconSource | undefined> = {
-  ...ICONS,
+const BY_PAPER_NAME: Record<string, IconName | undefined> = {
   close: "x",
   magnify: "search",
   "menu-down": "chevron-down",
-  "checkbox-marked": SquareCheckIcon,
-  "checkbox-blank-outline": SquareIcon,
+  "checkbox-marked": "square-check",
+  "checkbox-blank-outline": "square",
 };
+
+function isOurs(name: string): name is IconName {
+  return name in ICONS;
+}
 
 /** Metro and Jest put this in place of the icon font that Paper asks for. */
 export default function PaperIcon({
@@ -24,5 +25,5 @@ export default function PaperIcon({
   size: number;
   color: string;
 }): ReactElement {
-  return <Icon name={BY_PAPER_NAME[name] ?? SquareIcon} size={size} color={color} />;
+  return <Icon name={BY_PAPER_NAME[name] ?? (isOurs(name) ? name : "square")} size={size} color={color} />;
 }

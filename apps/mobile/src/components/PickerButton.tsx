@@ -3,14 +3,15 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors, radii, tones } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { Tappable } from "./Tappable";
 
 interface PickerButtonProps {
   /** The current choice. */
   label: string;
   onPress: () => void;
-  icon?: IconSource;
+  icon?: IconName;
   /** Tints the button more strongly, for a filter that is in force. */
   active?: boolean;
   centred?: boolean;

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../hooks/useLayout";
 import { colors, radii, space, tones } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 import { IconAction } from "./IconAction";
 
 export interface SheetProps {
@@ -13,7 +14,7 @@ export interface SheetProps {
   visible?: boolean;
   title: string;
   subtitle?: string;
-  icon?: IconSource;
+  icon?: IconName;
   onClose: () => void;
   /** Stays in view while the body scrolls. */
   footer?: ReactNode;

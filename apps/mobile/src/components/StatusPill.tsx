@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, statusTones, type Tone, tones } from "../theme";
 import { AppText } from "./AppText";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 
-export const STATUS_ICONS: Record<JobStatus, IconSource> = {
+export const STATUS_ICONS: Record<JobStatus, IconName> = {
   draft: "pencil",
   scheduled: "clock",
   in_progress: "hammer",
@@ -14,7 +15,7 @@ export const STATUS_ICONS: Record<JobStatus, IconSource> = {
   cancelled: "x",
 };
 
-export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconSource }): ReactElement {
+export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }): ReactElement {
   const { fill, border, text } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>

@@ -2,10 +2,11 @@ import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { colors, radii, space, tones } from "../theme";
-import { Icon, type IconSource } from "./Icon";
+import { Icon } from "./Icon";
+import type { IconName } from "./icon-set";
 
 export interface TextBoxProps extends TextInputProps {
-  icon?: IconSource;
+  icon?: IconName;
   trailing?: ReactNode;
   invalid?: boolean;
   ref?: Ref<TextInput>;

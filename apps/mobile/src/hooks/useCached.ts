@@ -1,11 +1,11 @@
 import type { Instant, Page } from "@concrete/domain";
-import { NavigationContext } from "@react-navigation/native";
-import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { get } from "../api/client";
 import { errorMessage, withQuery } from "../api/http";
 import { signedInAccount } from "../offline/state";
+import { useScreenFocus, useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";
 
 export interface LoadStatus {
@@ -30,19 +30,6 @@ export interface Paged<T, P> extends Cached<P> {
   loadMore: () => void;
 }
 
-/** Unlike `useIsFocused`, this also works outside a screen, as in the tab bar. */
-function useInView(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [navigation?.addListener("focus", onChange), navigation?.addListener("blur", onChange)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /** Fetches a path ahead of its screen. */
 export function prefetch(path: string): void {
   void signedInAccount()?.workspace.cache.refresh(path);
@@ -52,16 +39,17 @@ export function prefetch(path: string): void {
 export function useCached<T>(path: string | null): Cached<T> {
   const { cache } = useWorkspace();
   const entry = useStore(cache.store, (state) => (path ? state.entries[path] : undefined));
-  const inView = useInView();
-  const revision = useStore(cache.store, (state) => (inView ? state.revision : null));
+  const { isInView, onReturn } = useScreenFocus();
+  const revision = useStoreInView(cache.store, (state) => state.revision);
   const refresh = useCallback(async () => {
     if (path) await cache.refresh(path);
   }, [cache, path]);
 
   useEffect(() => (path ? cache.watch(path) : undefined), [cache, path]);
   useEffect(() => {
-    if (revision !== null) void refresh();
-  }, [refresh, revision]);
+    if (isInView()) void refresh();
+    return onReturn(() => void refresh());
+  }, [refresh, revision, isInView, onReturn]);
 
   return {
     data: entry?.data as T | undefined,
@@ -101,12 +89,14 @@ async function extend<T>(
   }
 }
 
-/** A list by pages. The first is cached; the later ones are fetched again whenever it changes. */
+/** A list by pages. The first is cached; the later ones are fetched again whenever it is. */
 export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
   path: string | null,
 ): Paged<T, P> {
   const cached = useCached<P>(path);
-  const first = cached.data;
+  const { data, fetchedAt } = cached;
+  // An equal first page says nothing of the later ones, so each fetch of it counts as a new one.
+  const first = useMemo(() => (data && fetchedAt ? { ...data } : undefined), [data, fetchedAt]);
   const [wanted, setWanted] = useState({ path, count: 0 });
   const [fetched, setFetched] = useState<LaterPages<T> | null>(null);
   const later = fetched?.path === path ? fetched : null;
@@ -126,10 +116,10 @@ export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
   }, [path, first, count, later, loadingMore]);
 
   const items = useMemo(() => {
-    const all = first ? [first, ...(later?.pages ?? [])].flatMap((page) => page.items) : [];
+    const all = data ? [data, ...(later?.pages ?? [])].flatMap((page) => page.items) : [];
     const seen = new Set<string>();
     return all.filter(({ id }) => !seen.has(id) && seen.add(id));
-  }, [first, later]);
+  }, [data, later]);
 
   const loadMore = useCallback(() => {
     if (!hasMore || loadingMore) return;

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import type { OutboxItem } from "../offline/outbox-item";
 import { networkStore } from "../offline/state";
+import { useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";
 
 export interface ConnectionStatus {
@@ -13,11 +14,15 @@ export interface ConnectionStatus {
 
 /** Everything in the Outbox, in the order saved. */
 export function useUnsentItems(): OutboxItem[] {
-  return useStore(useWorkspace().outbox.store, (state) => state.items);
+  return useStoreInView(useWorkspace().outbox.store, (state) => state.items);
+}
+
+export function useOnline(): boolean {
+  return useStore(networkStore, (state) => state.online);
 }
 
 export function useConnection(): ConnectionStatus {
-  const online = useStore(networkStore, (state) => state.online);
+  const online = useOnline();
   const items = useUnsentItems();
   return { online, unsentCount: items.length, flaggedCount: items.filter((item) => item.flag).length };
 }

@@ -8,6 +8,7 @@ import { overlayJobs, overlaySheet, type ShownJob, type ShownSheet } from "../of
 import { type EditNotice, noticeStore } from "../offline/state";
 import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
 import { useUnsentItems } from "./useConnection";
+import { useStoreInView } from "./useInView";
 import { useSession, useWorkspace } from "./useSession";
 
 export type { Shown, ShownJob, ShownPhoto, ShownSheet, SyncMark } from "../offline/overlay";
@@ -80,7 +81,7 @@ export function useJobSheet(jobId: string | null | undefined): Cached<ShownSheet
   const items = useMemo(() => allItems.filter(({ change }) => change.jobId === jobId), [allItems, jobId]);
   const isOnlyHere = items.some(({ change }) => change.entity === "job" && change.op === "create");
   const served = useCached<JobSheet>(jobId && !isOnlyHere ? jobPath(jobId) : null);
-  const sending = useStore(outbox.store, (state) =>
+  const sending = useStoreInView(outbox.store, (state) =>
     items.some(({ id }) => id === state.sending?.id) ? state.sending : null,
   );
 

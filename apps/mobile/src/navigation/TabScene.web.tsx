@@ -1,10 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { CSSProperties, ReactNode } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-const FILL: CSSProperties = { display: "flex", flexDirection: "column", flex: 1, minHeight: 0 };
+import { concealed } from "../components/concealed";
 
 /** A browser would otherwise let the keyboard reach the tabs that lie behind the open one. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
-  return <div style={{ ...FILL, visibility: isFocused ? "visible" : "hidden" }}>{children}</div>;
+  return <View style={[styles.scene, !useIsFocused() && concealed]}>{children}</View>;
 }
+
+// The navigator turns pointer events off and on above this. Inheriting that would restyle the whole tab.
+const styles = StyleSheet.create({ scene: { flex: 1, pointerEvents: "auto" } });

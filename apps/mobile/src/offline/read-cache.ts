@@ -3,6 +3,7 @@ import { type Instant, toInstant } from "@concrete/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { errorMessage, hasStatus } from "../api/http";
+import { reuseEqualParts } from "./equal-parts";
 
 export interface StoredAnswer {
   path: string;
@@ -98,8 +99,9 @@ export function createReadCache(parts: CacheParts): ReadCache {
     await Promise.all([...gone].map((path) => storage.remove(path).catch(onFault)));
   }
 
-  async function hold(path: string, data: unknown, fetchedAt: Instant, ticket: number): Promise<void> {
-    const json = JSON.stringify(data);
+  async function hold(path: string, answer: unknown, fetchedAt: Instant, ticket: number): Promise<void> {
+    const json = JSON.stringify(answer);
+    const data = reuseEqualParts(entries()[path]?.data, answer);
     heldTickets.set(path, ticket);
     patch(path, { data, fetchedAt, size: json.length, error: null });
     await storage.put({ path, json, fetchedAt }).catch(onFault);

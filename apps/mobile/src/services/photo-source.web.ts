@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { photoFileOf } from "../api/changes";
 import { getBytes } from "../api/client";
 import { photoFilePath, type PhotoSize } from "../api/jobs";
-import { useConnection } from "../hooks/useConnection";
+import { useOnline } from "../hooks/useConnection";
 import { keptBlob } from "../storage/files.web";
 
 /** An `img` element cannot send the token, so the bytes are fetched and shown from memory. */
@@ -13,7 +13,7 @@ export function usePhotoSource(
   { id, jobId, storagePath }: Pick<Photo, "id" | "jobId" | "storagePath">,
   size: PhotoSize = "thumb",
 ): ImageSource | null {
-  const { online } = useConnection();
+  const online = useOnline();
   const path = photoFilePath({ id, jobId }, size);
   const [loaded, setLoaded] = useState<{ path: string; source: { uri: string } } | null>(null);
   const isLoaded = loaded?.path === path;

@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors } from "../../theme";
 import { AppText } from "../AppText";
-import { Icon, type IconSource } from "../Icon";
+import { Icon } from "../Icon";
+import type { IconName } from "../icon-set";
 import { Tappable } from "../Tappable";
 import { boxStyles } from "../TextBox";
 
@@ -11,7 +12,7 @@ interface FieldButtonProps {
   label: string;
   value: string | undefined;
   placeholder: string;
-  icon: IconSource;
+  icon: IconName;
   invalid: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 
 import { ActionButton, AppText, Notice } from "../../components";
 import type { LoadStatus } from "../../hooks/useCached";
-import { useConnection } from "../../hooks/useConnection";
+import { useOnline } from "../../hooks/useConnection";
 import { useShowWhen } from "./wording";
 
 /** Says how old the copy on screen is when it could not be refreshed. */
 export function StaleNotice({ error, fetchedAt, refresh }: LoadStatus): ReactElement | null {
-  const { online } = useConnection();
+  const online = useOnline();
   const showWhen = useShowWhen();
   if (!fetchedAt || (online && !error)) return null;
   const age = `Last updated ${showWhen(fetchedAt)}.`;

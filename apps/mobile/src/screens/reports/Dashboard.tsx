@@ -1,7 +1,8 @@
 import type { Report } from "@concrete/domain";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { InViewFirst } from "../../components";
 import { useLayout } from "../../hooks/useLayout";
 import { useAppNavigation } from "../../navigation/routes";
 import type { CardProps } from "./cards/card-props";
@@ -12,12 +13,19 @@ import { PhotoQaCard } from "./cards/PhotoQaCard";
 import { QuotedCard } from "./cards/QuotedCard";
 import { StatusCard } from "./cards/StatusCard";
 import { Tiles } from "./cards/Tiles";
-import type { ReportView } from "./useReport";
+import type { ReportFilters } from "./useReport";
 
 const NARROWEST_CARD = 280;
+const SHORTEST_CARD = 180;
 
 /** The tiles, then the cards in as many columns as fit. */
-export function Dashboard({ report, view }: { report: Report; view: ReportView }): ReactElement {
+export const Dashboard = memo(function Dashboard({
+  report,
+  filters,
+}: {
+  report: Report;
+  filters: ReportFilters;
+}): ReactElement {
   const navigation = useAppNavigation();
   const { contentWidth, gutter, gap } = useLayout();
   const { fontScale } = useWindowDimensions();
@@ -26,29 +34,31 @@ export function Dashboard({ report, view }: { report: Report; view: ReportView }
   const card: CardProps = {
     report,
     openJobs: (title, figure, filter) =>
-      navigation.navigate("ReportJobs", { title, figure, filter: { ...view.scope, ...filter } }),
+      navigation.navigate("ReportJobs", { title, figure, filter: { ...filters.scope, ...filter } }),
   };
 
   const tiles = <Tiles {...card} width={width} />;
-  const photos = <PhotoQaCard {...card} scope={view.scope} roomy={columns > 1} />;
+  const photos = <PhotoQaCard {...card} scope={filters.scope} roomy={columns > 1} />;
   if (report.byStatus.every(({ count }) => count === 0)) {
     return (
       <>
         {tiles}
         {report.qa.fixable > 0 && photos}
-        <NothingCard view={view} />
+        <NothingCard filters={filters} />
       </>
     );
   }
 
-  const completed = <CompletedCard {...card} onGroup={view.chooseGrouping} />;
+  const completed = <CompletedCard {...card} onGroup={filters.chooseGrouping} />;
   const quoted = <QuotedCard {...card} />;
   const status = <StatusCard {...card} />;
   const concrete = <ConcreteCard {...card} />;
   const stack = (...cards: ReactNode[]): ReactElement => (
     <View style={[columns > 1 && styles.column, { gap }]}>
       {cards.map((content, index) => (
-        <View key={index}>{content}</View>
+        <InViewFirst key={index} leastHeight={SHORTEST_CARD}>
+          {content}
+        </InViewFirst>
       ))}
     </View>
   );
@@ -71,6 +81,6 @@ export function Dashboard({ report, view }: { report: Report; view: ReportView }
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ columns: { flexDirection: "row" }, column: { flex: 1 } });

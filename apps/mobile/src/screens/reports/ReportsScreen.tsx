@@ -11,7 +11,7 @@ import {
   Page,
   TabHeader,
 } from "../../components";
-import { useConnection } from "../../hooks/useConnection";
+import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
 import { colors } from "../../theme";
@@ -28,7 +28,8 @@ const NO_BREAK_SPACE = "\u00a0";
 
 export function ReportsScreen(): ReactElement {
   const view = useReport();
-  const { data: report, scope, fetchedAt } = view;
+  const { data: report, filters, fetchedAt } = view;
+  const { scope } = filters;
   const { contentWidth, gutter, gap } = useLayout();
   const zone = useSession().company.timeZone;
   const today = useToday();
@@ -43,8 +44,13 @@ export function ReportsScreen(): ReactElement {
     : [[styles.range, { minWidth: (contentWidth - gap) / 2 - gutter }], styles.client];
   const pickers = (
     <>
-      <RangePicker choice={view.rangeChoice} range={scope} onChoose={view.chooseRange} style={rangeStyle} />
-      <ClientPicker client={scope.client} onChoose={view.chooseClient} style={clientStyle} />
+      <RangePicker
+        choice={filters.rangeChoice}
+        range={scope}
+        onChoose={filters.chooseRange}
+        style={rangeStyle}
+      />
+      <ClientPicker client={scope.client} onChoose={filters.chooseClient} style={clientStyle} />
     </>
   );
 
@@ -68,7 +74,7 @@ export function ReportsScreen(): ReactElement {
 }
 
 function Figures({ view }: { view: ReportView }): ReactElement {
-  const { online } = useConnection();
+  const online = useOnline();
   const { data: report, error, refresh } = view;
   if (!report) {
     if (online) return <LoadState what="the report" error={error} onRetry={refresh} />;
@@ -93,7 +99,7 @@ function Figures({ view }: { view: ReportView }): ReactElement {
           />
         </Notice>
       )}
-      <Dashboard report={report} view={view} />
+      <Dashboard report={report} filters={view.filters} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import {
   type Report,
   type ReportFilter,
 } from "@concrete/domain";
-import { useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { reportPath } from "../../api/reports";
 import { type Cached, useCached } from "../../hooks/useCached";
@@ -16,13 +16,17 @@ import { useSession, useToday } from "../../hooks/useSession";
 /** A preset is kept by name, so that it follows the date and the company's financial year. */
 export type RangeChoice = RangePreset | DayRange;
 
-export interface ReportView extends Cached<Report> {
+export interface ReportFilters {
   rangeChoice: RangeChoice;
   /** The range and client that every figure, list and file covers. */
   scope: Omit<ReportFilter, "groupBy">;
   chooseRange: (choice: RangeChoice) => void;
   chooseClient: (client: string | undefined) => void;
   chooseGrouping: (grouping: Grouping) => void;
+}
+
+export interface ReportView extends Cached<Report> {
+  filters: ReportFilters;
 }
 
 /**
@@ -40,25 +44,21 @@ export function useReport(): ReportView {
     typeof rangeChoice === "string"
       ? presetRange(rangeChoice, today, company.financialYearStartMonth)
       : rangeChoice;
-  const scope = { from: range.from, to: range.to, client };
+  const { from, to } = range;
+  const scope = useMemo(() => ({ from, to, client }), [from, to, client]);
   const isRegrouped = groupBy !== undefined && groupBy !== defaultGrouping(range);
   const usual = useCached<Report>(reportPath(scope));
   const regrouped = useCached<Report>(isRegrouped ? reportPath({ ...scope, groupBy }) : null);
   const wanted = isRegrouped ? regrouped : usual;
   const { data, fetchedAt } = wanted.data ? wanted : usual;
 
-  const chooseRange = (choice: RangeChoice): void => {
+  const chooseRange = useCallback((choice: RangeChoice) => {
     setRangeChoice(choice);
     setGroupBy(undefined);
-  };
-  return {
-    ...wanted,
-    data,
-    fetchedAt,
-    rangeChoice,
-    scope,
-    chooseRange,
-    chooseClient,
-    chooseGrouping: setGroupBy,
-  };
+  }, []);
+  const filters = useMemo(
+    () => ({ rangeChoice, scope, chooseRange, chooseClient, chooseGrouping: setGroupBy }),
+    [rangeChoice, scope, chooseRange],
+  );
+  return { ...wanted, data, fetchedAt, filters };
 }

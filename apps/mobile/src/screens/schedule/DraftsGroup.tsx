@@ -1,5 +1,5 @@
 import { dayOf, type Job, jobPlace, schedulingProblems, showDay } from "@concrete/domain";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 
 import { AppText, errorText, Group, toast } from "../../components";
 import { useSession, useToday } from "../../hooks/useSession";
@@ -56,7 +56,7 @@ function DraftLine({ draft, nameOf }: { draft: Job; nameOf: NameOf }): ReactElem
   );
 }
 
-export function DraftsGroup({
+export const DraftsGroup = memo(function DraftsGroup({
   drafts,
   nameOf,
 }: {
@@ -71,4 +71,4 @@ export function DraftsGroup({
       </Capped>
     </Group>
   );
-}
+});

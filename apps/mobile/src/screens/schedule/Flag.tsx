@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Icon, type IconSource } from "../../components";
+import { AppText, Icon, type IconName } from "../../components";
 import { type Tone, tones } from "../../theme";
 
 /** A small coloured icon with its word. */
-export function Flag({ icon, label, tone }: { icon: IconSource; label: string; tone: Tone }): ReactElement {
+export function Flag({ icon, label, tone }: { icon: IconName; label: string; tone: Tone }): ReactElement {
   return (
     <View style={styles.flag}>
       <Icon name={icon} size={13} color={tones[tone].text} strokeWidth={2.4} />

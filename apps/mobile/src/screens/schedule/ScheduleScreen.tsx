@@ -1,12 +1,20 @@
 import { type Day, dayOf, type Instant, mondayOf, showDay, showDayAndTime, showTime } from "@concrete/domain";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, ConnectionStrip, LoadState, Page, Panel, TabHeader } from "../../components";
-import { useConnection } from "../../hooks/useConnection";
+import {
+  ActionButton,
+  ConnectionStrip,
+  InViewFirst,
+  LoadState,
+  Page,
+  Panel,
+  TabHeader,
+} from "../../components";
+import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
-import { colors } from "../../theme";
+import { colors, space } from "../../theme";
 import { AttentionGroup } from "./attention/AttentionGroup";
 import { ConcretePanel } from "./concrete/ConcretePanel";
 import { DraftsGroup } from "./DraftsGroup";
@@ -31,9 +39,12 @@ export function ScheduleScreen(): ReactElement {
   const today = useToday();
   const zone = useSession().company.timeZone;
   const [chosen, setChosen] = useState<DaySelection | null>(null);
-  const selection = chosen ?? { day: today };
+  const selection = useMemo(() => chosen ?? { day: today }, [chosen, today]);
   // Choosing today clears the choice, so that a tab left open overnight moves on with the date.
-  const select = (next: DaySelection): void => setChosen(next.day === today && !next.personId ? null : next);
+  const select = useCallback(
+    (next: DaySelection) => setChosen(next.day === today && !next.personId ? null : next),
+    [today],
+  );
   const data = useScheduleData(mondayOf(selection.day));
   const [sheet, actions] = useJobActions();
 
@@ -67,12 +78,17 @@ interface ScheduleBodyProps {
 function ScheduleBody({ data, selection, onSelect, actions }: ScheduleBodyProps): ReactElement {
   const { attention, forecast, week, nameOf } = data;
   const today = useToday();
-  const { online } = useConnection();
+  const online = useOnline();
   const { isTablet, contentWidth, gutter, gap } = useLayout();
   const { pageRef, setHeight, reveal } = useRevealDayList(gap);
   const hasSidePanel = isTablet && contentWidth >= SIDE_PANEL_FROM;
   const mainWidth = contentWidth - 2 * gutter - (hasSidePanel ? SIDE_PANEL_WIDTH + gap : 0);
-  const selectWeek = (monday: Day): void => onSelect({ day: monday === mondayOf(today) ? today : monday });
+  const selectWeek = useCallback(
+    (monday: Day) => onSelect({ day: monday === mondayOf(today) ? today : monday }),
+    [onSelect, today],
+  );
+  const seeJobs = useCallback((weekStart: Day) => actions.show({ kind: "shares", weekStart }), [actions]);
+  const setGridHeight = useCallback((height: number) => setHeight("grid", height), [setHeight]);
 
   const staleError = [attention, forecast, week].find((part) => part.data && part.error)?.error;
   const nothingBooked =
@@ -93,10 +109,10 @@ function ScheduleBody({ data, selection, onSelect, actions }: ScheduleBodyProps)
     </Panel>
   );
   const followUps = (
-    <>
+    <InViewFirst subject={week.data?.weekStart} leastHeight={space.target} style={{ gap }}>
       {week.data && <ConcretePanel week={week.data} actions={actions} />}
       <DraftsGroup drafts={data.drafts} nameOf={nameOf} />
-    </>
+    </InViewFirst>
   );
 
   return (
@@ -119,7 +135,7 @@ function ScheduleBody({ data, selection, onSelect, actions }: ScheduleBodyProps)
                 width={mainWidth}
                 weekStart={mondayOf(selection.day)}
                 onSelectWeek={selectWeek}
-                onSeeJobs={(weekStart) => actions.show({ kind: "shares", weekStart })}
+                onSeeJobs={seeJobs}
               />
             ) : (
               <Panel>
@@ -128,14 +144,16 @@ function ScheduleBody({ data, selection, onSelect, actions }: ScheduleBodyProps)
             )}
           </View>
           <WeekSection
-            week={week}
+            week={week.data}
+            error={week.error}
+            onRetry={week.refresh}
             width={isTablet ? mainWidth : contentWidth}
             selection={selection}
             nameOf={nameOf}
             actions={actions}
             onSelect={onSelect}
             onSelectWeek={selectWeek}
-            onGridHeight={(height) => setHeight("grid", height)}
+            onGridHeight={setGridHeight}
             onListDay={reveal}
           />
           {!hasSidePanel && followUps}

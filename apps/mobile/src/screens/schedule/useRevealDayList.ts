@@ -1,4 +1,4 @@
-import { type RefObject, useRef } from "react";
+import { type RefObject, useMemo, useRef } from "react";
 import type { ScrollView } from "react-native";
 
 /** The day's heading and its first job. */
@@ -17,14 +17,17 @@ export function useRevealDayList(gap: number): Reveal {
   const pageRef = useRef<ScrollView>(null);
   // Heights, not positions: a browser reports no layout for a view that has only moved.
   const heights = useRef<Record<Part, number>>({ page: 0, aboveGrid: 0, grid: 0 });
-  return {
-    pageRef,
-    setHeight: (part, height) => {
-      heights.current[part] = height;
-    },
-    reveal: () => {
-      const { page, aboveGrid, grid } = heights.current;
-      pageRef.current?.scrollTo({ y: aboveGrid + 2 * gap + Math.max(0, grid + LIST_IN_VIEW - page) });
-    },
-  };
+  return useMemo(
+    () => ({
+      pageRef,
+      setHeight: (part, height) => {
+        heights.current[part] = height;
+      },
+      reveal: () => {
+        const { page, aboveGrid, grid } = heights.current;
+        pageRef.current?.scrollTo({ y: aboveGrid + 2 * gap + Math.max(0, grid + LIST_IN_VIEW - page) });
+      },
+    }),
+    [gap],
+  );
 }

@@ -6,10 +6,11 @@ import {
   type Instant,
   type WeekView,
 } from "@concrete/domain";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 
 import { ATTENTION_PATH, forecastPath, weekPath } from "../../api/schedule";
 import { type Cached, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
+import { useScreenFocus } from "../../hooks/useInView";
 import { type ShownJob, useOpenJobs } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import type { NameOf } from "./wording";
@@ -34,17 +35,19 @@ export function useScheduleData(weekStart: Day): ScheduleData {
   const jobs = useOpenJobs();
   const team = useTeam();
   const figures = [attention, forecast, week];
+  const drafts = useMemo(() => jobs.data?.filter((job) => job.status === "draft") ?? [], [jobs.data]);
+  const { isInView } = useScreenFocus();
 
   const settledAt = week.loading ? undefined : week.fetchedAt;
   useEffect(() => {
-    if (settledAt) for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
-  }, [weekStart, settledAt]);
+    if (settledAt && isInView()) for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
+  }, [weekStart, settledAt, isInView]);
 
   return {
     attention,
     forecast,
     week,
-    drafts: jobs.data?.filter((job) => job.status === "draft") ?? [],
+    drafts,
     nameOf: team.nameOf,
     fetchedAt: oldest(figures.map((part) => part.fetchedAt)),
     loading: figures.some((part) => part.loading),

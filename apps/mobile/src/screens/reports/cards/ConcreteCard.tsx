@@ -2,7 +2,7 @@ import { showCount, showM3 } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Icon, type IconSource, Panel, Tappable } from "../../../components";
+import { AppText, Icon, type IconName, Panel, Tappable } from "../../../components";
 import { useAppNavigation } from "../../../navigation/routes";
 import { colors, space, type Tone, tones } from "../../../theme";
 import { Meter } from "../charts/Meter";
@@ -94,7 +94,7 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
 }
 
 interface NoteRowProps {
-  icon: IconSource;
+  icon: IconName;
   words: string;
   figure: string;
   tone?: Tone;

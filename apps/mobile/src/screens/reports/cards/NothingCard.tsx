@@ -3,12 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { ActionButton, EmptyState, Panel } from "../../../components";
 import { useAppNavigation } from "../../../navigation/routes";
-import type { ReportView } from "../useReport";
+import type { ReportFilters } from "../useReport";
 
 /** Stands in for the charts when the range and client have no jobs. */
-export function NothingCard({ view }: { view: ReportView }): ReactElement {
+export function NothingCard({ filters }: { filters: ReportFilters }): ReactElement {
   const navigation = useAppNavigation();
-  const { scope, rangeChoice } = view;
+  const { scope, rangeChoice } = filters;
   return (
     <Panel style={styles.card}>
       {scope.client !== undefined ? (
@@ -20,7 +20,7 @@ export function NothingCard({ view }: { view: ReportView }): ReactElement {
           <ActionButton
             variant="outline"
             label="Show all clients"
-            onPress={() => view.chooseClient(undefined)}
+            onPress={() => filters.chooseClient(undefined)}
           />
         </EmptyState>
       ) : rangeChoice !== "this_month" ? (
@@ -32,7 +32,7 @@ export function NothingCard({ view }: { view: ReportView }): ReactElement {
           <ActionButton
             variant="outline"
             label="Show this month"
-            onPress={() => view.chooseRange("this_month")}
+            onPress={() => filters.chooseRange("this_month")}
           />
         </EmptyState>
       ) : (

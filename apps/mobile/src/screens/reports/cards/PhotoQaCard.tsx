@@ -10,7 +10,7 @@ import { colors, space, tones } from "../../../theme";
 import { Meter } from "../charts/Meter";
 import { HOW_COUNTED } from "../counting";
 import { QaRow } from "../lists/QaRow";
-import type { ReportView } from "../useReport";
+import type { ReportFilters } from "../useReport";
 import { showPart, showWhole } from "../wording";
 import { type CardProps, COMPLETED } from "./card-props";
 import { Headline } from "./Headline";
@@ -23,7 +23,7 @@ export function openCoverage({ report: { qa }, openJobs }: CardProps): void {
 }
 
 interface PhotoQaCardProps extends CardProps {
-  scope: ReportView["scope"];
+  scope: ReportFilters["scope"];
   /** Whether there is room to show the gaps without a tap. */
   roomy: boolean;
 }

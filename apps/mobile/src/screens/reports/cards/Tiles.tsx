@@ -1,6 +1,4 @@
 import { type Report, showCount } from "@concrete/domain";
-import ArrowDownIcon from "lucide-react-native/icons/arrow-down";
-import ArrowUpIcon from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -28,8 +26,8 @@ const EDGES: Record<MeasureName, string> = {
   poured: tones.info.solid,
 };
 const TRENDS = {
-  up: { icon: ArrowUpIcon, color: tones.good.text, words: ". Up on that" },
-  down: { icon: ArrowDownIcon, color: tones.warning.text, words: ". Down on that" },
+  up: { icon: "arrow-up", color: tones.good.text, words: ". Up on that" },
+  down: { icon: "arrow-down", color: tones.warning.text, words: ". Down on that" },
 } as const;
 /** A bold digit's width as a share of the font size. */
 const DIGIT_WIDTH = 0.66;

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { jobsCsvPath, summaryCsvPath } from "../../../api/reports";
 import { ActionButton, errorText, Icon, ListRow, Notice, Sheet } from "../../../components";
-import { useConnection } from "../../../hooks/useConnection";
+import { useOnline } from "../../../hooks/useConnection";
 import { shareCsv } from "../../../services/sharing";
 import { colors, space } from "../../../theme";
 
@@ -46,7 +46,7 @@ function fileName(file: CsvFile, { from, to, client = "" }: ReportFilter): strin
 }
 
 export function ShareButton(props: ShareProps): ReactElement {
-  const { online } = useConnection();
+  const online = useOnline();
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -13,7 +13,7 @@ import {
   RefreshButton,
 } from "../../../components";
 import type { Paged } from "../../../hooks/useCached";
-import { useConnection } from "../../../hooks/useConnection";
+import { useOnline } from "../../../hooks/useConnection";
 import { useToday } from "../../../hooks/useSession";
 import type { ReportFigure } from "../../../navigation/routes";
 import { colors, space } from "../../../theme";
@@ -77,7 +77,7 @@ export function JobsBehind({ list, filter, figure, selectedId, onOpen }: JobsBeh
 }
 
 function ListEnd({ list }: Pick<JobsBehindProps, "list">): ReactElement {
-  const { online } = useConnection();
+  const online = useOnline();
   const { error, hasMore, loadingMore, loadMore, refresh } = list;
   if (loadingMore) return <LoadState onRetry={loadMore} />;
   return (

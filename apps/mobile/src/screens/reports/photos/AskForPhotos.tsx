@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { askForPhotos } from "../../../api/jobs";
 import { ActionButton, errorText, toast } from "../../../components";
-import { useConnection } from "../../../hooks/useConnection";
+import { useOnline } from "../../../hooks/useConnection";
 import { useTeam } from "../../../hooks/useTeam";
 import { errorFeedback, successFeedback } from "../../../services/haptics";
 
@@ -18,7 +18,7 @@ export function AskForPhotos({
   job: Pick<JobLabel, "id" | "ref">;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
-  const { online } = useConnection();
+  const online = useOnline();
   const { nameOf } = useTeam();
   const [step, setStep] = useState<"ready" | "asking" | "asked">("ready");
 

@@ -1,7 +1,7 @@
 import { type Attention, ATTENTION_KINDS, type AttentionKind } from "@concrete/domain";
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 
-import { AppText, Group, type IconSource, Notice } from "../../../components";
+import { AppText, Group, type IconName, Notice } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import type { Tone } from "../../../theme";
 import { Capped } from "../Capped";
@@ -13,7 +13,7 @@ import { attentionEntries, attentionSummary, type Fix } from "./attention-entrie
 
 const FIRST_OF_EACH_KIND = 4;
 
-const KINDS: Record<AttentionKind, { label: string; icon: IconSource; tone: Tone; many: string }> = {
+const KINDS: Record<AttentionKind, { label: string; icon: IconName; tone: Tone; many: string }> = {
   overdue: { label: "Overdue", icon: "alarm-clock", tone: "error", many: "overdue" },
   not_started: { label: "Not started", icon: "clock", tone: "error", many: "not started" },
   clash: { label: "Clash", icon: "triangle-alert", tone: "error", many: "clashes" },
@@ -37,7 +37,7 @@ interface AttentionGroupProps {
   actions: JobActions;
 }
 
-export function AttentionGroup({
+export const AttentionGroup = memo(function AttentionGroup({
   attention,
   initiallyOpen,
   nameOf,
@@ -85,4 +85,4 @@ export function AttentionGroup({
       })}
     </Group>
   );
-}
+});

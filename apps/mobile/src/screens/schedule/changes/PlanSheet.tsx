@@ -2,14 +2,14 @@ import { showCount } from "@concrete/domain";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, AppText, type IconSource, Notice, Sheet } from "../../../components";
+import { ActionButton, AppText, type IconName, Notice, Sheet } from "../../../components";
 import { PlanEffects } from "./PlanEffects";
 import type { Plan } from "./usePlan";
 
 interface PlanSheetProps {
   title: string;
   subtitle: string;
-  icon: IconSource;
+  icon: IconName;
   plan: Plan;
   confirmLabel: string;
   /** Shown under the buttons while there is no change to preview. */

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import { applyPlan, previewPlan } from "../../../api/schedule";
 import { errorText, toast } from "../../../components";
-import { useConnection } from "../../../hooks/useConnection";
+import { useOnline } from "../../../hooks/useConnection";
 import { newId } from "../../../services/ids";
 
 export interface Plan {
@@ -35,7 +35,7 @@ export function usePlan(
   describe: (result: PlanResult) => string,
   onSaved: () => void,
 ): Plan {
-  const { online } = useConnection();
+  const online = useOnline();
   // One key for the life of the sheet: if an answer is lost, no second try can move the jobs again.
   const [idempotencyKey] = useState(newId);
   const [answer, setAnswer] = useState<Answer>();

@@ -1,5 +1,5 @@
 import { mondayOf, showCount, showM3, type WeekJob, type WeekView } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Group, Panel } from "../../../components";
@@ -59,7 +59,13 @@ function ConcreteLine({ job, actions }: { job: WeekJob; actions: JobActions }): 
   );
 }
 
-export function ConcretePanel({ week, actions }: { week: WeekView; actions: JobActions }): ReactElement {
+export const ConcretePanel = memo(function ConcretePanel({
+  week,
+  actions,
+}: {
+  week: WeekView;
+  actions: JobActions;
+}): ReactElement {
   const isThisWeek = week.weekStart === mondayOf(useToday());
   const { short, unmeasured, booked, bookedM3 } = weekConcrete(week.jobs);
   const waiting = [...short, ...unmeasured];
@@ -92,7 +98,7 @@ export function ConcretePanel({ week, actions }: { week: WeekView; actions: JobA
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   amounts: { flexDirection: "row", flexWrap: "wrap", columnGap: 10 },

@@ -8,12 +8,12 @@ import {
   showM3,
   showMoney,
 } from "@concrete/domain";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { forecastCsvPath } from "../../../api/schedule";
 import { ActionButton, AppText, errorText, Panel, toast } from "../../../components";
-import { useConnection } from "../../../hooks/useConnection";
+import { useOnline } from "../../../hooks/useConnection";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
 import { shareCsv } from "../../../services/sharing";
@@ -41,7 +41,7 @@ interface ForecastPanelProps {
   onSeeJobs: (weekStart: Day) => void;
 }
 
-export function ForecastPanel({
+export const ForecastPanel = memo(function ForecastPanel({
   forecast,
   width,
   weekStart,
@@ -96,17 +96,17 @@ export function ForecastPanel({
             mostCents={mostCents}
             valueWidth={valueWidth}
             selected={week.weekStart === weekStart}
-            onPress={() => onSelectWeek(week.weekStart)}
+            onSelect={onSelectWeek}
           />
         ))}
       </View>
       {shape !== "tile" && links}
     </Panel>
   );
-}
+});
 
-function ShareForecastButton({ from, to }: DayRange): ReactElement {
-  const { online } = useConnection();
+const ShareForecastButton = memo(function ShareForecastButton({ from, to }: DayRange): ReactElement {
+  const online = useOnline();
   const [busy, setBusy] = useState(false);
   const share = async (): Promise<void> => {
     if (!online) return toast("Sharing needs a connection.");
@@ -117,7 +117,7 @@ function ShareForecastButton({ from, to }: DayRange): ReactElement {
     setBusy(false);
   };
   return <ActionButton variant="link" icon="share" label="Share CSV" busy={busy} onPress={share} />;
-}
+});
 
 const styles = StyleSheet.create({
   headline: {

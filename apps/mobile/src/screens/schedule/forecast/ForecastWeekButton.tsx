@@ -1,5 +1,5 @@
-import { type ForecastWeek, moneyToCents, showCount, showM3, showMoney } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { type Day, type ForecastWeek, moneyToCents, showCount, showM3, showMoney } from "@concrete/domain";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
@@ -18,7 +18,7 @@ interface ForecastWeekButtonProps {
   /** The same in every row, so that the bars share one scale. */
   valueWidth: number;
   selected: boolean;
-  onPress: () => void;
+  onSelect: (weekStart: Day) => void;
 }
 
 function notesOf(week: ForecastWeek): { text: string; tone: Tone }[] {
@@ -29,13 +29,13 @@ function notesOf(week: ForecastWeek): { text: string; tone: Tone }[] {
   return notes;
 }
 
-export function ForecastWeekButton({
+export const ForecastWeekButton = memo(function ForecastWeekButton({
   week,
   shape,
   mostCents,
   valueWidth,
   selected,
-  onPress,
+  onSelect,
 }: ForecastWeekButtonProps): ReactElement {
   const today = useToday();
   const dates = weekDates(week.weekStart);
@@ -48,7 +48,7 @@ export function ForecastWeekButton({
   const button = {
     "aria-current": selected,
     accessibilityState: { selected },
-    onPress,
+    onPress: () => onSelect(week.weekStart),
   };
   const noteTexts = notes.map(({ text, tone }) => (
     <AppText key={tone} variant="label" weight="600" tone={tone}>
@@ -120,7 +120,7 @@ export function ForecastWeekButton({
       </View>
     </Tappable>
   );
-}
+});
 
 const LINE = 20;
 

@@ -1,8 +1,9 @@
 import { type Day, isWeekend, showCount, showDay, STATUS_LABELS } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, Tappable } from "../../../components";
+import { isEqualData } from "../../../offline/equal-parts";
 import { colors, tones } from "../../../theme";
 import { jobTitle } from "../wording";
 import { type GridMetrics, spanShare } from "./grid-metrics";
@@ -31,7 +32,7 @@ function cellLabel(row: LaidOutRow, { day, jobs, clash, hiddenCount }: WeekCell,
   return `${row.name}, ${showDay(day, today)}: ${work.join("; ") || idle}${clash ? ". Clash" : ""}`;
 }
 
-export function CrewRow({
+export const CrewRow = memo(function CrewRow({
   row,
   metrics,
   today,
@@ -118,7 +119,7 @@ export function CrewRow({
       </View>
     </View>
   );
-}
+}, isEqualData);
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.divider },

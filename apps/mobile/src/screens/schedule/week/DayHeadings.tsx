@@ -1,8 +1,9 @@
 import { type Day, dayOfMonth, monthName, weekdayName } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
+import { isEqualData } from "../../../offline/equal-parts";
 import { colors, radii } from "../../../theme";
 import { type GridMetrics, spanShare } from "./grid-metrics";
 
@@ -14,7 +15,7 @@ interface DayHeadingsProps {
   onPressDay: (day: Day) => void;
 }
 
-export function DayHeadings({
+export const DayHeadings = memo(function DayHeadings({
   days,
   metrics,
   today,
@@ -58,7 +59,7 @@ export function DayHeadings({
       })}
     </View>
   );
-}
+}, isEqualData);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingVertical: 2 },

@@ -1,8 +1,9 @@
 import { weekdayName } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, STATUS_ICONS } from "../../../components";
+import { isEqualData } from "../../../offline/equal-parts";
 import { statusTones, tones } from "../../../theme";
 import { Flag } from "../Flag";
 import { dotted, jobTitle } from "../wording";
@@ -24,7 +25,13 @@ function troubleOf({
 }
 
 /** Drawing only: the cells underneath take the taps and carry the labels. */
-export function JobBar({ bar, metrics }: { bar: PlacedBar; metrics: GridMetrics }): ReactElement {
+export const JobBar = memo(function JobBar({
+  bar,
+  metrics,
+}: {
+  bar: PlacedBar;
+  metrics: GridMetrics;
+}): ReactElement {
   const { job, column, span, lane } = bar;
   const tone = statusTones[job.status];
   const width = spanWidth(metrics, column, column + span);
@@ -100,7 +107,7 @@ export function JobBar({ bar, metrics }: { bar: PlacedBar; metrics: GridMetrics 
       </View>
     </View>
   );
-}
+}, isEqualData);
 
 const styles = StyleSheet.create({
   slot: { position: "absolute", paddingHorizontal: 2, paddingVertical: 3 },

@@ -1,8 +1,8 @@
 import { type Day, LIVE_STATUSES, STATUS_LABELS, type WeekView } from "@concrete/domain";
-import { Fragment, type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText, Icon, type IconSource, STATUS_ICONS } from "../../../components";
+import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS } from "../../../components";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space, statusTones, type Tone, tones } from "../../../theme";
@@ -13,8 +13,10 @@ import { type LaidOutRow, layOutWeek, type WeekCell } from "./week-layout";
 
 /** A long grid repeats its days this often, so that they are never a screen away. */
 const ROWS_PER_HEADING = 10;
+/** The rows that are drawn or put off together. It divides the number above. */
+const ROWS_PER_BAND = 2;
 
-const LEGEND: { label: string; icon: IconSource; tone: Tone }[] = [
+const LEGEND: { label: string; icon: IconName; tone: Tone }[] = [
   ...LIVE_STATUSES.map((status) => ({
     label: STATUS_LABELS[status],
     icon: STATUS_ICONS[status],
@@ -36,6 +38,29 @@ interface WeekGridProps {
   onPressCell: (row: LaidOutRow, cell: WeekCell) => void;
 }
 
+const Legend = memo(function Legend(): ReactElement {
+  return (
+    <View aria-hidden style={[styles.legend, styles.divided]}>
+      {LEGEND.map(({ label, icon, tone }) => (
+        <View key={label} style={styles.key}>
+          <View
+            style={[styles.swatch, { backgroundColor: tones[tone].fill, borderColor: tones[tone].border }]}
+          >
+            <Icon name={icon} size={12} color={tones[tone].text} strokeWidth={2.4} />
+          </View>
+          <AppText variant="caption">{label}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+function bandsOf(rows: LaidOutRow[]): { start: number; band: LaidOutRow[] }[] {
+  return rows.flatMap((_, start) =>
+    start % ROWS_PER_BAND === 0 ? { start, band: rows.slice(start, start + ROWS_PER_BAND) } : [],
+  );
+}
+
 export function WeekGrid({ week, width, selection, onPressDay, onPressCell }: WeekGridProps): ReactElement {
   const today = useToday();
   const { isTablet } = useLayout();
@@ -48,33 +73,31 @@ export function WeekGrid({ week, width, selection, onPressDay, onPressCell }: We
   };
   return (
     <View>
-      {rows.map((row, index) => (
-        <Fragment key={row.userId}>
-          {index % ROWS_PER_HEADING === 0 && (
-            <View style={index > 0 && styles.divided}>
+      {bandsOf(rows).map(({ start, band }) => (
+        <InViewFirst
+          key={start}
+          subject={week.weekStart}
+          leastHeight={band.reduce((height, row) => height + row.laneCount * shared.metrics.laneHeight, 0)}
+        >
+          {start % ROWS_PER_HEADING === 0 && (
+            <View style={start > 0 && styles.divided}>
               <DayHeadings {...shared} days={week.days} onPressDay={onPressDay} />
             </View>
           )}
-          <CrewRow
-            {...shared}
-            row={row}
-            selected={row.userId === selection.personId}
-            onPressCell={onPressCell}
-          />
-        </Fragment>
+          {band.map((row) => (
+            <CrewRow
+              key={row.userId}
+              {...shared}
+              row={row}
+              selected={row.userId === selection.personId}
+              onPressCell={onPressCell}
+            />
+          ))}
+        </InViewFirst>
       ))}
-      <View aria-hidden style={[styles.legend, styles.divided]}>
-        {LEGEND.map(({ label, icon, tone }) => (
-          <View key={label} style={styles.key}>
-            <View
-              style={[styles.swatch, { backgroundColor: tones[tone].fill, borderColor: tones[tone].border }]}
-            >
-              <Icon name={icon} size={12} color={tones[tone].text} strokeWidth={2.4} />
-            </View>
-            <AppText variant="caption">{label}</AppText>
-          </View>
-        ))}
-      </View>
+      <InViewFirst leastHeight={0}>
+        <Legend />
+      </InViewFirst>
     </View>
   );
 }

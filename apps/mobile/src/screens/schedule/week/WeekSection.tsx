@@ -1,9 +1,8 @@
 import type { Day, WeekView } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, AppText, LoadState, Panel } from "../../../components";
-import type { Cached } from "../../../hooks/useCached";
 import { useLayout } from "../../../hooks/useLayout";
 import { colors } from "../../../theme";
 import type { JobActions } from "../useJobActions";
@@ -17,7 +16,10 @@ import { type DaySelection, WeekGrid } from "./WeekGrid";
 const MOST_ROWS_ABOVE_LIST = 8;
 
 interface WeekSectionProps {
-  week: Cached<WeekView>;
+  week: WeekView | undefined;
+  /** Why the week has not come. */
+  error: string | null;
+  onRetry: () => unknown;
   /** Of the grid. On a phone it runs to the screen's edges. */
   width: number;
   selection: DaySelection;
@@ -52,25 +54,31 @@ function DayList({ onEveryone, ...props }: DayJobsProps & { onEveryone: () => vo
   );
 }
 
-export function WeekSection(props: WeekSectionProps): ReactElement {
+export const WeekSection = memo(function WeekSection(props: WeekSectionProps): ReactElement {
   const { width, selection, nameOf, actions, onSelect, onSelectWeek, onGridHeight, onListDay } = props;
-  const { data: week, error, refresh } = props.week;
+  const { week, error, onRetry } = props;
   const { isTablet, gutter } = useLayout();
   const listsInline = !isTablet && week !== undefined && week.rows.length <= MOST_ROWS_ABOVE_LIST;
 
-  const pressDay = (day: Day): void => {
-    onSelect({ day });
-    if (listsInline) onListDay();
-    else if (!isTablet) actions.show({ kind: "day", day });
-  };
-  const pressCell = ({ userId: personId, active }: LaidOutRow, { day, jobs }: WeekCell): void => {
-    const [job] = jobs;
-    if (!job) return active ? actions.newJob({ day, assigneeId: personId }) : pressDay(day);
-    onSelect({ day, personId });
-    if (listsInline) onListDay();
-    else if (jobs.length === 1) actions.act("choose", job, personId);
-    else actions.show({ kind: "day", day, personId });
-  };
+  const pressDay = useCallback(
+    (day: Day) => {
+      onSelect({ day });
+      if (listsInline) onListDay();
+      else if (!isTablet) actions.show({ kind: "day", day });
+    },
+    [actions, isTablet, listsInline, onListDay, onSelect],
+  );
+  const pressCell = useCallback(
+    ({ userId: personId, active }: LaidOutRow, { day, jobs }: WeekCell) => {
+      const [job] = jobs;
+      if (!job) return active ? actions.newJob({ day, assigneeId: personId }) : pressDay(day);
+      onSelect({ day, personId });
+      if (listsInline) onListDay();
+      else if (jobs.length === 1) actions.act("choose", job, personId);
+      else actions.show({ kind: "day", day, personId });
+    },
+    [actions, listsInline, onListDay, onSelect, pressDay],
+  );
 
   return (
     <>
@@ -103,7 +111,7 @@ export function WeekSection(props: WeekSectionProps): ReactElement {
           />
         ) : (
           <View style={styles.waiting}>
-            <LoadState what="this week" error={error} onRetry={refresh} />
+            <LoadState what="this week" error={error} onRetry={onRetry} />
           </View>
         )}
       </Panel>
@@ -118,7 +126,7 @@ export function WeekSection(props: WeekSectionProps): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   edgeToEdge: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
