@@ -68,7 +68,6 @@ export function jobFigures(
   const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
   const required = requiredStages(company.qaStages, excavationOnly);
   return {
-    ...concrete,
     clientKey: clientKey(job.client),
     startDay: planned && planned.firstDay,
     endDay: planned && planned.lastDay,
@@ -77,5 +76,6 @@ export function jobFigures(
     reportDay: signedDay ?? planned?.lastDay ?? dayOf(job.createdAt, zone),
     requiredStageBits: stagesToBits(required),
     missingStageBits: stagesToBits(missingStages(required, job.photoStages)),
+    ...concrete,
   };
 }

@@ -85,14 +85,28 @@ export async function refreshJobFigures(tx: Tx, company: FigureSettings, ids: st
     .from(jobs)
     .leftJoin(signOffs, eq(signOffs.jobId, jobs.id))
     .where(inArray(jobs.id, ids));
-  const stale = rows.flatMap(({ job, signedBy, ...facts }): Derived[] => {
+  const stale = rows.flatMap((facts): Derived[] => {
+    const { job, signedBy, signedAt, orders } = facts;
+    const { client, startAt, endAt, createdAt } = job;
     const photoStages = facts.photos.map((photo) => photo.stage);
     const waiting = facts.tasks.filter((task) => !task.done).map((task) => task.assigneeId);
     const derived: Derived = {
       id: job.id,
       signedBy,
       openTaskAssigneeIds: [...new Set(waiting)].sort(),
-      ...jobFigures({ ...job, ...facts, photoStages }, company),
+      ...jobFigures(
+        {
+          client,
+          startAt,
+          endAt,
+          createdAt,
+          signedAt,
+          measurements: facts.measurements,
+          orders,
+          photoStages,
+        },
+        company,
+      ),
     };
     return namesIn(derived).every((name) => isDeepStrictEqual(derived[name], job[name])) ? [] : [derived];
   });
