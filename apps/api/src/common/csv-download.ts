@@ -11,6 +11,8 @@ export type CsvColumns<Row> = Record<string, (row: Row) => string | number | nul
 type Pages<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
 
 const DIALECT = { record_delimiter: "\r\n", quote_record_delimiter: true, escape_formulas: true };
+/** Room for a few pages, so that the next is written while the last is being compressed. */
+const BUFFERED_BYTES = 256 * 1024;
 
 export function csvVolume(m3: number): string {
   return m3.toFixed(3);
@@ -34,8 +36,11 @@ export function csvDownload<Row>(
   columns: CsvColumns<Row>,
   pages: Pages<Row>,
 ): StreamableFile {
-  return new StreamableFile(Readable.from(csvText(columns, pages), { objectMode: false }), {
-    type: "text/csv; charset=utf-8",
-    disposition: `attachment; filename="${name}-${from}-to-${to}.csv"`,
-  });
+  return new StreamableFile(
+    Readable.from(csvText(columns, pages), { objectMode: false, highWaterMark: BUFFERED_BYTES }),
+    {
+      type: "text/csv; charset=utf-8",
+      disposition: `attachment; filename="${name}-${from}-to-${to}.csv"`,
+    },
+  );
 }

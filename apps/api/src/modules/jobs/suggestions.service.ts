@@ -1,7 +1,7 @@
 import { jobs, materialOrders } from "@concrete/database";
 import type { Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, desc, eq, inArray, max, sql } from "drizzle-orm";
+import { and, desc, inArray, max, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { visibleTo } from "../../common/job-access.js";
 import { DatabaseService } from "../../infra/database/database.service.js";

@@ -3,30 +3,22 @@ import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
-import type { Day, ReportFilter, ReportJob } from "@concrete/domain";
+import type { Day, ReportFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import { jobReader } from "../../common/job-reader.js";
-import { readRoster } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
-import { REPORT_JOB_COLUMNS, toReportJob } from "./report-jobs.js";
 
 const ROWS_PER_PAGE = 250;
 const NUMBERS_PER_SCAN = 4000;
 const PAGES_AT_ONCE = 3;
 const LINE_COLUMNS = [
-  ...REPORT_JOB_COLUMNS,
-  ...(["clientRef", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
+  ...(["number", "jobType", "client", "clientRef", "address", "suburb", "status"] as const),
+  ...(["reportDay", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
+  ...(["priceCents", "measuredLitres", "bookedLitres", "spoilLitres", "missingStageBits"] as const),
 ];
 
-type LineRow = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;
-
-export interface JobLine {
-  job: ReportJob;
-  row: LineRow;
-  signer: string | null;
-  crew: string[];
-}
+export type JobLine = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;
 
 const readRows = jobReader(LINE_COLUMNS);
 const readPlaces = jobReader(["number", "reportDay"]);
@@ -55,7 +47,7 @@ async function chooseJobs(db: Queryable, companyId: string, filter: ReportFilter
 }
 
 /** In the order of the numbers. A draft that was deleted meanwhile is left out. */
-async function readPage(db: Queryable, companyId: string, numbers: number[]): Promise<LineRow[]> {
+async function readPage(db: Queryable, companyId: string, numbers: number[]): Promise<JobLine[]> {
   // The embedded database runs on this thread, so other requests get their turn between pages.
   await nextTurn();
   const where = and(
@@ -72,22 +64,11 @@ export async function* jobLinePages(
   filter: ReportFilter,
 ): AsyncGenerator<JobLine[]> {
   const numbers = await chooseJobs(db, companyId, filter);
-  const names = new Map((await readRoster(db, companyId)).map(({ id, name }) => [id, name]));
-  const nameOf = (id: string): string => names.get(id) ?? "";
   const pages = Array.from({ length: Math.ceil(numbers.length / ROWS_PER_PAGE) }, (_, n) =>
     numbers.slice(n * ROWS_PER_PAGE, (n + 1) * ROWS_PER_PAGE),
   );
   // PostgreSQL reads the next pages while this one is being written.
-  const read: AsyncIterable<LineRow[]> = Readable.from(pages).map(
-    (page: number[]) => readPage(db, companyId, page),
-    { concurrency: PAGES_AT_ONCE },
-  );
-  for await (const rows of read) {
-    yield rows.map((row) => ({
-      job: toReportJob(row),
-      row,
-      signer: row.signedBy && nameOf(row.signedBy),
-      crew: row.assigneeIds.map(nameOf),
-    }));
-  }
+  yield* Readable.from(pages).map((page: number[]) => readPage(db, companyId, page), {
+    concurrency: PAGES_AT_ONCE,
+  });
 }

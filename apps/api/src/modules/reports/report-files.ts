@@ -1,34 +1,40 @@
 /** The columns of the two report files. */
-import { isLive, type Report, type ReportJob } from "@concrete/domain";
+import { centsToMoney, isLive, jobRef, litresToM3, type Report } from "@concrete/domain";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
+import type { RosterEntry } from "../../common/view-reads.js";
 import type { JobLine } from "./job-lines.js";
+import { missingPhotos } from "./report-jobs.js";
 
-function onceCompleted(read: (job: ReportJob) => string): (line: JobLine) => string | null {
-  return ({ job }) => (job.status === "completed" ? read(job) : null);
+function onceCompleted(read: (job: JobLine) => string): (job: JobLine) => string | null {
+  return (job) => (job.status === "completed" ? read(job) : null);
 }
 
 /** A job fills only the amounts that the report counts for it, so that each column sums to its figure. */
-export const JOBS_FILE: CsvColumns<JobLine> = {
-  Ref: ({ job }) => job.ref,
-  "Job type": ({ job }) => job.jobType,
-  Client: ({ job }) => job.client,
-  "Client ref": ({ row }) => row.clientRef,
-  Address: ({ row }) => row.address,
-  Suburb: ({ row }) => row.suburb,
-  Status: ({ job }) => job.status,
-  "Report date": ({ job }) => job.reportDay,
-  "Start date": ({ row }) => row.startDay,
-  "End date": ({ row }) => row.endDay,
-  "Signed off by": (line) => line.signer,
-  Crew: (line) => line.crew.join("; "),
-  "Quoted value": ({ job }) => (isLive(job.status) ? job.quotedPrice : null),
-  "Completed value": onceCompleted((job) => job.quotedPrice),
-  "Poured m3": onceCompleted((job) => csvVolume(job.measuredM3)),
-  "Booked m3": onceCompleted((job) => csvVolume(job.bookedM3)),
-  "Spoil m3": onceCompleted((job) => csvVolume(job.spoilM3)),
-  "Missing photos": ({ job }) => job.missingStages.join("; "),
-};
+export function jobsFileColumns(roster: readonly RosterEntry[]): CsvColumns<JobLine> {
+  const names = new Map(roster.map(({ id, name }) => [id, name]));
+  const nameOf = (id: string): string => names.get(id) ?? "";
+  return {
+    Ref: (job) => jobRef(job.number),
+    "Job type": (job) => job.jobType,
+    Client: (job) => job.client,
+    "Client ref": (job) => job.clientRef,
+    Address: (job) => job.address,
+    Suburb: (job) => job.suburb,
+    Status: (job) => job.status,
+    "Report date": (job) => job.reportDay,
+    "Start date": (job) => job.startDay,
+    "End date": (job) => job.endDay,
+    "Signed off by": (job) => job.signedBy && nameOf(job.signedBy),
+    Crew: (job) => job.assigneeIds.map(nameOf).join("; "),
+    "Quoted value": (job) => (isLive(job.status) ? centsToMoney(job.priceCents) : null),
+    "Completed value": onceCompleted((job) => centsToMoney(job.priceCents)),
+    "Poured m3": onceCompleted((job) => csvVolume(litresToM3(job.measuredLitres))),
+    "Booked m3": onceCompleted((job) => csvVolume(litresToM3(job.bookedLitres))),
+    "Spoil m3": onceCompleted((job) => csvVolume(litresToM3(job.spoilLitres))),
+    "Missing photos": (job) => missingPhotos(job).join("; "),
+  };
+}
 
 export const SUMMARY_FILE: CsvColumns<Report["periods"][number]> = {
   From: (period) => period.from,

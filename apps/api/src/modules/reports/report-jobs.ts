@@ -8,6 +8,7 @@ import {
   LIMITS,
   litresToM3,
   type Page,
+  type QaStage,
   type ReportJob,
   type ReportJobsFilter,
 } from "@concrete/domain";
@@ -18,18 +19,25 @@ import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging
 import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
 
-export const REPORT_JOB_COLUMNS = [
+const REPORT_JOB_COLUMNS = [
   ...LABEL_COLUMNS,
   ...(["reportDay", "priceCents", "unmeasured", "missingStageBits"] as const),
   ...(["measuredLitres", "bookedLitres", "spoilLitres", "overrunLitres"] as const),
 ];
 
-export type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
+type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
 
 const readRows = jobReader(REPORT_JOB_COLUMNS);
 
-export function toReportJob(row: ReportJobRow): ReportJob {
-  const begun = row.status === "completed" || row.status === "in_progress";
+/** No photo is missing from a job that has not begun. */
+export function missingPhotos({
+  status,
+  missingStageBits,
+}: Pick<JobRow, "status" | "missingStageBits">): QaStage[] {
+  return status === "completed" || status === "in_progress" ? bitsToStages(missingStageBits) : [];
+}
+
+function toReportJob(row: ReportJobRow): ReportJob {
   return labelled(row, {
     reportDay: row.reportDay,
     quotedPrice: centsToMoney(row.priceCents),
@@ -38,7 +46,7 @@ export function toReportJob(row: ReportJobRow): ReportJob {
     spoilM3: litresToM3(row.spoilLitres),
     overrunM3: litresToM3(row.overrunLitres),
     unmeasured: row.unmeasured,
-    missingStages: begun ? bitsToStages(row.missingStageBits) : [],
+    missingStages: missingPhotos(row),
   });
 }
 

@@ -22,7 +22,7 @@ export class ReportsController {
   }
 
   @Get("jobs.csv")
-  jobsFile(@CurrentCaller() caller: Caller, @Query() query: ReportQuery): StreamableFile {
+  jobsFile(@CurrentCaller() caller: Caller, @Query() query: ReportQuery): Promise<StreamableFile> {
     return this.reports.jobsFile(caller, query);
   }
 

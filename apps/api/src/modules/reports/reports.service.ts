@@ -14,10 +14,11 @@ import { Injectable, type StreamableFile } from "@nestjs/common";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { csvDownload } from "../../common/csv-download.js";
+import { readRoster } from "../../common/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { ReportJobsQuery, ReportQuery } from "./dto/report.dto.js";
 import { jobLinePages } from "./job-lines.js";
-import { JOBS_FILE, SUMMARY_FILE } from "./report-files.js";
+import { jobsFileColumns, SUMMARY_FILE } from "./report-files.js";
 import { matchingJobs, readRange } from "./report-filter.js";
 import { readReportJobs } from "./report-jobs.js";
 import {
@@ -77,9 +78,11 @@ export class ReportsService {
     return { ...page, sum: addUp(sums) };
   }
 
-  jobsFile(caller: Caller, query: ReportQuery): StreamableFile {
+  async jobsFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {
+    const { db } = this.database;
     const filter = this.filterOf(caller, query);
-    return csvDownload("jobs", filter, JOBS_FILE, jobLinePages(this.database.db, caller.companyId, filter));
+    const columns = jobsFileColumns(await readRoster(db, caller.companyId));
+    return csvDownload("jobs", filter, columns, jobLinePages(db, caller.companyId, filter));
   }
 
   async summaryFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {

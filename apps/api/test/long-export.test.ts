@@ -1,0 +1,65 @@
+import { jobs } from "@concrete/database";
+import { jobRef } from "@concrete/domain";
+import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { afterEach, beforeAll, expect, it, vi } from "vitest";
+
+import { jobLinePages } from "../src/modules/reports/job-lines.js";
+import { at, days, enterJob, readCsv } from "./support/job-book.js";
+import { type Person, useTestApi } from "./support/test-api.js";
+
+const api = useTestApi({ now: at("03-15 08:00") });
+
+const JANUARY = { from: "2027-01-01", to: "2027-01-31" };
+const JOBS_FILE = `/reports/jobs.csv?${new URLSearchParams(JANUARY)}`;
+/** More than one scan and many pages, and past J-9999, where refs stop sorting as text. */
+const COPIES = Array.from({ length: 4500 }, (_, index) => 9500 + index);
+const LATER = [1, ...COPIES.filter((number) => number % 2 === 0)];
+const IN_ORDER = [...COPIES.filter((number) => number % 2 === 1), ...LATER];
+
+let owner: Person;
+let firstId: string;
+
+beforeAll(async () => {
+  owner = await api.newOwner();
+  firstId = (await enterJob(owner, days("01-12"))).id;
+  for (const original of await api.db.select().from(jobs).where(eq(jobs.id, firstId))) {
+    const copies = COPIES.map((number) => ({
+      ...original,
+      id: randomUUID(),
+      number,
+      reportDay: number % 2 ? "2027-01-05" : original.reportDay,
+    }));
+    while (copies.length > 0) await api.db.insert(jobs).values(copies.splice(0, 500));
+  }
+});
+
+afterEach(() => vi.restoreAllMocks());
+
+it("writes every job once, by report day and then by ref", async () => {
+  expect((await readCsv(owner, JOBS_FILE)).map((row) => row.Ref)).toEqual(IN_ORDER.map(jobRef));
+});
+
+it.each(["gzip", "identity"])(
+  "breaks the download when the database fails part way (%s)",
+  async (encoding) => {
+    const execute = api.db.execute.bind(api.db);
+    let left = 12;
+    vi.spyOn(api.db, "execute").mockImplementation((query) =>
+      (left -= 1) > 0 ? execute(query) : (Promise.reject(new Error("Connection lost")) as never),
+    );
+    const headers = { authorization: `Bearer ${owner.token}`, "accept-encoding": encoding };
+    const download = fetch(api.url + JOBS_FILE, { headers }).then((response) => response.text());
+    await expect(download).rejects.toThrow();
+    expect(await owner.get("/me")).toMatchObject({ id: owner.id });
+  },
+);
+
+it("neither misses nor repeats a job that is re-dated meanwhile", async () => {
+  const written = [];
+  for await (const page of jobLinePages(api.db, owner.company.id, JANUARY)) {
+    written.push(...page.map((job) => job.number));
+    await owner.patch(`/jobs/${firstId}`, days("01-02"));
+  }
+  expect(written).toEqual(IN_ORDER);
+});
