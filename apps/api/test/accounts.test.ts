@@ -31,7 +31,7 @@ describe("creating a company", () => {
     expect(body.company).toMatchObject({ timeZone: "Australia/Perth", financialYearStartMonth: 7 });
     expect(bytes.toString()).not.toContain("argon2");
     const [row] = await api.db.select().from(users).where(eq(users.id, body.user.id));
-    expect(row?.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+    expect(row?.passwordHash).toMatch(/^\$argon2id\$v=19\$m=33792,t=2,p=1\$/);
   });
 
   it("names every field that is wrong", async () => {

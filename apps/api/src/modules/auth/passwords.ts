@@ -1,6 +1,16 @@
 import argon2 from "argon2";
 
-const COST = { type: argon2.argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 } as const;
+/** Over 32 MiB, so that glibc gives the block back. It would keep a smaller one for each thread that had hashed. */
+const COST = { type: argon2.argon2id, memoryCost: 33 * 1024, timeCost: 2, parallelism: 1 } as const;
+
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** One hash at a time, so that a rush of sign-ins takes neither the memory nor the threads of other requests. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const result = lastInLine.then(work);
+  lastInLine = result.catch(() => undefined);
+  return result;
+}
 
 /** Two keyboards may spell the same "é" with different code points. */
 function canonical(password: string): string {
@@ -8,12 +18,12 @@ function canonical(password: string): string {
 }
 
 export function hashPassword(password: string): Promise<string> {
-  return argon2.hash(canonical(password), COST);
+  return inTurn(() => argon2.hash(canonical(password), COST));
 }
 
 /** With no hash it does the same work, so that timing does not tell which emails have an account. */
 export async function passwordMatches(hash: string | undefined, password: string): Promise<boolean> {
-  if (hash !== undefined) return argon2.verify(hash, canonical(password));
+  if (hash !== undefined) return inTurn(() => argon2.verify(hash, canonical(password)));
   await hashPassword(password);
   return false;
 }
