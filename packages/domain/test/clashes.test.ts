@@ -1,6 +1,7 @@
+import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { type Day, findClashes, type PlannedJob } from "../src/index.js";
+import { clashOf, type Day, findClashes, type JobClash, type PlannedJob } from "../src/index.js";
 import { plannedJob } from "./support/planned-job.js";
 
 function clashDays(...jobs: PlannedJob[]): Day[] {
@@ -46,5 +47,23 @@ describe("clashes", () => {
       "2027-01-11",
       "2027-01-20",
     ]);
+  });
+
+  it("finds what comparing every pair finds, each pair once", () => {
+    const anyJob = fc
+      .tuple(fc.integer({ min: 10, max: 20 }), fc.nat(5), fc.subarray(["ann", "bob", "cy"]), fc.boolean())
+      .map(([day, length, assigneeIds, early]) =>
+        plannedJob(`01-${day} ${early ? "07" : "11"}:00`, `01-${day + length} 11:00`, { assigneeIds }),
+      );
+    fc.assert(
+      fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
+        const told = ({ jobs: pair, userIds, days }: JobClash<PlannedJob>) =>
+          JSON.stringify([pair.map((job) => jobs.indexOf(job)).sort(), userIds, days]);
+        const everyPair = jobs.flatMap((a, at) => jobs.slice(at + 1).flatMap((b) => clashOf(a, b) ?? []));
+        const found = findClashes(jobs, { from: "2027-01-01", to: "2027-01-31" });
+        expect(found.map(told).sort()).toEqual(everyPair.map(told).sort());
+      }),
+      { seed: 11, numRuns: 200 },
+    );
   });
 });
