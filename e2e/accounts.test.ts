@@ -150,10 +150,34 @@ test("a date can be typed key by key, and a half-typed one is pointed out", asyn
   await start.pressSequentially("04042027");
   await start.blur();
   await sees(page, "Finish the date and time");
+  await press(page, "Save draft");
+  await expect.poll(() => start.getAttribute("aria-invalid")).toBe("true");
 
   await start.fill("2026-04-04T07:00");
   await start.pressSequentially("05052027");
   expect(await start.inputValue()).toBe("2027-05-05T07:00");
+});
+
+test("a half-typed date blocks the save until it is finished or cleared", async () => {
+  const owner = await app.newCompany();
+  const job = await owner.addJob({ startAt: "2027-04-04T07:00:00+10:00" });
+  const page = await app.open(owner);
+  await press(page, new RegExp(`^${job.ref}`));
+  await press(page, "Edit job");
+  const start = page.getByLabel("Start", { exact: true });
+  await start.press("Backspace");
+  await press(page, "Save draft");
+  await sees(page, "Finish the date and time, or clear it.");
+  expect(await start.getAttribute("aria-invalid")).toBe("true");
+  expect(await owner.get(`/jobs/${job.id}`)).toMatchObject({ startAt: job.startAt });
+
+  await start.focus();
+  for (let part = 0; part < 5; part += 1) {
+    await page.keyboard.press("ArrowRight");
+    await page.keyboard.press("Backspace");
+  }
+  await press(page, "Save draft");
+  await expect.poll(() => owner.get(`/jobs/${job.id}`)).toMatchObject({ startAt: null });
 });
 
 test("check 11: an invite code older than 7 days is reported as expired", async () => {

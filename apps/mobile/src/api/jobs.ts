@@ -1,15 +1,30 @@
-import type { PhotoRequestResult } from "@concrete/domain";
+import {
+  applyOpenJobsUpdate,
+  type Job,
+  type OpenJobsUpdate,
+  type PhotoRequestResult,
+} from "@concrete/domain";
 
-import { ask } from "./client";
+import { ask, get } from "./client";
 import { withQuery } from "./http";
 
 export type PhotoSize = "thumb" | "full";
 
-/** Drafts, scheduled jobs and jobs in progress. The cache holds this list whole. */
+/** A copy saved before the list came in parts has no tags. */
+export type OpenJobs = { items: Job[] } & Partial<OpenJobsUpdate>;
+
+/** Drafts, scheduled jobs and jobs in progress. The cache holds this list whole, under this name. */
 export const OPEN_JOBS_PATH = "/jobs?status=open";
 export const SUGGESTIONS_PATH = "/suggestions";
 
 const CLOSED_PAGE_SIZE = 50;
+
+/** Asks only for the parts of the list that differ from those held. */
+export async function getOpenJobs(held: OpenJobs | undefined): Promise<OpenJobs> {
+  const tagged = held?.tags ? { items: held.items, tags: held.tags } : null;
+  const update = await get<OpenJobsUpdate>(withQuery("/jobs/open", { held: tagged?.tags.join(".") }));
+  return applyOpenJobsUpdate(tagged, update);
+}
 
 export function closedJobsPath(q = ""): string {
   return withQuery("/jobs", { status: "closed", limit: CLOSED_PAGE_SIZE, q });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   memo,
   type ReactElement,
@@ -9,12 +10,12 @@ import {
 } from "react";
 import { Dimensions, type StyleProp, View, type ViewStyle } from "react-native";
 
-import { concealed } from "./concealed";
+import { concealable, concealed } from "./concealed";
 
 interface InViewFirstProps {
   /** What the children show. When it changes, they wait their turn again. */
   subject?: string;
-  /** The room kept while they wait. Too much would push what follows out of the first frame. */
+  /** The room kept before they are drawn. Too much would push what follows out of the first frame. */
   leastHeight: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -28,27 +29,46 @@ const Pausable = memo(
   (_before, { paused }) => paused,
 );
 
+/** A view that a browser has not laid out has no width. */
 function startsAboveFold(view: View | null): boolean {
-  const top = view?.getBoundingClientRect?.().top ?? 0;
-  return top < Dimensions.get("window").height;
+  const box = view?.getBoundingClientRect?.();
+  return !box || (box.width > 0 && box.top < Dimensions.get("window").height);
 }
 
+/** Of the parts that wait on the open screen. One that is drawn shorter than it was may pull them into view. */
+const foldChecks = new Set<() => void>();
+
 /**
- * A part of a long page. If it starts on the screen, it is drawn in the same frame as the tap.
- * If it lies below, it is drawn straight after, in slices that a tap or a scroll can interrupt.
+ * A part of a long page. If it starts on the screen, it is drawn in the same frame as the tap. If it lies
+ * below, it is drawn straight after, in slices that a tap can interrupt, and it rests while its screen is away.
  */
 export function InViewFirst({ subject = "", leastHeight, style, children }: InViewFirstProps): ReactElement {
   const view = useRef<View>(null);
-  const caughtUp = useDeferredValue<string | null>(subject, null);
+  const isFocused = useIsFocused();
+  const caughtUp = useDeferredValue(isFocused ? subject : null, null);
   const [urgent, setUrgent] = useState<string | null>(null);
   const waiting = subject !== caughtUp && subject !== urgent;
 
   useLayoutEffect(() => {
-    if (waiting && startsAboveFold(view.current)) setUrgent(subject);
-  }, [waiting, subject]);
+    if (!waiting) return;
+    const check = (): void => {
+      if (startsAboveFold(view.current)) setUrgent(subject);
+    };
+    check();
+    if (isFocused) foldChecks.add(check);
+    return () => void foldChecks.delete(check);
+  }, [waiting, subject, isFocused]);
+
+  useLayoutEffect(() => {
+    if (urgent !== null) foldChecks.forEach((check) => check());
+  }, [urgent]);
 
   return (
-    <View ref={view} collapsable={false} style={waiting ? [concealed, { height: leastHeight }] : style}>
+    <View
+      ref={view}
+      collapsable={false}
+      style={[concealable, style, waiting && [concealed, { minHeight: leastHeight }]]}
+    >
       <Pausable paused={waiting}>{children}</Pausable>
     </View>
   );

@@ -5,6 +5,7 @@ import { radii, space, type Tone, tones } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icon-set";
+import { tints } from "./tints";
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: "info",
@@ -24,12 +25,9 @@ interface NoticeProps {
 
 /** A tinted box for something that the reader must not miss. */
 export function Notice({ tone, title, icon, lines = [], children }: NoticeProps): ReactElement {
-  const { fill, border, text } = tones[tone];
+  const { text } = tones[tone];
   return (
-    <View
-      role={tone === "error" ? "alert" : undefined}
-      style={[styles.box, { backgroundColor: fill, borderColor: border }]}
-    >
+    <View role={tone === "error" ? "alert" : undefined} style={[styles.box, tints[tone]]}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={text} />
       <View style={styles.words}>
         <AppText variant="row" color={text}>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { colors, radii, space } from "../theme";
@@ -46,7 +46,7 @@ export function Panel({
   );
 }
 
-export function CountingInfo({
+export const CountingInfo = memo(function CountingInfo({
   title,
   explanation,
 }: {
@@ -76,7 +76,7 @@ export function CountingInfo({
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

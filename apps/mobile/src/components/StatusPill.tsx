@@ -6,6 +6,7 @@ import { radii, statusTones, type Tone, tones } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icon-set";
+import { tints } from "./tints";
 
 export const STATUS_ICONS: Record<JobStatus, IconName> = {
   draft: "pencil",
@@ -16,9 +17,9 @@ export const STATUS_ICONS: Record<JobStatus, IconName> = {
 };
 
 export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }): ReactElement {
-  const { fill, border, text } = tones[tone];
+  const { text } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
+    <View style={[styles.pill, tints[tone]]}>
       {icon && <Icon name={icon} size={13} color={text} strokeWidth={2.4} />}
       <AppText variant="label" color={text}>
         {label}

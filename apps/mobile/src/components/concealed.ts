@@ -1,4 +1,7 @@
 import type { ViewStyle } from "react-native";
 
 /** Keeps a view's children mounted, but out of sight and out of reach. */
-export const concealed: ViewStyle = { opacity: 0, overflow: "hidden", pointerEvents: "none" };
+export const concealed: ViewStyle = { opacity: 0, pointerEvents: "none" };
+
+/** Lets a view keep its height while it is concealed. On a phone it does so anyway. */
+export const concealable: ViewStyle = {};

@@ -1,8 +1,11 @@
 import { StyleSheet, type ViewStyle } from "react-native";
 
-/** With `content-visibility`, the browser keeps the children's layout for when they return. */
+/** With `content-visibility`, the browser skips the children, and keeps their layout for when they return. */
 const hidden = CSS.supports("content-visibility", "hidden")
   ? { contentVisibility: "hidden" }
-  : { visibility: "hidden", overflow: "hidden" };
+  : { visibility: "hidden" };
 
-export const { concealed } = StyleSheet.create({ concealed: hidden as ViewStyle });
+export const { concealable, concealed } = StyleSheet.create({
+  concealable: { containIntrinsicHeight: "auto 0px" } as ViewStyle,
+  concealed: hidden as ViewStyle,
+});

@@ -33,4 +33,5 @@ export { TabHeader } from "./TabHeader";
 export { Tappable } from "./Tappable";
 export { TextBox } from "./TextBox";
 export { TickRow } from "./TickRow";
+export { tints } from "./tints";
 export { toast } from "./toast";

@@ -1,6 +1,5 @@
 import type { Instant, Page } from "@concrete/domain";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useStore } from "zustand";
 
 import { get } from "../api/client";
 import { errorMessage, withQuery } from "../api/http";
@@ -19,7 +18,10 @@ export interface LoadStatus {
 }
 
 export interface Cached<T> extends LoadStatus {
+  /** The same object for as long as the answers are equal. */
   data: T | undefined;
+  /** Differs for each answer. */
+  ticket: number | undefined;
 }
 
 export interface Paged<T, P> extends Cached<P> {
@@ -30,15 +32,18 @@ export interface Paged<T, P> extends Cached<P> {
   loadMore: () => void;
 }
 
-/** Fetches a path ahead of its screen. */
+/** Fetches a path ahead of its screen, unless that was done since the last thing that could outdate it. */
 export function prefetch(path: string): void {
-  void signedInAccount()?.workspace.cache.refresh(path);
+  const cache = signedInAccount()?.workspace.cache;
+  if (!cache) return;
+  const { entries, revision } = cache.store.getState();
+  if (entries[path]?.revision !== revision) void cache.refresh(path);
 }
 
 /** A GET through the read cache. It refreshes on focus, on reconnection and after any write. */
 export function useCached<T>(path: string | null): Cached<T> {
   const { cache } = useWorkspace();
-  const entry = useStore(cache.store, (state) => (path ? state.entries[path] : undefined));
+  const entry = useStoreInView(cache.store, (state) => (path ? state.entries[path] : undefined));
   const { isInView, onReturn } = useScreenFocus();
   const revision = useStoreInView(cache.store, (state) => state.revision);
   const refresh = useCallback(async () => {
@@ -53,6 +58,7 @@ export function useCached<T>(path: string | null): Cached<T> {
 
   return {
     data: entry?.data as T | undefined,
+    ticket: entry?.ticket,
     fetchedAt: entry?.fetchedAt,
     loading: entry?.loading ?? path !== null,
     error: entry?.error ?? null,
@@ -94,9 +100,9 @@ export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
   path: string | null,
 ): Paged<T, P> {
   const cached = useCached<P>(path);
-  const { data, fetchedAt } = cached;
+  const { data, ticket } = cached;
   // An equal first page says nothing of the later ones, so each fetch of it counts as a new one.
-  const first = useMemo(() => (data && fetchedAt ? { ...data } : undefined), [data, fetchedAt]);
+  const first = useMemo(() => data && { ...data, ticket }, [data, ticket]);
   const [wanted, setWanted] = useState({ path, count: 0 });
   const [fetched, setFetched] = useState<LaterPages<T> | null>(null);
   const later = fetched?.path === path ? fetched : null;

@@ -1,10 +1,16 @@
-import type { Job, JobSheet, Page } from "@concrete/domain";
+import { isClosed, type Job, type JobSheet } from "@concrete/domain";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { isNewPhoto } from "../api/changes";
-import { closedJobsPath, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
-import { overlayJobs, overlaySheet, type ShownJob, type ShownSheet } from "../offline/overlay";
+import { closedJobsPath, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
+import {
+  openTaskAssignees,
+  overlayJobs,
+  overlaySheet,
+  type ShownJob,
+  type ShownSheet,
+} from "../offline/overlay";
 import { type EditNotice, noticeStore } from "../offline/state";
 import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
 import { useUnsentItems } from "./useConnection";
@@ -31,7 +37,7 @@ function matches(job: Job, search: string): boolean {
 export function useOpenJobs(): Cached<ShownJob[]> {
   const { user } = useSession();
   const items = useUnsentItems();
-  const open = useCached<Page<Job>>(OPEN_JOBS_PATH);
+  const open = useCached<OpenJobs>(OPEN_JOBS_PATH);
   const data = useMemo(
     () => open.data && overlayJobs(open.data.items, items, user.id),
     [open.data, items, user.id],
@@ -44,7 +50,7 @@ export function useJobList(query = ""): JobList {
   const { user } = useSession();
   const search = query.trim().toLowerCase();
   const items = useUnsentItems();
-  const open = useCached<Page<Job>>(OPEN_JOBS_PATH);
+  const open = useCached<OpenJobs>(OPEN_JOBS_PATH);
   const recent = usePaged<Job>(closedJobsPath());
   const found = usePaged<Job>(search ? closedJobsPath(search) : null);
   const closed = found.data ? found : recent;
@@ -71,6 +77,19 @@ export function useJobList(query = ""): JobList {
     loadingMore: closed.loadingMore,
     loadMore: closed.loadMore,
   };
+}
+
+/** Tells whether an open job has a task that this user has still to do, sent or not. */
+export function useIsMine(): (job: Job) => boolean {
+  const userId = useSession().user.id;
+  const { cache } = useWorkspace();
+  const items = useUnsentItems();
+  return useCallback(
+    (job) =>
+      !isClosed(job.status) &&
+      openTaskAssignees(job, cache.peek(jobPath(job.id)), items, userId).includes(userId),
+    [cache, items, userId],
+  );
 }
 
 /** A job with all that it holds, with the Outbox laid over it. */

@@ -26,8 +26,8 @@ export interface Outbox {
   load(): Promise<void>;
   /** Resolves once the item is on disk. */
   add(change: Change, jobName: string): Promise<OutboxItem>;
-  amend(id: string, state: Pick<OutboxItem, "attempts" | "flag">): Promise<void>;
-  /** Forgets an item that the server has. */
+  amend(id: string, state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change">>): Promise<void>;
+  /** Forgets an item that need not be sent any more. */
   settle(id: string): Promise<void>;
   /** Forgets an item, and the later ones that are about a record that it would have made. */
   discard(id: string): Promise<void>;

@@ -173,3 +173,17 @@ export function overlaySheet(
     measurements: sheet.measurements.map((part) => (part.sync ? { ...part, ...measure(part) } : part)),
   };
 }
+
+/** Who has a task still to do on a job, counting unsent ones. Without the job's sheet, only new tasks are known. */
+export function openTaskAssignees(
+  job: Job,
+  served: JobSheet | undefined,
+  items: readonly OutboxItem[],
+  userId: string,
+): string[] {
+  const unsent = items.filter(({ change }) => change.entity === "task" && change.jobId === job.id);
+  if (unsent.length === 0) return job.openTaskAssigneeIds;
+  const tasks = overlaySheet(served ?? emptySheet(job), unsent, userId)?.tasks ?? [];
+  const open = tasks.filter(({ done }) => !done).map(({ assigneeId }) => assigneeId);
+  return served ? open : [...job.openTaskAssigneeIds, ...open];
+}

@@ -23,6 +23,10 @@ export interface CacheEntry {
   fetchedAt?: Instant;
   /** The length of its JSON. */
   size?: number;
+  /** The cache's revision when it was asked for. One read from the disk has none. */
+  revision?: number;
+  /** Differs for each answer, even an equal one. */
+  ticket?: number;
   loading: boolean;
   error: string | null;
 }
@@ -56,6 +60,8 @@ export interface ReadCache {
   invalidate(): void;
   clear(): Promise<void>;
 }
+
+type Age = Pick<StoredAnswer, "fetchedAt"> & Pick<CacheEntry, "revision">;
 
 const DEFAULT_BOUNDS = { entries: 300, size: 8_000_000 };
 const IDLE: CacheEntry = { loading: false, error: null };
@@ -99,26 +105,27 @@ export function createReadCache(parts: CacheParts): ReadCache {
     await Promise.all([...gone].map((path) => storage.remove(path).catch(onFault)));
   }
 
-  async function hold(path: string, answer: unknown, fetchedAt: Instant, ticket: number): Promise<void> {
+  async function hold(path: string, answer: unknown, age: Age, ticket: number): Promise<void> {
     const json = JSON.stringify(answer);
     const data = reuseEqualParts(entries()[path]?.data, answer);
     heldTickets.set(path, ticket);
-    patch(path, { data, fetchedAt, size: json.length, error: null });
-    await storage.put({ path, json, fetchedAt }).catch(onFault);
+    patch(path, { data, ...age, ticket, size: json.length, error: null });
+    await storage.put({ path, json, fetchedAt: age.fetchedAt }).catch(onFault);
     await evict();
   }
 
   async function drop(path: string, ticket: number): Promise<void> {
     heldTickets.set(path, ticket);
-    patch(path, { data: undefined, fetchedAt: undefined, size: 0 });
+    patch(path, { data: undefined, fetchedAt: undefined, revision: undefined, size: 0 });
     await storage.remove(path).catch(onFault);
   }
 
-  async function fly(path: string, ticket: number): Promise<void> {
+  async function fly(path: string, ticket: number, revision: number): Promise<void> {
     let saved: Promise<void> | undefined;
     try {
       const data = await parts.read(path);
-      if (!isLate(path, ticket)) saved = hold(path, data, toInstant(Date.now()), ticket);
+      if (!isLate(path, ticket))
+        saved = hold(path, data, { fetchedAt: toInstant(Date.now()), revision }, ticket);
     } catch (error) {
       if (!isLate(path, ticket)) {
         if (hasStatus(error, 403, 404)) saved = drop(path, ticket);
@@ -147,7 +154,7 @@ export function createReadCache(parts: CacheParts): ReadCache {
       const flight = flights.get(path);
       if (flight?.revision === revision && !isLate(path, flight.ticket)) return flight.done;
       const ticket = ++lastTicket;
-      const done = Promise.resolve().then(() => fly(path, ticket));
+      const done = Promise.resolve().then(() => fly(path, ticket, revision));
       flights.set(path, { ticket, revision, done });
       patch(path, { loading: true });
       return done;
@@ -155,7 +162,8 @@ export function createReadCache(parts: CacheParts): ReadCache {
     async edit<T>(path: string, change: (held: T | undefined) => T | undefined) {
       const entry = entries()[path];
       const data = change(entry?.data as T | undefined);
-      if (data !== undefined) await hold(path, data, entry?.fetchedAt ?? toInstant(Date.now()), ++lastTicket);
+      if (data !== undefined)
+        await hold(path, data, { fetchedAt: entry?.fetchedAt ?? toInstant(Date.now()) }, ++lastTicket);
     },
     drop: (path) => drop(path, ++lastTicket),
     watch(path) {

@@ -1,8 +1,8 @@
 /** Writes what the server answered to a change into the cache, ahead of the next refresh. */
-import { isClosed, type Job, type JobSheet, type Page, type SignOff } from "@concrete/domain";
+import { isClosed, type Job, type JobSheet, openJobPart, type Page, type SignOff } from "@concrete/domain";
 
 import { type Change, PART_LISTS, type Receipt, recordId } from "../api/changes";
-import { closedJobsPath, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { closedJobsPath, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { emptySheet } from "./overlay";
 import type { ReadCache } from "./read-cache";
 
@@ -24,14 +24,24 @@ function sheetAfter(sheet: JobSheet | undefined, change: Change, receipt: Receip
   return { ...sheet, [list]: withRecord<{ id: string }>(sheet[list], recordId(change), receipt) };
 }
 
+/** The job's part of the open list loses its tag, as it is no longer what the server sent under that tag. */
 function placeInLists(cache: ReadCache, jobId: string, job: Job | null): Promise<void>[] {
-  const home = job && isClosed(job.status) ? closedJobsPath() : OPEN_JOBS_PATH;
-  return [closedJobsPath(), OPEN_JOBS_PATH].map((path) =>
+  const [open, closed] = job && isClosed(job.status) ? [null, job] : [job, null];
+  const part = openJobPart({ id: jobId });
+  return [
     cache.edit<Page<Job>>(
-      path,
-      (page) => page && { ...page, items: withRecord(page.items, jobId, path === home ? job : null) },
+      closedJobsPath(),
+      (page) => page && { ...page, items: withRecord(page.items, jobId, closed) },
     ),
-  );
+    cache.edit<OpenJobs>(
+      OPEN_JOBS_PATH,
+      (list) =>
+        list && {
+          items: withRecord(list.items, jobId, open),
+          tags: list.tags?.map((tag, index) => (index === part ? "" : tag)),
+        },
+    ),
+  ];
 }
 
 export async function fileReceipt(cache: ReadCache, change: Change, receipt: Receipt): Promise<void> {
@@ -43,7 +53,7 @@ export async function fileReceipt(cache: ReadCache, change: Change, receipt: Rec
   ];
   if (change.entity === "job") edits.push(...placeInLists(cache, jobId, receipt as Job | null));
   if (change.entity === "signOff") {
-    const job = cache.peek<Page<Job>>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
+    const job = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
     if (job) edits.push(...placeInLists(cache, jobId, { ...job, status: "completed" }));
   }
   await Promise.all(edits);

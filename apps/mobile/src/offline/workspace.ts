@@ -1,11 +1,9 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
-import type { Job, Page } from "@concrete/domain";
-
 import { ALERTS_PATH } from "../api/alerts";
 import { createCourier, type Receipt } from "../api/changes";
 import { get, getWhole } from "../api/client";
 import type { Connection } from "../api/http";
-import { closedJobsPath, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../services/crash-reports";
 import { newId } from "../services/ids";
@@ -20,12 +18,11 @@ import { fileReceipt } from "./receipts";
 import { createSender } from "./sender";
 import { networkStore, noticeStore, type Workspace } from "./state";
 
-const WHOLE_LISTS = [OPEN_JOBS_PATH, TEAM_PATH];
 const MOST_SHEETS_AHEAD = 60;
 
 /** The open jobs that this user is on, soonest first. Their sheets must open on site with no signal. */
 export function ownJobIds(cache: ReadCache, userId: string): string[] {
-  const jobs = cache.peek<Page<Job>>(OPEN_JOBS_PATH)?.items ?? [];
+  const jobs = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items ?? [];
   return jobs
     .filter((job) => job.status !== "draft" && job.assigneeIds.includes(userId))
     .sort((a, b) => (a.startAt ?? "").localeCompare(b.startAt ?? ""))
@@ -49,11 +46,14 @@ export async function openWorkspace(
   const outbox = createOutbox({ storage: device.outboxOf(owner), removeFile: removeKeptFile, newId });
   const cache: ReadCache = createReadCache({
     storage: device.cacheOf(owner),
-    read: (path) => (WHOLE_LISTS.includes(path) ? getWhole(path) : get(path)),
+    read(path) {
+      if (path === OPEN_JOBS_PATH) return getOpenJobs(cache.peek(path));
+      return path === TEAM_PATH ? getWhole(path) : get(path);
+    },
     keptPaths: () => {
       const unsentJobIds = outbox.store.getState().items.map(({ change }) => change.jobId);
       const sheets = [...ownJobIds(cache, userId), ...unsentJobIds].map(jobPath);
-      return [...WHOLE_LISTS, closedJobsPath(), ALERTS_PATH, ...sheets];
+      return [OPEN_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...sheets];
     },
     onFault: reportCrash,
   });

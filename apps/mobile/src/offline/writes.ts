@@ -1,13 +1,13 @@
 /** The Outbox's one door: every write to a job or what it holds goes through here. */
-import { type Job, jobPlace, type Page } from "@concrete/domain";
+import { type Job, jobPlace } from "@concrete/domain";
 
 import { type Change, isNewPhoto, type NewPhoto, photoFileOf, recordId } from "../api/changes";
 import { ApiError } from "../api/http";
-import { jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { shareKeptPhoto } from "../services/sharing";
 import { shrinkPhoto } from "../services/shrink";
 import { keepFile } from "../storage/files";
-import type { Verdict } from "./outbox";
+import { correctCreate, corrects, refusedCreate } from "./corrections";
 import type { OutboxItem } from "./outbox-item";
 import { requireAccount, type Workspace } from "./state";
 
@@ -22,43 +22,41 @@ function jobName({ cache, outbox }: Workspace, change: Change): string {
   if (change.entity === "job" && change.op === "create") return jobPlace(change.fields);
   const job =
     cache.peek<Job>(jobPath(jobId)) ??
-    cache.peek<Page<Job>>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
+    cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
   if (job) return `${job.ref} · ${jobPlace(job)}`;
   return outbox.store.getState().items.find((item) => item.change.jobId === jobId)?.jobName ?? "Job";
 }
 
-/** The refused create of this record. The server never had it, so deleting the record is a local matter. */
-function refusedCreate({ outbox }: Workspace, id: string): OutboxItem | undefined {
-  return outbox.store
-    .getState()
-    .items.find(
-      ({ change, flag }) => flag?.kind === "refused" && change.op === "create" && recordId(change) === id,
-    );
+interface Saved {
+  id: string;
+  /** Takes the change back out of the Outbox. */
+  undo(): Promise<void>;
 }
 
-async function enqueue(
-  workspace: Workspace,
-  change: Change,
-  waitMs: number,
-): Promise<{ id: string; verdict: Verdict }> {
-  const refused = change.op === "delete" && refusedCreate(workspace, recordId(change));
-  if (refused) {
-    await workspace.outbox.discard(refused.id);
-    return { id: refused.id, verdict: { outcome: "sent", receipt: null } };
+/** Gives null if the change leaves nothing to send. */
+async function store(workspace: Workspace, change: Change): Promise<Saved | null> {
+  const { outbox } = workspace;
+  const refused = refusedCreate(outbox, recordId(change));
+  if (refused && change.op === "delete") {
+    await outbox.discard(refused.id);
+    return null;
   }
-  const { id } = await workspace.outbox.add(change, jobName(workspace, change));
-  if (waitMs > 0) return { id, verdict: await workspace.sender.verdict(id, waitMs) };
-  void workspace.sender.send();
-  return { id, verdict: { outcome: "queued" } };
+  if (refused && corrects(change, refused.change)) {
+    const before = await correctCreate(outbox, refused, change);
+    return { id: refused.id, undo: () => outbox.amend(refused.id, { change: before }) };
+  }
+  if (change.op === "update" && Object.keys(change.changes).length === 0) return null;
+  const { id } = await outbox.add(change, jobName(workspace, change));
+  return { id, undo: () => outbox.discard(id) };
 }
 
-function changesNothing(change: Change): boolean {
-  return change.op === "update" && Object.keys(change.changes).length === 0;
+async function enqueue(workspace: Workspace, change: Change): Promise<void> {
+  if (await store(workspace, change)) void workspace.sender.send();
 }
 
 /** Resolves once the change is on disk. If the server refuses it later, it stays in the Outbox, flagged. */
 export async function saveChange(change: PlainChange): Promise<void> {
-  if (!changesNothing(change)) await enqueue(requireAccount().workspace, change, 0);
+  await enqueue(requireAccount().workspace, change);
 }
 
 /**
@@ -66,11 +64,12 @@ export async function saveChange(change: PlainChange): Promise<void> {
  * thrown as an ApiError and leaves the Outbox, because the open form still holds what was typed.
  */
 export async function submitChange(change: PlainChange): Promise<"sent" | "queued"> {
-  if (changesNothing(change)) return "sent";
   const { workspace } = requireAccount();
-  const { id, verdict } = await enqueue(workspace, change, VERDICT_WAIT_MS);
+  const saved = await store(workspace, change);
+  if (!saved) return "sent";
+  const verdict = await workspace.sender.verdict(saved.id, VERDICT_WAIT_MS);
   if (verdict.outcome !== "refused") return verdict.outcome;
-  await workspace.outbox.discard(id);
+  await saved.undo();
   const { status = 400, message, problems } = verdict.flag;
   throw new ApiError({ statusCode: status, message, problems });
 }
@@ -82,7 +81,7 @@ export async function savePhoto(
 ): Promise<void> {
   const { workspace } = requireAccount();
   await keepFile(await shrinkPhoto(pickedUri), photoFileOf(photo.id));
-  await enqueue(workspace, { ...photo, entity: "photo", op: "create" }, 0);
+  await enqueue(workspace, { ...photo, entity: "photo", op: "create" });
 }
 
 /** The fields of `edited` that differ from `original`, so that an edit overwrites nothing else. */

@@ -21,15 +21,17 @@ export function usePhotoSource(
   useEffect(() => {
     if (isLoaded || (storagePath && !online)) return undefined;
     let isCurrent = true;
-    const reading = storagePath
-      ? getBytes(path).then((bytes) => new Blob([bytes], { type: "image/jpeg" }))
-      : keptBlob(photoFileOf(id));
-    reading.then(
-      (blob) => isCurrent && setLoaded({ path, source: { uri: URL.createObjectURL(blob) } }),
-      () => undefined,
-    );
+    const read = async (): Promise<void> => {
+      const blob = storagePath
+        ? new Blob([await getBytes(path)], { type: "image/jpeg" })
+        : await keptBlob(photoFileOf(id));
+      if (isCurrent) setLoaded({ path, source: { uri: URL.createObjectURL(blob) } });
+    };
+    // Starting a sheet's worth of requests would hold up its first frame.
+    const timer = setTimeout(() => void read().catch(() => undefined));
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
   }, [id, isLoaded, online, path, storagePath]);
 

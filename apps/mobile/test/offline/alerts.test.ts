@@ -27,7 +27,7 @@ function serveAlerts(...items: Alert[]): void {
 
 function serveJob(userId: string, ...materials: MaterialOrder[]): void {
   const job = sheet({ assigneeIds: [userId], materials });
-  server.replies.set("GET /jobs?status=open&limit=200", { items: [job], nextCursor: null });
+  server.replies.set("GET /jobs/open", { items: [job], tags: [] });
   server.replies.set("GET /jobs/job", job);
 }
 

@@ -2,7 +2,8 @@ import { act, renderHook } from "@testing-library/react-native";
 
 import { useAlerts } from "../../src/hooks/useAlerts";
 import { useCached, usePaged } from "../../src/hooks/useCached";
-import { useJobList, useJobSheet } from "../../src/hooks/useJobs";
+import { useIsMine, useJobList, useJobSheet } from "../../src/hooks/useJobs";
+import { requireAccount } from "../../src/offline/state";
 import { saveChange, savePhoto } from "../../src/offline/writes";
 import { upload } from "../support/device/file-system";
 import { PICKED_URI, putPicture } from "../support/device/images";
@@ -103,17 +104,31 @@ hookTest("a photo shows its upload progress", async () => {
   await step(() => finished.resolve(undefined));
 });
 
-hookTest("the list fetches every page of open jobs, and one of closed jobs", async () => {
+hookTest("the list fetches every open job, and one page of closed jobs", async () => {
   const closed = "GET /jobs?limit=50&status=closed";
-  server.replies.set("GET /jobs?status=open&limit=200", { items: [sheet({ id: "1" })], nextCursor: "next" });
-  server.replies.set("GET /jobs?status=open&cursor=next&limit=200", {
-    items: [sheet({ id: "2" })],
-    nextCursor: null,
-  });
+  server.replies.set("GET /jobs/open", { items: [sheet({ id: "1" }), sheet({ id: "2" })], tags: [] });
   server.replies.set(closed, { items: [sheet({ id: "3", status: "completed" })], nextCursor: "more" });
   const list = await mount(() => useJobList());
   expect(list.current).toMatchObject({ data: [{ id: "1" }, { id: "2" }, { id: "3" }], hasMore: true });
   expect(server.calls.filter(({ route }) => route.startsWith(closed))).toHaveLength(1);
+});
+
+hookTest("Mine counts tasks that are still in the Outbox", async () => {
+  const me = requireAccount().user.id;
+  const fields = { title: "Strip the forms", assigneeId: me, dueAt: null };
+  const task = { entity: "task", jobId: "job", id: "t" } as const;
+  const unseen = sheet({ id: "unseen" });
+  const { current: job } = await mount(() => useJobSheet("job").data);
+  const isMine = await mount(useIsMine);
+  const answers = (): boolean[] => [isMine.current(sheet()), isMine.current(unseen)];
+  await step(() => setOnline(false));
+  expect([job?.tasks, answers()]).toEqual([[], [false, false]]);
+
+  await step(() => saveChange({ ...task, op: "create", fields }));
+  await step(() => saveChange({ ...task, jobId: "unseen", id: "u", op: "create", fields }));
+  expect(answers()).toEqual([true, true]);
+  await step(() => saveChange({ ...task, op: "update", changes: { done: true } }));
+  expect(isMine.current(sheet({ openTaskAssigneeIds: [me] }))).toBe(false);
 });
 
 hookTest("later pages survive a failure, and are fetched again with the first", async () => {

@@ -23,6 +23,7 @@ type Reply = object | ((call: SeenCall) => object | Promise<object>);
 export const server = { calls: [] as SeenCall[], replies: new Map<string, Reply>() };
 
 function usualReply({ route, body }: SeenCall): object {
+  if (route.startsWith("GET /jobs/open")) return { items: [], tags: [] };
   if (route.startsWith("GET")) return { items: [], nextCursor: null };
   return { id: route.split("/").at(-1), ...body, ...(body.changes as object) };
 }

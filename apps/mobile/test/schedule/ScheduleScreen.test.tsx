@@ -223,9 +223,9 @@ test("offline, the figures stay and a change cannot be confirmed", async () => {
 test("a ready draft is scheduled on the spot, and one without crew opens its form", async () => {
   const draft = { ...job(5, 22, 22, { status: "draft" }), address: "1 Sample Street", suburb: "" };
   const app = await show({
-    "GET /jobs": {
+    "GET /jobs/open": {
       items: [draft, { ...draft, id: "job6", ref: "J-0006", assigneeIds: [] }],
-      nextCursor: null,
+      tags: [],
     },
     "POST /jobs/job5/schedule": { ...draft, status: "scheduled" },
   });

@@ -75,6 +75,7 @@ export function serveStandIn(role: Role, given: Answers = {}): StandIn {
     "GET /team": { items: [profileOf("manager"), profileOf("crew")], nextCursor: null },
     "GET /alerts": NO_ALERTS,
     "GET /jobs": { items: [], nextCursor: null },
+    "GET /jobs/open": { tags: [], items: [] },
     "GET /suggestions": { clients: [], suppliers: [] },
     "POST /auth/logout": null,
     ...given,

@@ -11,6 +11,9 @@ export interface WallTimeInputProps {
   label: string;
   value: WallTime | null;
   onChange: (value: WallTime | null) => void;
+  /** Only a browser lets a date be typed, and so be left half typed. */
+  onUnfinished: () => void;
+  onBlur: () => void;
   withTime: boolean;
   /** The time of day that a newly picked date starts with. */
   defaultClockMs: number;

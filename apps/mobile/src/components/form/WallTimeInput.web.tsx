@@ -1,10 +1,9 @@
 import { instantAt, isDay, LIMITS, type WallTime, wallTime } from "@concrete/domain";
-import { type CSSProperties, type ReactElement, useState } from "react";
+import type { CSSProperties, ReactElement, SyntheticEvent } from "react";
 import { View } from "react-native";
 
 import { colors, space } from "../../theme";
 import { boxStyles } from "../TextBox";
-import { FieldFrame } from "./FieldFrame";
 import type { WallTimeInputProps } from "./WallTimeInput";
 
 const INPUT_STYLE: CSSProperties = {
@@ -27,31 +26,36 @@ export function WallTimeInput({
   label,
   value,
   onChange,
+  onUnfinished,
+  onBlur,
   withTime,
   invalid,
 }: WallTimeInputProps): ReactElement {
   const shown = value && (withTime ? instantAt(value.day, value.clockMs, "UTC").slice(0, 16) : value.day);
-  // A browser reports a half-typed date as empty, so the user is told that it does not count.
-  const [halfTyped, setHalfTyped] = useState(false);
-  const unfinished =
-    halfTyped && !value ? `Finish the date${withTime ? " and time" : ""}, or it is left empty.` : undefined;
+  const read = ({ currentTarget }: SyntheticEvent<HTMLInputElement>): void =>
+    currentTarget.validity.badInput ? onUnfinished() : onChange(readInput(currentTarget.value));
+  // A browser calls a half-typed date empty, so going between the two is not a change to it.
+  const readIfEmpty = (event: SyntheticEvent<HTMLInputElement>): void => {
+    if (event.currentTarget.value === "") read(event);
+  };
   const limit = (day: string, clock: string): string => (withTime ? `${day}T${clock}` : day);
   return (
-    <FieldFrame error={unfinished}>
-      {" "}
-      <View style={[boxStyles.box, invalid && boxStyles.invalid]}>
-        <input
-          type={withTime ? "datetime-local" : "date"}
-          aria-label={label}
-          aria-invalid={invalid}
-          min={limit(LIMITS.firstDay, "00:00")}
-          max={limit(LIMITS.lastDay, "23:59")}
-          value={shown ?? ""}
-          onChange={({ target }) => onChange(readInput(target.value))}
-          onBlur={({ target }) => setHalfTyped(target.validity.badInput)}
-          style={INPUT_STYLE}
-        />
-      </View>
-    </FieldFrame>
+    <View style={[boxStyles.box, invalid && boxStyles.invalid]}>
+      <input
+        type={withTime ? "datetime-local" : "date"}
+        aria-label={label}
+        aria-invalid={invalid}
+        min={limit(LIMITS.firstDay, "00:00")}
+        max={limit(LIMITS.lastDay, "23:59")}
+        value={shown ?? ""}
+        onChange={read}
+        onKeyUp={readIfEmpty}
+        onBlur={(event) => {
+          readIfEmpty(event);
+          onBlur();
+        }}
+        style={INPUT_STYLE}
+      />
+    </View>
   );
 }

@@ -3,12 +3,25 @@ import type { FieldErrors, FieldPath, FieldValues, Resolver, UseFormReturn } fro
 
 import { errorText } from "../error-text";
 
+/** What a field holds while its date is half typed. Like an empty one it is falsy, but it cannot be saved. */
+export const UNFINISHED_DATE = NaN;
+
+export function isUnfinishedDate(value: unknown): boolean {
+  return Object.is(value, UNFINISHED_DATE);
+}
+
 /** Lets the domain's own checks validate a form. The first problem of each field shows beside it. */
 export function resolverOf<Values extends FieldValues>(
   check: (values: Values) => Problem[],
 ): Resolver<Values> {
   return (values) => {
-    const entries = check(values).map(({ field, message }) => [field, { type: "validate", message }]);
+    const unfinished = Object.keys(values).filter((field) => isUnfinishedDate(values[field]));
+    const readable = { ...values, ...Object.fromEntries(unfinished.map((field) => [field, null])) };
+    const problems = [
+      ...unfinished.map((field) => ({ field, message: "Finish the date." })),
+      ...check(readable),
+    ];
+    const entries = problems.map(({ field, message }) => [field, { type: "validate", message }]);
     if (entries.length === 0) return { values, errors: {} };
     return { values: {}, errors: Object.fromEntries(entries.reverse()) as FieldErrors<Values> };
   };

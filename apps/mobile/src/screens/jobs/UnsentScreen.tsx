@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -6,13 +6,18 @@ import { isNewPhoto } from "../../api/changes";
 import { ActionButton, AppText, confirm, EmptyState, pageStyles, Panel } from "../../components";
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
+import { usePaced } from "../../hooks/usePaced";
 import { describeChange } from "../../offline/describe";
 import { type OutboxItem, sendableItems } from "../../offline/outbox-item";
 import { discardItem, retryItem, shareUnsentPhoto } from "../../offline/writes";
 import { attempt } from "./feedback";
-import { layout } from "./layout";
+import { layout, MOUNTED_SCREENS } from "./layout";
 import { SyncBadge } from "./SyncBadge";
 import { useShowWhen } from "./wording";
+
+const SHORTEST_CARD = 125;
+/** Redrawing the list for each item that leaves would take longer than sending it. */
+const REDRAW_MS = 500;
 
 async function confirmAndDiscard({ id, change, jobName }: OutboxItem): Promise<void> {
   const agreed = await confirm({
@@ -25,7 +30,13 @@ async function confirmAndDiscard({ id, change, jobName }: OutboxItem): Promise<v
   if (agreed) await attempt(() => discardItem(id));
 }
 
-function UnsentCard({ item, isHeldBack }: { item: OutboxItem; isHeldBack: boolean }): ReactElement {
+const UnsentCard = memo(function UnsentCard({
+  item,
+  isHeldBack,
+}: {
+  item: OutboxItem;
+  isHeldBack: boolean;
+}): ReactElement {
   const showWhen = useShowWhen();
   const { id, change, flag } = item;
   const name = describeChange(change);
@@ -70,16 +81,17 @@ function UnsentCard({ item, isHeldBack }: { item: OutboxItem; isHeldBack: boolea
       </View>
     </Panel>
   );
-}
+});
 
-export function UnsentScreen(): ReactElement {
-  const items = useUnsentItems();
-  const { gutter, gap } = useLayout();
+const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }): ReactElement {
+  const { height, gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const sendable = new Set(sendableItems(items));
   return (
     <FlatList
       data={items}
+      initialNumToRender={Math.ceil(height / SHORTEST_CARD)}
+      windowSize={MOUNTED_SCREENS}
       keyExtractor={({ id }) => id}
       contentContainerStyle={[
         pageStyles.column,
@@ -102,4 +114,8 @@ export function UnsentScreen(): ReactElement {
       renderItem={({ item }) => <UnsentCard item={item} isHeldBack={!item.flag && !sendable.has(item)} />}
     />
   );
+});
+
+export function UnsentScreen(): ReactElement {
+  return <UnsentList items={usePaced(useUnsentItems(), REDRAW_MS)} />;
 }

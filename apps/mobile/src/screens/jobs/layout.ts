@@ -1,5 +1,8 @@
 import { StyleSheet } from "react-native";
 
+/** How many screens of a long list's rows stay mounted. */
+export const MOUNTED_SCREENS = 5;
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   stack: { gap: 8 },

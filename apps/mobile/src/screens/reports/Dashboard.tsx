@@ -14,6 +14,7 @@ import { QuotedCard } from "./cards/QuotedCard";
 import { StatusCard } from "./cards/StatusCard";
 import { Tiles } from "./cards/Tiles";
 import type { ReportFilters } from "./useReport";
+import { CardWidth } from "./useWidth";
 
 const NARROWEST_CARD = 280;
 const SHORTEST_CARD = 180;
@@ -63,7 +64,7 @@ export const Dashboard = memo(function Dashboard({
     </View>
   );
   return (
-    <>
+    <CardWidth value={Math.round((width + gap) / Math.min(3, Math.max(1, columns)) - gap)}>
       {tiles}
       {columns <= 1 && stack(completed, quoted, photos, status, concrete)}
       {columns === 2 && (
@@ -79,7 +80,7 @@ export const Dashboard = memo(function Dashboard({
           {stack(photos)}
         </View>
       )}
-    </>
+    </CardWidth>
   );
 });
 

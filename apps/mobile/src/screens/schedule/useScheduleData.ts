@@ -38,10 +38,10 @@ export function useScheduleData(weekStart: Day): ScheduleData {
   const drafts = useMemo(() => jobs.data?.filter((job) => job.status === "draft") ?? [], [jobs.data]);
   const { isInView } = useScreenFocus();
 
-  const settledAt = week.loading ? undefined : week.fetchedAt;
   useEffect(() => {
-    if (settledAt && isInView()) for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
-  }, [weekStart, settledAt, isInView]);
+    if (week.fetchedAt && isInView())
+      for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
+  }, [weekStart, week.fetchedAt, isInView]);
 
   return {
     attention,

@@ -15,11 +15,11 @@ import {
   ConnectionStrip,
 } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
-import { type ShownJob, useJobList } from "../../../hooks/useJobs";
+import { type ShownJob, useIsMine, useJobList } from "../../../hooks/useJobs";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
 import { radii, space, statusTones } from "../../../theme";
-import { layout } from "../layout";
+import { layout, MOUNTED_SCREENS } from "../layout";
 import { StaleNotice } from "../StaleNotice";
 import { type ListRow, listRows } from "./job-rows";
 import { JobCard } from "./JobCard";
@@ -27,8 +27,6 @@ import { MineChip } from "./MineChip";
 import { NoJobs } from "./NoJobs";
 
 const TYPING_PAUSE_MS = 250;
-/** How many screens of rows stay mounted. */
-const MOUNTED_SCREENS = 5;
 
 /** The text as it stood when typing last paused. */
 function useSettled(text: string): string {
@@ -55,14 +53,17 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
   const [collapsed, setCollapsed] = useState<JobStatus[]>([]);
   const query = useSettled(search).trim();
   const jobs = useJobList(query);
+  const isMine = useIsMine();
   const isManager = user.role === "manager";
 
-  const rows = useMemo(() => {
-    const shown = (jobs.data ?? []).filter(
-      (job) => !mine || (!isClosed(job.status) && job.openTaskAssigneeIds.includes(user.id)),
-    );
-    return listRows(shown, collapsed);
-  }, [jobs.data, mine, collapsed, user.id]);
+  const rows = useMemo(
+    () =>
+      listRows(
+        (jobs.data ?? []).filter((job) => !mine || isMine(job)),
+        collapsed,
+      ),
+    [jobs.data, mine, isMine, collapsed],
+  );
   const refresh = (): Promise<unknown> => Promise.all([jobs.refresh(), alerts.refresh()]);
 
   const renderRow = (row: ListRow<ShownJob>): ReactElement => {

@@ -1,5 +1,5 @@
 import { endOfDay, isClosed, type Job, plannedSpan, showDay, showMoney, showTime } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, AppText, ButtonRow, Panel, StatusPill } from "../../../components";
@@ -39,7 +39,7 @@ function useDates({ startAt, endAt }: Job): string {
   return `${showWhen(startAt)} to ${lastDay === firstDay ? showTime(endAt, zone) : showWhen(endAt)}`;
 }
 
-export function JobSummary({ job }: { job: ShownJob }): ReactElement {
+export const JobSummary = memo(function JobSummary({ job }: { job: ShownJob }): ReactElement {
   const navigation = useAppNavigation();
   const isManager = useSession().user.role === "manager";
   const { nameOf } = useTeam();
@@ -80,7 +80,7 @@ export function JobSummary({ job }: { job: ShownJob }): ReactElement {
       </ButtonRow>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   detail: { flexDirection: "row", alignItems: "baseline", gap: 8 },

@@ -7,7 +7,7 @@ import {
   showM3,
   showQuantity,
 } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { ActionButton, AppText, Pill } from "../../../components";
@@ -27,7 +27,7 @@ const ORDER_TONES: Record<OrderStatus, Tone> = {
   cancelled: "error",
 };
 
-export function MaterialsSection({ job }: { job: ShownSheet }): ReactElement {
+export const MaterialsSection = memo(function MaterialsSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const showWhen = useShowWhen();
   const canEdit = useSession().user.role === "manager" && !isClosed(job.status);
@@ -80,4 +80,4 @@ export function MaterialsSection({ job }: { job: ShownSheet }): ReactElement {
       })}
     </SheetSection>
   );
-}
+});

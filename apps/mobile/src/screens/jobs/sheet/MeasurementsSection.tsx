@@ -1,5 +1,5 @@
 import { capitalise, isClosed, type Measurement, showM3 } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { AppText } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
@@ -12,7 +12,11 @@ function sizeLine({ shape, lengthM, widthM, depthM, wastePct, bulking }: Measure
   return [size, ...(bulking === null ? [] : [`bulking ${bulking}`]), `${wastePct}% waste`].join(" · ");
 }
 
-export function MeasurementsSection({ job }: { job: ShownSheet }): ReactElement {
+export const MeasurementsSection = memo(function MeasurementsSection({
+  job,
+}: {
+  job: ShownSheet;
+}): ReactElement {
   const navigation = useAppNavigation();
   const canEdit = !isClosed(job.status);
   const open = (measurementId?: string): void =>
@@ -44,4 +48,4 @@ export function MeasurementsSection({ job }: { job: ShownSheet }): ReactElement 
       ))}
     </SheetSection>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { capitalise, isClosed } from "@concrete/domain";
 import { Image } from "expo-image";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Pill, Tappable } from "../../../components";
@@ -37,7 +37,7 @@ function Thumbnail({ photo, onPress }: { photo: ShownPhoto; onPress: () => void 
   );
 }
 
-export function PhotosSection({ job }: { job: ShownSheet }): ReactElement {
+export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const { user, company } = useSession();
   const [viewedId, setViewedId] = useState<string | null>(null);
@@ -73,7 +73,7 @@ export function PhotosSection({ job }: { job: ShownSheet }): ReactElement {
       )}
     </SheetSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { width: 104, gap: 4 },

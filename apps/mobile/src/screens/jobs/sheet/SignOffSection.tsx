@@ -1,5 +1,5 @@
 import { isClosed } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText, Icon } from "../../../components";
@@ -9,7 +9,11 @@ import { layout } from "../layout";
 import { showPlace, useShowWhen } from "../wording";
 import { PartRow, SheetSection } from "./SheetSection";
 
-export function SignOffSection({ job: { signOff, status } }: { job: ShownSheet }): ReactElement {
+export const SignOffSection = memo(function SignOffSection({
+  job: { signOff, status },
+}: {
+  job: ShownSheet;
+}): ReactElement {
   const { nameOf } = useTeam();
   const showWhen = useShowWhen();
   return (
@@ -37,4 +41,4 @@ export function SignOffSection({ job: { signOff, status } }: { job: ShownSheet }
       )}
     </SheetSection>
   );
-}
+});

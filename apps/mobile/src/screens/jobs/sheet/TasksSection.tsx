@@ -1,5 +1,5 @@
 import { isClosed, type Task } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { TickRow } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
@@ -16,7 +16,7 @@ function tick({ id, jobId, updatedAt }: Task, done: boolean): Promise<boolean> {
   return attempt(() => saveChange({ entity: "task", op: "update", jobId, id, changes: { done }, updatedAt }));
 }
 
-export function TasksSection({ job }: { job: ShownSheet }): ReactElement {
+export const TasksSection = memo(function TasksSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const { nameOf } = useTeam();
   const showWhen = useShowWhen();
@@ -52,4 +52,4 @@ export function TasksSection({ job }: { job: ShownSheet }): ReactElement {
       ))}
     </SheetSection>
   );
-}
+});

@@ -139,7 +139,7 @@ function Tile({
       <View style={styles.line}>
         {change && <Icon name={change.icon} size={14} color={change.color} strokeWidth={2.6} />}
         <AppText variant="caption" style={styles.fill}>
-          {note}
+          {note.replace(" m³", "\u00a0m³")}
         </AppText>
       </View>
     </Tappable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { space } from "../../../theme";
 import { useWidth } from "../useWidth";
 import { type ChartProps, fitsLabels } from "./columns";
 import { DenseColumns } from "./DenseColumns";
@@ -11,7 +12,7 @@ export function ColumnChart({
   plotHeight = 140,
   ...chart
 }: Omit<ChartProps, "width" | "plotHeight"> & { plotHeight?: number }): ReactElement {
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useWidth(2 * (space.card + 1));
   const { fontScale } = useWindowDimensions();
   const { columns, title } = chart;
   const Columns = fitsLabels(columns.length, width, fontScale) ? LabelledColumns : DenseColumns;

@@ -23,7 +23,7 @@ export function QaRow({
   selected?: boolean;
   onPress: () => void;
 }): ReactElement {
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useWidth(2);
   const { fontScale } = useWindowDimensions();
   const isCovered = job.missingStages.length === 0;
   const isFixable = job.status === "in_progress" && !isCovered;

@@ -32,6 +32,7 @@ function cellLabel(row: LaidOutRow, { day, jobs, clash, hiddenCount }: WeekCell,
   return `${row.name}, ${showDay(day, today)}: ${work.join("; ") || idle}${clash ? ". Clash" : ""}`;
 }
 
+/** Cells and bars are keyed by position, so that another week changes them instead of replacing them. */
 export const CrewRow = memo(function CrewRow({
   row,
   metrics,
@@ -66,15 +67,15 @@ export const CrewRow = memo(function CrewRow({
           </AppText>
         )}
       </View>
-      <View style={[styles.cells, !namesAbove && styles.grow]}>
+      <View style={[styles.cells, !namesAbove && styles.grow, { minHeight: barsHeight }]}>
         {row.cells.map((cell, column) => (
           <Tappable
-            key={cell.day}
+            key={column}
             aria-label={cellLabel(row, cell, today)}
             onPress={() => onPressCell(row, cell)}
             style={[
               styles.cell,
-              { width: spanShare(metrics, column, column + 1), minHeight: barsHeight },
+              { width: spanShare(metrics, column, column + 1) },
               isWeekend(cell.day) && styles.weekend,
               cell.day === selectedDay && styles.selectedDay,
               cell.clash && styles.clash,
@@ -101,8 +102,8 @@ export const CrewRow = memo(function CrewRow({
           </Tappable>
         ))}
         <View aria-hidden style={styles.bars}>
-          {row.bars.map((bar) => (
-            <JobBar key={bar.job.id} bar={bar} metrics={metrics} />
+          {row.bars.map((bar, index) => (
+            <JobBar key={index} bar={bar} metrics={metrics} />
           ))}
           {selectedColumn >= 0 && (
             <View

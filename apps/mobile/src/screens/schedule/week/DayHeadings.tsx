@@ -31,7 +31,7 @@ export const DayHeadings = memo(function DayHeadings({
         const color = selected ? colors.onNavy : colors.navy;
         return (
           <Tappable
-            key={day}
+            key={column}
             aria-label={`${name} ${dayOfMonth(day)} ${monthName(day, "long")}`}
             aria-current={selected}
             accessibilityState={{ selected }}

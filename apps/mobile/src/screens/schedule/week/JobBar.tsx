@@ -2,7 +2,7 @@ import { weekdayName } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Icon, STATUS_ICONS } from "../../../components";
+import { AppText, Icon, STATUS_ICONS, tints } from "../../../components";
 import { isEqualData } from "../../../offline/equal-parts";
 import { statusTones, tones } from "../../../theme";
 import { Flag } from "../Flag";
@@ -72,10 +72,8 @@ export const JobBar = memo(function JobBar({
           styles.bar,
           isTiny && styles.tiny,
           isFull && styles.full,
-          {
-            backgroundColor: tones[tone].fill,
-            borderColor: bar.clashDays.length > 0 ? tones.error.solid : tones[tone].border,
-          },
+          tints[tone],
+          bar.clashDays.length > 0 && styles.clash,
         ]}
       >
         {isTiny ? (
@@ -119,6 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: "hidden",
   },
+  clash: { borderColor: tones.error.solid },
   tiny: { alignItems: "center", gap: 1, paddingHorizontal: 0 },
   full: { gap: 2, paddingHorizontal: 7 },
   line: { flexDirection: "row", alignItems: "center", gap: 3 },

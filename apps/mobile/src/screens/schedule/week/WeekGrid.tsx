@@ -2,7 +2,7 @@ import { type Day, LIVE_STATUSES, STATUS_LABELS, type WeekView } from "@concrete
 import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS } from "../../../components";
+import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS, tints } from "../../../components";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space, statusTones, type Tone, tones } from "../../../theme";
@@ -43,9 +43,7 @@ const Legend = memo(function Legend(): ReactElement {
     <View aria-hidden style={[styles.legend, styles.divided]}>
       {LEGEND.map(({ label, icon, tone }) => (
         <View key={label} style={styles.key}>
-          <View
-            style={[styles.swatch, { backgroundColor: tones[tone].fill, borderColor: tones[tone].border }]}
-          >
+          <View style={[styles.swatch, tints[tone]]}>
             <Icon name={icon} size={12} color={tones[tone].text} strokeWidth={2.4} />
           </View>
           <AppText variant="caption">{label}</AppText>

@@ -1,0 +1,80 @@
+/** Long pages draw what is in view first. None of that may move the page or lose a part of it. */
+import { beforeAll, expect, test } from "vitest";
+
+import { openTab, realApp, sees, SIZES } from "./support/browser.js";
+import { button, TODAY_7AM } from "./support/jobs.js";
+
+const app = realApp();
+const SLAB = { label: "Path", shape: "slab", lengthM: 10, widthM: 3, depthM: 0.1, wastePct: 10 };
+const NEXT_WEEK = "2027-03-24T07:00:00+11:00";
+let owner;
+
+beforeAll(async () => {
+  owner = await app.newCompany();
+  for (let n = 10; n < 26; n += 1) {
+    const { id } = await owner.hire(`Crew ${n}`);
+    const plan = { assigneeIds: [id], measurements: [SLAB], quotedPrice: "156026.26" };
+    await owner.addJob({ ...plan, startAt: TODAY_7AM });
+    await owner.addJob({ ...plan, startAt: NEXT_WEEK, jobType: "Driveway" });
+  }
+});
+
+async function openSchedule() {
+  const page = await app.open(owner);
+  await openTab(page, "Schedule");
+  await sees(page, "Concrete this week");
+  return page;
+}
+
+const topOf = async (locator) => (await locator.boundingBox()).y;
+
+test("another week leaves the page where it is, and reaches the last row", async () => {
+  const page = await openSchedule();
+  const next = button(page, "Next week");
+  await next.evaluate((element) => element.scrollIntoView({ block: "start" }));
+  const top = await topOf(next);
+  await next.click();
+  await button(page, /^Crew 25, Wed 24 Mar: J-0032 Driveway/).waitFor();
+  await sees(page, "Concrete, 22–28 Mar");
+  expect(await button(page, /^Crew \d+, Wed 17 Mar/).count()).toBe(0);
+  expect(await topOf(next)).toBe(top);
+});
+
+test("the page is still scrolled to its end after another tab, and after a job sheet", async () => {
+  const page = await openSchedule();
+  const line = button(page, /^J-0003 Footpath/);
+  await button(page, "Refresh").scrollIntoViewIfNeeded();
+  const top = await topOf(line);
+
+  await openTab(page, "Reports");
+  await sees(page, "Jobs by status");
+  expect(await line.count()).toBe(0);
+  await openTab(page, "Schedule");
+  expect(await topOf(line)).toBe(top);
+
+  await line.click();
+  await sees(page, "Sign-off");
+  await button(page, "Back").click();
+  expect(await topOf(line)).toBe(top);
+});
+
+test("a tab that is drawn ahead asks the server for nothing, and is out of the keyboard's reach", async () => {
+  const page = await openSchedule();
+  const asked = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await page.reload();
+  await page.getByText("Booked work, next 4 weeks").waitFor({ state: "attached" });
+  const isFocusable = (element) => (element.focus(), document.activeElement === element);
+  expect(await page.locator('[aria-label="Next week"]').evaluate(isFocusable)).toBe(false);
+  expect(asked).toContain("/jobs/open");
+  expect(asked).not.toContain("/schedule");
+});
+
+test("large values stay on their status's line on a tablet", async () => {
+  const page = await app.open(owner, { viewport: SIZES.landscape });
+  await openTab(page, "Reports");
+  const heightOf = async (status) =>
+    (await button(page, new RegExp(`^Jobs with status ${status}`)).boundingBox()).height;
+  await expect.poll(async () => (await heightOf("Scheduled")) - (await heightOf("Draft"))).toBe(0);
+  expect(await button(page, /^Jobs with status Scheduled/).textContent()).toContain("$4,992,840.32");
+});
