@@ -7,18 +7,17 @@ import { Icon } from "./Icon";
 import type { IconName } from "./icon-set";
 import { Tappable } from "./Tappable";
 
-const LOOKS = {
-  primary: { fill: colors.navy, border: colors.navy, text: colors.onNavy },
-  outline: { fill: colors.card, border: colors.controlBorder, text: colors.navy },
-  link: { fill: "transparent", border: "transparent", text: colors.link },
-  danger: { fill: colors.card, border: tones.error.border, text: tones.error.text },
+const INKS = {
+  primary: colors.onNavy,
+  outline: colors.navy,
+  link: colors.link,
+  danger: tones.error.text,
 } as const;
-const DISABLED = { fill: colors.muted, border: tones.neutral.border, text: colors.secondary };
 
 export interface ActionButtonProps {
   label: string;
   onPress: () => unknown;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof INKS;
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -32,31 +31,21 @@ export interface ActionButtonProps {
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = "primary", icon, trailingIcon, disabled = false, busy = false } = props;
   const isLink = variant === "link";
-  const look = disabled ? { ...(isLink ? LOOKS.link : DISABLED), text: DISABLED.text } : LOOKS[variant];
+  const ink = disabled ? colors.secondary : INKS[variant];
   return (
     <Tappable
       aria-label={props["aria-label"] ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => void onPress()}
-      style={[
-        styles.button,
-        isLink && styles.link,
-        { backgroundColor: look.fill, borderColor: look.border },
-        props.style,
-      ]}
+      style={[styles.button, disabled && !isLink ? styles.disabled : styles[variant], props.style]}
     >
-      {busy && <ActivityIndicator aria-hidden size={16} color={look.text} />}
-      {icon && !busy && <Icon name={icon} size={16} color={look.text} />}
-      <AppText
-        variant="row"
-        color={look.text}
-        align="center"
-        style={[styles.label, isLink && styles.linkLabel]}
-      >
+      {busy && <ActivityIndicator aria-hidden size={16} color={ink} />}
+      {icon && !busy && <Icon name={icon} size={16} color={ink} />}
+      <AppText variant="row" color={ink} align="center" style={[styles.label, isLink && styles.linkLabel]}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={look.text} />}
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}
     </Tappable>
   );
 }
@@ -73,7 +62,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  link: { paddingHorizontal: 0 },
+  primary: { backgroundColor: colors.navy, borderColor: colors.navy },
+  outline: { backgroundColor: colors.card, borderColor: colors.controlBorder },
+  link: { paddingHorizontal: 0, borderColor: "transparent" },
+  danger: { backgroundColor: colors.card, borderColor: tones.error.border },
+  disabled: { backgroundColor: colors.muted, borderColor: tones.neutral.border },
   label: { flexShrink: 1, fontSize: 14 },
   linkLabel: { fontSize: 13 },
 });

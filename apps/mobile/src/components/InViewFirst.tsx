@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useRoute } from "@react-navigation/native";
 import {
   memo,
   type ReactElement,
@@ -35,8 +35,8 @@ function startsAboveFold(view: View | null): boolean {
   return !box || (box.width > 0 && box.top < Dimensions.get("window").height);
 }
 
-/** Of the parts that wait on the open screen. One that is drawn shorter than it was may pull them into view. */
-const foldChecks = new Set<() => void>();
+/** Of the parts that wait, with their screens. A part that is drawn shorter than it was may pull them into view. */
+const foldChecks = new Map<() => void, string>();
 
 /**
  * A part of a long page. If it starts on the screen, it is drawn in the same frame as the tap. If it lies
@@ -44,6 +44,7 @@ const foldChecks = new Set<() => void>();
  */
 export function InViewFirst({ subject = "", leastHeight, style, children }: InViewFirstProps): ReactElement {
   const view = useRef<View>(null);
+  const screen = useRoute().key;
   const isFocused = useIsFocused();
   const caughtUp = useDeferredValue(isFocused ? subject : null, null);
   const [urgent, setUrgent] = useState<string | null>(null);
@@ -55,13 +56,13 @@ export function InViewFirst({ subject = "", leastHeight, style, children }: InVi
       if (startsAboveFold(view.current)) setUrgent(subject);
     };
     check();
-    if (isFocused) foldChecks.add(check);
+    foldChecks.set(check, screen);
     return () => void foldChecks.delete(check);
-  }, [waiting, subject, isFocused]);
+  }, [waiting, subject, screen, isFocused]);
 
   useLayoutEffect(() => {
-    if (urgent !== null) foldChecks.forEach((check) => check());
-  }, [urgent]);
+    if (urgent !== null) foldChecks.forEach((where, check) => where === screen && check());
+  }, [urgent, screen]);
 
   return (
     <View

@@ -24,6 +24,13 @@ export interface Cached<T> extends LoadStatus {
   ticket: number | undefined;
 }
 
+/** What the body of a screen draws. It stays equal while a refresh only comes and goes. */
+export type Answer<T> = Pick<Cached<T>, "data" | "error" | "refresh">;
+
+export function answerOf<T>({ data, error, refresh }: Cached<T>): Answer<T> {
+  return { data, error, refresh };
+}
+
 export interface Paged<T, P> extends Cached<P> {
   /** From every page so far; `data` is the first page. */
   items: T[];

@@ -10,7 +10,7 @@ export function usePaced<T>(value: T, pauseMs: number): T {
       shownAt.current = Date.now();
       setPaced(value);
     };
-    const timer = setTimeout(show, Math.min(pauseMs, shownAt.current + pauseMs - Date.now()));
+    const timer = setTimeout(show, pauseMs - Math.min(pauseMs, Math.abs(Date.now() - shownAt.current)));
     return () => clearTimeout(timer);
   }, [value, paced, pauseMs]);
   return paced;

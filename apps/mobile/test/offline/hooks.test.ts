@@ -3,6 +3,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { useAlerts } from "../../src/hooks/useAlerts";
 import { useCached, usePaged } from "../../src/hooks/useCached";
 import { useIsMine, useJobList, useJobSheet } from "../../src/hooks/useJobs";
+import { usePaced } from "../../src/hooks/usePaced";
 import { requireAccount } from "../../src/offline/state";
 import { saveChange, savePhoto } from "../../src/offline/writes";
 import { upload } from "../support/device/file-system";
@@ -165,6 +166,21 @@ hookTest("a late answer for an earlier range is never shown for the current one"
   await step();
   await step(() => march.resolve({ month: 3 }));
   expect(result.current).toMatchObject({ data: { month: 4 }, loading: false });
+});
+
+hookTest("a paced value follows at once, then skips to the latest after each pause", async () => {
+  const { result, rerender, unmount } = renderHook((value: number) => usePaced(value, 500), {
+    initialProps: 0,
+  });
+  mounted.push(unmount);
+  const shown = [];
+  for (const value of [1, 2, 3, 4]) {
+    rerender(value);
+    await step(() => settle(200));
+    shown.push(result.current);
+  }
+  await step(() => settle(500));
+  expect([...shown, result.current]).toEqual([1, 1, 3, 3, 4]);
 });
 
 hookTest("opening a job reads its alerts, also those beyond the first page", async () => {

@@ -15,7 +15,7 @@ import { layout, MOUNTED_SCREENS } from "./layout";
 import { SyncBadge } from "./SyncBadge";
 import { useShowWhen } from "./wording";
 
-const SHORTEST_CARD = 125;
+const SHORTEST_CARD = 120;
 /** Redrawing the list for each item that leaves would take longer than sending it. */
 const REDRAW_MS = 500;
 

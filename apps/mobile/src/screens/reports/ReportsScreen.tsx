@@ -1,5 +1,5 @@
-import { dayOf, showDayAndTime, showDayRange, showTime } from "@concrete/domain";
-import type { ReactElement } from "react";
+import { dayOf, type Report, showDayAndTime, showDayRange, showTime } from "@concrete/domain";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -11,6 +11,7 @@ import {
   Page,
   TabHeader,
 } from "../../components";
+import { type Answer, answerOf } from "../../hooks/useCached";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
@@ -19,7 +20,7 @@ import { ClientPicker } from "./controls/ClientPicker";
 import { RangePicker } from "./controls/RangePicker";
 import { ShareButton } from "./controls/ShareButton";
 import { Dashboard } from "./Dashboard";
-import { type ReportView, useReport } from "./useReport";
+import { type ReportFilters, useReport } from "./useReport";
 import { ALL_CLIENTS } from "./wording";
 
 /** The room that the header needs to hold both pickers. */
@@ -30,7 +31,7 @@ export function ReportsScreen(): ReactElement {
   const view = useReport();
   const { data: report, filters, fetchedAt } = view;
   const { scope } = filters;
-  const { contentWidth, gutter, gap } = useLayout();
+  const { contentWidth } = useLayout();
   const zone = useSession().company.timeZone;
   const today = useToday();
 
@@ -39,10 +40,36 @@ export function ReportsScreen(): ReactElement {
     fetchedAt &&
     (dayOf(fetchedAt, zone) === today ? showTime(fetchedAt, zone) : showDayAndTime(fetchedAt, zone, today));
   const inHeader = contentWidth >= PICKERS_IN_HEADER_FROM;
+
+  return (
+    <View style={styles.screen}>
+      <TabHeader
+        title="Reports"
+        subtitle={updated ? `${covers} · ${`updated ${updated}`.replaceAll(" ", NO_BREAK_SPACE)}` : covers}
+        busy={view.loading && !!report}
+      >
+        {inHeader && <Pickers filters={filters} inHeader />}
+        <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} />
+      </TabHeader>
+      <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
+      <Body {...answerOf(view)} filters={filters} withPickers={!inHeader} />
+    </View>
+  );
+}
+
+const Pickers = memo(function Pickers({
+  filters,
+  inHeader,
+}: {
+  filters: ReportFilters;
+  inHeader?: boolean;
+}): ReactElement {
+  const { contentWidth, gutter, gap } = useLayout();
+  const { scope } = filters;
   const [rangeStyle, clientStyle] = inHeader
     ? [styles.headerPicker, styles.headerPicker]
     : [[styles.range, { minWidth: (contentWidth - gap) / 2 - gutter }], styles.client];
-  const pickers = (
+  return (
     <>
       <RangePicker
         choice={filters.rangeChoice}
@@ -53,29 +80,29 @@ export function ReportsScreen(): ReactElement {
       <ClientPicker client={scope.client} onChoose={filters.chooseClient} style={clientStyle} />
     </>
   );
+});
 
+type FiguresProps = Answer<Report> & { filters: ReportFilters };
+
+const Body = memo(function Body({
+  withPickers,
+  ...figures
+}: FiguresProps & { withPickers: boolean }): ReactElement {
+  const { gap } = useLayout();
   return (
-    <View style={styles.screen}>
-      <TabHeader
-        title="Reports"
-        subtitle={updated ? `${covers} · ${`updated ${updated}`.replaceAll(" ", NO_BREAK_SPACE)}` : covers}
-        busy={view.loading && !!report}
-      >
-        {inHeader && pickers}
-        <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} />
-      </TabHeader>
-      <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
-      <Page onRefresh={view.refresh}>
-        {!inHeader && <View style={[styles.pickers, { gap }]}>{pickers}</View>}
-        <Figures view={view} />
-      </Page>
-    </View>
+    <Page onRefresh={figures.refresh}>
+      {withPickers && (
+        <View style={[styles.pickers, { gap }]}>
+          <Pickers filters={figures.filters} />
+        </View>
+      )}
+      <Figures {...figures} />
+    </Page>
   );
-}
+});
 
-function Figures({ view }: { view: ReportView }): ReactElement {
+function Figures({ data: report, error, refresh, filters }: FiguresProps): ReactElement {
   const online = useOnline();
-  const { data: report, error, refresh } = view;
   if (!report) {
     if (online) return <LoadState what="the report" error={error} onRetry={refresh} />;
     return (
@@ -99,7 +126,7 @@ function Figures({ view }: { view: ReportView }): ReactElement {
           />
         </Notice>
       )}
-      <Dashboard report={report} filters={view.filters} />
+      <Dashboard report={report} filters={filters} />
     </>
   );
 }

@@ -1,6 +1,11 @@
 import { createContext, useContext, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
+import { space } from "../../theme";
+
+/** A card's padding and border, on both sides. */
+export const CARD_INSET = 2 * (space.card + 1);
+
 /** How wide the card around a view is expected to be. By default, as on a common phone. */
 export const CardWidth = createContext(358);
 

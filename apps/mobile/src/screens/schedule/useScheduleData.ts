@@ -6,19 +6,22 @@ import {
   type Instant,
   type WeekView,
 } from "@concrete/domain";
-import { useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 
+import { OPEN_JOBS_PATH } from "../../api/jobs";
 import { ATTENTION_PATH, forecastPath, weekPath } from "../../api/schedule";
-import { type Cached, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
+import { TEAM_PATH } from "../../api/team";
+import { type Answer, answerOf, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
 import { type ShownJob, useOpenJobs } from "../../hooks/useJobs";
+import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import type { NameOf } from "./wording";
 
-export interface ScheduleData extends LoadStatus {
-  attention: Cached<Attention>;
-  forecast: Cached<Forecast>;
-  week: Cached<WeekView>;
+export interface ScheduleData extends Pick<LoadStatus, "refresh"> {
+  attention: Answer<Attention>;
+  forecast: Answer<Forecast>;
+  week: Answer<WeekView>;
   drafts: ShownJob[];
   nameOf: NameOf;
 }
@@ -28,7 +31,7 @@ function oldest(times: (Instant | undefined)[]): Instant | undefined {
 }
 
 /** All that the tab shows. Its age is that of its oldest figure. */
-export function useScheduleData(weekStart: Day): ScheduleData {
+export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const attention = useCached<Attention>(ATTENTION_PATH);
   const forecast = useCached<Forecast>(forecastPath());
   const week = useCached<WeekView>(weekPath(weekStart));
@@ -43,17 +46,21 @@ export function useScheduleData(weekStart: Day): ScheduleData {
       for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
   }, [weekStart, week.fetchedAt, isInView]);
 
+  const { cache } = useWorkspace();
+  const refresh = useCallback(async () => {
+    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), OPEN_JOBS_PATH, TEAM_PATH];
+    await Promise.all(paths.map((path) => cache.refresh(path)));
+  }, [cache, weekStart]);
+
   return {
-    attention,
-    forecast,
-    week,
+    attention: answerOf(attention),
+    forecast: answerOf(forecast),
+    week: answerOf(week),
     drafts,
     nameOf: team.nameOf,
     fetchedAt: oldest(figures.map((part) => part.fetchedAt)),
     loading: figures.some((part) => part.loading),
     error: figures.find((part) => part.error)?.error ?? null,
-    refresh: async () => {
-      await Promise.all([...figures, jobs, team].map((part) => part.refresh()));
-    },
+    refresh,
   };
 }

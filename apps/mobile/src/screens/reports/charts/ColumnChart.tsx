@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { space } from "../../../theme";
-import { useWidth } from "../useWidth";
+import { CARD_INSET, useWidth } from "../useWidth";
 import { type ChartProps, fitsLabels } from "./columns";
 import { DenseColumns } from "./DenseColumns";
 import { LabelledColumns } from "./LabelledColumns";
@@ -12,7 +11,7 @@ export function ColumnChart({
   plotHeight = 140,
   ...chart
 }: Omit<ChartProps, "width" | "plotHeight"> & { plotHeight?: number }): ReactElement {
-  const [width, onLayout] = useWidth(2 * (space.card + 1));
+  const [width, onLayout] = useWidth(CARD_INSET);
   const { fontScale } = useWindowDimensions();
   const { columns, title } = chart;
   const Columns = fitsLabels(columns.length, width, fontScale) ? LabelledColumns : DenseColumns;

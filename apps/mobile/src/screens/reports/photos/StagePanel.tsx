@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionButton, AppText, Panel, Pill } from "../../../components";
 import { useTeam } from "../../../hooks/useTeam";
-import { useWidth } from "../useWidth";
+import { CARD_INSET, useWidth } from "../useWidth";
 import { PhotoCard } from "./PhotoCard";
 
 const GAP = 10;
@@ -20,7 +20,7 @@ interface StagePanelProps {
 /** One stage's photos, oldest first. A required stage with none is marked as missing. */
 export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
   const { nameOf } = useTeam();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useWidth(CARD_INSET);
   const [shown, setShown] = useState(PHOTOS_AT_A_TIME);
   const title = capitalise(stage);
   if (photos.length === 0)
