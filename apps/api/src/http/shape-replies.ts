@@ -1,4 +1,5 @@
 import compress from "@fastify/compress";
+import etag from "@fastify/etag";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 
 /** Caching and compression for every answer. Data is never run as a page, so it needs no page's headers. */
@@ -7,9 +8,10 @@ export async function shapeReplies(app: NestFastifyApplication): Promise<void> {
   app.enableCors({
     origin: "*",
     methods: ["GET", "POST", "PATCH", "DELETE"],
-    exposedHeaders: ["Content-Disposition", "Retry-After"],
+    exposedHeaders: ["Content-Disposition", "ETag", "Retry-After"],
     maxAge: 7200,
   });
+  await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   app
     .getHttpAdapter()

@@ -1,7 +1,17 @@
 /** Calls as the signed-in user. The session plugs itself in here, so that imports run one way. */
 import { LIMITS, type Page } from "@concrete/domain";
 
-import { type Call, type Connection, exchange, rawAnswer, request, requireSuccess, withQuery } from "./http";
+import {
+  type Call,
+  type Connection,
+  exchange,
+  isRecord,
+  rawAnswer,
+  readAnswer,
+  request,
+  requireSuccess,
+  withQuery,
+} from "./http";
 
 export interface ClientHost {
   /** Runs a call with the current sign-in, and reacts to how it ends. */
@@ -27,6 +37,25 @@ export async function ask<T>(call: Call): Promise<T> {
 
 export function get<T>(path: string): Promise<T> {
   return ask<T>({ method: "GET", path });
+}
+
+/** An answer with its ETag, which it keeps for as long as it is exactly what the server sent. */
+export interface Tagged {
+  etag?: string;
+}
+
+/** Gives `held` itself, and downloads nothing, if the server's answer is still the same. */
+export async function getIfChanged(path: string, held: Tagged | undefined): Promise<Tagged> {
+  return currentHost().run((connection) =>
+    exchange(connection, { method: "GET", path, heldTag: held?.etag }, async (response) => {
+      if (held && response.status === 304) return held;
+      return { ...readAnswer(await rawAnswer(response)), etag: response.headers.get("ETag") ?? undefined };
+    }),
+  );
+}
+
+export function untagged<T>(answer: T): T {
+  return isRecord(answer) && answer.etag ? { ...answer, etag: undefined } : answer;
 }
 
 /** Follows a list's cursors to its end. */

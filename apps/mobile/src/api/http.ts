@@ -11,6 +11,8 @@ export interface Call {
   path: string;
   body?: unknown;
   idempotencyKey?: string;
+  /** The ETag of an answer that need not be sent again. */
+  heldTag?: string;
 }
 
 export interface RawAnswer {
@@ -102,6 +104,7 @@ export async function exchange<T>(
       method: call.method,
       headers: {
         ...headersFor(connection, call.idempotencyKey),
+        ...(call.heldTag && { "If-None-Match": call.heldTag }),
         ...(hasBody && { "Content-Type": "application/json" }),
       },
       body: hasBody ? JSON.stringify(call.body) : undefined,

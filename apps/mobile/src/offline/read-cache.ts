@@ -2,6 +2,7 @@
 import { type Instant, toInstant } from "@concrete/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { untagged } from "../api/client";
 import { errorMessage, hasStatus } from "../api/http";
 import { reuseEqualParts } from "./equal-parts";
 
@@ -161,7 +162,7 @@ export function createReadCache(parts: CacheParts): ReadCache {
     },
     async edit<T>(path: string, change: (held: T | undefined) => T | undefined) {
       const entry = entries()[path];
-      const data = change(entry?.data as T | undefined);
+      const data = untagged(change(entry?.data as T | undefined));
       if (data !== undefined)
         await hold(path, data, { fetchedAt: entry?.fetchedAt ?? toInstant(Date.now()) }, ++lastTicket);
     },

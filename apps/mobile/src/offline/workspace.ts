@@ -1,7 +1,7 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
 import { ALERTS_PATH } from "../api/alerts";
 import { createCourier, type Receipt } from "../api/changes";
-import { get, getWhole } from "../api/client";
+import { getIfChanged, getWhole } from "../api/client";
 import type { Connection } from "../api/http";
 import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
@@ -48,7 +48,7 @@ export async function openWorkspace(
     storage: device.cacheOf(owner),
     read(path) {
       if (path === OPEN_JOBS_PATH) return getOpenJobs(cache.peek(path));
-      return path === TEAM_PATH ? getWhole(path) : get(path);
+      return path === TEAM_PATH ? getWhole(path) : getIfChanged(path, cache.peek(path));
     },
     keptPaths: () => {
       const unsentJobIds = outbox.store.getState().items.map(({ change }) => change.jobId);

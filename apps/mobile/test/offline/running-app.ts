@@ -1,5 +1,6 @@
 /** The whole data layer, started as at launch, against a scripted `fetch` and fake timers. */
 import type { Role } from "@concrete/domain";
+import { createHash } from "node:crypto";
 
 import type { OutboxItem } from "../../src/offline/outbox-item";
 import { openSession, setServerUrl, signOut } from "../../src/offline/session";
@@ -15,6 +16,8 @@ export interface SeenCall {
   route: string;
   token: string | undefined;
   body: Record<string, unknown>;
+  /** Of its answer, once there is one. */
+  status?: number;
 }
 
 /** A JSON body, or a function that gives one. A body with a `statusCode` is an error. */
@@ -37,11 +40,15 @@ async function scriptedFetch(url: string, init: RequestInit): Promise<Partial<Re
   server.calls.push(call);
   const reply = server.replies.get(call.route) ?? usualReply;
   const body = typeof reply === "function" ? ((await reply(call)) as object) : reply;
-  const status = "statusCode" in body ? Number(body.statusCode) : 200;
+  const text = JSON.stringify(body);
+  const etag = `"${createHash("sha1").update(text).digest("hex")}"`;
+  const isHeld = (init.headers as Record<string, string>)["If-None-Match"] === etag;
+  call.status = "statusCode" in body ? Number(body.statusCode) : isHeld ? 304 : 200;
   return {
-    status,
-    ok: status < 300,
-    text: async () => JSON.stringify(body),
+    status: call.status,
+    ok: call.status < 300,
+    headers: new Headers({ etag }),
+    text: async () => (isHeld ? "" : text),
     arrayBuffer: async () => (body as Uint8Array<ArrayBuffer>).buffer,
   };
 }
