@@ -4,6 +4,7 @@ import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { AddressInfo } from "node:net";
 import { AppModule } from "./app.module.js";
 import type { Clock } from "./common/clock.js";
+import { refreshOutdatedFigures } from "./common/company-figures.js";
 import { createAdapter } from "./http/create-adapter.js";
 import { readBodies } from "./http/read-bodies.js";
 import { serveWebApp } from "./http/serve-web-app.js";
@@ -74,6 +75,7 @@ export async function startServer({ env, now = Date.now }: ServerOptions): Promi
   const settings = readSettings(env);
   const stores = await openStores(settings);
   try {
+    await stores.database.db.transaction(refreshOutdatedFigures);
     const app = await createApp(settings, stores, { now: () => new Date(now()) });
     const url = await listen(app, settings);
     let closing: Promise<void> | undefined;

@@ -1,7 +1,7 @@
 import type { Report, ReportJobsPage } from "@concrete/domain";
 import { describe, expect, it } from "vitest";
 
-import { at, days, enterJob, slab, TRENCH } from "./support/job-book.js";
+import { at, days, enterJob, readCsv, slab, TRENCH } from "./support/job-book.js";
 import { type Person, useTestApi } from "./support/test-api.js";
 
 const api = useTestApi({ now: at("03-15 08:00") });
@@ -142,5 +142,13 @@ describe("photo QA", () => {
       stages: [{ stage: "before" }, { stage: "finish" }],
     });
     expect(await listed(owner, `${JANUARY}&qa=fixable`)).toEqual([["J-0004", ["before", "finish"]]]);
+    expect(await listed(owner, `${JANUARY}&qa=gaps`)).toEqual([]);
+    expect(await listed(owner, `${JANUARY}&stage=pour`)).toEqual([]);
+
+    await owner.patch("/company", { qaStages: ["before", "pour", "finish"] });
+
+    expect(await listed(owner, `${JANUARY}&qa=gaps`)).toEqual([["J-0002", ["pour"]]]);
+    const lines = await readCsv(owner, `/reports/jobs.csv?${JANUARY}`);
+    expect(lines.find((line) => line.Ref === "J-0002")).toMatchObject({ "Missing photos": "pour" });
   });
 });

@@ -1,8 +1,8 @@
 /** The figures that are stored beside each job, so that SQL only has to filter and sum them. */
 import { earlierDay } from "./days.js";
 import { missingStages, requiredStages, stagesToBits } from "./qa.js";
-import type { CompanySettings, Day, Dimensions } from "./records.js";
-import type { PhotoStage } from "./vocabulary.js";
+import type { Day, Dimensions } from "./records.js";
+import { type PhotoStage, QA_STAGES } from "./vocabulary.js";
 import { jobConcrete, type JobConcrete, type OrderAmount } from "./volume.js";
 import { dayOf, epochMs, type When } from "./zone.js";
 
@@ -32,19 +32,14 @@ export function jobPlace(job: { suburb: string; address: string }): string {
   return job.suburb || job.address;
 }
 
-export interface JobFacts {
-  client: string;
+export interface JobMoments {
   startAt: When | null;
   endAt: When | null;
   createdAt: When;
   signedAt: When | null;
-  measurements: readonly Dimensions[];
-  orders: readonly OrderAmount[];
-  photoStages: readonly PhotoStage[];
 }
 
-export interface JobFigures extends Omit<JobConcrete, "excavationOnly"> {
-  clientKey: string;
+export interface JobDays {
   /** As scheduled. */
   startDay: Day | null;
   endDay: Day | null;
@@ -52,30 +47,48 @@ export interface JobFigures extends Omit<JobConcrete, "excavationOnly"> {
   firstDay: Day | null;
   lastDay: Day | null;
   reportDay: Day;
-  requiredStageBits: number;
-  missingStageBits: number;
 }
 
-export function jobFigures(
-  job: JobFacts,
-  company: Pick<CompanySettings, "timeZone" | "qaStages">,
-): JobFigures {
-  const zone = company.timeZone;
+/** The only stored figures that depend on a company setting. */
+export function jobDays(job: JobMoments, zone: string): JobDays {
   const planned =
     job.startAt !== null && job.endAt !== null ? plannedSpan(job.startAt, job.endAt, zone) : null;
   const signedDay = job.signedAt === null ? null : dayOf(job.signedAt, zone);
   const cut = (day: Day): Day => (signedDay ? earlierDay(day, signedDay) : day);
-  const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
-  const required = requiredStages(company.qaStages, excavationOnly);
   return {
-    clientKey: clientKey(job.client),
     startDay: planned && planned.firstDay,
     endDay: planned && planned.lastDay,
     firstDay: planned && cut(planned.firstDay),
     lastDay: planned && cut(planned.lastDay),
     reportDay: signedDay ?? planned?.lastDay ?? dayOf(job.createdAt, zone),
+  };
+}
+
+export interface JobFacts extends JobMoments {
+  client: string;
+  measurements: readonly Dimensions[];
+  orders: readonly OrderAmount[];
+  photoStages: readonly PhotoStage[];
+}
+
+export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly"> {
+  clientKey: string;
+  /** As if the company required every stage. Mask both with `companyStageBits` to read them. */
+  requiredStageBits: number;
+  missingStageBits: number;
+}
+
+/** Raise it whenever `jobFigures` gives other answers, and the server recomputes what it has stored. */
+export const FIGURES_VERSION = 2;
+
+export function jobFigures(job: JobFacts, zone: string): JobFigures {
+  const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
+  const required = requiredStages(QA_STAGES, excavationOnly);
+  return {
+    clientKey: clientKey(job.client),
     requiredStageBits: stagesToBits(required),
     missingStageBits: stagesToBits(missingStages(required, job.photoStages)),
+    ...jobDays(job, zone),
     ...concrete,
   };
 }

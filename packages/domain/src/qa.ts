@@ -18,3 +18,8 @@ export function stagesToBits(stages: readonly QaStage[]): number {
 export function bitsToStages(bits: number): QaStage[] {
   return QA_STAGES.filter((_, n) => bits & (1 << n));
 }
+
+/** Keeps, of a job's stored stage bits, those that its company asks for. */
+export function companyStageBits(companyStages: readonly QaStage[]): number {
+  return stagesToBits(requiredStages(companyStages, false));
+}

@@ -3,14 +3,17 @@ import { describe, expect, it } from "vitest";
 import {
   bitsToStages,
   commandRefusal,
+  companyStageBits,
   HOUR_MS,
   instantAt,
   jobFigures,
   jobProblems,
   measurementProblems,
+  missingStages,
   nextCommand,
   orderProblems,
   QA_STAGES,
+  requiredStages,
   signOffProblems,
 } from "../src/index.js";
 
@@ -18,7 +21,7 @@ const zone = "Australia/Sydney";
 const at = (day, hour) => instantAt(day, hour * HOUR_MS, zone);
 const size = { lengthM: 5, widthM: 1, depthM: 0.5, wastePct: 10, bulking: null };
 const fields = (problems) => problems.map((problem) => problem.field);
-const figures = (facts, qaStages = [...QA_STAGES]) =>
+const figures = (facts) =>
   jobFigures(
     {
       client: "Council",
@@ -31,7 +34,7 @@ const figures = (facts, qaStages = [...QA_STAGES]) =>
       photoStages: [],
       ...facts,
     },
-    { timeZone: zone, qaStages },
+    zone,
   );
 
 describe("a job's days", () => {
@@ -62,10 +65,26 @@ describe("a job's days", () => {
 });
 
 it("requires the company's stages, but only before and finish of an excavation", () => {
-  const missing = (...given) => bitsToStages(figures(...given).missingStageBits);
+  const missing = (facts, qaStages = [...QA_STAGES]) =>
+    bitsToStages(figures(facts).missingStageBits & companyStageBits(qaStages));
   expect(missing({ photoStages: ["defect", "pour"] })).toEqual(["before", "boxing", "finish"]);
   expect(missing({}, ["before", "pour", "finish"])).toEqual(["before", "pour", "finish"]);
   expect(missing({ measurements: [{ shape: "excavation", ...size }] })).toEqual(["before", "finish"]);
+});
+
+it("stores stage bits from which any company's required and missing stages can be read", () => {
+  const everySet = Array.from({ length: 2 ** QA_STAGES.length }, (_, bits) => bitsToStages(bits));
+  for (const shape of ["slab", "excavation"]) {
+    for (const photoStages of everySet) {
+      const stored = figures({ measurements: [{ shape, ...size }], photoStages });
+      for (const qaStages of everySet) {
+        const required = requiredStages(qaStages, shape === "excavation");
+        const read = (bits) => bitsToStages(bits & companyStageBits(qaStages));
+        expect(read(stored.requiredStageBits)).toEqual(required);
+        expect(read(stored.missingStageBits)).toEqual(missingStages(required, photoStages));
+      }
+    }
+  }
 });
 
 it("allows only the listed status moves", () => {

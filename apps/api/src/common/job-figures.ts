@@ -1,5 +1,4 @@
 /** Keeps the derived columns of the jobs table in step with each job's children. */
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import {
   type JobRow,
@@ -14,18 +13,20 @@ import {
 import {
   type Company,
   type Dimensions,
+  type Instant,
+  jobDays,
   jobFigures,
   type OrderAmount,
   type PhotoFields,
   type TaskFields,
 } from "@concrete/domain";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { isAmong } from "./is-among.js";
+import { jobReader } from "./job-reader.js";
 import type { ItemTable } from "./job-rows.js";
 
-export type FigureSettings = Pick<Company, "id" | "timeZone" | "qaStages">;
-
-const JOBS_PER_BATCH = 200;
+export type FigureSettings = Pick<Company, "id" | "timeZone">;
 
 /** Some columns of a job's children as one JSON array, so that one query reads all of its facts. */
 function childrenOf<Item>(
@@ -62,64 +63,59 @@ function namesIn(derived: Derived): (keyof JobRow)[] {
   return Object.keys(derived) as (keyof JobRow)[];
 }
 
-/** Writes any number of rows in one statement. */
-async function storeDerived(tx: Tx, rows: Derived[]): Promise<void> {
+/** Writes any number of rows in one statement. `among` saves it from scanning the whole table. */
+async function storeDerived(tx: Tx, among: SQL, rows: Derived[]): Promise<void> {
   if (!rows[0]) return;
   const names = namesIn(rows[0]);
   const records = rows.map((row) => Object.fromEntries(names.map((name) => [jobs[name].name, row[name]])));
   const columns = names
     .filter((name) => name !== "id")
     .map((name): [string, SQL] => [name, sql`fresh.${sql.identifier(jobs[name].name)}`]);
-  const ids = rows.map((row) => row.id);
   await tx
     .update(jobs)
     .set(Object.fromEntries(columns))
     .from(sql`json_populate_recordset(null::${jobs}, ${JSON.stringify(records)}::text::json) as fresh`)
-    .where(and(inArray(jobs.id, ids), eq(jobs.id, sql`fresh.id`)));
+    .where(and(among, eq(jobs.id, sql`fresh.id`)));
 }
 
-export async function refreshJobFigures(tx: Tx, company: FigureSettings, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const rows = await tx
-    .select(FACTS)
-    .from(jobs)
-    .leftJoin(signOffs, eq(signOffs.jobId, jobs.id))
-    .where(inArray(jobs.id, ids));
-  const stale = rows.flatMap((facts): Derived[] => {
+function unlessStored(derived: Derived, job: Partial<JobRow>): Derived[] {
+  return namesIn(derived).every((name) => isDeepStrictEqual(derived[name], job[name])) ? [] : [derived];
+}
+
+export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promise<void> {
+  const rows = await tx.select(FACTS).from(jobs).leftJoin(signOffs, eq(signOffs.jobId, jobs.id)).where(which);
+  const stale = rows.flatMap((facts) => {
     const { job, signedBy, signedAt, orders } = facts;
     const { client, startAt, endAt, createdAt } = job;
     const photoStages = facts.photos.map((photo) => photo.stage);
     const waiting = facts.tasks.filter((task) => !task.done).map((task) => task.assigneeId);
-    const derived: Derived = {
-      id: job.id,
-      signedBy,
-      openTaskAssigneeIds: [...new Set(waiting)].sort(),
-      ...jobFigures(
-        {
-          client,
-          startAt,
-          endAt,
-          createdAt,
-          signedAt,
-          measurements: facts.measurements,
-          orders,
-          photoStages,
-        },
-        company,
-      ),
-    };
-    return namesIn(derived).every((name) => isDeepStrictEqual(derived[name], job[name])) ? [] : [derived];
+    const figures = jobFigures(
+      { client, startAt, endAt, createdAt, signedAt, measurements: facts.measurements, orders, photoStages },
+      zone,
+    );
+    const openTaskAssigneeIds = [...new Set(waiting)].sort();
+    return unlessStored({ id: job.id, signedBy, openTaskAssigneeIds, ...figures }, job);
   });
-  await storeDerived(tx, stale);
+  await storeDerived(tx, which, stale);
 }
 
-/** Call it after updating the company's row: that row's lock keeps job writes out until the commit. */
-export async function refreshCompanyFigures(tx: Tx, company: FigureSettings): Promise<void> {
-  const rows = await tx.select({ id: jobs.id }).from(jobs).where(eq(jobs.companyId, company.id));
-  const ids = rows.map((row) => row.id);
-  for (let at = 0; at < ids.length; at += JOBS_PER_BATCH) {
-    await refreshJobFigures(tx, company, ids.slice(at, at + JOBS_PER_BATCH));
-    // The embedded database runs on this thread, and its folder's lock lapses unless a timer renews it.
-    await nextTurn();
-  }
+const readDays = jobReader([
+  ...(["id", "startAt", "endAt", "createdAt"] as const),
+  ...(["startDay", "endDay", "firstDay", "lastDay", "reportDay"] as const),
+]);
+
+/** The days alone, which need no child but the sign-off. */
+export async function refreshJobDays(tx: Tx, zone: string, which: SQL): Promise<void> {
+  const [signed] = await tx
+    .select({
+      at: sql<Record<string, Instant> | null>`json_object_agg(${signOffs.jobId}, ${signOffs.signedAt})`,
+    })
+    .from(signOffs)
+    .where(isAmong(signOffs.jobId, tx.select({ id: jobs.id }).from(jobs).where(which)));
+  const stale = (await readDays(tx, { where: which })).flatMap((job) => {
+    const { id, startAt, endAt, createdAt } = job;
+    const days = jobDays({ startAt, endAt, createdAt, signedAt: signed?.at?.[id] ?? null }, zone);
+    return unlessStored({ id, ...days }, job);
+  });
+  await storeDerived(tx, which, stale);
 }

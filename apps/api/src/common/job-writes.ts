@@ -27,7 +27,7 @@ class DryRunEnd<T> extends Error {
 /** A shared lock, so that a change of settings and a job write cannot store figures from different settings. */
 async function holdSettings(tx: Tx, caller: Caller): Promise<FigureSettings> {
   const [settings] = await tx
-    .select({ id: companies.id, timeZone: companies.timeZone, qaStages: companies.qaStages })
+    .select({ id: companies.id, timeZone: companies.timeZone })
     .from(companies)
     .where(eq(companies.id, caller.companyId))
     .for("share");
@@ -74,7 +74,7 @@ export class JobWrites {
         const locked = await lockJobs(tx, caller, ids);
         const answer = await change({ tx, caller, company, now: this.clock.now() }, locked);
         if (dryRun) throw new DryRunEnd(answer);
-        await refreshJobFigures(tx, company, ids);
+        if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
         await keepAnswer(tx, writer, answer);
         return answer;
       });

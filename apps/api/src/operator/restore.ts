@@ -6,6 +6,7 @@ import { pipeline } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { createGunzip } from "node:zlib";
 import tar from "tar-stream";
+import { refreshOutdatedFigures } from "../common/company-figures.js";
 import type { PhotoStore } from "../infra/storage/photo-store.js";
 import { ARCHIVE_FORMAT, ARCHIVED_TABLES, MANIFEST, OperatorError } from "./archive-format.js";
 
@@ -82,6 +83,7 @@ export async function restore(db: Db, store: PhotoStore, path: string): Promise<
         throw new OperatorError(`The backup holds ${name}, which this version does not know. Upgrade first.`);
     }
     await resumeSequences(tx);
+    await refreshOutdatedFigures(tx);
   });
   await db.execute(sql`analyze`);
 }

@@ -23,6 +23,8 @@ export const companies = pgTable("companies", {
     .$type<QaStage[]>()
     .notNull()
     .default([...QA_STAGES]),
+  /** The `FIGURES_VERSION` that its jobs' figures were computed by. Data that names none has the first. */
+  figuresVersion: integer("figures_version").notNull().default(1),
   createdAt: instant("created_at").notNull().defaultNow(),
 });
 

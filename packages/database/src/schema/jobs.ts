@@ -60,6 +60,7 @@ export const jobs = pgTable(
     toOrderLitres: wholeNumber("to_order_litres").notNull(),
     overrunLitres: wholeNumber("overrun_litres").notNull(),
     unmeasured: boolean("unmeasured").notNull(),
+    /** Read these two through `companyStageBits`. */
     requiredStageBits: smallint("required_stage_bits").notNull(),
     missingStageBits: smallint("missing_stage_bits").notNull(),
   },

@@ -1,5 +1,5 @@
 import { companies, users } from "@concrete/database";
-import { accountProblems, companyProblems, findZone, type SignedIn } from "@concrete/domain";
+import { accountProblems, companyProblems, FIGURES_VERSION, findZone, type SignedIn } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../../common/clock.js";
@@ -29,7 +29,12 @@ export class AuthService {
     const passwordHash = await hashPassword(form.password);
     const createdAt = this.clock.now();
     return this.database.transaction(async (tx) => {
-      const settings = { name: companyName, timeZone: findZone(timeZone) ?? timeZone, createdAt };
+      const settings = {
+        name: companyName,
+        timeZone: findZone(timeZone) ?? timeZone,
+        figuresVersion: FIGURES_VERSION,
+        createdAt,
+      };
       const { id: companyId } = onlyRow(await tx.insert(companies).values(settings).returning());
       const user = await addUser(tx, { companyId, name, email, passwordHash, role: "manager", createdAt });
       return this.signIns.begin(tx, user);

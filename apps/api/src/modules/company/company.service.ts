@@ -4,8 +4,8 @@ import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { toCompany } from "../../common/account-records.js";
 import type { Caller } from "../../common/caller.js";
+import { refreshCompanyDays } from "../../common/company-figures.js";
 import { requireValid } from "../../common/errors.js";
-import { refreshCompanyFigures } from "../../common/job-figures.js";
 import { onlyRow } from "../../common/only-row.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { CompanyChangesDto } from "./dto/company.dto.js";
@@ -14,7 +14,7 @@ import type { CompanyChangesDto } from "./dto/company.dto.js";
 export class CompanyService {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Every job's stored figures follow the zone and the required stages, in the same transaction. */
+  /** Every job's stored days follow the zone, in the same transaction. */
   update(caller: Caller, changes: CompanyChangesDto): Promise<Patched<Company>> {
     requireValid(companyProblems(changes));
     const mine = eq(companies.id, caller.companyId);
@@ -28,9 +28,7 @@ export class CompanyService {
         qaStages: QA_STAGES.filter((stage) => wanted.qaStages.includes(stage)),
       };
       const company = toCompany(onlyRow(await tx.update(companies).set(settings).where(mine).returning()));
-      if (company.timeZone !== before.timeZone || company.qaStages.join() !== before.qaStages.join()) {
-        await refreshCompanyFigures(tx, company);
-      }
+      if (company.timeZone !== before.timeZone) await refreshCompanyDays(tx, company);
       return { ...company, editedBy: null };
     });
   }

@@ -35,7 +35,7 @@ async function followSwap(write: JobWrite, before: JobRow, after: JobRow): Promi
   const [to, ...alsoJoined] = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
   if (!from || !to || alsoLeft.length > 0 || alsoJoined.length > 0) return after;
   await handOverTasks(write, after.id, from, to);
-  await refreshJobFigures(write.tx, write.company, [after.id]);
+  await refreshJobFigures(write.tx, write.company.timeZone, eq(jobs.id, after.id));
   return findVisibleJob(write.tx, write.caller, after.id);
 }
 
@@ -65,7 +65,7 @@ export class JobsService {
         .insert(jobs)
         .values({
           ...columns,
-          ...jobFigures({ ...columns, ...NO_CHILDREN }, company),
+          ...jobFigures({ ...columns, ...NO_CHILDREN }, company.timeZone),
           id,
           companyId: company.id,
           number: await takeJobNumber(write),

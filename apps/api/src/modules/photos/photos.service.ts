@@ -1,6 +1,7 @@
 import { photos } from "@concrete/database";
 import {
   bitsToStages,
+  companyStageBits,
   type Patched,
   type Photo,
   photoProblems,
@@ -93,7 +94,8 @@ export class PhotosService {
   askForMissing(writer: Writer, jobId: string): Promise<PhotoRequestResult> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       if (job.status === "draft") refuse(409, "Schedule this job first. Its crew cannot see a draft.");
-      const missingStages = bitsToStages(job.missingStageBits);
+      const { qaStages } = write.caller.company;
+      const missingStages = bitsToStages(job.missingStageBits & companyStageBits(qaStages));
       if (missingStages.length === 0) refuse(409, "This job already has a photo of every required stage.");
       const text = `${write.caller.name} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
       return { id: jobId, missingStages, alertedUserIds: await alertPeople(write, job, "task", text) };

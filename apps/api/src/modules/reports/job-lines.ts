@@ -3,7 +3,7 @@ import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
-import type { Day, ReportFilter } from "@concrete/domain";
+import type { Company, Day, ReportFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import { jobReader } from "../../common/job-reader.js";
@@ -27,11 +27,11 @@ const readPlaces = jobReader(["number", "reportDay"]);
  * The numbers of the file's jobs, by report day and then by number. They are found by number, which never
  * changes, so a job that is re-dated during the export is neither missed nor repeated.
  */
-async function chooseJobs(db: Queryable, companyId: string, filter: ReportFilter): Promise<number[]> {
+async function chooseJobs(db: Queryable, company: Company, filter: ReportFilter): Promise<number[]> {
   const byDay = new Map<Day, number[]>();
   for (let after: number | undefined = 0; after !== undefined;) {
     const found: Pick<JobRow, "number" | "reportDay">[] = await readPlaces(db, {
-      where: and(matchingJobs(companyId, filter), gt(jobs.number, after)),
+      where: and(matchingJobs(company, filter), gt(jobs.number, after)),
       orderBy: [jobs.number],
       limit: NUMBERS_PER_SCAN,
     });
@@ -60,15 +60,15 @@ async function readPage(db: Queryable, companyId: string, numbers: number[]): Pr
 
 export async function* jobLinePages(
   db: Queryable,
-  companyId: string,
+  company: Company,
   filter: ReportFilter,
 ): AsyncGenerator<JobLine[]> {
-  const numbers = await chooseJobs(db, companyId, filter);
+  const numbers = await chooseJobs(db, company, filter);
   const pages = Array.from({ length: Math.ceil(numbers.length / ROWS_PER_PAGE) }, (_, n) =>
     numbers.slice(n * ROWS_PER_PAGE, (n + 1) * ROWS_PER_PAGE),
   );
   // PostgreSQL reads the next pages while this one is being written.
-  yield* Readable.from(pages).map((page: number[]) => readPage(db, companyId, page), {
+  yield* Readable.from(pages).map((page: number[]) => readPage(db, company.id, page), {
     concurrency: PAGES_AT_ONCE,
   });
 }

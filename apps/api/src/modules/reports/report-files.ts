@@ -1,19 +1,20 @@
 /** The columns of the two report files. */
-import { centsToMoney, isLive, jobRef, litresToM3, type Report } from "@concrete/domain";
+import { centsToMoney, type Company, isLive, jobRef, litresToM3, type Report } from "@concrete/domain";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
 import type { RosterEntry } from "../../common/view-reads.js";
 import type { JobLine } from "./job-lines.js";
-import { missingPhotos } from "./report-jobs.js";
+import { missingPhotosIn } from "./report-jobs.js";
 
 function onceCompleted(read: (job: JobLine) => string): (job: JobLine) => string | null {
   return (job) => (job.status === "completed" ? read(job) : null);
 }
 
 /** A job fills only the amounts that the report counts for it, so that each column sums to its figure. */
-export function jobsFileColumns(roster: readonly RosterEntry[]): CsvColumns<JobLine> {
+export function jobsFileColumns(company: Company, roster: readonly RosterEntry[]): CsvColumns<JobLine> {
   const names = new Map(roster.map(({ id, name }) => [id, name]));
   const nameOf = (id: string): string => names.get(id) ?? "";
+  const missingPhotos = missingPhotosIn(company);
   return {
     Ref: (job) => jobRef(job.number),
     "Job type": (job) => job.jobType,

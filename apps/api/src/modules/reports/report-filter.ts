@@ -2,6 +2,8 @@
 import { jobs } from "@concrete/database";
 import {
   clientKey,
+  type Company,
+  companyStageBits,
   type Day,
   type DayRange,
   LIVE_STATUSES,
@@ -25,16 +27,26 @@ function hasStatus(status: NonNullable<ReportJobsFilter["status"]>): SQL {
   return status === "live" ? inArray(jobs.status, LIVE_STATUSES) : eq(jobs.status, status);
 }
 
-export function matchingJobs(companyId: string, filter: ReportJobsFilter): SQL | undefined {
+/** A job's stages, less those that its company has turned off. */
+export function stageBitsIn(company: Company): Record<"requiredStageBits" | "missingStageBits", SQL<number>> {
+  const asked = companyStageBits(company.qaStages);
+  return {
+    requiredStageBits: sql`(${jobs.requiredStageBits} & ${asked}::smallint)`,
+    missingStageBits: sql`(${jobs.missingStageBits} & ${asked}::smallint)`,
+  };
+}
+
+export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
   const { from, to, client, status, qa, stage, overrun } = filter;
+  const { requiredStageBits, missingStageBits } = stageBitsIn(company);
   const conditions = [
-    eq(jobs.companyId, companyId),
+    eq(jobs.companyId, company.id),
     qa === "fixable" ? hasStatus("in_progress") : between(jobs.reportDay, from, to),
   ];
   if (client) conditions.push(eq(jobs.clientKey, clientKey(client)));
   if (status) conditions.push(hasStatus(status));
-  if (qa) conditions.push(qa === "covered" ? eq(jobs.missingStageBits, 0) : gt(jobs.missingStageBits, 0));
-  if (stage) conditions.push(sql`${jobs.requiredStageBits} & ${stagesToBits([stage])}::smallint > 0`);
+  if (qa) conditions.push(qa === "covered" ? eq(missingStageBits, 0) : gt(missingStageBits, 0));
+  if (stage) conditions.push(sql`${requiredStageBits} & ${stagesToBits([stage])}::smallint > 0`);
   if (overrun) conditions.push(gt(jobs.overrunLitres, 0));
   if (qa !== "fixable" && (qa || stage || overrun)) conditions.push(hasStatus("completed"));
   return and(...conditions);

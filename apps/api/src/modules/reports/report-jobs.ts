@@ -3,6 +3,8 @@ import { type JobRow, jobs, type Queryable } from "@concrete/database";
 import {
   bitsToStages,
   centsToMoney,
+  type Company,
+  companyStageBits,
   type Day,
   isDay,
   LIMITS,
@@ -29,15 +31,16 @@ type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
 
 const readRows = jobReader(REPORT_JOB_COLUMNS);
 
+type MissingPhotos = (job: Pick<JobRow, "status" | "missingStageBits">) => QaStage[];
+
 /** No photo is missing from a job that has not begun. */
-export function missingPhotos({
-  status,
-  missingStageBits,
-}: Pick<JobRow, "status" | "missingStageBits">): QaStage[] {
-  return status === "completed" || status === "in_progress" ? bitsToStages(missingStageBits) : [];
+export function missingPhotosIn(company: Company): MissingPhotos {
+  const asked = companyStageBits(company.qaStages);
+  return ({ status, missingStageBits }) =>
+    status === "completed" || status === "in_progress" ? bitsToStages(missingStageBits & asked) : [];
 }
 
-function toReportJob(row: ReportJobRow): ReportJob {
+function toReportJob(row: ReportJobRow, missingPhotos: MissingPhotos): ReportJob {
   return labelled(row, {
     reportDay: row.reportDay,
     quotedPrice: centsToMoney(row.priceCents),
@@ -80,15 +83,16 @@ const LARGEST_OVERRUN_FIRST: Ordering = {
 
 export async function readReportJobs(
   db: Queryable,
-  companyId: string,
+  company: Company,
   filter: ReportJobsFilter,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportJob>> {
   const ordering = filter.overrun ? LARGEST_OVERRUN_FIRST : BY_REPORT_DAY;
   const rows = await readRows(db, {
-    where: and(matchingJobs(companyId, filter), ordering.past(cursor)),
+    where: and(matchingJobs(company, filter), ordering.past(cursor)),
     orderBy: ordering.by,
     limit: limit + 1,
   });
-  return toPage(rows, limit, ordering.keyOf, toReportJob);
+  const missingPhotos = missingPhotosIn(company);
+  return toPage(rows, limit, ordering.keyOf, (row) => toReportJob(row, missingPhotos));
 }

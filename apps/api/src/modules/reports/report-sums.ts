@@ -2,6 +2,7 @@
 import { jobs, type Queryable } from "@concrete/database";
 import {
   centsToMoney,
+  type Company,
   type DayRange,
   isLive,
   JOB_STATUSES,
@@ -10,11 +11,14 @@ import {
   QA_STAGES,
   type QaStage,
   type Report,
+  type ReportFilter,
   type ReportJobsPage,
   stagesToBits,
   type Totals,
 } from "@concrete/domain";
 import { type Column, count, type SQL, sql } from "drizzle-orm";
+
+import { matchingJobs, stageBitsIn } from "./report-filter.js";
 
 function sumOf(column: Column): SQL<number> {
   return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
@@ -45,7 +49,8 @@ export interface JobGroup extends Sums {
 
 export function readGroups(
   db: Queryable,
-  where: SQL | undefined,
+  company: Company,
+  filter: ReportFilter,
   periods: readonly DayRange[],
 ): Promise<JobGroup[]> {
   const firstDays = `{${periods.map((period) => period.from).join(",")}}`;
@@ -54,16 +59,15 @@ export function readGroups(
   const likeness = {
     period: sql<number>`width_bucket(${jobs.reportDay}, ${starts}) - 1`,
     status: jobs.status,
-    requiredStageBits: jobs.requiredStageBits,
-    missingStageBits: jobs.missingStageBits,
     unmeasured: jobs.unmeasured,
     overran: sql<boolean>`${jobs.overrunLitres} > 0`,
+    ...stageBitsIn(company),
   };
   const positions = Object.keys(likeness).map((_, index) => sql.raw(String(index + 1)));
   return db
     .select({ ...likeness, ...SUM_COLUMNS })
     .from(jobs)
-    .where(where)
+    .where(matchingJobs(company, filter))
     .groupBy(...positions);
 }
 

@@ -48,9 +48,9 @@ export class ReportsService {
     const periods = periodsOf(filter, filter.groupBy);
     const previous = previousRange(filter);
     const [bothRanges, fixable, largest] = await Promise.all([
-      readGroups(db, matchingJobs(caller.companyId, { ...filter, from: previous.from }), periods),
-      db.$count(jobs, matchingJobs(caller.companyId, { ...filter, qa: "fixable" })),
-      readReportJobs(db, caller.companyId, { ...filter, overrun: true }, { limit: LARGEST_OVERRUNS }),
+      readGroups(db, caller.company, { ...filter, from: previous.from }, periods),
+      db.$count(jobs, matchingJobs(caller.company, { ...filter, qa: "fixable" })),
+      readReportJobs(db, caller.company, { ...filter, overrun: true }, { limit: LARGEST_OVERRUNS }),
     ]);
     const groups = bothRanges.filter((group) => group.period >= 0);
     return {
@@ -72,8 +72,8 @@ export class ReportsService {
     const { db } = this.database;
     const filter = { ...query, ...readRange(query, this.today(caller)) };
     const [page, sums] = await Promise.all([
-      readReportJobs(db, caller.companyId, filter, query),
-      db.select(SUM_COLUMNS).from(jobs).where(matchingJobs(caller.companyId, filter)),
+      readReportJobs(db, caller.company, filter, query),
+      db.select(SUM_COLUMNS).from(jobs).where(matchingJobs(caller.company, filter)),
     ]);
     return { ...page, sum: addUp(sums) };
   }
@@ -81,14 +81,14 @@ export class ReportsService {
   async jobsFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {
     const { db } = this.database;
     const filter = this.filterOf(caller, query);
-    const columns = jobsFileColumns(await readRoster(db, caller.companyId));
-    return csvDownload("jobs", filter, columns, jobLinePages(db, caller.companyId, filter));
+    const columns = jobsFileColumns(caller.company, await readRoster(db, caller.companyId));
+    return csvDownload("jobs", filter, columns, jobLinePages(db, caller.company, filter));
   }
 
   async summaryFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {
     const filter = this.filterOf(caller, query);
     const periods = periodsOf(filter, filter.groupBy);
-    const groups = await readGroups(this.database.db, matchingJobs(caller.companyId, filter), periods);
+    const groups = await readGroups(this.database.db, caller.company, filter, periods);
     return csvDownload("summary", filter, SUMMARY_FILE, [periodTotals(groups, periods)]);
   }
 
