@@ -31,7 +31,7 @@ function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, Firs
   return first;
 }
 
-/** One item per kind and job. Within a kind, the jobs keep the order in which they are given. */
+/** One item per job and kind, in the order of the jobs. Side by side, a job's repeats compress to very little. */
 export function attentionItems(
   jobs: readonly PlannedJob[],
   activeUserIds: ReadonlySet<string>,
@@ -48,8 +48,8 @@ export function attentionItems(
     unmeasured: (job) => job.firstDay <= soon && job.unmeasured,
     no_crew: (job) => !job.assigneeIds.some((id) => activeUserIds.has(id)),
   };
-  return ATTENTION_KINDS.flatMap((kind) =>
-    open.filter(applies[kind]).map((job) => ({
+  return open.flatMap((job) =>
+    ATTENTION_KINDS.filter((kind) => applies[kind](job)).map((kind) => ({
       kind,
       jobId: job.id,
       ref: job.ref,

@@ -100,7 +100,7 @@ export interface AttentionItem {
   clash?: { day: Day; userIds: string[]; otherJobId: string; otherRef: string };
 }
 
-/** GET /attention: one item per kind and job, by kind and then by first day. */
+/** GET /attention: one item per job and kind, by the job's first day. */
 export interface Attention {
   today: Day;
   items: AttentionItem[];
