@@ -1,10 +1,8 @@
-import { jobs } from "@concrete/database";
 import { jobRef } from "@concrete/domain";
-import { eq } from "drizzle-orm";
-import { randomUUID } from "node:crypto";
 import { afterEach, beforeAll, expect, it, vi } from "vitest";
 
 import { jobLinePages } from "../src/modules/reports/job-lines.js";
+import { copyJob } from "./support/copy-job.js";
 import { at, days, enterJob, readCsv } from "./support/job-book.js";
 import { type Person, useTestApi } from "./support/test-api.js";
 
@@ -23,15 +21,11 @@ let firstId: string;
 beforeAll(async () => {
   owner = await api.newOwner();
   firstId = (await enterJob(owner, days("01-12"))).id;
-  for (const original of await api.db.select().from(jobs).where(eq(jobs.id, firstId))) {
-    const copies = COPIES.map((number) => ({
-      ...original,
-      id: randomUUID(),
-      number,
-      reportDay: number % 2 ? "2027-01-05" : original.reportDay,
-    }));
-    while (copies.length > 0) await api.db.insert(jobs).values(copies.splice(0, 500));
-  }
+  await copyJob(
+    api.db,
+    firstId,
+    COPIES.map((number) => ({ number, reportDay: number % 2 ? "2027-01-05" : "2027-01-12" })),
+  );
 });
 
 afterEach(() => vi.restoreAllMocks());
@@ -57,7 +51,7 @@ it.each(["gzip", "identity"])(
 
 it("neither misses nor repeats a job that is re-dated meanwhile", async () => {
   const written = [];
-  for await (const page of jobLinePages(api.db, owner.company.id, JANUARY)) {
+  for await (const page of jobLinePages(api.db, owner.company, JANUARY)) {
     written.push(...page.map((job) => job.number));
     await owner.patch(`/jobs/${firstId}`, days("01-02"));
   }

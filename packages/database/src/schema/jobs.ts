@@ -1,5 +1,5 @@
 import { JOB_STATUSES } from "@concrete/domain";
-import { sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -16,6 +16,19 @@ import { companies, companyLink, userLink, users } from "./accounts.js";
 import { day, editHistory, instant, place, recordId, wholeNumber } from "./columns.js";
 
 export const jobStatusEnum = pgEnum("job_status", JOB_STATUSES);
+
+/** What search looks in, besides the client. A query must spell these as the index does, or it goes unused. */
+export function searchedTexts({
+  clientRef,
+  address,
+  suburb,
+  number,
+}: Record<"clientRef" | "address" | "suburb" | "number", SQLWrapper>): Record<"details" | "ref", SQL> {
+  return {
+    details: sql`lower(${clientRef} || E'\\n' || ${address} || E'\\n' || ${suburb})`,
+    ref: sql`('j-' || lpad(${number}::text, greatest(4, length(${number}::text)), '0'))`,
+  };
+}
 
 export const jobs = pgTable(
   "jobs",
@@ -69,6 +82,15 @@ export const jobs = pgTable(
     index("jobs_by_days").on(table.companyId, table.lastDay, table.firstDay),
     index("jobs_by_report_day").on(table.companyId, table.reportDay, table.number),
     index("jobs_by_status").on(table.companyId, table.status, table.number),
+    index("jobs_by_client").on(table.companyId, table.clientKey, table.number),
+    index("jobs_by_text")
+      .using(
+        "gin",
+        table.clientKey.op("gin_trgm_ops"),
+        ...Object.values(searchedTexts(table)).map((searched) => sql`${searched} gin_trgm_ops`),
+      )
+      // In KB. Every search reads this list of new entries, and the write that fills it has to merge it.
+      .with({ gin_pending_list_limit: 512 }),
   ],
 );
 

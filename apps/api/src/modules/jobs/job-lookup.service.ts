@@ -1,6 +1,5 @@
 import { jobs, materialOrders, measurements, photos, signOffs, tasks } from "@concrete/database";
 import {
-  clientKey,
   CLOSED_STATUSES,
   isClosed,
   type Job,
@@ -10,7 +9,7 @@ import {
   type Page,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, arrayContains, desc, eq, inArray, like, lt, or, type SQL, sql } from "drizzle-orm";
+import { and, arrayContains, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { findVisibleJob, visibleTo } from "../../common/job-access.js";
 import {
@@ -27,6 +26,7 @@ import { listItems } from "../../common/job-rows.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { JobListQuery, OpenJobsQuery } from "./dto/job.dto.js";
+import { matchesSearch } from "./job-search.js";
 import { openJobsUpdate } from "./open-jobs-update.js";
 
 const readRecords = jobReader(JOB_RECORD_COLUMNS);
@@ -36,22 +36,6 @@ const UNCLOSED_STATUSES = JOB_STATUSES.filter((status) => !isClosed(status));
 function hasStatus(status: NonNullable<JobListQuery["status"]>): SQL {
   if (status === "open") return inArray(jobs.status, UNCLOSED_STATUSES);
   return status === "closed" ? inArray(jobs.status, CLOSED_STATUSES) : eq(jobs.status, status);
-}
-
-/** A LIKE pattern in which the user's own % and _ are plain characters. */
-function containing(text: string): string {
-  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
-}
-
-/** Every job may have to be tried, so its texts are lowered in one go, and its ref only if that could match. */
-function matches(text: string): SQL | undefined {
-  const pattern = containing(text);
-  const couldBeRef = /^j?-?\d*$/i.test(text);
-  return or(
-    like(jobs.clientKey, containing(clientKey(text))),
-    sql`lower(${jobs.clientRef} || E'\\n' || ${jobs.address} || E'\\n' || ${jobs.suburb}) like lower(${pattern})`,
-    couldBeRef ? sql`'j-' || to_char(${jobs.number}, 'FM9999990000') like lower(${pattern})` : undefined,
-  );
 }
 
 /** Crew are on all of their jobs, so theirs narrows to those with an undone task of their own. */
@@ -70,7 +54,7 @@ export class JobLookupService {
       where: and(
         visibleTo(caller),
         status && hasStatus(status),
-        q ? matches(q) : undefined,
+        q ? matchesSearch(q) : undefined,
         mine ? belongsTo(caller) : undefined,
         after ? lt(jobs.number, after[0]) : undefined,
       ),

@@ -1,8 +1,9 @@
 import { jobs, materialOrders } from "@concrete/database";
 import type { Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, desc, inArray, max, sql } from "drizzle-orm";
+import { and, desc, lt, max, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
+import { isAmong } from "../../common/is-among.js";
 import { visibleTo } from "../../common/job-access.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 
@@ -20,7 +21,32 @@ export class SuggestionsService {
   }
 
   /** From every job, because Reports offers these as its filter. */
-  private clients(caller: Caller): Promise<{ name: string }[]> {
+  private async clients(caller: Caller): Promise<{ name: string }[]> {
+    const found = await this.someClients(caller, MOST_SUGGESTIONS + 1);
+    return found.length > MOST_SUGGESTIONS ? this.latestClients(caller) : found;
+  }
+
+  /** Hops along the index from one client to the next, so the number of their jobs costs nothing. */
+  private async someClients(caller: Caller, limit: number): Promise<{ name: string }[]> {
+    const { db } = this.database;
+    const { clientKey, number, client } = jobs;
+    const next = (past?: SQL): SQLWrapper =>
+      db
+        .select({ clientKey, number, client })
+        .from(jobs)
+        .where(and(visibleTo(caller), past))
+        .orderBy(desc(clientKey), desc(number))
+        .limit(1);
+    const { rows } = await db.execute<{ name: string }>(sql`
+      with recursive hop as (
+        ${next()} union all select found.* from hop, lateral ${next(lt(clientKey, sql`hop.client_key`))} found
+      )
+      select client as name from (select * from hop limit ${limit}) reached order by number desc`);
+    return rows;
+  }
+
+  /** Reads an index entry for every job, which is quicker than hopping through thousands of clients. */
+  private latestClients(caller: Caller): Promise<{ name: string }[]> {
     const { db } = this.database;
     const latest = db
       .select({ number: max(jobs.number) })
@@ -32,7 +58,7 @@ export class SuggestionsService {
     return db
       .select({ name: jobs.client })
       .from(jobs)
-      .where(and(visibleTo(caller), sql`${jobs.number} = any(array${latest})`))
+      .where(and(visibleTo(caller), isAmong(jobs.number, latest)))
       .orderBy(desc(jobs.number));
   }
 
@@ -48,7 +74,7 @@ export class SuggestionsService {
     return db
       .select({ name: sql<string>`(array_agg(${supplier} order by ${seq} desc))[1]` })
       .from(materialOrders)
-      .where(inArray(jobId, recentJobs))
+      .where(isAmong(jobId, recentJobs))
       .groupBy(sql`lower(${supplier})`)
       .orderBy(desc(max(seq)))
       .limit(MOST_SUGGESTIONS);
