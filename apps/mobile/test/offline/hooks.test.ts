@@ -12,6 +12,7 @@ import { setOnline } from "../support/device/netinfo";
 import { alert, deferred, editLength, newMeasurement, newPhoto, newSignOff, sheet } from "./fixtures";
 import { enterAs, runApp, server, settle, unsent } from "./running-app";
 
+const FRAME_MS = 20;
 const mounted: (() => void)[] = [];
 
 runApp();
@@ -26,7 +27,7 @@ async function mount<T>(hook: () => T): Promise<{ current: T }> {
 async function step(work?: () => unknown): Promise<void> {
   await act(async () => {
     await work?.();
-    await settle();
+    await settle(FRAME_MS);
   });
 }
 
@@ -37,6 +38,18 @@ function hookTest(name: string, body: () => Promise<void>): void {
     await body().finally(() => mounted.splice(0).forEach((unmount) => unmount()));
   });
 }
+
+hookTest("a screen asks at once for what is not cached, and after its first frame for what is", async () => {
+  server.replies.set("GET /forecast", { weeks: [] });
+  const asked = () => server.calls.filter(({ route }) => route === "GET /forecast").length;
+  for (const afterTheFrame of [1, 2]) {
+    mounted.push(renderHook(() => useCached("/forecast")).unmount);
+    await act(() => settle());
+    expect(asked()).toBe(1);
+    await step();
+    expect(asked()).toBe(afterTheFrame);
+  }
+});
 
 hookTest("a refresh never hides queued work, and a sent record never drops off the sheet", async () => {
   const seen: number[] = [];
