@@ -1,36 +1,35 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, CountBadge, Icon, Tappable } from "../components";
+import { isEqualData } from "../offline/equal-parts";
 import { colors, radii } from "../theme";
-import { useTabItems } from "./useTabItems";
+import { type TabItem, useTabItems } from "./useTabItems";
 
 export function BottomBar(props: BottomTabBarProps): ReactElement {
   const items = useTabItems(props);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(props.insets.bottom, 4) }]}>
-      {items.map(({ label, icon, selected, unread, press }) => {
-        const color = selected ? colors.navy : colors.secondary;
-        return (
-          <Tappable key={label} {...press} style={[styles.tab, selected && styles.selected]}>
-            <Icon name={icon} size={22} color={color} />
-            <AppText
-              variant="label"
-              color={color}
-              weight="600"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-            >
-              {label}
-            </AppText>
-            {unread > 0 && <CountBadge count={unread} style={styles.badge} />}
-          </Tappable>
-        );
-      })}
+      {items.map((item) => (
+        <BottomTab key={item.label} {...item} />
+      ))}
     </View>
   );
 }
+
+const BottomTab = memo(function BottomTab({ label, icon, selected, unread, press }: TabItem): ReactElement {
+  const color = selected ? colors.navy : colors.secondary;
+  return (
+    <Tappable {...press} style={[styles.tab, selected && styles.selected]}>
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="label" color={color} weight="600" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </AppText>
+      {unread > 0 && <CountBadge count={unread} style={styles.badge} />}
+    </Tappable>
+  );
+}, isEqualData);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,12 +1,13 @@
 import { capitalise } from "@concrete/domain";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText, CountBadge, Icon, Tappable } from "../components";
 import { Wordmark } from "../components/Wordmark";
 import { useLayout } from "../hooks/useLayout";
 import { useSession } from "../hooks/useSession";
+import { isEqualData } from "../offline/equal-parts";
 import { colors, radii, space } from "../theme";
 import { type TabItem, useTabItems } from "./useTabItems";
 
@@ -21,7 +22,6 @@ function initials(name: string): string {
 export function NavySidebar(props: BottomTabBarProps): ReactElement {
   const items = useTabItems(props);
   const { isWide } = useLayout();
-  const { user, company } = useSession();
   const { top, bottom } = props.insets;
   return (
     <View style={[styles.side, { borderTopWidth: top, paddingBottom: bottom }, !isWide && styles.rail]}>
@@ -35,28 +35,35 @@ export function NavySidebar(props: BottomTabBarProps): ReactElement {
           <SideTab key={item.label} item={item} isWide={isWide} />
         ))}
       </ScrollView>
-      <View style={styles.account}>
-        <View aria-hidden style={styles.avatar}>
-          <AppText variant="label" color={colors.onNavy}>
-            {initials(company.name)}
-          </AppText>
-        </View>
-        {isWide && (
-          <View style={styles.words}>
-            <AppText variant="row" color={colors.onNavy} numberOfLines={2}>
-              {company.name}
-            </AppText>
-            <AppText variant="caption" color={colors.onNavyMuted} numberOfLines={1}>
-              {capitalise(user.role)}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <SignedInAs isWide={isWide} />
     </View>
   );
 }
 
-function SideTab({ item, isWide }: { item: TabItem; isWide: boolean }): ReactElement {
+const SignedInAs = memo(function SignedInAs({ isWide }: { isWide: boolean }): ReactElement {
+  const { user, company } = useSession();
+  return (
+    <View style={styles.account}>
+      <View aria-hidden style={styles.avatar}>
+        <AppText variant="label" color={colors.onNavy}>
+          {initials(company.name)}
+        </AppText>
+      </View>
+      {isWide && (
+        <View style={styles.words}>
+          <AppText variant="row" color={colors.onNavy} numberOfLines={2}>
+            {company.name}
+          </AppText>
+          <AppText variant="caption" color={colors.onNavyMuted} numberOfLines={1}>
+            {capitalise(user.role)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const SideTab = memo(function SideTab({ item, isWide }: { item: TabItem; isWide: boolean }): ReactElement {
   const { label, icon, selected, unread, press } = item;
   const color = selected ? colors.onNavy : colors.onNavyMuted;
   return (
@@ -75,7 +82,7 @@ function SideTab({ item, isWide }: { item: TabItem; isWide: boolean }): ReactEle
       {unread > 0 && <CountBadge count={unread} style={!isWide && styles.railBadge} />}
     </Tappable>
   );
-}
+}, isEqualData);
 
 const styles = StyleSheet.create({
   // The top border is the status bar's strip, kept white so that its dark clock can be read.
