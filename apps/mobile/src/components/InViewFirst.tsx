@@ -10,13 +10,15 @@ import {
 } from "react";
 import { Dimensions, type StyleProp, View, type ViewStyle } from "react-native";
 
-import { concealable, concealed } from "./concealed";
+import { concealable, concealed, skippable } from "./concealed";
 
 interface InViewFirstProps {
   /** What the children show. When it changes, they wait their turn again. */
   subject?: string;
   /** The room kept before they are drawn. Too much would push what follows out of the first frame. */
   leastHeight: number;
+  /** Skips the first wait, for a part that is itself being drawn in the background. */
+  atOnce?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -42,12 +44,18 @@ const foldChecks = new Map<() => void, string>();
  * A part of a long page. If it starts on the screen, it is drawn in the same frame as the tap. If it lies
  * below, it is drawn straight after, in slices that a tap can interrupt, and it rests while its screen is away.
  */
-export function InViewFirst({ subject = "", leastHeight, style, children }: InViewFirstProps): ReactElement {
+export function InViewFirst({
+  subject = "",
+  leastHeight,
+  atOnce,
+  style,
+  children,
+}: InViewFirstProps): ReactElement {
   const view = useRef<View>(null);
   const screen = useRoute().key;
   const isFocused = useIsFocused();
   const caughtUp = useDeferredValue(isFocused ? subject : null, null);
-  const [urgent, setUrgent] = useState<string | null>(null);
+  const [urgent, setUrgent] = useState(atOnce ? subject : null);
   const waiting = subject !== caughtUp && subject !== urgent;
 
   useLayoutEffect(() => {
@@ -61,14 +69,21 @@ export function InViewFirst({ subject = "", leastHeight, style, children }: InVi
   }, [waiting, subject, screen, isFocused]);
 
   useLayoutEffect(() => {
-    if (urgent !== null) foldChecks.forEach((where, check) => where === screen && check());
+    if (urgent === null) return;
+    // In a tab that is drawn ahead, a browser lays out only what is measured, and would leave this to the tap.
+    startsAboveFold(view.current);
+    foldChecks.forEach((where, check) => where === screen && check());
   }, [urgent, screen]);
 
   return (
     <View
       ref={view}
       collapsable={false}
-      style={[concealable, style, waiting && [concealed, { minHeight: leastHeight }]]}
+      style={[
+        concealable,
+        style,
+        waiting ? [concealed, { minHeight: leastHeight }] : subject !== urgent && skippable,
+      ]}
     >
       <Pausable paused={waiting}>{children}</Pausable>
     </View>

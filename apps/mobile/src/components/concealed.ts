@@ -5,3 +5,6 @@ export const concealed: ViewStyle = { opacity: 0, pointerEvents: "none" };
 
 /** Lets a view keep its height while it is concealed. On a phone it does so anyway. */
 export const concealable: ViewStyle = {};
+
+/** Lets a browser skip a view while it is far from the screen, as a phone does anyway. */
+export const skippable: ViewStyle = {};

@@ -5,7 +5,9 @@ const hidden = CSS.supports("content-visibility", "hidden")
   ? { contentVisibility: "hidden" }
   : { visibility: "hidden" };
 
-export const { concealable, concealed } = StyleSheet.create({
+export const { concealable, concealed, skippable } = StyleSheet.create({
   concealable: { containIntrinsicHeight: "auto 0px" } as ViewStyle,
   concealed: hidden as ViewStyle,
+  // The margin leaves room for shadows and focus rings.
+  skippable: { contentVisibility: "auto", overflowClipMargin: "4px" } as ViewStyle,
 });

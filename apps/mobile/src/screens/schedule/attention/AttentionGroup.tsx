@@ -1,7 +1,7 @@
 import { type Attention, ATTENTION_KINDS, type AttentionKind } from "@concrete/domain";
 import { memo, type ReactElement, useMemo } from "react";
 
-import { AppText, Group, type IconName, Notice } from "../../../components";
+import { AppText, Group, type IconName, InViewFirst, Notice } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import type { Tone } from "../../../theme";
 import { Capped } from "../Capped";
@@ -12,6 +12,7 @@ import type { NameOf } from "../wording";
 import { attentionEntries, attentionSummary, type Fix } from "./attention-entries";
 
 const FIRST_OF_EACH_KIND = 4;
+const SHORTEST_LINE = 64;
 
 const KINDS: Record<AttentionKind, { label: string; icon: IconName; tone: Tone; many: string }> = {
   overdue: { label: "Overdue", icon: "alarm-clock", tone: "error", many: "overdue" },
@@ -57,30 +58,29 @@ export const AttentionGroup = memo(function AttentionGroup({
     >
       {ATTENTION_KINDS.map((kind) => {
         const { many, ...flag } = KINDS[kind];
+        const ofKind = entries.filter((entry) => entry.kind === kind);
+        if (ofKind.length === 0) return null;
         return (
-          <Capped
-            key={kind}
-            items={entries.filter((entry) => entry.kind === kind)}
-            first={FIRST_OF_EACH_KIND}
-            what={many}
-          >
-            {({ key, job, title, detail, fix, personId }) => (
-              <JobLine
-                key={key}
-                jobRef={job.ref}
-                onOpen={() => actions.openJob(job.id)}
-                action={{ label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) }}
-              >
-                <Flag {...flag} />
-                <AppText variant="row" numberOfLines={2}>
-                  {title}
-                </AppText>
-                <AppText variant="supporting" numberOfLines={3}>
-                  {detail}
-                </AppText>
-              </JobLine>
-            )}
-          </Capped>
+          <InViewFirst key={kind} leastHeight={Math.min(ofKind.length, FIRST_OF_EACH_KIND) * SHORTEST_LINE}>
+            <Capped items={ofKind} first={FIRST_OF_EACH_KIND} what={many}>
+              {({ key, job, title, detail, fix, personId }) => (
+                <JobLine
+                  key={key}
+                  jobRef={job.ref}
+                  onOpen={() => actions.openJob(job.id)}
+                  action={{ label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) }}
+                >
+                  <Flag {...flag} />
+                  <AppText variant="row" numberOfLines={2}>
+                    {title}
+                  </AppText>
+                  <AppText variant="supporting" numberOfLines={3}>
+                    {detail}
+                  </AppText>
+                </JobLine>
+              )}
+            </Capped>
+          </InViewFirst>
         );
       })}
     </Group>
