@@ -27,6 +27,7 @@ async function openSchedule() {
 }
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
+const isFocusable = (element) => (element.focus(), document.activeElement === element);
 
 test("another week leaves the page where it is, and reaches the last row", async () => {
   const page = await openSchedule();
@@ -38,6 +39,21 @@ test("another week leaves the page where it is, and reaches the last row", async
   await sees(page, "Concrete, 22–28 Mar");
   expect(await button(page, /^Crew \d+, Wed 17 Mar/).count()).toBe(0);
   expect(await topOf(next)).toBe(top);
+});
+
+test("a week that is drawn ahead is out of reach, and is refreshed when it is turned to", async () => {
+  const page = await openSchedule();
+  const cell = (words) => page.locator(`[aria-label^="Crew 10, Wed 24 Mar: J-0002 ${words}"]`);
+  await cell("Driveway").waitFor({ state: "attached" });
+  expect(await cell("Driveway").evaluate(isFocusable)).toBe(false);
+  expect(await button(page, /^Crew \d+, Wed 24 Mar/).count()).toBe(0);
+
+  const { items } = await owner.get("/jobs?q=J-0002");
+  await owner.patch(`/jobs/${items[0].id}`, { jobType: "Ramp" });
+  await button(page, "Refresh").click();
+  await button(page, "Next week").click();
+  await button(page, /^Crew 10, Wed 24 Mar: J-0002 Ramp/).waitFor();
+  await expect.poll(() => button(page, /^Crew \d+, Wed 24 Mar/).count()).toBe(16);
 });
 
 test("the page is still scrolled to its end after another tab, and after a job sheet", async () => {
@@ -64,7 +80,6 @@ test("a tab that is drawn ahead asks the server for nothing, and is out of the k
   page.on("request", (request) => asked.push(new URL(request.url()).pathname));
   await page.reload();
   await page.getByText("Booked work, next 4 weeks").waitFor({ state: "attached" });
-  const isFocusable = (element) => (element.focus(), document.activeElement === element);
   expect(await page.locator('[aria-label="Next week"]').evaluate(isFocusable)).toBe(false);
   expect(asked).toContain("/jobs/open");
   expect(asked).not.toContain("/schedule");

@@ -16,6 +16,7 @@ import { NothingBooked, RefreshFailure } from "./ScheduleNotices";
 import type { JobActions } from "./useJobActions";
 import { useRevealDayList } from "./useRevealDayList";
 import type { ScheduleData } from "./useScheduleData";
+import { openingDay } from "./week/week-layout";
 import type { DaySelection } from "./week/WeekGrid";
 import { WeekSection } from "./week/WeekSection";
 
@@ -43,7 +44,7 @@ export const ScheduleBody = memo(function ScheduleBody({
   const hasSidePanel = isTablet && contentWidth >= SIDE_PANEL_FROM;
   const mainWidth = contentWidth - 2 * gutter - (hasSidePanel ? SIDE_PANEL_WIDTH + gap : 0);
   const selectWeek = useCallback(
-    (monday: Day) => onSelect({ day: monday === mondayOf(today) ? today : monday }),
+    (monday: Day) => onSelect({ day: openingDay(monday, today) }),
     [onSelect, today],
   );
   const seeJobs = useCallback((weekStart: Day) => actions.show({ kind: "shares", weekStart }), [actions]);

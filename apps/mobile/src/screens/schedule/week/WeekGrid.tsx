@@ -1,20 +1,14 @@
-import { type Day, LIVE_STATUSES, STATUS_LABELS, type WeekView } from "@concrete/domain";
-import { memo, type ReactElement, useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type Day, LIVE_STATUSES, STATUS_LABELS } from "@concrete/domain";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS, tints } from "../../../components";
-import { useLayout } from "../../../hooks/useLayout";
+import { concealed } from "../../../components/concealed";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space, statusTones, type Tone, tones } from "../../../theme";
-import { CrewRow } from "./CrewRow";
-import { DayHeadings } from "./DayHeadings";
-import { gridMetrics } from "./grid-metrics";
-import { type LaidOutRow, layOutWeek, type WeekCell } from "./week-layout";
-
-/** A long grid repeats its days this often, so that they are never a screen away. */
-const ROWS_PER_HEADING = 10;
-/** The rows that are drawn or put off together. It divides the number above. */
-const ROWS_PER_BAND = 2;
+import { GridRows, type GridRowsProps } from "./GridRows";
+import { useWeeksAround } from "./useWeeksAround";
+import { openingDay } from "./week-layout";
 
 const LEGEND: { label: string; icon: IconName; tone: Tone }[] = [
   ...LIVE_STATUSES.map((status) => ({
@@ -30,12 +24,8 @@ export interface DaySelection {
   personId?: string;
 }
 
-interface WeekGridProps {
-  week: WeekView;
-  width: number;
+interface WeekGridProps extends Pick<GridRowsProps, "week" | "width" | "onPressDay" | "onPressCell"> {
   selection: DaySelection;
-  onPressDay: (day: Day) => void;
-  onPressCell: (row: LaidOutRow, cell: WeekCell) => void;
 }
 
 const Legend = memo(function Legend(): ReactElement {
@@ -53,46 +43,27 @@ const Legend = memo(function Legend(): ReactElement {
   );
 });
 
-function bandsOf(rows: LaidOutRow[]): { start: number; band: LaidOutRow[] }[] {
-  return rows.flatMap((_, start) =>
-    start % ROWS_PER_BAND === 0 ? { start, band: rows.slice(start, start + ROWS_PER_BAND) } : [],
-  );
-}
-
-export function WeekGrid({ week, width, selection, onPressDay, onPressCell }: WeekGridProps): ReactElement {
+/** The top rows of the weeks on either side are drawn out of sight, so that a change of week only reveals them. */
+export function WeekGrid({ week, selection, ...shared }: WeekGridProps): ReactElement {
   const today = useToday();
-  const { isTablet } = useLayout();
-  const { fontScale } = useWindowDimensions();
-  const rows = useMemo(() => layOutWeek(week, today), [week, today]);
-  const shared = {
-    metrics: gridMetrics(week, width, isTablet, fontScale),
-    today,
-    selectedDay: selection.day,
-  };
+  const weeks = useWeeksAround(week);
   return (
     <View>
-      {bandsOf(rows).map(({ start, band }) => (
-        <InViewFirst
-          key={start}
-          subject={week.weekStart}
-          leastHeight={band.reduce((height, row) => height + row.laneCount * shared.metrics.laneHeight, 0)}
-        >
-          {start % ROWS_PER_HEADING === 0 && (
-            <View style={start > 0 && styles.divided}>
-              <DayHeadings {...shared} days={week.days} onPressDay={onPressDay} />
-            </View>
-          )}
-          {band.map((row) => (
-            <CrewRow
-              key={row.userId}
-              {...shared}
-              row={row}
-              selected={row.userId === selection.personId}
-              onPressCell={onPressCell}
-            />
-          ))}
-        </InViewFirst>
-      ))}
+      {weeks.map((each) => {
+        const isAside = each !== week;
+        const chosen = isAside ? { day: openingDay(each.weekStart, today) } : selection;
+        return (
+          <View
+            key={each.weekStart}
+            collapsable={false}
+            aria-hidden={isAside}
+            style={isAside && [styles.aside, concealed]}
+          >
+            <GridRows {...shared} {...chosen} week={each} part="top" drawnAhead={isAside} />
+          </View>
+        );
+      })}
+      <GridRows {...shared} {...selection} week={week} part="rest" />
       <InViewFirst leastHeight={0}>
         <Legend />
       </InViewFirst>
@@ -101,6 +72,7 @@ export function WeekGrid({ week, width, selection, onPressDay, onPressCell }: We
 }
 
 const styles = StyleSheet.create({
+  aside: { height: 0, overflow: "hidden" },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   legend: {
     flexDirection: "row",

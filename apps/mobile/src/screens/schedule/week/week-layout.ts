@@ -1,5 +1,13 @@
 /** Works out where each job's bar sits in the grid, and what each cell holds. */
-import { type Day, isOpen, isWeekend, type WeekJob, type WeekRow, type WeekView } from "@concrete/domain";
+import {
+  type Day,
+  isOpen,
+  isWeekend,
+  mondayOf,
+  type WeekJob,
+  type WeekRow,
+  type WeekView,
+} from "@concrete/domain";
 
 /** A row grows to this many stacked bars. Beyond it, a cell counts the rest. */
 export const MOST_LANES = 3;
@@ -30,6 +38,11 @@ export interface LaidOutRow extends Pick<WeekRow, "userId" | "name" | "active"> 
 
 export function isOverdue(job: Pick<WeekJob, "status" | "lastDay">, today: Day): boolean {
   return isOpen(job.status) && job.lastDay < today;
+}
+
+/** The day that is selected on turning to a week. */
+export function openingDay(monday: Day, today: Day): Day {
+  return monday === mondayOf(today) ? today : monday;
 }
 
 function byStart(a: WeekJob, b: WeekJob): number {
