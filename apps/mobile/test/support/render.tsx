@@ -11,6 +11,7 @@ import { Alert, Dimensions } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { ToastHost } from "../../src/components/toast";
+import { afterFrame } from "../../src/hooks/after-frame";
 import type { RootRoutes } from "../../src/navigation/routes";
 import { openSession, setServerUrl, signOut } from "../../src/offline/session";
 import { networkStore, signedInAccount } from "../../src/offline/state";
@@ -68,9 +69,9 @@ export async function signInToStandIn({
   return standIn;
 }
 
-/** Lets the first loads land. */
+/** Lets the first loads land, and then those that they start, each after a frame. */
 export async function settle(): Promise<void> {
-  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+  for (let frame = 0; frame < 2; frame += 1) await act(() => new Promise<void>(afterFrame));
 }
 
 function Blank(): null {
