@@ -17,6 +17,7 @@ export const LIMITS = {
   firstDay: "2000-01-01",
   lastDay: "2100-12-31",
   pageSize: 200,
+  suggestions: 500,
   inviteDays: 7,
 } as const;
 

@@ -20,6 +20,8 @@ export interface Choice<Value> {
 
 interface ChoiceSheetProps<Value> extends Omit<SheetProps, "children" | "scroll"> {
   choices: readonly Choice<Value>[];
+  /** For a list that is not whole: makes one more choice out of what is typed. */
+  unlisted?: (typed: string) => Choice<Value>;
   selected?: Value;
   /** Called after `onClose`, so it may open another sheet. */
   onChoose: (value: Value) => unknown;
@@ -28,6 +30,7 @@ interface ChoiceSheetProps<Value> extends Omit<SheetProps, "children" | "scroll"
 /** A list that applies on the tap. A long one gets a search box. */
 export function ChoiceSheet<Value>({
   choices,
+  unlisted,
   selected,
   onChoose,
   ...sheet
@@ -38,18 +41,22 @@ export function ChoiceSheet<Value>({
   };
   return (
     <Sheet {...sheet} scroll={false}>
-      <ChoiceList choices={choices} selected={selected} onChoose={choose} />
+      <ChoiceList choices={choices} unlisted={unlisted} selected={selected} onChoose={choose} />
     </Sheet>
   );
 }
 
 function ChoiceList<Value>({
   choices,
+  unlisted,
   selected,
   onChoose,
-}: Pick<ChoiceSheetProps<Value>, "choices" | "selected" | "onChoose">): ReactElement {
+}: Pick<ChoiceSheetProps<Value>, "choices" | "unlisted" | "selected" | "onChoose">): ReactElement {
   const [search, setSearch] = useState("");
   const wanted = search.trim().toLowerCase();
+  const found = choices.filter(({ label }) => label.toLowerCase().includes(wanted));
+  if (unlisted && wanted && found.every(({ label }) => label.toLowerCase() !== wanted))
+    found.push(unlisted(search.trim()));
   return (
     <>
       {choices.length >= SEARCH_FROM && (
@@ -65,7 +72,7 @@ function ChoiceList<Value>({
         </View>
       )}
       <FlatList
-        data={choices.filter(({ label }) => label.toLowerCase().includes(wanted))}
+        data={found}
         keyExtractor={({ label }, index) => `${index} ${label}`}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"

@@ -149,3 +149,15 @@ test("2,000 jobs behind a figure show their total, and only the first rows are d
   fireEvent.press(screen.getByText("J-1 Kerb ramp"));
   expect(currentRoute()).toMatchObject({ name: "JobSheet", params: { jobId: "job 1" } });
 });
+
+test("a client from before the latest 500 is chosen by typing the name", async () => {
+  const clients = Array.from({ length: 500 }, (_, n) => `Ward ${n}`);
+  const { callsTo } = await openTab({ "GET /suggestions": { clients, suppliers: [] } });
+  await press("Client: All clients");
+  fireEvent.changeText(screen.getByLabelText("Search"), "ward 499");
+  expect(screen.getAllByRole("button", { name: /^ward 499/i })).toHaveLength(1);
+
+  fireEvent.changeText(screen.getByLabelText("Search"), " Old Shire ");
+  await press(/^Old Shire/);
+  expect(callsTo("GET /reports").at(-1)?.query).toEqual({ ...MARCH, client: "Old Shire" });
+});

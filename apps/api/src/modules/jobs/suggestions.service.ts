@@ -1,5 +1,5 @@
 import { jobs, materialOrders } from "@concrete/database";
-import type { Suggestions } from "@concrete/domain";
+import { LIMITS, type Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, desc, lt, max, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
@@ -7,7 +7,6 @@ import { isAmong } from "../../common/is-among.js";
 import { visibleTo } from "../../common/job-access.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 
-const MOST_SUGGESTIONS = 500;
 const SUPPLIERS_FROM_JOBS = 1000;
 
 /** Each name once, in its latest spelling, most recently used first. */
@@ -22,8 +21,8 @@ export class SuggestionsService {
 
   /** From every job, because Reports offers these as its filter. */
   private async clients(caller: Caller): Promise<{ name: string }[]> {
-    const found = await this.someClients(caller, MOST_SUGGESTIONS + 1);
-    return found.length > MOST_SUGGESTIONS ? this.latestClients(caller) : found;
+    const found = await this.someClients(caller, LIMITS.suggestions + 1);
+    return found.length > LIMITS.suggestions ? this.latestClients(caller) : found;
   }
 
   /** Hops along the index from one client to the next, so the number of their jobs costs nothing. */
@@ -54,7 +53,7 @@ export class SuggestionsService {
       .where(visibleTo(caller))
       .groupBy(jobs.clientKey)
       .orderBy(desc(max(jobs.number)))
-      .limit(MOST_SUGGESTIONS);
+      .limit(LIMITS.suggestions);
     return db
       .select({ name: jobs.client })
       .from(jobs)
@@ -77,6 +76,6 @@ export class SuggestionsService {
       .where(isAmong(jobId, recentJobs))
       .groupBy(sql`lower(${supplier})`)
       .orderBy(desc(max(seq)))
-      .limit(MOST_SUGGESTIONS);
+      .limit(LIMITS.suggestions);
   }
 }

@@ -1,9 +1,9 @@
-import type { Suggestions } from "@concrete/domain";
+import { LIMITS, type Suggestions } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { SUGGESTIONS_PATH } from "../../../api/jobs";
-import { ActionButton, ChoiceSheet, PickerButton } from "../../../components";
+import { ActionButton, type Choice, ChoiceSheet, PickerButton } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
 import { ALL_CLIENTS } from "../wording";
 
@@ -11,6 +11,10 @@ interface ClientPickerProps {
   client: string | undefined;
   onChoose: (client: string | undefined) => void;
   style: StyleProp<ViewStyle>;
+}
+
+function earlierClient(name: string): Choice<string> {
+  return { value: name, label: name, detail: "For an earlier client, type the whole name" };
 }
 
 export function ClientPicker({ client, onChoose, style }: ClientPickerProps): ReactElement {
@@ -34,6 +38,7 @@ export function ClientPicker({ client, onChoose, style }: ClientPickerProps): Re
         title="Client"
         subtitle={data ? undefined : (failure ?? "Loading your clients…")}
         choices={[{ value: "", label: ALL_CLIENTS }, ...names.map((name) => ({ value: name, label: name }))]}
+        unlisted={names.length >= LIMITS.suggestions ? earlierClient : undefined}
         selected={client ?? ""}
         onChoose={(name) => onChoose(name || undefined)}
         onClose={() => setOpen(false)}
