@@ -27,7 +27,7 @@ const readPlaces = jobReader(["number", "reportDay"]);
  * The numbers of the file's jobs, by report day and then by number. They are found by number, which never
  * changes, so a job that is re-dated during the export is neither missed nor repeated.
  */
-async function chooseJobs(db: Queryable, company: Company, filter: ReportFilter): Promise<number[]> {
+async function chooseJobs(db: Queryable, company: Company, filter: ReportFilter): Promise<number[][]> {
   const byDay = new Map<Day, number[]>();
   for (let after: number | undefined = 0; after !== undefined;) {
     const found: Pick<JobRow, "number" | "reportDay">[] = await readPlaces(db, {
@@ -43,7 +43,15 @@ async function chooseJobs(db: Queryable, company: Company, filter: ReportFilter)
     after = found[NUMBERS_PER_SCAN - 1]?.number;
     await nextTurn();
   }
-  return [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []);
+  return [...byDay.keys()].sort().map((day) => byDay.get(day) ?? []);
+}
+
+/** Made as they are needed, because flattening 100,000 numbers at once would hold other requests up. */
+function* inPages(days: number[][]): Generator<number[]> {
+  const page: number[] = [];
+  for (const day of days)
+    for (const number of day) if (page.push(number) === ROWS_PER_PAGE) yield page.splice(0);
+  if (page.length > 0) yield page;
 }
 
 /** In the order of the numbers. A draft that was deleted meanwhile is left out. */
@@ -63,12 +71,15 @@ export async function* jobLinePages(
   company: Company,
   filter: ReportFilter,
 ): AsyncGenerator<JobLine[]> {
-  const numbers = await chooseJobs(db, company, filter);
-  const pages = Array.from({ length: Math.ceil(numbers.length / ROWS_PER_PAGE) }, (_, n) =>
-    numbers.slice(n * ROWS_PER_PAGE, (n + 1) * ROWS_PER_PAGE),
-  );
+  const pages = inPages(await chooseJobs(db, company, filter));
   // PostgreSQL reads the next pages while this one is being written.
-  yield* Readable.from(pages).map((page: number[]) => readPage(db, company.id, page), {
-    concurrency: PAGES_AT_ONCE,
-  });
+  const read: AsyncIterable<JobLine[]> = Readable.from(pages).map(
+    (page: number[]) => readPage(db, company.id, page),
+    { concurrency: PAGES_AT_ONCE },
+  );
+  for await (const lines of read) {
+    yield lines;
+    // Pages that arrive together would otherwise be written back to back, ahead of every other request.
+    await nextTurn();
+  }
 }
