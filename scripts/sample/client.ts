@@ -16,12 +16,17 @@ export interface JobPlan extends Partial<JobFields> {
   signedAt?: string;
 }
 
+/** Accepts Brotli as a phone does. Over plain HTTP, Node.js alone would not. */
+export function callHeaders(token?: string): Record<string, string> {
+  return { "accept-encoding": "br, gzip", ...(token && { authorization: `Bearer ${token}` }) };
+}
+
 async function call<T>(url: string, method: string, body?: object, token?: string): Promise<T> {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url, {
     method,
     headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
+      ...callHeaders(token),
       ...(isJson && { "content-type": "application/json" }),
     },
     body: isJson ? JSON.stringify(body) : (body as FormData | undefined),

@@ -34,7 +34,18 @@ it("writes every job once, by report day and then by ref", async () => {
   expect((await readCsv(owner, JOBS_FILE)).map((row) => row.Ref)).toEqual(IN_ORDER.map(jobRef));
 });
 
-it.each(["gzip", "identity"])(
+it.each([
+  ["zstd, br, gzip", "br"],
+  ["gzip, deflate, br", "br"],
+  ["gzip, deflate", "gzip"],
+])("sends the same file to a caller who accepts %s, in %s", async (accepted, chosen) => {
+  const plain = await owner.send("GET", JOBS_FILE, undefined, { "accept-encoding": "identity" });
+  const packed = await owner.send("GET", JOBS_FILE, undefined, { "accept-encoding": accepted });
+  expect(packed.headers.get("content-encoding")).toBe(chosen);
+  expect(packed.bytes.equals(plain.bytes)).toBe(true);
+});
+
+it.each(["br", "gzip", "identity"])(
   "breaks the download when the database fails part way (%s)",
   async (encoding) => {
     const execute = api.db.execute.bind(api.db);
