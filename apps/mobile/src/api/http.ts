@@ -4,6 +4,8 @@ import type { ErrorBody, Problem } from "@concrete/domain";
 export interface Connection {
   serverUrl: string;
   token: string | null;
+  /** Hears, with each successful answer, how far this device's clock is ahead of the server's. Good to a second or two. */
+  onClockOffset?: (aheadMs: number) => void;
 }
 
 export interface Call {
@@ -42,6 +44,8 @@ export class NetworkError extends Error {
 }
 
 const ANSWER_TIMEOUT_MS = 30_000;
+/** How Android and iOS word their refusal of plain HTTP. */
+const CLEARTEXT_REFUSAL = /CLEARTEXT communication|App Transport Security/;
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null;
@@ -90,29 +94,52 @@ export function headersFor({ token }: Connection, idempotencyKey?: string): Reco
   };
 }
 
-/** Makes the call and reads its answer, both within the time limit. */
+function asCallError(error: unknown): Error {
+  if (error instanceof ApiError) return error;
+  return CLEARTEXT_REFUSAL.test(errorMessage(error))
+    ? new NetworkError(
+        "This phone only connects to secure servers. Ask your manager for the https:// address.",
+      )
+    : new NetworkError();
+}
+
+function send(connection: Connection, call: Call, signal: AbortSignal): Promise<Response> {
+  const hasBody = call.body !== undefined;
+  return fetch(connection.serverUrl + call.path, {
+    method: call.method,
+    headers: {
+      ...headersFor(connection, call.idempotencyKey),
+      ...(call.heldTag && { "If-None-Match": call.heldTag }),
+      ...(hasBody && { "Content-Type": "application/json" }),
+    },
+    body: hasBody ? JSON.stringify(call.body) : undefined,
+    signal,
+  });
+}
+
+/** Makes the call and reads its answer, both within the time limit. `read` throws if the answer is not ours. */
 export async function exchange<T>(
   connection: Connection,
   call: Call,
   read: (response: Response) => Promise<T>,
 ): Promise<T> {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), ANSWER_TIMEOUT_MS);
-  const hasBody = call.body !== undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Aborting is not enough: on iOS, reading a body that was cut or aborted never settles (expo/expo#48124).
+  const deadline = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new NetworkError());
+      abort.abort();
+    }, ANSWER_TIMEOUT_MS);
+  });
   try {
-    const response = await fetch(connection.serverUrl + call.path, {
-      method: call.method,
-      headers: {
-        ...headersFor(connection, call.idempotencyKey),
-        ...(call.heldTag && { "If-None-Match": call.heldTag }),
-        ...(hasBody && { "Content-Type": "application/json" }),
-      },
-      body: hasBody ? JSON.stringify(call.body) : undefined,
-      signal: abort.signal,
-    });
-    return await read(response);
+    const response = await Promise.race([send(connection, call, abort.signal), deadline]);
+    const aheadMs = Date.now() - Date.parse(response.headers.get("Date") ?? "");
+    const answer = await Promise.race([read(response), deadline]);
+    if (!Number.isNaN(aheadMs)) connection.onClockOffset?.(aheadMs);
+    return answer;
   } catch (error) {
-    throw error instanceof ApiError ? error : new NetworkError();
+    throw asCallError(error);
   } finally {
     clearTimeout(timer);
   }
@@ -122,8 +149,8 @@ export async function rawAnswer(response: Response): Promise<RawAnswer> {
   return { status: response.status, text: await response.text() };
 }
 
-export async function request<T>(connection: Connection, call: Call): Promise<T> {
-  return readAnswer(await exchange(connection, call, rawAnswer)) as T;
+export function request<T>(connection: Connection, call: Call): Promise<T> {
+  return exchange(connection, call, async (response) => readAnswer(await rawAnswer(response)) as T);
 }
 
 /** Leaves out empty values and sorts the rest, so that one query is always one cache key. */
