@@ -183,7 +183,7 @@ test("a rained-out day whose answer is lost moves once when it is tried again", 
   await page.route("**/schedule/changes", loseAnswer, { times: 1 });
 
   await button(page, "Move 1 job and tell crew").click();
-  await sees(page, "Could not save");
+  await sees(page, "Not confirmed");
   await button(page, "Move 1 job and tell crew").click();
   await sees(page, "1 job moved.");
   expect(await owner.get(`/jobs/${job.id}`)).toMatchObject(days(15, 18));

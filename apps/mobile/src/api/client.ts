@@ -12,6 +12,7 @@ import {
   requireSuccess,
   withQuery,
 } from "./http";
+import { requireReply } from "./unconfirmed";
 
 export interface ClientHost {
   /** Runs a call with the current sign-in, and reacts to how it ends. */
@@ -30,7 +31,7 @@ function currentHost(): ClientHost {
   return host;
 }
 
-/** A call that changes nothing that screens show. */
+/** A call that changes nothing, or that is repeated until it is answered. */
 export async function ask<T>(call: Call): Promise<T> {
   return currentHost().run((connection) => request<T>(connection, call));
 }
@@ -80,10 +81,10 @@ export async function getBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
   );
 }
 
-/** A write that needs a connection. Screens refresh even if it fails, as only its answer may be lost. */
+/** A change that needs a connection. Screens refresh even if it fails, as only its reply may be lost. */
 export async function write<T>(call: Call): Promise<T> {
   try {
-    return await ask<T>(call);
+    return await requireReply(ask<T>(call));
   } finally {
     host?.afterWrite();
   }

@@ -5,7 +5,7 @@ import {
   type PhotoRequestResult,
 } from "@concrete/domain";
 
-import { ask, get } from "./client";
+import { get, write } from "./client";
 import { withQuery } from "./http";
 
 export type PhotoSize = "thumb" | "full";
@@ -38,6 +38,6 @@ export function photoFilePath(photo: { id: string; jobId: string }, size: PhotoS
   return withQuery(`${jobPath(photo.jobId)}/photos/${photo.id}/file`, { size: size === "thumb" && size });
 }
 
-export function askForPhotos(jobId: string): Promise<PhotoRequestResult> {
-  return ask({ method: "POST", path: `${jobPath(jobId)}/photo-request` });
+export function askForPhotos(jobId: string, idempotencyKey: string): Promise<PhotoRequestResult> {
+  return write({ method: "POST", path: `${jobPath(jobId)}/photo-request`, idempotencyKey });
 }

@@ -32,7 +32,6 @@ export function previewPlan(plan: Plan): Promise<PlanResult> {
   return ask({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true } });
 }
 
-/** Pass the same key on a second try, so that a lost answer cannot move the jobs twice. */
 export function applyPlan(plan: Plan, idempotencyKey: string): Promise<PlanResult> {
   return write({ method: "POST", path: CHANGES_PATH, body: plan, idempotencyKey });
 }

@@ -1,5 +1,6 @@
 export { ActionButton } from "./ActionButton";
 export { AppText } from "./AppText";
+export { AttemptNotice } from "./AttemptNotice";
 export { ButtonRow } from "./ButtonRow";
 export { type Choice, ChoiceSheet } from "./ChoiceSheet";
 export { confirm } from "./confirm";

@@ -1,24 +1,51 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { errorMessage } from "../api/http";
+import { UnconfirmedError } from "../api/unconfirmed";
+import { newId } from "../services/ids";
 
-export interface Attempt {
-  busy: boolean;
+export interface AttemptFailure {
   /** Why the last try failed. */
   failure: string | null;
-  run: (action: () => Promise<unknown>) => Promise<void>;
+  /** A try of this request got no reply, so the server may have carried it out. */
+  unconfirmed: boolean;
 }
 
-/** The state of a one-tap action that needs the server. */
+interface RunOptions {
+  /** What is asked for, if it can differ between tries. */
+  request?: unknown;
+  onFailure?: (outcome: AttemptFailure) => void;
+}
+
+export interface Attempt extends AttemptFailure {
+  busy: boolean;
+  /** The key stays the same while an unconfirmed request is tried again, so that it cannot be done twice. */
+  run: (action: (idempotencyKey: string) => Promise<unknown>, options?: RunOptions) => Promise<void>;
+}
+
+const NO_FAILURE: AttemptFailure = { failure: null, unconfirmed: false };
+
+/** The state of an action that needs the server. */
 export function useAttempt(): Attempt {
-  const [state, setState] = useState<Omit<Attempt, "run">>({ busy: false, failure: null });
-  const run = async (action: () => Promise<unknown>): Promise<void> => {
-    setState({ busy: true, failure: null });
+  const [state, setState] = useState({ busy: false, ...NO_FAILURE });
+  const unanswered = useRef<{ asked: string; key: string } | null>(null);
+
+  const run: Attempt["run"] = async (action, { request = null, onFailure } = {}) => {
+    const asked = JSON.stringify(request);
+    const earlier = unanswered.current?.asked === asked ? unanswered.current : null;
+    const key = earlier?.key ?? newId();
+    setState({ busy: true, ...NO_FAILURE });
     try {
-      await action();
-      setState({ busy: false, failure: null });
+      await action(key);
+      unanswered.current = null;
+      setState({ busy: false, ...NO_FAILURE });
     } catch (error) {
-      setState({ busy: false, failure: errorMessage(error) });
+      // A refusal of this try says nothing about an earlier one.
+      const unconfirmed = earlier !== null || error instanceof UnconfirmedError;
+      if (unconfirmed) unanswered.current = { asked, key };
+      const outcome = { failure: errorMessage(error), unconfirmed };
+      setState({ busy: false, ...outcome });
+      onFailure?.(outcome);
     }
   };
   return { ...state, run };

@@ -65,7 +65,7 @@ function Deliveries({ deliveries, plan }: { deliveries: ShiftedDelivery[]; plan:
                 )
               }
               checked={willMove(delivery)}
-              disabled={!delivery.moves || plan.saving}
+              disabled={!delivery.moves || plan.locked}
               onChange={(moves) => plan.setOrderMoves(delivery.id, moves)}
               style={planStyles.divided}
             />

@@ -2,7 +2,7 @@ import { showCount } from "@concrete/domain";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, AppText, type IconName, Notice, Sheet } from "../../../components";
+import { ActionButton, AppText, AttemptNotice, type IconName, Notice, Sheet } from "../../../components";
 import { PlanEffects } from "./PlanEffects";
 import type { Plan } from "./usePlan";
 
@@ -35,7 +35,6 @@ function Obstacle({ plan }: { plan: Plan }): ReactElement | null {
         lines={["Offline, you can still open a job and edit it."]}
       />
     );
-  if (plan.saveError) return <Notice tone="error" title="Could not save" lines={[plan.saveError]} />;
   return plan.previewError ? <Notice tone="error" title={plan.previewError} /> : null;
 }
 
@@ -43,6 +42,7 @@ function Obstacle({ plan }: { plan: Plan }): ReactElement | null {
 export function PlanSheet({ plan, confirmLabel, prompt, children, ...sheet }: PlanSheetProps): ReactElement {
   const footer = (
     <>
+      <AttemptNotice attempt={plan.lastSave} title="Could not save" />
       <Obstacle plan={plan} />
       <View style={styles.buttons}>
         <ActionButton variant="outline" label="Cancel" onPress={sheet.onClose} />

@@ -76,7 +76,7 @@ export function RainedOutSheet({ day, jobs, onMove, onClose }: RainedOutSheetPro
                 )
               }
               checked={ticked.includes(job)}
-              disabled={plan.saving}
+              disabled={plan.locked}
               onChange={(checked) =>
                 setGoingAhead((ids) => (checked ? ids.filter((id) => id !== job.id) : [...ids, job.id]))
               }

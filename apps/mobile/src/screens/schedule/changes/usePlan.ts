@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 
 import { applyPlan, previewPlan } from "../../../api/schedule";
 import { errorText, toast } from "../../../components";
+import { type AttemptFailure, useAttempt } from "../../../hooks/useAttempt";
 import { useOnline } from "../../../hooks/useConnection";
-import { newId } from "../../../services/ids";
 
 export interface Plan {
   online: boolean;
@@ -18,7 +18,9 @@ export interface Plan {
   /** The preview on screen is of these very changes. */
   ready: boolean;
   saving: boolean;
-  saveError: string | undefined;
+  /** These changes are being saved, or may have been. A variant of them could move the same work twice. */
+  locked: boolean;
+  lastSave: AttemptFailure;
   save: () => Promise<void>;
 }
 
@@ -29,6 +31,15 @@ interface Answer {
   error?: string;
 }
 
+function followUps({ alertedUserIds, deliveries }: PlanResult): string[] {
+  const told = alertedUserIds.length;
+  const moved = deliveries.filter(({ moves }) => moves).length;
+  return [
+    told > 0 && `${showCount(told, "person", "people")} told.`,
+    moved > 0 && `Ring the supplier about ${showCount(moved, "delivery", "deliveries")}.`,
+  ].filter((sentence) => sentence !== false);
+}
+
 /** Previews changes as they are edited, and saves them whole. `describe` words the confirmation. */
 export function usePlan(
   changes: PlanChange[],
@@ -36,13 +47,11 @@ export function usePlan(
   onSaved: () => void,
 ): Plan {
   const online = useOnline();
-  // One key for the life of the sheet: if an answer is lost, no second try can move the jobs again.
-  const [idempotencyKey] = useState(newId);
+  const { busy: saving, run, ...lastSave } = useAttempt();
   const [answer, setAnswer] = useState<Answer>();
   const [attempt, setAttempt] = useState(0);
   const [leftOrderIds, setLeftOrderIds] = useState<string[]>([]);
-  const [saving, setSaving] = useState(false);
-  const [saveError, setSaveError] = useState<string>();
+  const [sent, setSent] = useState<string>();
 
   const asked = JSON.stringify(changes);
   const isEmpty = changes.length === 0;
@@ -63,28 +72,18 @@ export function usePlan(
     };
   }, [asked, attempt, checking]);
 
-  async function save(): Promise<void> {
+  function save(): Promise<void> {
     const listed = new Set(current?.result?.deliveries.map(({ id }) => id));
-    setSaving(true);
-    setSaveError(undefined);
-    try {
-      const result = await applyPlan(
-        { changes, leaveOrderIds: leftOrderIds.filter((id) => listed.has(id)) },
-        idempotencyKey,
-      );
-      const told = result.alertedUserIds.length;
-      const moved = result.deliveries.filter(({ moves }) => moves).length;
-      const sentences = [
-        describe(result),
-        told > 0 && `${showCount(told, "person", "people")} told.`,
-        moved > 0 && `Ring the supplier about ${showCount(moved, "delivery", "deliveries")}.`,
-      ];
-      toast(sentences.filter(Boolean).join(" "));
-      onSaved();
-    } catch (error) {
-      setSaveError(errorText(error));
-      setSaving(false);
-    }
+    const request = { changes, leaveOrderIds: leftOrderIds.filter((id) => listed.has(id)) };
+    setSent(asked);
+    return run(
+      async (idempotencyKey) => {
+        const result = await applyPlan(request, idempotencyKey);
+        toast([describe(result), ...followUps(result)].join(" "));
+        onSaved();
+      },
+      { request },
+    );
   }
 
   return {
@@ -98,7 +97,8 @@ export function usePlan(
       setLeftOrderIds((ids) => (moves ? ids.filter((id) => id !== orderId) : [...ids, orderId])),
     ready: online && current?.result !== undefined,
     saving,
-    saveError,
+    locked: saving || (lastSave.unconfirmed && sent === asked),
+    lastSave,
     save,
   };
 }
