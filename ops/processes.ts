@@ -5,7 +5,8 @@ import { onTestFinished } from "vitest";
 
 import { makeScratchStores } from "../apps/api/test/support/scratch-stores.js";
 
-const CLI = join(import.meta.dirname, "../apps/api/dist/cli.js");
+/** TEST_CLI runs these tests against another build. */
+const CLI = process.env.TEST_CLI ?? join(import.meta.dirname, "../apps/api/dist/cli.js");
 
 function launch(env, args, cli = CLI) {
   const child = spawn(process.execPath, [cli, ...args], {
@@ -27,11 +28,12 @@ export function command(env, ...args) {
 
 /** Runs `serve` as a process of its own, until the test ends. */
 export function serve(env, cli?) {
-  const { child, ended, stop, output } = launch(env, ["serve"], cli);
-  return new Promise<{ url: string; stop: typeof stop }>((resolve, reject) => {
+  const server = launch(env, ["serve"], cli);
+  const { child, ended, output } = server;
+  return new Promise<{ url: string } & typeof server>((resolve, reject) => {
     child.stdout.on("data", () => {
       const url = /(http:\S+)\/app\//.exec(output())?.[1];
-      if (url) resolve({ url, stop });
+      if (url) resolve({ url, ...server });
     });
     void ended.then((end) => reject(new Error(end.output)));
   });

@@ -25,8 +25,9 @@ it("refuses a second opening, and the first goes on working", async () => {
   await first.close();
 });
 
-it("takes over the lock of a server that was killed", async () => {
+it("takes over the lock of a 0.1.0 server that was killed", async () => {
   const longAgo = new Date(Date.now() - 60_000);
+  rmSync(`${folder}.lock`);
   mkdirSync(`${folder}.lock`);
   utimesSync(`${folder}.lock`, longAgo, longAgo);
   const opened = await openDatabase({ folder });
