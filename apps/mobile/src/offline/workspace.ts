@@ -10,6 +10,7 @@ import { newId } from "../services/ids";
 import { uploadFile } from "../services/upload";
 import { openDeviceStore } from "../storage/device-store";
 import { removeKeptFile } from "../storage/files";
+import { dropOutdatedAnswers } from "./cache-versions";
 import { ENTITY_NAMES } from "./describe";
 import { createOutbox } from "./outbox";
 import type { OutboxItem } from "./outbox-item";
@@ -42,7 +43,7 @@ export async function openWorkspace(
   onUnauthorised: () => void,
 ): Promise<Workspace> {
   const device = await openDeviceStore();
-  const owner = `${userId} ${connection.serverUrl}`;
+  const owner = userId;
   const outbox = createOutbox({ storage: device.outboxOf(owner), removeFile: removeKeptFile, newId });
   const cache: ReadCache = createReadCache({
     storage: device.cacheOf(owner),
@@ -69,6 +70,7 @@ export async function openWorkspace(
     onUnauthorised,
     onFault: reportCrash,
   });
-  await Promise.all([outbox.load(), cache.load().catch(() => cache.clear())]);
+  const cacheLoaded = dropOutdatedAnswers(device, owner).then(() => cache.load());
+  await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);
   return { owner, connection, cache, outbox, sender };
 }

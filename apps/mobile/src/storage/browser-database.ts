@@ -14,6 +14,27 @@ interface Schema extends DBSchema {
 /** A write made with this resolves only once the browser has flushed it to disk. */
 export const FLUSHED = { durability: "strict" } as const;
 
+/** Release 0.1.0 put the server's address after the user's id. */
+const ADDRESS = / http.*/;
+
+/** It runs at every start, because a tab of that release may still have been open during the last one. */
+async function dropAddresses(db: IDBPDatabase<Schema>): Promise<IDBPDatabase<Schema>> {
+  const transaction = db.transaction(["unsent", "answers"], "readwrite");
+  for (let row = await transaction.objectStore("unsent").openCursor(); row; row = await row.continue()) {
+    const { owner, item } = row.value;
+    if (ADDRESS.test(owner)) await row.update({ owner: owner.replace(ADDRESS, ""), item });
+  }
+  const answers = transaction.objectStore("answers");
+  for (const key of await answers.getAllKeys()) {
+    const answer = ADDRESS.test(key[0]) && (await answers.get(key));
+    if (!answer) continue;
+    await answers.put({ ...answer, owner: answer.owner.replace(ADDRESS, "") });
+    await answers.delete(key);
+  }
+  await transaction.done;
+  return db;
+}
+
 let opening: Promise<IDBPDatabase<Schema>> | undefined;
 
 export function browserDatabase(): Promise<IDBPDatabase<Schema>> {
@@ -26,6 +47,6 @@ export function browserDatabase(): Promise<IDBPDatabase<Schema>> {
       unsent.createIndex("owner", "owner");
       unsent.createIndex("id", "item.id", { unique: true });
     },
-  });
+  }).then(dropAddresses);
   return opening;
 }

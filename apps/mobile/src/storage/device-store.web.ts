@@ -8,6 +8,7 @@ export async function openDeviceStore(): Promise<DeviceStore> {
     async writeSetting(name, value) {
       await db.put("settings", value, name);
     },
+    allUnsent: () => db.getAll("unsent"),
     outboxOf: (owner) => ({
       list: async () => (await db.getAllFromIndex("unsent", "owner", owner)).map(({ item }) => item),
       async append(item) {

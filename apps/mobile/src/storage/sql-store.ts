@@ -30,8 +30,17 @@ const SCHEMA = `
   );
 `;
 
+/** Release 0.1.0 put the server's address after the user's id. */
+function dropAddress(table: string, column: string): string {
+  const addressAt = `instr(${column}, ' http')`;
+  return `UPDATE OR REPLACE ${table} SET ${column} = substr(${column}, 1, ${addressAt} - 1) WHERE ${addressAt} > 0;`;
+}
+
+const UPGRADE =
+  dropAddress("unsent", "owner") + dropAddress("answers", "owner") + dropAddress("settings", "name");
+
 export async function createSqlStore(db: SqlDatabase): Promise<DeviceStore> {
-  await db.execAsync(SCHEMA);
+  await db.execAsync(SCHEMA + UPGRADE);
 
   async function run(sql: string, ...params: string[]): Promise<void> {
     await db.runAsync(sql, params);
@@ -47,6 +56,11 @@ export async function createSqlStore(db: SqlDatabase): Promise<DeviceStore> {
       (await values<T>("SELECT json FROM settings WHERE name = ?", name))[0] ?? null,
     writeSetting: (name, value) =>
       run("REPLACE INTO settings (name, json) VALUES (?, ?)", name, JSON.stringify(value)),
+    async allUnsent() {
+      const sql = "SELECT owner, json FROM unsent ORDER BY position";
+      const rows = await db.getAllAsync<{ owner: string; json: string }>(sql, []);
+      return rows.map(({ owner, json }) => ({ owner, item: JSON.parse(json) as OutboxItem }));
+    },
     outboxOf: (owner) => ({
       list: () => values<OutboxItem>("SELECT json FROM unsent WHERE owner = ? ORDER BY position", owner),
       append: (item) =>
