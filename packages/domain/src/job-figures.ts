@@ -79,7 +79,7 @@ export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly">
 }
 
 /** Raise it whenever `jobFigures` gives other answers, and the server recomputes what it has stored. */
-export const FIGURES_VERSION = 2;
+export const FIGURES_VERSION = 3;
 
 export function jobFigures(job: JobFacts, zone: string): JobFigures {
   const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);

@@ -41,9 +41,11 @@ export interface JobConcrete {
   spoilLitres: number;
   bookedLitres: number;
   toOrderLitres: number;
-  /** Booked less measured on a job that has both, never below 0. */
+  /** Booked less need on a job that has measured concrete, never below 0. */
   overrunLitres: number;
+  /** It has no measurement, or has concrete booked and none measured. */
   unmeasured: boolean;
+  /** It is measured, all as excavation, and has no concrete booked. */
   excavationOnly: boolean;
 }
 
@@ -53,19 +55,33 @@ export function jobConcrete(
 ): JobConcrete {
   const total = (parts: Dimensions[]): number => parts.reduce((sum, part) => sum + volumeLitres(part), 0);
   const concrete = measurements.filter((part) => part.shape !== "excavation");
-  const measuredLitres = total(concrete);
   const needLitres = orderLitres(concrete);
   const bookedLitres = orders
     .filter((order) => order.isConcrete && order.unit === "m3" && order.status !== "cancelled")
     .reduce((sum, order) => sum + m3ToLitres(order.quantity), 0);
+  const hasConcrete = concrete.length > 0;
+  const excavationOnly = measurements.length > 0 && !hasConcrete && bookedLitres === 0;
   return {
-    measuredLitres,
+    measuredLitres: total(concrete),
     needLitres,
     spoilLitres: total(measurements.filter((part) => part.shape === "excavation")),
     bookedLitres,
     toOrderLitres: Math.ceil(Math.max(0, needLitres - bookedLitres) / STEP_LITRES) * STEP_LITRES,
-    overrunLitres: measuredLitres > 0 ? Math.max(0, bookedLitres - measuredLitres) : 0,
-    unmeasured: measurements.length === 0,
-    excavationOnly: measurements.length > 0 && concrete.length === 0,
+    overrunLitres: hasConcrete ? Math.max(0, bookedLitres - needLitres) : 0,
+    unmeasured: !hasConcrete && !excavationOnly,
+    excavationOnly,
   };
+}
+
+/** An unmeasured job may still have its dig measured, and then its spoil is known. */
+export function hasNoMeasurement(unmeasured: boolean, spoil: number): boolean {
+  return unmeasured && spoil === 0;
+}
+
+/** The overrun as a percentage of the need, to the nearest whole one. */
+export function overrunPct({
+  overrunLitres,
+  needLitres,
+}: Pick<JobConcrete, "overrunLitres" | "needLitres">): number {
+  return overrunLitres > 0 ? Math.round((overrunLitres * 100) / needLitres) : 0;
 }

@@ -90,7 +90,7 @@ describe("a job's concrete", () => {
 
   it("has an overrun only when it is both measured and booked", () => {
     expect(jobConcrete([part("slab", 10, 3, 0.1, 10)], [order(4)])).toMatchObject({
-      overrunLitres: 1000,
+      overrunLitres: 600,
       toOrderLitres: 0,
     });
     expect(jobConcrete([], [order(4)])).toMatchObject({ overrunLitres: 0, unmeasured: true });

@@ -86,11 +86,10 @@ export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promi
   const rows = await tx.select(FACTS).from(jobs).leftJoin(signOffs, eq(signOffs.jobId, jobs.id)).where(which);
   const stale = rows.flatMap((facts) => {
     const { job, signedBy, signedAt, orders } = facts;
-    const { client, startAt, endAt, createdAt } = job;
     const photoStages = facts.photos.map((photo) => photo.stage);
     const waiting = facts.tasks.filter((task) => !task.done).map((task) => task.assigneeId);
     const figures = jobFigures(
-      { client, startAt, endAt, createdAt, signedAt, measurements: facts.measurements, orders, photoStages },
+      { signedAt, measurements: facts.measurements, orders, photoStages, ...job },
       zone,
     );
     const openTaskAssigneeIds = [...new Set(waiting)].sort();
