@@ -18,6 +18,7 @@ export const LIMITS = {
   lastDay: "2100-12-31",
   pageSize: 200,
   suggestions: 500,
+  lateEvidenceDays: 30,
   inviteDays: 7,
 } as const;
 

@@ -147,7 +147,14 @@ export interface MeasurementFields extends Dimensions {
   label: string;
 }
 
-export interface Measurement extends JobItem, MeasurementFields {
+interface Evidence {
+  /** It was saved in time, but arrived after the job was closed or its author had left the crew. */
+  late: boolean;
+}
+
+export interface Measurement extends JobItem, MeasurementFields, Evidence {
+  /** It arrived after the job was closed, so it is in none of the job's figures. */
+  uncounted: boolean;
   volumeM3: number;
   orderM3: number;
 }
@@ -158,7 +165,7 @@ export interface PhotoFields extends Place {
   takenAt: Instant;
 }
 
-export interface Photo extends JobItem, PhotoFields {
+export interface Photo extends JobItem, PhotoFields, Evidence {
   storagePath: string;
   uploadState: UploadState;
   receivedAt: Instant;

@@ -50,9 +50,10 @@ export interface JobConcrete {
 }
 
 export function jobConcrete(
-  measurements: readonly Dimensions[],
+  recorded: readonly (Dimensions & { uncounted?: boolean })[],
   orders: readonly OrderAmount[],
 ): JobConcrete {
+  const measurements = recorded.filter((part) => !part.uncounted);
   const total = (parts: Dimensions[]): number => parts.reduce((sum, part) => sum + volumeLitres(part), 0);
   const concrete = measurements.filter((part) => part.shape !== "excavation");
   const needLitres = orderLitres(concrete);

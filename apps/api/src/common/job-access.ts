@@ -5,12 +5,18 @@ import { and, arrayContains, eq, inArray, ne, type SQL, sql } from "drizzle-orm"
 import type { Caller } from "./caller.js";
 import { refuse } from "./errors.js";
 
-/** Managers see their company's jobs. Anyone else sees only those that they are on, and no drafts. */
-export function visibleTo(caller: Caller): SQL {
+/** The company's jobs, whoever is on them. Drafts are for managers only. */
+export function companyJobsFor(caller: Caller): SQL {
   const inCompany = eq(jobs.companyId, caller.companyId);
   if (caller.role === "manager") return inCompany;
   const leftDraft = and(ne(jobs.status, "draft"), eq(jobs.cancelledAsDraft, false));
-  return sql`(${inCompany} and ${leftDraft} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
+  return sql`(${inCompany} and ${leftDraft})`;
+}
+
+/** Managers see their company's jobs. Anyone else sees only those that they are on, and no drafts. */
+export function visibleTo(caller: Caller): SQL {
+  if (caller.role === "manager") return companyJobsFor(caller);
+  return sql`(${companyJobsFor(caller)} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
 }
 
 /** One answer for a missing job and a hidden one, so that ids give nothing away. */
@@ -18,12 +24,16 @@ export function refuseUnseenJob(): never {
   return refuse(404, "That job was not found, or you are not on its crew.");
 }
 
-export async function findVisibleJob(db: Queryable, caller: Caller, id: string): Promise<JobRow> {
+export async function findJob(db: Queryable, among: SQL, id: string): Promise<JobRow> {
   const [job] = await db
     .select()
     .from(jobs)
-    .where(and(eq(jobs.id, id), visibleTo(caller)));
+    .where(and(eq(jobs.id, id), among));
   return job ?? refuseUnseenJob();
+}
+
+export function findVisibleJob(db: Queryable, caller: Caller, id: string): Promise<JobRow> {
+  return findJob(db, visibleTo(caller), id);
 }
 
 export function requireEditable(job: JobRow): void {

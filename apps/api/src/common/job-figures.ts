@@ -16,6 +16,7 @@ import {
   type Instant,
   jobDays,
   jobFigures,
+  type Measurement,
   type OrderAmount,
   type PhotoFields,
   type TaskFields,
@@ -44,13 +45,14 @@ const FACTS = {
   job: jobs,
   signedAt: signOffs.signedAt,
   signedBy: signOffs.signedBy,
-  measurements: childrenOf<Dimensions>(measurements, [
+  measurements: childrenOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
     "shape",
     "lengthM",
     "widthM",
     "depthM",
     "wastePct",
     "bulking",
+    "uncounted",
   ]),
   orders: childrenOf<OrderAmount>(materialOrders, ["isConcrete", "unit", "status", "quantity"]),
   photos: childrenOf<Pick<PhotoFields, "stage">>(photos, ["stage"]),

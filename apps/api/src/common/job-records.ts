@@ -80,14 +80,15 @@ export function toTaskRecord(row: TaskRow): Task {
 }
 
 export function toMeasurementRecord(row: MeasurementRow): Measurement {
-  const { label, shape, lengthM, widthM, depthM, wastePct, bulking } = row;
-  return { ...stampsOf(row), label, shape, lengthM, widthM, depthM, wastePct, bulking, ...measure(row) };
+  const { label, shape, lengthM, widthM, depthM, wastePct, bulking, late, uncounted } = row;
+  const size = { shape, lengthM, widthM, depthM, wastePct, bulking };
+  return { ...stampsOf(row), label, ...size, late, uncounted, ...measure(row) };
 }
 
 export function toPhotoRecord(row: PhotoRow): Photo {
-  const { stage, caption, lat, lng, storagePath } = row;
+  const { stage, caption, lat, lng, storagePath, late } = row;
   const times = { takenAt: toInstant(row.takenAt), receivedAt: toInstant(row.createdAt) };
-  return { ...stampsOf(row), stage, caption, lat, lng, storagePath, uploadState: "done", ...times };
+  return { ...stampsOf(row), stage, caption, lat, lng, storagePath, late, uploadState: "done", ...times };
 }
 
 export function toOrderRecord(row: OrderRow): MaterialOrder {

@@ -1,13 +1,15 @@
 import { companies, type JobRow, jobs, type Tx } from "@concrete/database";
+import type { Instant } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { DatabaseService } from "../infra/database/database.service.js";
 import type { Caller } from "./caller.js";
 import { Clock } from "./clock.js";
-import { refuseUnseenJob, requireEditable, visibleTo } from "./job-access.js";
+import { companyJobsFor, refuseUnseenJob, requireEditable, visibleTo } from "./job-access.js";
 import { type FigureSettings, refreshJobFigures } from "./job-figures.js";
 import { claimKey, keepAnswer } from "./job-repeats.js";
 import type { Writer } from "./job-writer.js";
+import { admitEvidence, alertLateEvidence, type EvidenceKind, recordDepartures } from "./late-evidence.js";
 
 /** What a change works with, inside its transaction. */
 export interface JobWrite {
@@ -16,6 +18,13 @@ export interface JobWrite {
   /** As they stand under the lock, which may be newer than `caller.company`. */
   company: FigureSettings;
   now: Date;
+}
+
+interface WriteTarget {
+  jobIds: readonly string[];
+  dryRun?: boolean;
+  /** The jobs that the caller may reach; by default, those that they see. */
+  among?: SQL;
 }
 
 class DryRunEnd<T> extends Error {
@@ -35,12 +44,12 @@ async function holdSettings(tx: Tx, caller: Caller): Promise<FigureSettings> {
 }
 
 /** In id order, so that two writes to overlapping sets of jobs cannot deadlock. */
-async function lockJobs(tx: Tx, caller: Caller, ids: string[]): Promise<JobRow[]> {
+async function lockJobs(tx: Tx, among: SQL, ids: string[]): Promise<JobRow[]> {
   if (ids.length === 0) return [];
   const rows = await tx
     .select()
     .from(jobs)
-    .where(and(inArray(jobs.id, ids), visibleTo(caller)))
+    .where(and(inArray(jobs.id, ids), among))
     .orderBy(jobs.id)
     .for("no key update");
   return rows.length === ids.length ? rows : refuseUnseenJob();
@@ -61,7 +70,7 @@ export class JobWrites {
   /** Several jobs, all or nothing. A dry run answers the same and keeps nothing, not even its key. */
   async toJobs<T>(
     writer: Writer,
-    { jobIds, dryRun = false }: { jobIds: readonly string[]; dryRun?: boolean },
+    { jobIds, dryRun = false, among = visibleTo(writer.caller) }: WriteTarget,
     change: (write: JobWrite, locked: JobRow[]) => Promise<T>,
   ): Promise<T> {
     const { caller } = writer;
@@ -71,9 +80,11 @@ export class JobWrites {
         const first = dryRun ? null : await claimKey<T>(tx, writer, this.clock.now());
         if (first) return first.value;
         const company = await holdSettings(tx, caller);
-        const locked = await lockJobs(tx, caller, ids);
-        const answer = await change({ tx, caller, company, now: this.clock.now() }, locked);
+        const locked = await lockJobs(tx, among, ids);
+        const write = { tx, caller, company, now: this.clock.now() };
+        const answer = await change(write, locked);
         if (dryRun) throw new DryRunEnd(answer);
+        await recordDepartures(write, locked);
         if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
         await keepAnswer(tx, writer, answer);
         return answer;
@@ -89,6 +100,21 @@ export class JobWrites {
     return this.toJobs(writer, { jobIds: [jobId] }, (write, [job]) =>
       change(write, job ?? refuseUnseenJob()),
     );
+  }
+
+  /** A new photo or measurement. One that was saved in time is taken even after a sign-off or a change of crew. */
+  addEvidence<T>(
+    writer: Writer,
+    jobId: string,
+    { what, savedAt }: { what: EvidenceKind; savedAt: Instant | undefined },
+    add: (write: JobWrite, job: JobRow, late: boolean) => Promise<T>,
+  ): Promise<T> {
+    const target = { jobIds: [jobId], among: companyJobsFor(writer.caller) };
+    return this.toJobs(writer, target, async (write, [job = refuseUnseenJob()]) => {
+      const late = await admitEvidence(write.tx, write.caller, job, { savedAt, now: write.now });
+      if (late) await alertLateEvidence(write, job, what);
+      return add(write, job, late);
+    });
   }
 
   /** One job that is neither completed nor cancelled. */

@@ -23,6 +23,8 @@ const jobItem = () => ({
   ...editHistory(),
 });
 
+const late = () => boolean("late").notNull().default(false);
+
 export const tasks = pgTable(
   "tasks",
   {
@@ -48,6 +50,8 @@ export const measurements = pgTable(
     depthM: doublePrecision("depth_m").notNull(),
     wastePct: doublePrecision("waste_pct").notNull(),
     bulking: doublePrecision("bulking"),
+    late: late(),
+    uncounted: boolean("uncounted").notNull().default(false),
   },
   (table) => [index("measurements_by_job").on(table.jobId)],
 );
@@ -60,6 +64,7 @@ export const photos = pgTable(
     caption: text("caption"),
     storagePath: text("storage_path").notNull(),
     takenAt: instant("taken_at").notNull(),
+    late: late(),
     ...place(),
   },
   (table) => [index("photos_by_job").on(table.jobId)],

@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
@@ -51,6 +52,11 @@ export const jobs = pgTable(
     priceCents: wholeNumber("price_cents").notNull(),
     notes: text("notes").notNull(),
     assigneeIds: uuid("assignee_ids").array().notNull(),
+    /** When each former member last left its crew (ISO 8601, by user id). */
+    leftCrewAt: jsonb("left_crew_at")
+      .$type<Partial<Record<string, string>>>()
+      .notNull()
+      .default(sql`'{}'::jsonb`),
     createdBy: userLink("created_by"),
     ...editHistory(),
 

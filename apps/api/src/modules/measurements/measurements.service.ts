@@ -1,6 +1,7 @@
 import { measurements } from "@concrete/database";
 import {
   DEFAULT_BULKING,
+  isClosed,
   type Measurement,
   measurementProblems,
   type Patched,
@@ -23,13 +24,24 @@ function impliedBulking(shape: Shape, current: number | null): number | null {
 export class MeasurementsService {
   constructor(private readonly writes: JobWrites) {}
 
-  create(writer: Writer, jobId: string, dto: NewMeasurementDto): Promise<Measurement> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
-      const bulking = dto.bulking ?? impliedBulking(dto.shape, null);
-      const fields = { wastePct: write.caller.defaultWastePct, ...dto, bulking };
-      requireValid(measurementProblems(fields));
-      return toMeasurementRecord(await addItem(write, measurements, jobId, fields));
-    });
+  create(writer: Writer, jobId: string, { savedAt, ...dto }: NewMeasurementDto): Promise<Measurement> {
+    return this.writes.addEvidence(
+      writer,
+      jobId,
+      { what: "measurement", savedAt },
+      async (write, job, late) => {
+        const bulking = dto.bulking ?? impliedBulking(dto.shape, null);
+        const fields = {
+          wastePct: write.caller.defaultWastePct,
+          ...dto,
+          bulking,
+          late,
+          uncounted: isClosed(job.status),
+        };
+        requireValid(measurementProblems(fields));
+        return toMeasurementRecord(await addItem(write, measurements, jobId, fields));
+      },
+    );
   }
 
   update(

@@ -2,6 +2,7 @@ import { photos } from "@concrete/database";
 import {
   bitsToStages,
   companyStageBits,
+  type Instant,
   type Patched,
   type Photo,
   photoProblems,
@@ -9,8 +10,9 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import type { Caller } from "../../common/caller.js";
+import { Clock } from "../../common/clock.js";
 import { Refusal, refuse, requireValid } from "../../common/errors.js";
-import { findVisibleJob, requireEditable } from "../../common/job-access.js";
+import { companyJobsFor, findJob, findVisibleJob } from "../../common/job-access.js";
 import { alertPeople, jobTitle } from "../../common/job-alerts.js";
 import { toPhotoRecord } from "../../common/job-records.js";
 import { findFirstAnswer } from "../../common/job-repeats.js";
@@ -18,11 +20,16 @@ import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from ".
 import { deviceTime } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
 import { JobWrites } from "../../common/job-writes.js";
+import { admitEvidence } from "../../common/late-evidence.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
 import { PhotoFiles } from "./photo-files.js";
 import type { PhotoUpload } from "./photo-upload.js";
 import { preparePicture } from "./picture.js";
+
+function savedTime({ savedAt, takenAt }: NewPhotoDto): Instant {
+  return savedAt ?? takenAt;
+}
 
 @Injectable()
 export class PhotosService {
@@ -30,6 +37,7 @@ export class PhotosService {
     private readonly database: DatabaseService,
     private readonly writes: JobWrites,
     private readonly files: PhotoFiles,
+    private readonly clock: Clock,
   ) {}
 
   /** The files are whole in the store before the row commits, and no transaction waits for them. */
@@ -38,7 +46,8 @@ export class PhotosService {
     // These two only spare the image work. The write decides again, under its lock.
     const first = await findFirstAnswer<Photo>(db, writer);
     if (first) return first.value;
-    requireEditable(await findVisibleJob(db, writer.caller, jobId));
+    const job = await findJob(db, companyJobsFor(writer.caller), jobId);
+    await admitEvidence(db, writer.caller, job, { savedAt: savedTime(fields), now: this.clock.now() });
     requireValid(photoProblems(fields));
 
     const storagePath = await this.files.keep(writer.caller.companyId, await preparePicture(bytes));
@@ -103,10 +112,13 @@ export class PhotosService {
   }
 
   private record(writer: Writer, jobId: string, fields: NewPhotoDto, storagePath: string): Promise<Photo> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
+    const evidence = { what: "photo", savedAt: savedTime(fields) } as const;
+    return this.writes.addEvidence(writer, jobId, evidence, async (write, _, late) => {
       const takenAt = deviceTime(fields.takenAt, write.now);
       const caption = fields.caption || null;
-      return toPhotoRecord(await addItem(write, photos, jobId, { ...fields, takenAt, caption, storagePath }));
+      return toPhotoRecord(
+        await addItem(write, photos, jobId, { ...fields, takenAt, caption, storagePath, late }),
+      );
     });
   }
 }

@@ -1,7 +1,8 @@
-import { type Shape, SHAPES } from "@concrete/domain";
+import { type Instant, type Shape, SHAPES } from "@concrete/domain";
 import {
   ChoiceField,
   IdField,
+  InstantField,
   NumberField,
   OPTIONAL,
   OPTIONAL_OR_NULL,
@@ -18,6 +19,7 @@ export class NewMeasurementDto {
   @NumberField() depthM!: number;
   @NumberField(OPTIONAL) wastePct?: number;
   @NumberField(OPTIONAL_OR_NULL) bulking?: number | null;
+  @InstantField(OPTIONAL) savedAt?: Instant;
 }
 
 class MeasurementChangesDto {

@@ -18,6 +18,7 @@ export class NewPhotoDto {
   @IdField(OPTIONAL) id?: string;
   @ChoiceField(PHOTO_STAGES) stage!: PhotoStage;
   @InstantField() takenAt!: Instant;
+  @InstantField(OPTIONAL) savedAt?: Instant;
   @TextField(OPTIONAL) caption?: string;
   @NumberTextField(OPTIONAL) lat?: number;
   @NumberTextField(OPTIONAL) lng?: number;
