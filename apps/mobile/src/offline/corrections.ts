@@ -1,10 +1,11 @@
-/** The server never had a new record that it refused, so an edit to that record has to go into its create. */
+/** How a newer save mends or replaces one that the server refused. */
 import { type Change, recordId } from "../api/changes";
 import type { Outbox } from "./outbox";
 import type { OutboxItem } from "./outbox-item";
 
 type Update = Extract<Change, { op: "update" }>;
 
+/** The server never had a new record that it refused, so an edit to that record has to go into its create. */
 export function refusedCreate(outbox: Outbox, id: string): OutboxItem | undefined {
   return outbox.store
     .getState()
@@ -41,4 +42,31 @@ export async function correctCreate(outbox: Outbox, refused: OutboxItem, edit: U
   for (const { id } of waiting) await outbox.settle(id);
   await outbox.amend(refused.id, { attempts: 0, flag: null });
   return before;
+}
+
+/** What a refused change still asks for after a newer one, or null if the newer one replaces all of it. */
+function remainderOf(refused: Change, newer: Change): Change | null {
+  if (refused.jobId !== newer.jobId || refused.entity !== newer.entity) return refused;
+  if (refused.entity === "signOff") return null;
+  if (refused.op === "create" || recordId(refused) !== recordId(newer)) return refused;
+  if (refused.op === "delete" || newer.op === "delete") return null;
+  if (refused.op === "command")
+    return newer.op === "command" && newer.command === refused.command ? null : refused;
+  if (newer.op !== "update") return refused;
+  const left = Object.entries(refused.changes).filter(([field]) => !(field in newer.changes));
+  if (left.length === Object.keys(refused.changes).length) return refused;
+  return left.length === 0 ? null : ({ ...refused, changes: Object.fromEntries(left) } as Change);
+}
+
+/** Takes out of each refused item whatever a later one sets again, so that a correction never waits behind it. */
+export async function dropReplaced(outbox: Outbox): Promise<void> {
+  const { items } = outbox.store.getState();
+  for (const [index, { id, change, flag }] of items.entries()) {
+    if (flag?.kind !== "refused") continue;
+    const left = items
+      .slice(index + 1)
+      .reduce<Change | null>((rest, newer) => rest && remainderOf(rest, newer.change), change);
+    if (!left) await outbox.settle(id);
+    else if (left !== change) await outbox.amend(id, { change: left });
+  }
 }

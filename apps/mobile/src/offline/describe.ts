@@ -1,6 +1,7 @@
 import { capitalise } from "@concrete/domain";
 
 import type { Change } from "../api/changes";
+import type { OutboxItem } from "./outbox-item";
 
 export const ENTITY_NAMES: Record<Change["entity"], string> = {
   job: "job",
@@ -42,4 +43,10 @@ export function describeChange(change: Change): string {
     case "command":
       return `${capitalise(change.command)} job`;
   }
+}
+
+/** Names the flagged item that another waits for. */
+export function describeHolder({ change, flag }: OutboxItem): string {
+  const fate = flag?.kind === "refused" ? "was refused" : "could not be sent";
+  return `Held back by “${describeChange(change)}”, which ${fate}.`;
 }

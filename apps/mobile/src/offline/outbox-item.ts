@@ -60,12 +60,20 @@ function dependsOn(later: Change, { change: earlier, flag }: OutboxItem): boolea
   return isSameRecord && later.op === "update" && sharesField(later.changes, earlier.changes);
 }
 
+/** For each item that has to wait, the flagged one that holds it back, directly or through others. */
+export function holdersOf(items: readonly OutboxItem[]): Map<OutboxItem, OutboxItem> {
+  const holders = new Map<OutboxItem, OutboxItem>();
+  const stuck: OutboxItem[] = [];
+  for (const item of items) {
+    const awaited = item.flag ? undefined : stuck.find((earlier) => dependsOn(item.change, earlier));
+    if (awaited) holders.set(item, holders.get(awaited) ?? awaited);
+    if (awaited || item.flag) stuck.push(item);
+  }
+  return holders;
+}
+
 /** The items that can go, in order: those that are not flagged and do not wait on one that is. */
 export function sendableItems(items: readonly OutboxItem[]): OutboxItem[] {
-  const stuck: OutboxItem[] = [];
-  return items.filter((item) => {
-    const isStuck = item.flag !== null || stuck.some((earlier) => dependsOn(item.change, earlier));
-    if (isStuck) stuck.push(item);
-    return !isStuck;
-  });
+  const holders = holdersOf(items);
+  return items.filter((item) => !item.flag && !holders.has(item));
 }

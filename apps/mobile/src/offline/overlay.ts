@@ -15,7 +15,8 @@ import {
 } from "@concrete/domain";
 
 import { type JobChange, PART_LISTS, type PartChange } from "../api/changes";
-import type { OutboxItem } from "./outbox-item";
+import { describeHolder } from "./describe";
+import { holdersOf, type OutboxItem } from "./outbox-item";
 
 export interface SyncMark {
   /** Absent when the server has everything about this record. */
@@ -50,6 +51,17 @@ function marked<T extends SyncMark>(record: T, { flag }: OutboxItem): T {
 /** A refused new record stays on show, but a refused edit must not pass for the truth. */
 function takesEffect({ change, flag }: OutboxItem): boolean {
   return flag?.kind !== "refused" || (change.op === "create" && change.entity !== "signOff");
+}
+
+/** An item that is held back shows like the one that holds it, but a job never looks signed off meanwhile. */
+function withHeldFlagged(items: readonly OutboxItem[]): OutboxItem[] {
+  const holders = holdersOf(items);
+  return items.map((item) => {
+    const holder = holders.get(item);
+    if (!holder?.flag) return item;
+    const kind = item.change.entity === "signOff" ? "refused" : holder.flag.kind;
+    return { ...item, flag: { kind, message: describeHolder(holder), problems: [] } };
+  });
 }
 
 function stamps(
@@ -104,7 +116,7 @@ function overlayJob(job: ShownJob | undefined, item: OutboxItem, userId: string)
 
 export function overlayJobs(jobs: readonly Job[], items: readonly OutboxItem[], userId: string): ShownJob[] {
   const byId = new Map<string, ShownJob>(jobs.map((job) => [job.id, job]));
-  for (const item of items) {
+  for (const item of withHeldFlagged(items)) {
     const { jobId } = item.change;
     const job = overlayJob(byId.get(jobId), item, userId);
     if (job) byId.set(jobId, job);
@@ -163,7 +175,7 @@ export function overlaySheet(
   userId: string,
 ): ShownSheet | undefined {
   let sheet: ShownSheet | undefined = served;
-  for (const item of items) {
+  for (const item of withHeldFlagged(items)) {
     const job = overlayJob(sheet, item, userId);
     sheet = job && overlayContents(emptySheet(job), item, userId);
   }

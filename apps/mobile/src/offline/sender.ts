@@ -1,6 +1,7 @@
 /** Sends one Outbox in order, one item at a time. It knows nothing of React or the device. */
 import type { Courier, Receipt } from "../api/changes";
 import { ApiError, errorMessage, hasStatus } from "../api/http";
+import { dropReplaced } from "./corrections";
 import type { Outbox, Verdict } from "./outbox";
 import { type Flag, type OutboxItem, sendableItems } from "./outbox-item";
 
@@ -35,8 +36,11 @@ function doublingDelay(attempts: number): number {
   return 1000 * 2 ** attempts;
 }
 
+/** A timeout or "too many requests" says nothing against the item. */
+const TRY_LATER = [408, 429];
+
 function flagFor(error: unknown, attempts: number): Flag | null {
-  if (error instanceof ApiError && error.status < 500) {
+  if (error instanceof ApiError && error.status < 500 && !hasStatus(error, ...TRY_LATER)) {
     return { kind: "refused", status: error.status, message: error.message, problems: error.problems };
   }
   return attempts > MAX_RETRIES ? { kind: "unsent", message: errorMessage(error), problems: [] } : null;
@@ -72,6 +76,7 @@ export function createSender(parts: SenderParts): Sender {
     const flag = flagFor(error, attempts);
     await outbox.amend(item.id, { attempts, flag });
     if (flag?.kind === "refused") {
+      await dropReplaced(outbox);
       listeners.get(item.id)?.({ outcome: "refused", flag });
       wasAnswered = true;
     } else if (!flag && !stopped) {
@@ -109,6 +114,7 @@ export function createSender(parts: SenderParts): Sender {
       do {
         askedAgain = false;
         await outbox.load();
+        await dropReplaced(outbox);
         for (let item = nextItem(); item; item = nextItem()) await attempt(item);
       } while (askedAgain);
     } catch (error) {

@@ -1,5 +1,5 @@
 /** Who is signed in, and on which server. */
-import { type CompanySettings, showCount, type SignedIn } from "@concrete/domain";
+import { type CompanySettings, type SignedIn } from "@concrete/domain";
 
 import {
   COMPANY_PATH,
@@ -23,6 +23,7 @@ import { recheckNetwork } from "../services/network";
 import { forgetViewedPhotos } from "../services/photo-cache";
 import { openDeviceStore } from "../storage/device-store";
 import { readToken, writeToken } from "../storage/token";
+import { describeKeptWork, readKeptWork, rememberName } from "./kept-work";
 import { readServerUrl } from "./server-address";
 import {
   networkStore,
@@ -47,21 +48,20 @@ async function storeIdentity(identity: Identity | null): Promise<void> {
   await (await openDeviceStore()).writeSetting(IDENTITY_SETTING, identity);
 }
 
-function unsentNotice({ outbox }: Workspace): string | null {
-  const count = outbox.store.getState().items.length;
-  if (count === 0) return null;
-  const name = requireAccount().user.name;
-  return `This device keeps ${showCount(count, "unsent item")} until ${name} signs in again.`;
+function unsentNotice({ outbox, keptForOthers }: Workspace): string | null {
+  const { id: userId, name } = requireAccount().user;
+  return describeKeptWork([{ userId, name, items: outbox.store.getState().items }, ...keptForOthers]);
 }
 
 /** The cache goes. The Outbox stays on disk, for this user's next sign-in. */
 async function closeSession(workspace: Workspace, reason: string | null): Promise<void> {
   if (!isCurrent(workspace)) return;
+  const { user } = requireAccount();
   workspace.sender.stop();
   const signOutNotice = [reason, unsentNotice(workspace)].filter(Boolean).join(" ") || null;
   sessionStore.setState({ status: "signedOut", signOutNotice });
   noticeStore.setState({ notices: [] });
-  await Promise.all([writeToken(null), storeIdentity(null), workspace.cache.clear()]);
+  await Promise.all([writeToken(null), storeIdentity(null), workspace.cache.clear(), rememberName(user)]);
   forgetViewedPhotos().catch(reportCrash);
 }
 
@@ -113,7 +113,7 @@ export async function restoreSession(): Promise<void> {
   ]);
   sessionStore.setState({ serverUrl: serverUrl ?? defaultServerUrl() });
   if (identity && token) await enterWorkspace({ token, ...identity });
-  else sessionStore.setState({ status: "signedOut" });
+  else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
 }
 
 function checkedServerUrl(text = sessionStore.getState().serverUrl): string {

@@ -3,6 +3,7 @@ import type { Company, Profile } from "@concrete/domain";
 import { createStore } from "zustand/vanilla";
 
 import type { Connection } from "../api/http";
+import type { KeptWork } from "./kept-work";
 import type { Outbox } from "./outbox";
 import type { ReadCache } from "./read-cache";
 import type { Sender } from "./sender";
@@ -15,6 +16,8 @@ export interface Workspace {
   cache: ReadCache;
   outbox: Outbox;
   sender: Sender;
+  /** What other people left unsent on this device. */
+  keptForOthers: KeptWork[];
 }
 
 export interface Account {

@@ -12,6 +12,7 @@ import { openDeviceStore } from "../storage/device-store";
 import { removeKeptFile } from "../storage/files";
 import { dropOutdatedAnswers } from "./cache-versions";
 import { ENTITY_NAMES } from "./describe";
+import { readKeptWork } from "./kept-work";
 import { createOutbox } from "./outbox";
 import type { OutboxItem } from "./outbox-item";
 import { createReadCache, type ReadCache } from "./read-cache";
@@ -72,5 +73,6 @@ export async function openWorkspace(
   });
   const cacheLoaded = dropOutdatedAnswers(device, owner).then(() => cache.load());
   await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);
-  return { owner, connection, cache, outbox, sender };
+  const keptForOthers = (await readKeptWork()).filter((work) => work.userId !== userId);
+  return { owner, connection, cache, outbox, sender, keptForOthers };
 }

@@ -7,13 +7,16 @@ import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { shareKeptPhoto } from "../services/sharing";
 import { shrinkPhoto } from "../services/shrink";
 import { keepFile } from "../storage/files";
-import { correctCreate, corrects, refusedCreate } from "./corrections";
-import type { OutboxItem } from "./outbox-item";
+import { correctCreate, corrects, dropReplaced, refusedCreate } from "./corrections";
+import { holdersOf, type OutboxItem } from "./outbox-item";
 import { requireAccount, type Workspace } from "./state";
 
 export type { Change } from "../api/changes";
 /** Any change but a new photo, which comes with a file and goes through `savePhoto`. */
 export type PlainChange = Exclude<Change, NewPhoto>;
+
+/** "queued" waits only for the server. An item that is held back waits for the user to deal with another. */
+export type SaveOutcome = "sent" | "queued" | { heldBy: OutboxItem };
 
 const VERDICT_WAIT_MS = 5000;
 
@@ -47,6 +50,7 @@ async function store(workspace: Workspace, change: Change): Promise<Saved | null
   }
   if (change.op === "update" && Object.keys(change.changes).length === 0) return null;
   const { id } = await outbox.add(change, jobName(workspace, change));
+  await dropReplaced(outbox);
   return { id, undo: () => outbox.discard(id) };
 }
 
@@ -63,12 +67,17 @@ export async function saveChange(change: PlainChange): Promise<void> {
  * Saves, and waits a few seconds for the server when there is a connection. A refusal in that time is
  * thrown as an ApiError and leaves the Outbox, because the open form still holds what was typed.
  */
-export async function submitChange(change: PlainChange): Promise<"sent" | "queued"> {
+export async function submitChange(change: PlainChange): Promise<SaveOutcome> {
   const { workspace } = requireAccount();
   const saved = await store(workspace, change);
   if (!saved) return "sent";
   const verdict = await workspace.sender.verdict(saved.id, VERDICT_WAIT_MS);
-  if (verdict.outcome !== "refused") return verdict.outcome;
+  if (verdict.outcome === "sent") return "sent";
+  if (verdict.outcome === "queued") {
+    const holders = holdersOf(workspace.outbox.store.getState().items);
+    const [, heldBy] = [...holders].find(([{ id }]) => id === saved.id) ?? [];
+    return heldBy ? { heldBy } : "queued";
+  }
   await saved.undo();
   const { status = 400, message, problems } = verdict.flag;
   throw new ApiError({ statusCode: status, message, problems });

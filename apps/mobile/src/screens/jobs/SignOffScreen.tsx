@@ -10,15 +10,18 @@ import {
 import { type ReactElement, useState } from "react";
 
 import { ActionButton, AppText, FormPage, Notice, Panel, TickField } from "../../components";
+import { useUnsentItems } from "../../hooks/useConnection";
 import type { ShownSheet } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
 import { type ScreenProps, useAppNavigation } from "../../navigation/routes";
+import type { OutboxItem } from "../../offline/outbox-item";
 import { submitChange } from "../../offline/writes";
 import { newId } from "../../services/ids";
 import { currentPlace } from "../../services/location";
 import { announceSaved } from "./feedback";
 import { useRecordForm } from "./forms/useRecordForm";
 import { lackingStages } from "./stages";
+import { FlaggedNotice, KeptWorkNotice } from "./unsent/UnsentNotices";
 import { useScreenTitle } from "./useScreenTitle";
 import { WithSheet } from "./WithSheet";
 import { jobLine } from "./wording";
@@ -28,6 +31,15 @@ const UNTICKED: Record<string, boolean> = Object.fromEntries(SIGN_OFF_CHECKLIST.
 
 async function hereAndNow(): Promise<Omit<SignOffFields, "checklist">> {
   return { signedAt: toInstant(Date.now()), ...(await currentPlace()) };
+}
+
+/** A sign-off locks the job, so it cannot go ahead of the job's flagged items. It replaces a refused sign-off. */
+function useBlockers(jobId: string): OutboxItem[] {
+  const items = useUnsentItems().filter(({ change }) => change.jobId === jobId);
+  const flagged = items.filter(({ change, flag }) => flag && change.entity !== "signOff");
+  const isSignedAlready = items.some(({ change, flag }) => change.entity === "signOff" && !flag);
+  // Bad signal alone must not stop anyone from signing on site.
+  return isSignedAlready ? flagged : flagged.filter(({ flag }) => flag?.kind === "refused");
 }
 
 function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
@@ -40,6 +52,7 @@ function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
   const missing = signOffProblems(job);
   const qaGaps = lackingStages(job, company.qaStages).filter((stage) => !isOneOf(SIGN_OFF_STAGES, stage));
   const jobId = job.id;
+  const blockers = useBlockers(jobId);
 
   const sign = saving(async (checklist) => {
     const fields = { checklist, ...(await hereAndNow()) };
@@ -50,7 +63,7 @@ function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
     leave();
   });
 
-  const isBlocked = refusal !== null || missing.length > 0;
+  const isBlocked = refusal !== null || missing.length > 0 || blockers.length > 0;
   return (
     <FormPage
       control={form.control}
@@ -66,6 +79,8 @@ function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
     >
       <AppText variant="row">{jobLine(job)}</AppText>
       {refusal ? <Notice tone="error" title={refusal} /> : null}
+      <FlaggedNotice title="Send or discard these before you sign off" items={blockers} />
+      <KeptWorkNotice jobId={jobId} />
       {missing.length > 0 && (
         <Notice tone="error" title="Still missing" lines={missing.map(({ message }) => message)} />
       )}

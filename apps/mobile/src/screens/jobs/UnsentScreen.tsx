@@ -7,12 +7,14 @@ import { ActionButton, AppText, confirm, EmptyState, pageStyles, Panel } from ".
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { usePaced } from "../../hooks/usePaced";
-import { describeChange } from "../../offline/describe";
-import { type OutboxItem, sendableItems } from "../../offline/outbox-item";
+import { useWorkspace } from "../../hooks/useSession";
+import { describeChange, describeHolder } from "../../offline/describe";
+import { holdersOf, type OutboxItem } from "../../offline/outbox-item";
 import { discardItem, retryItem, shareUnsentPhoto } from "../../offline/writes";
 import { attempt } from "./feedback";
 import { layout, MOUNTED_SCREENS } from "./layout";
 import { SyncBadge } from "./SyncBadge";
+import { UnsentHeader } from "./unsent/UnsentHeader";
 import { useShowWhen } from "./wording";
 
 const SHORTEST_CARD = 120;
@@ -32,10 +34,10 @@ async function confirmAndDiscard({ id, change, jobName }: OutboxItem): Promise<v
 
 const UnsentCard = memo(function UnsentCard({
   item,
-  isHeldBack,
+  holder,
 }: {
   item: OutboxItem;
-  isHeldBack: boolean;
+  holder: OutboxItem | undefined;
 }): ReactElement {
   const showWhen = useShowWhen();
   const { id, change, flag } = item;
@@ -50,16 +52,14 @@ const UnsentCard = memo(function UnsentCard({
             {item.jobName} · saved {showWhen(item.savedAt)}
           </AppText>
         </View>
-        <SyncBadge sync={flag ? "flagged" : "queued"} />
+        <SyncBadge sync={flag || holder ? "flagged" : "queued"} />
       </View>
       {[...reasons].map((reason) => (
         <AppText key={reason} variant="supporting" tone="error">
           {reason}
         </AppText>
       ))}
-      {isHeldBack && (
-        <AppText variant="supporting">This waits for an earlier item that was not sent.</AppText>
-      )}
+      {holder && <AppText variant="supporting">{describeHolder(holder)}</AppText>}
       <View style={layout.wrap}>
         {flag && (
           <ActionButton icon="refresh-cw" label="Retry" onPress={() => attempt(() => retryItem(id))} />
@@ -86,7 +86,8 @@ const UnsentCard = memo(function UnsentCard({
 const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }): ReactElement {
   const { height, gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  const sendable = new Set(sendableItems(items));
+  const holders = holdersOf(items);
+  const isShared = useWorkspace().keptForOthers.length > 0;
   return (
     <FlatList
       data={items}
@@ -97,21 +98,15 @@ const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }):
         pageStyles.column,
         { flexGrow: 1, padding: gutter, paddingBottom: gutter + bottom, gap },
       ]}
-      ListHeaderComponent={
-        items.length > 0 ? (
-          <AppText variant="supporting">
-            These are kept on this device. Queued items are sent in order when the server is in reach.
-          </AppText>
-        ) : null
-      }
+      ListHeaderComponent={<UnsentHeader hasItems={items.length > 0} />}
       ListEmptyComponent={
         <EmptyState
           icon="circle-check"
-          title="Everything is sent"
+          title={isShared ? "Your own work is sent" : "Everything is sent"}
           message="What you save without signal waits here."
         />
       }
-      renderItem={({ item }) => <UnsentCard item={item} isHeldBack={!item.flag && !sendable.has(item)} />}
+      renderItem={({ item }) => <UnsentCard item={item} holder={holders.get(item)} />}
     />
   );
 });

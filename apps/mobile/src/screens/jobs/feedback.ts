@@ -1,10 +1,14 @@
 import type { PartChange } from "../../api/changes";
 import { confirm, errorText, toast } from "../../components";
 import { errorFeedback, successFeedback } from "../../services/haptics";
-import { ENTITY_NAMES } from "../../offline/describe";
-import { submitChange } from "../../offline/writes";
+import { describeHolder, ENTITY_NAMES } from "../../offline/describe";
+import { type SaveOutcome, submitChange } from "../../offline/writes";
 
-export function announceSaved(words: string, outcome: "sent" | "queued"): void {
+export function announceSaved(words: string, outcome: SaveOutcome): void {
+  if (typeof outcome === "object") {
+    errorFeedback();
+    return toast(`Kept on this device, but not sent. ${describeHolder(outcome.heldBy)} See Unsent items.`);
+  }
   successFeedback();
   toast(
     outcome === "sent" ? `${words}.` : `${words} on this device, to be sent when the server is in reach.`,

@@ -4,14 +4,16 @@ import type { ReactElement } from "react";
 import { ConnectionStrip, CountBadge, ListRow, Page, Panel, TabHeader } from "../../components";
 import { useAlerts } from "../../hooks/useAlerts";
 import { useConnection } from "../../hooks/useConnection";
-import { useSession } from "../../hooks/useSession";
+import { useSession, useWorkspace } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
+import { describeKeptWork } from "../../offline/kept-work";
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { user, company } = useSession();
   const { unreadCount } = useAlerts();
   const { unsentCount } = useConnection();
+  const keptForOthers = describeKeptWork(useWorkspace().keptForOthers);
   return (
     <>
       <TabHeader title="More" subtitle={`${user.name} · ${company.name}`} />
@@ -43,7 +45,7 @@ export function MoreScreen(): ReactElement {
             detail={
               unsentCount > 0
                 ? `${showCount(unsentCount, "change")} on this device only`
-                : "Everything is sent"
+                : (keptForOthers ?? "Everything is sent")
             }
             onPress={() => navigation.navigate("Unsent")}
           />

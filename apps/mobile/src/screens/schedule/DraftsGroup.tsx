@@ -5,6 +5,7 @@ import { AppText, errorText, Group, toast } from "../../components";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { submitChange } from "../../offline/writes";
+import { announceSaved } from "../jobs/feedback";
 import { Capped } from "./Capped";
 import { JobLine } from "./JobLine";
 import { dotted, jobTitle, listOf, type NameOf } from "./wording";
@@ -25,9 +26,8 @@ function DraftLine({ draft, nameOf }: { draft: Job; nameOf: NameOf }): ReactElem
     setBusy(true);
     try {
       const outcome = await submitChange({ entity: "job", op: "command", command: "schedule", jobId });
-      toast(
-        outcome === "sent" ? `${draft.ref} is scheduled.` : "Saved. It joins the schedule once it is sent.",
-      );
+      if (outcome === "queued") toast("Saved. It joins the schedule once it is sent.");
+      else announceSaved(`${draft.ref} is scheduled`, outcome);
     } catch (error) {
       toast(errorText(error));
     }

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { ActionButton, ButtonRow, FormPage } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
-import { changedFields, submitChange } from "../../../offline/writes";
+import { changedFields, type SaveOutcome, submitChange } from "../../../offline/writes";
 import { newId } from "../../../services/ids";
 import { announceSaved } from "../feedback";
 import { EndJobButton } from "../sheet/EndJobButton";
@@ -35,7 +35,7 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
     (typed: TypedJob) => readJob(typed, zone, status),
   );
 
-  async function store(fields: JobFields): Promise<"sent" | "queued"> {
+  async function store(fields: JobFields): Promise<SaveOutcome> {
     const outcome = await submitChange(
       stored
         ? { entity: "job", jobId, op: "update", changes: changedFields(stored, fields), updatedAt }
@@ -45,7 +45,7 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
     return outcome;
   }
 
-  function close(words: string, outcome: "sent" | "queued"): void {
+  function close(words: string, outcome: SaveOutcome): void {
     announceSaved(words, outcome);
     leave();
   }

@@ -11,6 +11,7 @@ import { useSession } from "../../../hooks/useSession";
 import type { JobSection, ScreenProps } from "../../../navigation/routes";
 import { dismissNotice } from "../../../offline/state";
 import { StaleNotice } from "../StaleNotice";
+import { HeldNotice, KeptWorkNotice } from "../unsent/UnsentNotices";
 import { EndJobButton } from "./EndJobButton";
 import { JobSummary } from "./JobSummary";
 import { MaterialsSection } from "./MaterialsSection";
@@ -75,6 +76,8 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
           <ActionButton variant="link" label="Dismiss" onPress={() => dismissNotice(id)} />
         </Notice>
       ))}
+      <HeldNotice jobId={jobId} />
+      <KeptWorkNotice jobId={jobId} />
       <JobSummary job={job} />
       {Object.entries(SECTIONS).map(([name, Section]) => (
         <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
