@@ -118,12 +118,13 @@ describe("GET /forecast", () => {
 });
 
 describe("GET /attention", () => {
-  it("lists all six kinds in order, with what each fix needs", async () => {
+  it("lists every kind in order, with what each fix needs", async () => {
     const owner = await api.newOwner();
     const gone = await api.newCrew(owner);
+    // Booked concrete comes on 31 December, which is not a day of any of these jobs.
     const ready = { parts: [slab(2)], booked: [2] };
     await enterJob(owner, { ...days("03-01"), assigneeIds: [gone.id] });
-    await enterJob(owner, days("01-18"));
+    await enterJob(owner, { ...days("01-18"), assigneeIds: [owner.id, gone.id] });
     await enterJob(owner, { ...days("01-15"), parts: [slab(3, 10)], booked: [2.5] });
     await enterJob(owner, { ...days("01-08", "01-12"), ...ready });
     await enterJob(owner, { ...days("01-12"), ...ready });
@@ -133,11 +134,16 @@ describe("GET /attention", () => {
 
     expect((await owner.get<Attention>("/attention")).items).toMatchObject([
       { kind: "overdue", ref: "J-0006", job: { status: "in_progress" } },
+      { kind: "delivery_astray", ref: "J-0006" },
       { kind: "not_started", ref: "J-0004" },
       { kind: "clash", ref: "J-0004", clash: { day: "2027-01-12", userIds: [owner.id], otherRef: "J-0005" } },
+      { kind: "delivery_astray", ref: "J-0004" },
       { kind: "clash", ref: "J-0005" },
+      { kind: "delivery_astray", ref: "J-0005" },
       { kind: "concrete_short", ref: "J-0003", toOrderM3: 1 },
+      { kind: "delivery_astray", ref: "J-0003", delivery: { supplier: "Boral", quantity: 2.5 } },
       { kind: "unmeasured", ref: "J-0002" },
+      { kind: "short_crew", ref: "J-0002", absentIds: [gone.id] },
       { kind: "no_crew", ref: "J-0001" },
     ]);
   });

@@ -2,10 +2,13 @@
 import { findClashes } from "./clashes.js";
 import { addDays } from "./days.js";
 import { forecastRange } from "./forecast.js";
+import type { DaySpan } from "./job-figures.js";
 import type { Day } from "./records.js";
 import { isOpen } from "./status.js";
-import type { AttentionItem, PlannedJob } from "./views.js";
+import type { AttentionItem, AwaitedDelivery, PlannedJob } from "./views.js";
 import { ATTENTION_KINDS, type AttentionKind } from "./vocabulary.js";
+import { worksOn } from "./working-days.js";
+import { dayOf } from "./zone.js";
 
 const SOON_DAYS = 7;
 
@@ -31,14 +34,36 @@ function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, Firs
   return first;
 }
 
+/** For a concrete delivery on this day: it is still to come, and the job is not worked then. */
+export function isAstray(deliveryDay: Day, job: DaySpan, today: Day): boolean {
+  return deliveryDay >= today && !worksOn(job, deliveryDay);
+}
+
+export interface AttentionFacts {
+  activeUserIds: ReadonlySet<string>;
+  /** The ordered and confirmed concrete of the jobs, earliest first. */
+  deliveries: readonly AwaitedDelivery[];
+  today: Day;
+  zone: string;
+}
+
+function firstAstray(jobs: readonly PlannedJob[], facts: AttentionFacts): Map<string, AwaitedDelivery> {
+  const byId = new Map(jobs.map((job) => [job.id, job]));
+  const astray = facts.deliveries.filter(({ jobId, deliveryAt }) => {
+    const job = byId.get(jobId);
+    return job && isAstray(dayOf(deliveryAt, facts.zone), job, facts.today);
+  });
+  return new Map(astray.reverse().map((delivery) => [delivery.jobId, delivery]));
+}
+
 /** One item per job and kind, in the order of the jobs. Side by side, a job's repeats compress to very little. */
-export function attentionItems(
-  jobs: readonly PlannedJob[],
-  activeUserIds: ReadonlySet<string>,
-  today: Day,
-): AttentionItem[] {
+export function attentionItems(jobs: readonly PlannedJob[], facts: AttentionFacts): AttentionItem[] {
+  const { activeUserIds, today } = facts;
   const open = jobs.filter((job) => isOpen(job.status));
   const clashes = firstClashes(open, today);
+  const astray = firstAstray(open, facts);
+  const absentIds = (job: PlannedJob): string[] => job.assigneeIds.filter((id) => !activeUserIds.has(id));
+  const hasCrew = (job: PlannedJob): boolean => job.assigneeIds.some((id) => activeUserIds.has(id));
   const soon = addDays(today, SOON_DAYS);
   const applies: Record<AttentionKind, (job: PlannedJob) => boolean> = {
     overdue: (job) => job.lastDay < today,
@@ -46,7 +71,9 @@ export function attentionItems(
     clash: (job) => clashes.has(job.id),
     concrete_short: (job) => job.firstDay <= soon && job.toOrderM3 > 0,
     unmeasured: (job) => job.firstDay <= soon && job.unmeasured,
-    no_crew: (job) => !job.assigneeIds.some((id) => activeUserIds.has(id)),
+    no_crew: (job) => !hasCrew(job),
+    short_crew: (job) => hasCrew(job) && absentIds(job).length > 0,
+    delivery_astray: (job) => astray.has(job.id),
   };
   return open.flatMap((job) =>
     ATTENTION_KINDS.filter((kind) => applies[kind](job)).map((kind) => ({
@@ -56,6 +83,8 @@ export function attentionItems(
       job,
       ...(kind === "concrete_short" && { toOrderM3: job.toOrderM3 }),
       ...(kind === "clash" && { clash: clashes.get(job.id) }),
+      ...(kind === "short_crew" && { absentIds: absentIds(job) }),
+      ...(kind === "delivery_astray" && { delivery: astray.get(job.id) }),
     })),
   );
 }

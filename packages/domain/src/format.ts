@@ -1,8 +1,9 @@
 /** Figures and dates as people read them. `Intl` is avoided: its output varies by phone and by locale. */
 import { weekdayIndex } from "./days.js";
-import type { Day, Money } from "./records.js";
+import { plannedSpan } from "./job-figures.js";
+import type { Day, JobFields, Money, OrderFields } from "./records.js";
 import { type Unit, UNIT_LABELS } from "./vocabulary.js";
-import { HOUR_MS, wallTime, type When } from "./zone.js";
+import { dayOf, HOUR_MS, wallTime, type When } from "./zone.js";
 
 export const MONTH_NAMES = [
   "January",
@@ -43,6 +44,11 @@ export function showMoney(money: Money): string {
   return grouped(money.replace(/\.00$/, "")).replace(/^-?/, "$&$$");
 }
 
+/** A job's price. One that was left blank is stored as zero. */
+export function showPrice(price: Money): string {
+  return Number(price) === 0 ? "No price" : showMoney(price);
+}
+
 /** One to three decimals: "3.0", "3.4", "3.125". */
 export function showVolume(m3: number): string {
   return grouped(m3.toFixed(3).replace(/0{1,2}$/, ""));
@@ -54,6 +60,16 @@ export function showM3(m3: number): string {
 
 export function showQuantity(quantity: number, unit: Unit): string {
   return unit === "m3" ? showM3(quantity) : `${grouped(String(quantity))} ${UNIT_LABELS[unit]}`;
+}
+
+/** "3.4 m³ N25 from Ready Mix" */
+export function showLoad(order: Pick<OrderFields, "quantity" | "unit" | "material" | "supplier">): string {
+  return `${showQuantity(order.quantity, order.unit)} ${order.material} from ${order.supplier}`;
+}
+
+/** "12 King St, Ryde" */
+export function showSite({ address, suburb }: Pick<JobFields, "address" | "suburb">): string {
+  return [address, suburb].filter(Boolean).join(", ");
 }
 
 /** "1 job", "2 jobs", "2 people". */
@@ -112,4 +128,23 @@ export function showTime(when: When, zone: string): string {
 export function showDayAndTime(when: When, zone: string, today?: Day): string {
   const { day, clockMs } = wallTime(when, zone);
   return `${showDay(day, today)}, ${showClock(clockMs)}`;
+}
+
+interface Timed {
+  startAt: When;
+  endAt: When;
+}
+
+/** "Thu 18 Mar, 3:00 pm". An end at midnight belongs to the day before, and is worded as that day alone. */
+export function showEnd({ startAt, endAt }: Timed, zone: string, today?: Day): string {
+  const { lastDay } = plannedSpan(startAt, endAt, zone);
+  return lastDay === dayOf(endAt, zone) ? showDayAndTime(endAt, zone, today) : showDay(lastDay, today);
+}
+
+/** "Thu 18 Mar, 7:00 am to Fri 19 Mar, 3:00 pm". A one-day job names its day once. */
+export function showJobTimes(job: Timed, zone: string, today?: Day): string {
+  const start = showDayAndTime(job.startAt, zone, today);
+  const { firstDay, lastDay } = plannedSpan(job.startAt, job.endAt, zone);
+  if (firstDay !== lastDay) return `${start} to ${showEnd(job, zone, today)}`;
+  return lastDay === dayOf(job.endAt, zone) ? `${start} to ${showTime(job.endAt, zone)}` : start;
 }

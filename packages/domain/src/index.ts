@@ -13,6 +13,7 @@ export * from "./zone.js";
 export * from "./typed-input.js";
 export * from "./validation.js";
 export * from "./attention.js";
+export * from "./carrying.js";
 export * from "./clashes.js";
 export * from "./forecast.js";
 export * from "./moving.js";

@@ -6,15 +6,19 @@ import type { Day, Instant } from "./records.js";
 import { isOpen } from "./status.js";
 import type { JobStatus } from "./vocabulary.js";
 import { addWeekdays, nextWeekday, weekdaysBetween, workingDays, worksOn } from "./working-days.js";
-import { epochMs, instantAt, toInstant, wallTime, type When } from "./zone.js";
+import { dayOf, epochMs, instantAt, toInstant, wallTime, type When } from "./zone.js";
 
 const SATURDAY = 5;
+
+/** Where a delivery or a task's due date at this time goes. */
+export type Carry = (when: When, item: "delivery" | "task") => Instant;
+
+export const STAY: Carry = (when) => toInstant(when);
 
 export interface Retiming extends DaySpan {
   startAt: Instant;
   endAt: Instant;
-  /** Where a delivery or a due date at this time goes. */
-  carry: (when: When) => Instant;
+  carry: Carry;
 }
 
 /** The clock time at which the job ends on its last day. Midnight is 24:00. */
@@ -23,13 +27,28 @@ function endClockMs(job: TimedJob, zone: string): number {
   return end.day > job.lastDay ? DAY_MS : end.clockMs;
 }
 
-function retiming(startAt: Instant, endAt: Instant, zone: string, carryDay: (day: Day) => Day): Retiming {
-  const carry = (when: When): Instant => {
+/** Changes the day, and keeps the clock time. */
+export function carryByDay(carryDay: (day: Day) => Day, zone: string): Carry {
+  return (when) => {
     const { day, clockMs } = wallTime(when, zone);
     const newDay = carryDay(day);
     return newDay === day ? toInstant(when) : instantAt(newDay, clockMs, zone);
   };
-  return { startAt, endAt, ...plannedSpan(startAt, endAt, zone), carry };
+}
+
+/** What falls on one of a job's working days stays on that day of the job. The rest moves by as many weekdays. */
+export function carryToDays<NewDay>(
+  job: DaySpan,
+  firstDay: Day,
+  dayAt: (index: number) => NewDay,
+): (day: Day) => NewDay | Day {
+  const days = workingDays(job.firstDay, job.lastDay);
+  const weekdays = weekdaysBetween(job.firstDay, firstDay);
+  return (day) => (days.includes(day) ? dayAt(days.indexOf(day)) : addWeekdays(day, weekdays));
+}
+
+function retiming(startAt: Instant, endAt: Instant, zone: string, carryDay: (day: Day) => Day): Retiming {
+  return { startAt, endAt, ...plannedSpan(startAt, endAt, zone), carry: carryByDay(carryDay, zone) };
 }
 
 /** The working day at this place in a job laid out on weekdays, and on the weekend that it starts in. */
@@ -38,10 +57,7 @@ function laidOutDay(firstDay: Day, index: number): Day {
   return addWeekdays(addDays(firstDay, 1), index - 1);
 }
 
-/**
- * Keeps the clock times and the number of working days; a job of 24 hours or less keeps its gap in days.
- * What falls on one of its working days stays on that day of the job. The rest moves by as many weekdays.
- */
+/** Keeps the clock times and the number of working days; a job of 24 hours or less keeps its gap in days. */
 export function moveJob(job: TimedJob, firstDay: Day, zone: string): Retiming {
   if (firstDay === job.firstDay)
     return retiming(toInstant(job.startAt), toInstant(job.endAt), zone, (day) => day);
@@ -53,10 +69,7 @@ export function moveJob(job: TimedJob, firstDay: Day, zone: string): Retiming {
   const startAt = instantAt(firstDay, startClock, zone);
   // A start inside the hour that a clock change skips can be pushed past the end.
   const endMs = Math.max(epochMs(startAt), epochMs(instantAt(dayAt(days.length - 1), endClock, zone)));
-  const weekdays = weekdaysBetween(job.firstDay, firstDay);
-  return retiming(startAt, toInstant(endMs), zone, (day) =>
-    days.includes(day) ? dayAt(days.indexOf(day)) : addWeekdays(day, weekdays),
-  );
+  return retiming(startAt, toInstant(endMs), zone, carryToDays(job, firstDay, dayAt));
 }
 
 /** A new last day at the same clock time. Deliveries and due dates stay. */
@@ -85,7 +98,7 @@ export function loseDay(job: TimedJob & StatusSpan, day: Day, zone: string): Ret
   const later = wouldStartOn(job, day) ? moveJob(job, nextWeekday(day), zone) : extendByOneDay(job, zone);
   return {
     ...later,
-    carry: (when) => (wallTime(when, zone).day < day ? toInstant(when) : later.carry(when)),
+    carry: (when, item) => (dayOf(when, zone) < day ? STAY : later.carry)(when, item),
   };
 }
 

@@ -89,6 +89,17 @@ export interface WeekShares {
   items: WeekShare[];
 }
 
+/** An order that is still to come. */
+export interface AwaitedDelivery {
+  id: string;
+  jobId: string;
+  supplier: string;
+  material: string;
+  quantity: number;
+  unit: Unit;
+  deliveryAt: Instant;
+}
+
 export interface AttentionItem {
   kind: AttentionKind;
   jobId: string;
@@ -98,6 +109,10 @@ export interface AttentionItem {
   toOrderM3?: number;
   /** For clash: the job's earliest clash from today on. */
   clash?: { day: Day; userIds: string[]; otherJobId: string; otherRef: string };
+  /** For short_crew: those of its crew who will not be there. */
+  absentIds?: string[];
+  /** For delivery_astray: the earliest such delivery. */
+  delivery?: AwaitedDelivery;
 }
 
 /** GET /attention: one item per job and kind, by the job's first day. */
@@ -117,6 +132,8 @@ export type PlanChange = { jobId: string } & (
   /** A new last day, at the same clock time: the fix for an overdue job in progress. */
   | { endOn: Day }
   | { swap: { from: string; to: string } }
+  /** This person comes off the job, with nobody in their place. */
+  | { drop: string }
 );
 
 /** POST /schedule/changes */
@@ -126,14 +143,8 @@ export interface PlanRequest {
   changes: PlanChange[];
 }
 
-export interface ShiftedDelivery {
-  id: string;
-  jobId: string;
+export interface ShiftedDelivery extends AwaitedDelivery {
   ref: string;
-  supplier: string;
-  material: string;
-  quantity: number;
-  unit: Unit;
   wasAt: Instant;
   /** Where it goes if it moves. */
   deliveryAt: Instant;

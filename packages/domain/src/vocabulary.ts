@@ -50,6 +50,8 @@ export const ATTENTION_KINDS = [
   "concrete_short",
   "unmeasured",
   "no_crew",
+  "short_crew",
+  "delivery_astray",
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 

@@ -4,7 +4,12 @@ import { type AttentionItem, attentionItems, type PlannedJob } from "../src/inde
 import { plannedJob } from "./support/planned-job.js";
 
 function itemsOn13January(...jobs: PlannedJob[]): AttentionItem[] {
-  return attentionItems(jobs, new Set(["ann"]), "2027-01-13");
+  return attentionItems(jobs, {
+    activeUserIds: new Set(["ann"]),
+    deliveries: [],
+    today: "2027-01-13",
+    zone: "Australia/Sydney",
+  });
 }
 
 function dayJob(day: string, fields?: Partial<PlannedJob>): PlannedJob {
@@ -24,7 +29,7 @@ describe("needs attention", () => {
     ["unmeasured, 7 days away", dayJob("01-20", { unmeasured: true }), ["unmeasured"]],
     ["unmeasured, 8 days away", dayJob("01-21", { unmeasured: true }), []],
     ["whose crew has left", dayJob("06-01", { assigneeIds: ["gone"] }), ["no_crew"]],
-    ["with one of its crew left", dayJob("06-01", { assigneeIds: ["gone", "ann"] }), []],
+    ["with one of its crew left", dayJob("06-01", { assigneeIds: ["gone", "ann"] }), ["short_crew"]],
     [
       "in every sort of trouble",
       dayJob("01-04", { unmeasured: true, assigneeIds: ["gone"] }),

@@ -90,7 +90,7 @@ describe("moving a job", () => {
     ["on its first day, into a weekend", "04-10", "04-01 08:00", "Sat 10 Apr, 8:00 am"],
   ])("carries a delivery %s", (_, to, delivery, expected) => {
     const { carry } = moveJob(plannedJob("04-01 07:00", "04-02 15:00"), `2027-${to}`, SYDNEY);
-    expect(shown(carry(at(delivery)))).toBe(expected);
+    expect(shown(carry(at(delivery), "delivery"))).toBe(expected);
   });
 
   it("keeps any job's clock times and number of working days", () => {
@@ -128,11 +128,9 @@ describe("losing a day", () => {
 
   it.each([scheduled, started])("carries only the deliveries on or after it when $status", (job) => {
     const { carry } = loseDay(job, "2027-01-14", SYDNEY);
-    expect(["01-13 23:00", "01-14 08:00", "01-15 08:00"].map((time) => shown(carry(at(time))))).toEqual([
-      "Wed 13 Jan, 11:00 pm",
-      "Fri 15 Jan, 8:00 am",
-      "Mon 18 Jan, 8:00 am",
-    ]);
+    expect(
+      ["01-13 23:00", "01-14 08:00", "01-15 08:00"].map((time) => shown(carry(at(time), "delivery"))),
+    ).toEqual(["Wed 13 Jan, 11:00 pm", "Fri 15 Jan, 8:00 am", "Mon 18 Jan, 8:00 am"]);
   });
 
   it.each<[string, PlannedJob, boolean]>([
@@ -149,7 +147,7 @@ describe("losing a day", () => {
 it("gives a job a new end, and leaves its start and deliveries", () => {
   const later = endJobOn(plannedJob("03-29 07:00", "03-30 15:00"), "2027-04-06", SYDNEY);
   expect(times(later)).toBe("Mon 29 Mar, 7:00 am – Tue 6 Apr, 3:00 pm");
-  expect(later.carry(at("03-30 08:00"))).toBe(at("03-30 08:00"));
+  expect(later.carry(at("03-30 08:00"), "delivery")).toBe(at("03-30 08:00"));
 });
 
 it("swaps one person and keeps the rest of the crew, each once", () => {

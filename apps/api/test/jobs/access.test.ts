@@ -43,7 +43,7 @@ async function routesOf(job: Job): Promise<Record<"reads" | "crewWrites" | "mana
       ["POST", `${at}/schedule`],
       ["POST", `${at}/photo-request`],
       ["POST", `${at}/materials`, TRUCK],
-      ["PATCH", order, { changes: { status: "confirmed" } }],
+      ["PATCH", order, { changes: { status: "confirmed", quantity: 4 } }],
       ["DELETE", order],
     ],
   };

@@ -39,7 +39,7 @@ describe("alerts", () => {
     expect(await textsAbout(cam, job)).toEqual([assigned, `You are no longer on ${title}.`]);
     expect(await textsAbout(dee, job)).toEqual([
       assigned,
-      `${title} now runs from Fri 15 Jan, 7:00 am to Fri 15 Jan, 3:00 pm.`,
+      `${title} now runs from Fri 15 Jan, 7:00 am to 3:00 pm.`,
       `${title} is cancelled.`,
     ]);
     expect(await textsAbout(idle, job)).toEqual([
@@ -58,7 +58,7 @@ describe("alerts", () => {
     });
     expect(await alertsAbout(firm.dee, job)).toHaveLength(1);
     await firm.owner.patch(`/jobs/${job.id}/tasks/${task.id}`, { assigneeId: firm.dee.id });
-    const told = [{ kind: "task", text: `Your task on ${titleOf(job)}: Box up (due Thu 14 Jan)` }];
+    const told = [{ kind: "task", text: `Your task on ${titleOf(job)}: Box up (due Thu 14 Jan, 8:00 am)` }];
     for (const who of [firm.cam, firm.dee])
       expect((await alertsAbout(who, job)).slice(1)).toMatchObject(told);
   });

@@ -35,7 +35,7 @@ test("two jobs that name each other are one clash, under the job not yet started
     trouble("clash", third, started),
     trouble("unmeasured", third),
   ];
-  const entries = attentionEntries(items, TODAY, () => "Ana");
+  const entries = attentionEntries(items, TODAY, () => "Ana", "Australia/Sydney");
   expect(entries.map((entry) => [entry.job.ref, entry.detail])).toEqual([
     ["J-0001", "Ana is also on J-0002, tomorrow"],
     ["J-0003", "Ana is also on J-0002, tomorrow"],

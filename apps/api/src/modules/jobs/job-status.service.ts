@@ -11,7 +11,8 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { refuse, requireValid } from "../../common/errors.js";
-import { alertPeople, assignmentText, jobTitle } from "../../common/job-alerts.js";
+import { alertPeople, jobTitle } from "../../common/job-alerts.js";
+import { alertNewCrew } from "../../common/job-news.js";
 import { toJobRecord, toSignOffRecord } from "../../common/job-records.js";
 import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
 import { deviceTime } from "../../common/job-times.js";
@@ -35,7 +36,7 @@ export class JobStatusService {
     return this.command(writer, id, "schedule", async (write, job) => {
       const scheduled = await moveStatus(write, job, "schedule");
       requireValid(schedulingProblems(scheduled), 409);
-      await alertPeople(write, scheduled, "assignment", assignmentText(write, scheduled));
+      await alertNewCrew(write, scheduled, scheduled.assigneeIds);
       return scheduled;
     });
   }
@@ -47,8 +48,7 @@ export class JobStatusService {
   cancel(writer: Writer, id: string): Promise<Job> {
     return this.command(writer, id, "cancel", async (write, job) => {
       const cancelled = await moveStatus(write, job, "cancel");
-      // Judged on the job as it was, so that a crew never hears of a cancelled draft.
-      await alertPeople(write, job, "assignment", `${jobTitle(job)} is cancelled.`);
+      await alertPeople(write, cancelled, "assignment", `${jobTitle(job)} is cancelled.`);
       return cancelled;
     });
   }

@@ -1,18 +1,26 @@
 import { jobCounters, type JobRow, jobs, photos } from "@concrete/database";
-import { isClosed, isOpen, type Job, jobFigures, type Patched, schedulingProblems } from "@concrete/domain";
+import {
+  carryForEdit,
+  isClosed,
+  isOpen,
+  type Job,
+  jobFigures,
+  type Patched,
+  replacementsBetween,
+  schedulingProblems,
+} from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
 import { refuse, requireValid } from "../../common/errors.js";
 import { findVisibleJob, requireEditable } from "../../common/job-access.js";
-import { alertPlanChange } from "../../common/job-alerts.js";
 import { refreshJobFigures } from "../../common/job-figures.js";
-import { handOverTasks } from "../../common/job-handover.js";
 import { toJobRecord } from "../../common/job-records.js";
+import { replanJob } from "../../common/job-replan.js";
 import { insertedRow, listItems, overwrittenEditor, saveChanges } from "../../common/job-rows.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import { PhotoFiles } from "../photos/photo-files.js";
-import type { JobChangesDto, JobPatchDto, NewJobDto } from "./dto/job.dto.js";
+import type { JobPatchDto, NewJobDto } from "./dto/job.dto.js";
 import { BLANK_JOB, mergeJob, sentColumns } from "./job-columns.js";
 
 const NO_CHILDREN = { signedAt: null, measurements: [], orders: [], photoStages: [] };
@@ -29,24 +37,25 @@ async function takeJobNumber({ tx, company }: JobWrite): Promise<number> {
   return insertedRow(counters).lastNumber;
 }
 
-/** When exactly one person leaves and one joins, the newcomer takes over the undone tasks. */
-async function followSwap(write: JobWrite, before: JobRow, after: JobRow): Promise<JobRow> {
-  const [from, ...alsoLeft] = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
-  const [to, ...alsoJoined] = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
-  if (!from || !to || alsoLeft.length > 0 || alsoJoined.length > 0) return after;
-  await handOverTasks(write, after.id, from, to);
-  await refreshJobFigures(write.tx, write.company.timeZone, eq(jobs.id, after.id));
-  return findVisibleJob(write.tx, write.caller, after.id);
-}
-
-async function editJob(write: JobWrite, job: JobRow, changes: JobChangesDto): Promise<JobRow> {
+async function editJob(
+  write: JobWrite,
+  job: JobRow,
+  { changes, leaveOrderIds }: JobPatchDto,
+): Promise<JobRow> {
   if (Object.keys(changes).some((field) => field !== "notes")) requireEditable(job);
   const merged = await mergeJob(write, job, changes);
+  if (isClosed(job.status)) return saveChanges(write, jobs, job, merged);
   if (isOpen(job.status)) requireValid(schedulingProblems(merged), 409);
-  const saved = await saveChanges(write, jobs, job, merged);
-  if (isClosed(job.status)) return saved;
-  await alertPlanChange(write, job, saved);
-  return followSwap(write, job, saved);
+  const zone = write.company.timeZone;
+  await replanJob(write, job, {
+    changes: merged,
+    carry: carryForEdit(job, merged, zone),
+    replacements: replacementsBetween(job.assigneeIds, merged.assigneeIds),
+    leaveOrderIds,
+  });
+  // The answer says who has open tasks, which is a stored figure.
+  await refreshJobFigures(write.tx, zone, eq(jobs.id, job.id));
+  return findVisibleJob(write.tx, write.caller, job.id);
 }
 
 /** Creates, edits and deletes jobs. */
@@ -79,10 +88,10 @@ export class JobsService {
     });
   }
 
-  update(writer: Writer, id: string, { changes, updatedAt }: JobPatchDto): Promise<Patched<Job>> {
+  update(writer: Writer, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
     return this.writes.toJob(writer, id, async (write, job) => ({
-      ...toJobRecord(await editJob(write, job, changes), write.caller.role),
-      editedBy: await overwrittenEditor(write, job, sentColumns(changes), updatedAt),
+      ...toJobRecord(await editJob(write, job, patch), write.caller.role),
+      editedBy: await overwrittenEditor(write, job, sentColumns(patch.changes), patch.updatedAt),
     }));
   }
 

@@ -9,6 +9,7 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { requireValid } from "../../common/errors.js";
+import { requireEditable } from "../../common/job-access.js";
 import { alertPeople } from "../../common/job-alerts.js";
 import { toOrderRecord } from "../../common/job-records.js";
 import {
@@ -53,7 +54,11 @@ export class MaterialsService {
     id: string,
     { changes, updatedAt }: OrderPatchDto,
   ): Promise<Patched<MaterialOrder>> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+    return this.writes.toJob(writer, jobId, async (write, job) => {
+      // The suppliers of a cancelled job are rung afterwards, and its orders record how that went.
+      const isOutcome =
+        job.status === "cancelled" && Object.keys(changes).every((field) => field === "status");
+      if (!isOutcome) requireEditable(job);
       const order = await findItem(write.tx, materialOrders, jobId, id);
       const columns = { ...changes, deliveryAt: toDate(changes.deliveryAt) };
       const changed = changedFields(order, columns);

@@ -1,9 +1,8 @@
 import type { JobRow, OrderRow } from "@concrete/database";
-import { showQuantity } from "@concrete/domain";
+import { showLoad } from "@concrete/domain";
 import { alertTime, jobTitle } from "../../common/job-alerts.js";
 
 /** "Ordered: 3.4 m³ N25 from Ready Mix, Thu 18 Mar, 7:30 am, for J-0012 Footpath, Newtown." */
 export function orderText(news: string, order: OrderRow, job: JobRow, zone: string, now: Date): string {
-  const load = `${showQuantity(order.quantity, order.unit)} ${order.material} from ${order.supplier}`;
-  return `${news}: ${load}, ${alertTime(order.deliveryAt, zone, now)}, for ${jobTitle(job)}.`;
+  return `${news}: ${showLoad(order)}, ${alertTime(order.deliveryAt, zone, now)}, for ${jobTitle(job)}.`;
 }

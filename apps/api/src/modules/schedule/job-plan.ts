@@ -2,10 +2,10 @@
 import type { JobRow } from "@concrete/database";
 import {
   canLoseDay,
+  type Carry,
   type CrewedJob,
   type Day,
   endJobOn,
-  type Instant,
   isOpen,
   jobProblems,
   jobRef,
@@ -13,12 +13,12 @@ import {
   moveJob,
   type PlanChange,
   type PlanResult,
+  type Replacements,
   type Retiming,
   showDay,
   STATUS_LABELS,
   swapCrew,
   toInstant,
-  type When,
   worksOn,
 } from "@concrete/domain";
 
@@ -30,9 +30,8 @@ export interface JobPlan {
   row: JobRow;
   before: PlacedJob;
   after: PlacedJob;
-  /** Where a delivery or a due date goes. */
-  carry: (when: When) => Instant;
-  swaps: { from: string; to: string }[];
+  carry: Carry;
+  replacements: Replacements;
 }
 
 function placeOf({ id, number, status, startAt, endAt, firstDay, lastDay, assigneeIds }: JobRow): PlacedJob {
@@ -60,7 +59,22 @@ function withoutDay(job: PlacedJob, day: Day, zone: string): Retiming {
   return loseDay(job, day, zone);
 }
 
-function retime(job: PlacedJob, change: Exclude<PlanChange, { swap: object }>, zone: string): Retiming {
+type CrewChange = Extract<PlanChange, { swap: object } | { drop: string }>;
+
+function recrew({ ref, assigneeIds }: PlacedJob, change: CrewChange): string[] {
+  const leaving = "swap" in change ? change.swap.from : change.drop;
+  if (!assigneeIds.includes(leaving)) refuse(409, `That person is no longer on ${ref}.`);
+  if ("swap" in change) return swapCrew(assigneeIds, leaving, change.swap.to);
+  if (assigneeIds.length === 1) refuse(409, `${ref} would have no crew. Put someone in their place.`);
+  return assigneeIds.filter((id) => id !== leaving);
+}
+
+/** If A gave way to B and B now gives way to C, then C replaces them both. */
+function withSwap(replacements: Replacements, { from, to }: { from: string; to: string }): Replacements {
+  return new Map([...replacements].map(([left, by]) => [left, by === from ? to : by])).set(from, to);
+}
+
+function retime(job: PlacedJob, change: Exclude<PlanChange, CrewChange>, zone: string): Retiming {
   if ("moveTo" in change) return moveJob(job, change.moveTo, zone);
   return "endOn" in change ? endJobOn(job, change.endOn, zone) : withoutDay(job, change.loseDay, zone);
 }
@@ -68,15 +82,13 @@ function retime(job: PlacedJob, change: Exclude<PlanChange, { swap: object }>, z
 /** The changes apply in the order given, each to the outcome of the one before. */
 export function planJob(row: JobRow, changes: readonly PlanChange[], zone: string): JobPlan {
   const before = placeOf(row);
-  const swaps: JobPlan["swaps"] = [];
-  const carries: JobPlan["carry"][] = [];
+  const carries: Carry[] = [];
+  let replacements: Replacements = new Map();
   let after = before;
   for (const change of changes) {
-    if ("swap" in change) {
-      const { from, to } = change.swap;
-      if (!after.assigneeIds.includes(from)) refuse(409, `That person is no longer on ${after.ref}.`);
-      after = { ...after, assigneeIds: swapCrew(after.assigneeIds, from, to) };
-      swaps.push(change.swap);
+    if ("swap" in change || "drop" in change) {
+      after = { ...after, assigneeIds: recrew(after, change) };
+      if ("swap" in change) replacements = withSwap(replacements, change.swap);
     } else {
       const { carry, ...times } = retime(after, change, zone);
       requireValid(
@@ -89,6 +101,6 @@ export function planJob(row: JobRow, changes: readonly PlanChange[], zone: strin
       carries.push(carry);
     }
   }
-  const carry = (when: When): Instant => carries.reduce((time, step) => step(time), toInstant(when));
-  return { row, before, after, carry, swaps };
+  const carry: Carry = (when, item) => carries.reduce((time, step) => step(time, item), toInstant(when));
+  return { row, before, after, carry, replacements };
 }

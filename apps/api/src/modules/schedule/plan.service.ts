@@ -1,15 +1,11 @@
-import { jobs } from "@concrete/database";
 import type { PlanResult } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 
 import { requireValid } from "../../common/errors.js";
 import { newCrewProblems } from "../../common/job-access.js";
-import { alertPlanChange } from "../../common/job-alerts.js";
-import { handOverTasks } from "../../common/job-handover.js";
-import { saveChanges } from "../../common/job-rows.js";
+import { replanJob } from "../../common/job-replan.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
-import { carryDeliveries, carryDueDates } from "./carry-items.js";
 import { type PlanDto, readChanges } from "./dto/plan.dto.js";
 import { type JobPlan, planJob } from "./job-plan.js";
 import { clashesAfter } from "./plan-clashes.js";
@@ -21,17 +17,15 @@ async function savePlans(
 ): Promise<Pick<PlanResult, "deliveries" | "alertedUserIds">> {
   const deliveries: PlanResult["deliveries"] = [];
   const alerted: string[] = [];
-  for (const plan of plans) {
-    const { row, after, swaps } = plan;
-    const saved = await saveChanges(write, jobs, row, {
+  for (const { row, after, carry, replacements } of plans) {
+    const changes = {
       startAt: new Date(after.startAt),
       endAt: new Date(after.endAt),
       assigneeIds: after.assigneeIds,
-    });
-    deliveries.push(...(await carryDeliveries(write, plan, leaveOrderIds)));
-    await carryDueDates(write, plan);
-    for (const { from, to } of swaps) await handOverTasks(write, row.id, from, to);
-    alerted.push(...(await alertPlanChange(write, row, saved)));
+    };
+    const saved = await replanJob(write, row, { changes, carry, replacements, leaveOrderIds });
+    deliveries.push(...saved.deliveries);
+    alerted.push(...saved.alertedUserIds);
   }
   return { deliveries, alertedUserIds: [...new Set(alerted)] };
 }

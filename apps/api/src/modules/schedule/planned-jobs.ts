@@ -1,6 +1,14 @@
 /** Reads the jobs that are on the schedule. */
-import { jobs, type Queryable } from "@concrete/database";
-import { type DayRange, type JobStatus, litresToM3, type PlannedJob } from "@concrete/domain";
+import { jobs, materialOrders, type Queryable } from "@concrete/database";
+import {
+  type AwaitedDelivery,
+  AWAITED_ORDER_STATUSES,
+  type DayRange,
+  type JobStatus,
+  litresToM3,
+  type PlannedJob,
+  toInstant,
+} from "@concrete/domain";
 import { and, eq, gte, inArray, lte, type SQL } from "drizzle-orm";
 
 import { jobReader } from "../../common/job-reader.js";
@@ -45,4 +53,28 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
         })
       : [],
   );
+}
+
+/** The ordered and confirmed concrete of these jobs from this time on, earliest first. */
+export async function readAwaitedConcrete(
+  db: Queryable,
+  which: SQL | undefined,
+  from: Date,
+): Promise<AwaitedDelivery[]> {
+  const { id, jobId, supplier, material, quantity, unit, deliveryAt, status, isConcrete } = materialOrders;
+  const rows = await db
+    .select({ id, jobId, supplier, material, quantity, unit, deliveryAt })
+    .from(materialOrders)
+    .innerJoin(jobs, eq(jobs.id, jobId))
+    .where(
+      and(
+        which,
+        gte(deliveryAt, from),
+        inArray(status, AWAITED_ORDER_STATUSES),
+        eq(isConcrete, true),
+        eq(unit, "m3"),
+      ),
+    )
+    .orderBy(deliveryAt, materialOrders.seq);
+  return rows.map((row) => ({ ...row, deliveryAt: toInstant(row.deliveryAt) }));
 }

@@ -5,6 +5,7 @@ import {
   type Availability,
   type Day,
   dayOf,
+  instantAt,
   LIVE_STATUSES,
   OPEN_STATUSES,
   overlapDays,
@@ -20,7 +21,7 @@ import { Clock } from "../../common/clock.js";
 import { refuse } from "../../common/errors.js";
 import { readRoster } from "../../common/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { onSchedule, readPlannedJobs } from "./planned-jobs.js";
+import { onSchedule, readAwaitedConcrete, readPlannedJobs } from "./planned-jobs.js";
 import { weekView } from "./week-view.js";
 
 @Injectable()
@@ -43,13 +44,16 @@ export class ScheduleService {
 
   async attention({ companyId, company }: Caller): Promise<Attention> {
     const { db } = this.database;
-    const today = dayOf(this.clock.now(), company.timeZone);
-    const [openJobs, roster] = await Promise.all([
-      readPlannedJobs(db, onSchedule(companyId, OPEN_STATUSES)),
+    const zone = company.timeZone;
+    const today = dayOf(this.clock.now(), zone);
+    const open = onSchedule(companyId, OPEN_STATUSES);
+    const [openJobs, deliveries, roster] = await Promise.all([
+      readPlannedJobs(db, open),
+      readAwaitedConcrete(db, open, new Date(instantAt(today, 0, zone))),
       readRoster(db, companyId),
     ]);
-    const activeIds = new Set(roster.filter((member) => member.active).map((member) => member.id));
-    return { today, items: attentionItems(openJobs, activeIds, today) };
+    const activeUserIds = new Set(roster.filter((member) => member.active).map((member) => member.id));
+    return { today, items: attentionItems(openJobs, { activeUserIds, deliveries, today, zone }) };
   }
 
   async availability({ companyId }: Caller, jobId: string): Promise<Availability> {

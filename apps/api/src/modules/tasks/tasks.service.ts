@@ -1,8 +1,8 @@
 import { type JobRow, type TaskRow, tasks } from "@concrete/database";
-import { dayOf, type Patched, showDay, type Task, taskProblems } from "@concrete/domain";
+import { type Patched, type Task, taskHolder, taskProblems } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { requireValid } from "../../common/errors.js";
-import { alertPeople, jobTitle } from "../../common/job-alerts.js";
+import { activeAmong, alertPeople, jobTitle, taskText } from "../../common/job-alerts.js";
 import { toTaskRecord } from "../../common/job-records.js";
 import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
 import { toDate } from "../../common/job-times.js";
@@ -10,13 +10,40 @@ import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import type { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
 
-async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow): Promise<void> {
+async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow, news = "Your task"): Promise<void> {
   if (task.done) return;
-  const zone = write.company.timeZone;
-  const due = task.dueAt ? ` (due ${showDay(dayOf(task.dueAt, zone), dayOf(write.now, zone))})` : "";
-  await alertPeople(write, job, "task", `Your task on ${jobTitle(job)}: ${task.title}${due}`, [
+  await alertPeople(write, job, "task", `${news} on ${jobTitle(job)}: ${taskText(write, task)}`, [
     task.assigneeId,
   ]);
+}
+
+async function requireActive({ tx }: JobWrite, assigneeId: string): Promise<void> {
+  if ((await activeAmong(tx, [assigneeId])).length > 0) return;
+  requireValid([{ field: "assigneeId", message: "That person is deactivated. Choose someone else." }]);
+}
+
+async function editTask(
+  write: JobWrite,
+  job: JobRow,
+  task: TaskRow,
+  changes: TaskPatchDto["changes"],
+): Promise<TaskRow> {
+  // A done task keeps an assignee who has left the crew, which must not block other edits.
+  requireValid(taskProblems(changes, [...job.assigneeIds, task.assigneeId]));
+  const { assigneeId = task.assigneeId, done = task.done } = changes;
+  if (assigneeId !== task.assigneeId) await requireActive(write, assigneeId);
+  const saved = await saveChanges(write, tasks, task, {
+    ...changes,
+    assigneeId: done
+      ? assigneeId
+      : taskHolder(assigneeId, job.assigneeIds, await activeAmong(write.tx, job.assigneeIds)),
+    dueAt: toDate(changes.dueAt),
+    doneAt: done ? (task.doneAt ?? write.now) : null,
+  });
+  if (saved.assigneeId !== task.assigneeId) await alertAssignee(write, job, saved);
+  else if (task.done) await alertAssignee(write, job, saved, "Task reopened");
+  else if (saved !== task) await alertAssignee(write, job, saved, "Task changed");
+  return saved;
 }
 
 @Injectable()
@@ -26,6 +53,7 @@ export class TasksService {
   create(writer: Writer, jobId: string, dto: NewTaskDto): Promise<Task> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       requireValid(taskProblems(dto, job.assigneeIds));
+      await requireActive(write, dto.assigneeId);
       const { done = false } = dto;
       const fields = { ...dto, dueAt: toDate(dto.dueAt), done, doneAt: done ? write.now : null };
       const task = await addItem(write, tasks, jobId, fields);
@@ -42,15 +70,7 @@ export class TasksService {
   ): Promise<Patched<Task>> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const task = await findItem(write.tx, tasks, jobId, id);
-      // Its assignee may have left the crew since, which must not block other edits.
-      requireValid(taskProblems(changes, [...job.assigneeIds, task.assigneeId]));
-      const doneAt = (changes.done ?? task.done) ? (task.doneAt ?? write.now) : null;
-      const saved = await saveChanges(write, tasks, task, {
-        ...changes,
-        dueAt: toDate(changes.dueAt),
-        doneAt,
-      });
-      if (saved.assigneeId !== task.assigneeId) await alertAssignee(write, job, saved);
+      const saved = await editTask(write, job, task, changes);
       return { ...toTaskRecord(saved), editedBy: await overwrittenEditor(write, task, changes, updatedAt) };
     });
   }

@@ -4,29 +4,45 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton, Tappable } from "../../components";
 import { colors, space } from "../../theme";
 
+export interface LineAction {
+  label: string;
+  primary?: boolean;
+  busy?: boolean;
+  onPress: () => unknown;
+}
+
 interface JobLineProps {
   jobRef: string;
   onOpen: () => void;
-  action?: { label: string; primary?: boolean; busy?: boolean; onPress: () => unknown };
+  action?: LineAction;
+  /** Another way to settle it, under the first. */
+  otherAction?: LineAction;
   children: ReactNode;
 }
 
+function LineButton({ jobRef, primary, ...action }: LineAction & { jobRef: string }): ReactElement {
+  return (
+    <ActionButton
+      {...action}
+      variant={primary ? "primary" : "outline"}
+      aria-label={`${action.label}: ${jobRef}`}
+      style={styles.button}
+    />
+  );
+}
+
 /** A card's row: its words open the job, and its button takes the next step. */
-export function JobLine({ jobRef, onOpen, action, children }: JobLineProps): ReactElement {
+export function JobLine({ jobRef, onOpen, action, otherAction, children }: JobLineProps): ReactElement {
   return (
     <View style={styles.row}>
       <Tappable accessibilityHint="Opens the job" onPress={onOpen} style={styles.words}>
         {children}
       </Tappable>
       {action && (
-        <ActionButton
-          variant={action.primary ? "primary" : "outline"}
-          label={action.label}
-          aria-label={`${action.label}: ${jobRef}`}
-          busy={action.busy}
-          onPress={action.onPress}
-          style={styles.button}
-        />
+        <View style={styles.buttons}>
+          <LineButton {...action} jobRef={jobRef} />
+          {otherAction && <LineButton {...otherAction} jobRef={jobRef} />}
+        </View>
       )}
     </View>
   );
@@ -42,5 +58,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider,
   },
   words: { flex: 1, justifyContent: "center", gap: 2, paddingVertical: 8 },
-  button: { flexBasis: "30%", minWidth: 80, maxWidth: 124, paddingHorizontal: 4 },
+  buttons: { flexBasis: "30%", minWidth: 80, maxWidth: 124, gap: 6, paddingVertical: 6 },
+  button: { paddingHorizontal: 4 },
 });

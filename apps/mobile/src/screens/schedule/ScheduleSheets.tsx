@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { type Choice, ChoiceSheet, Sheet } from "../../components";
 import { useToday } from "../../hooks/useSession";
 import { ChangeCrewSheet } from "./changes/ChangeCrewSheet";
+import { GoAheadSheet } from "./changes/GoAheadSheet";
 import { NewDaySheet } from "./changes/NewDaySheet";
 import { RainedOutSheet } from "./changes/RainedOutSheet";
 import { WeekSharesSheet } from "./forecast/WeekSharesSheet";
@@ -65,6 +66,8 @@ export function ScheduleSheets({ sheet, week, nameOf, actions }: ScheduleSheetsP
       return <NewDaySheet mode={sheet.kind} job={sheet.job} onClose={close} />;
     case "changeCrew":
       return <ChangeCrewSheet job={sheet.job} personId={sheet.personId} onClose={close} />;
+    case "goAhead":
+      return <GoAheadSheet job={sheet.job} absentIds={sheet.absentIds} onClose={close} />;
     case "rainedOut":
       return (
         <RainedOutSheet

@@ -1,4 +1,4 @@
-import { type Day, nextWorkingMorning, type PlannedJob } from "@concrete/domain";
+import { type AwaitedDelivery, type Day, nextWorkingMorning, type PlannedJob } from "@concrete/domain";
 import { useMemo, useState } from "react";
 
 import { useSession } from "../../hooks/useSession";
@@ -9,6 +9,7 @@ export type JobAction = "open" | "choose" | "move" | "newEnd" | "changeCrew" | "
 /** A sheet keeps the jobs as they were when it opened, so a refresh cannot alter a plan under the owner's thumb. */
 export type OpenSheet =
   | { kind: "choose" | "move" | "newEnd" | "changeCrew"; job: PlannedJob; personId?: string }
+  | { kind: "goAhead"; job: PlannedJob; absentIds: string[] }
   | { kind: "rainedOut"; day: Day; jobs: PlannedJob[] }
   | { kind: "day"; day: Day; personId?: string }
   | { kind: "shares"; weekStart: Day };
@@ -16,6 +17,8 @@ export type OpenSheet =
 export interface JobActions {
   /** `personId` is the one through whom the job was reached, whom Change crew offers to replace. */
   act: (action: JobAction, job: PlannedJob, personId?: string) => void;
+  /** Opens the order's form with a time on one of the job's days. */
+  moveDelivery: (job: PlannedJob, delivery: AwaitedDelivery) => void;
   openJob: (jobId: string) => void;
   newJob: (start?: { day: Day; assigneeId: string }) => void;
   show: (sheet: OpenSheet | null) => void;
@@ -35,6 +38,10 @@ export function useJobActions(): [OpenSheet | null, JobActions] {
       show,
       openJob,
       newJob: (start) => navigation.navigate("JobEditor", start),
+      moveDelivery(job, { id: orderId }) {
+        const deliveryAt = nextWorkingMorning(job, Date.now(), zone);
+        navigation.navigate("OrderForm", { jobId: job.id, orderId, deliveryAt });
+      },
       act(action, job, personId) {
         if (action === "open") openJob(job.id);
         else if (action === "measure") navigation.navigate("MeasurementForm", { jobId: job.id });

@@ -39,7 +39,10 @@ export class JobChangesDto extends JobDetailsDto {
   @TextField(OPTIONAL) address?: string;
 }
 
-export class JobPatchDto extends PatchOf(JobChangesDto) {}
+export class JobPatchDto extends PatchOf(JobChangesDto) {
+  /** Orders that stay where they are when the start changes. */
+  @IdListField(OPTIONAL) leaveOrderIds?: string[];
+}
 
 export class JobListQuery extends PageQuery {
   @ChoiceField(["open", "closed", ...JOB_STATUSES], OPTIONAL) status?: JobStatus | "open" | "closed";

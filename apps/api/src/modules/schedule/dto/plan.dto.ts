@@ -15,6 +15,7 @@ class PlanChangeDto {
   @DayField(OPTIONAL) moveTo?: Day;
   @DayField(OPTIONAL) loseDay?: Day;
   @DayField(OPTIONAL) endOn?: Day;
+  @IdField(OPTIONAL) drop?: string;
 
   @ValidateIf((_, value) => value !== undefined)
   @ObjectField(SwapDto)
@@ -28,14 +29,14 @@ export class PlanDto implements Omit<PlanRequest, "changes"> {
 }
 
 function hasOneAction(change: PlanChangeDto): change is PlanChange {
-  return [change.moveTo, change.loseDay, change.endOn, change.swap].filter(Boolean).length === 1;
+  return [change.moveTo, change.loseDay, change.endOn, change.swap, change.drop].filter(Boolean).length === 1;
 }
 
 export function readChanges({ changes }: PlanDto): PlanChange[] {
   if (changes.length === 0) refuseChanges("Choose at least one job to change.");
   return changes.every(hasOneAction)
     ? changes
-    : refuseChanges("Each change needs exactly one of moveTo, loseDay, endOn and swap.");
+    : refuseChanges("Each change needs exactly one of moveTo, loseDay, endOn, swap and drop.");
 }
 
 function refuseChanges(message: string): never {

@@ -2,14 +2,14 @@ import { type Attention, ATTENTION_KINDS, type AttentionKind } from "@concrete/d
 import { memo, type ReactElement, useMemo } from "react";
 
 import { AppText, Group, type IconName, InViewFirst, Notice } from "../../../components";
-import { useToday } from "../../../hooks/useSession";
+import { useSession, useToday } from "../../../hooks/useSession";
 import type { Tone } from "../../../theme";
 import { Capped } from "../Capped";
 import { Flag } from "../Flag";
-import { JobLine } from "../JobLine";
+import { JobLine, type LineAction } from "../JobLine";
 import type { JobActions } from "../useJobActions";
 import type { NameOf } from "../wording";
-import { attentionEntries, attentionSummary, type Fix } from "./attention-entries";
+import { attentionEntries, type AttentionEntry, attentionSummary, type Fix } from "./attention-entries";
 
 const FIRST_OF_EACH_KIND = 4;
 const SHORTEST_LINE = 64;
@@ -21,6 +21,13 @@ const KINDS: Record<AttentionKind, { label: string; icon: IconName; tone: Tone; 
   concrete_short: { label: "Needs concrete", icon: "truck", tone: "warning", many: "to order" },
   unmeasured: { label: "Unmeasured", icon: "ruler", tone: "warning", many: "unmeasured" },
   no_crew: { label: "No crew", icon: "user-x", tone: "error", many: "without crew" },
+  short_crew: { label: "Short of crew", icon: "user-x", tone: "warning", many: "short of crew" },
+  delivery_astray: {
+    label: "Wrong-day delivery",
+    icon: "truck",
+    tone: "error",
+    many: "wrong-day deliveries",
+  },
 };
 
 const FIX_LABELS: Record<Fix, string> = {
@@ -30,6 +37,21 @@ const FIX_LABELS: Record<Fix, string> = {
   order: "Order",
   measure: "Measure",
 };
+
+function fixesOf(
+  { job, fix, personId, absentIds, delivery }: AttentionEntry,
+  actions: JobActions,
+): { action?: LineAction; otherAction?: LineAction } {
+  if (delivery)
+    return { action: { label: "Move delivery", onPress: () => actions.moveDelivery(job, delivery) } };
+  return {
+    action: fix && { label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) },
+    otherAction: absentIds && {
+      label: "Go ahead without",
+      onPress: () => actions.show({ kind: "goAhead", job, absentIds }),
+    },
+  };
+}
 
 interface AttentionGroupProps {
   attention: Attention;
@@ -45,7 +67,11 @@ export const AttentionGroup = memo(function AttentionGroup({
   actions,
 }: AttentionGroupProps): ReactElement {
   const today = useToday();
-  const entries = useMemo(() => attentionEntries(attention.items, today, nameOf), [attention, today, nameOf]);
+  const zone = useSession().company.timeZone;
+  const entries = useMemo(
+    () => attentionEntries(attention.items, today, nameOf, zone),
+    [attention, today, nameOf, zone],
+  );
   if (entries.length === 0) return <Notice tone="good" title="Nothing needs your attention" />;
   return (
     <Group
@@ -63,19 +89,19 @@ export const AttentionGroup = memo(function AttentionGroup({
         return (
           <InViewFirst key={kind} leastHeight={Math.min(ofKind.length, FIRST_OF_EACH_KIND) * SHORTEST_LINE}>
             <Capped items={ofKind} first={FIRST_OF_EACH_KIND} what={many}>
-              {({ key, job, title, detail, fix, personId }) => (
+              {(entry) => (
                 <JobLine
-                  key={key}
-                  jobRef={job.ref}
-                  onOpen={() => actions.openJob(job.id)}
-                  action={{ label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) }}
+                  key={entry.key}
+                  jobRef={entry.job.ref}
+                  onOpen={() => actions.openJob(entry.job.id)}
+                  {...fixesOf(entry, actions)}
                 >
                   <Flag {...flag} />
                   <AppText variant="row" numberOfLines={2}>
-                    {title}
+                    {entry.title}
                   </AppText>
                   <AppText variant="supporting" numberOfLines={3}>
-                    {detail}
+                    {entry.detail}
                   </AppText>
                 </JobLine>
               )}

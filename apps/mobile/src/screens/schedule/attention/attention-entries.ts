@@ -3,11 +3,14 @@ import {
   ATTENTION_KINDS,
   type AttentionItem,
   type AttentionKind,
+  type AwaitedDelivery,
   capitalise,
   type Day,
+  dayOf,
   type PlannedJob,
   showCount,
   showDay,
+  showDayRange,
   showM3,
 } from "@concrete/domain";
 
@@ -22,9 +25,13 @@ export interface AttentionEntry {
   job: PlannedJob;
   title: string;
   detail: string;
-  fix: Fix;
+  fix?: Fix;
   /** The person whom Change crew offers to replace. */
   personId?: string;
+  /** Those whom the job can go ahead without. */
+  absentIds?: string[];
+  /** The delivery to move, which is then the fix. */
+  delivery?: AwaitedDelivery;
 }
 
 const NO_BREAK_SPACE = "\u00a0";
@@ -36,6 +43,8 @@ const COUNTED: Record<AttentionKind, [one: string, many: string]> = {
   concrete_short: ["needs concrete", "need concrete"],
   unmeasured: ["unmeasured", "unmeasured"],
   no_crew: ["without crew", "without crew"],
+  short_crew: ["short of crew", "short of crew"],
+  delivery_astray: ["wrong-day delivery", "wrong-day deliveries"],
 };
 
 function timing(job: PlannedJob, today: Day): string {
@@ -43,23 +52,30 @@ function timing(job: PlannedJob, today: Day): string {
   return `${job.firstDay < today ? "was due to start" : "starts"} ${nearDay(job.firstDay, today)}`;
 }
 
+/** "Ana is", "Ana and Ben are" */
+function peopleAre(userIds: string[], nameOf: NameOf): string {
+  return `${listOf(userIds.map(nameOf))} ${userIds.length === 1 ? "is" : "are"}`;
+}
+
 function troubleOf(
-  { kind, job, clash }: AttentionItem,
+  { kind, job, clash, absentIds = [], delivery }: AttentionItem,
   today: Day,
   nameOf: NameOf,
-): Pick<AttentionEntry, "detail" | "fix" | "personId"> {
+  zone: string,
+): Omit<AttentionEntry, "key" | "kind" | "job" | "title"> {
+  const newDays = job.status === "in_progress" ? "newEnd" : "move";
   switch (kind) {
     case "overdue":
       return {
         detail: `Was due to end ${showDay(job.lastDay, today)}`,
-        fix: job.status === "in_progress" ? "newEnd" : "move",
+        fix: newDays,
       };
     case "not_started":
       return { detail: `Was due to start ${showDay(job.firstDay, today)}`, fix: "move" };
     case "clash":
       return {
         detail: clash
-          ? `${listOf(clash.userIds.map(nameOf))} ${clash.userIds.length === 1 ? "is" : "are"} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
+          ? `${peopleAre(clash.userIds, nameOf)} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
           : "Its crew is on another job at the same time",
         fix: "changeCrew",
         personId: clash?.userIds[0],
@@ -70,6 +86,19 @@ function troubleOf(
       return { detail: capitalise(timing(job, today)), fix: "measure" };
     case "no_crew":
       return { detail: `Nobody on it is active, ${timing(job, today)}`, fix: "changeCrew" };
+    case "short_crew":
+      return {
+        detail: `${peopleAre(absentIds, nameOf)} deactivated. ${capitalise(timing(job, today))}`,
+        fix: "changeCrew",
+        personId: absentIds[0],
+        absentIds,
+      };
+    case "delivery_astray": {
+      const comes = delivery ? nearDay(dayOf(delivery.deliveryAt, zone), today) : "on another day";
+      const detail = `Concrete comes ${comes}, but the job works ${showDayRange(job.firstDay, job.lastDay, today)}`;
+      // An overdue job has no day left to move a delivery to.
+      return job.lastDay < today ? { detail, fix: newDays } : { detail, delivery };
+    }
   }
 }
 
@@ -91,13 +120,14 @@ export function attentionEntries(
   items: readonly AttentionItem[],
   today: Day,
   nameOf: NameOf,
+  zone: string,
 ): AttentionEntry[] {
   return withoutMirroredClashes(items).map((item) => ({
     key: `${item.kind} ${item.jobId}`,
     kind: item.kind,
     job: item.job,
     title: jobTitle(item.job),
-    ...troubleOf(item, today, nameOf),
+    ...troubleOf(item, today, nameOf, zone),
   }));
 }
 

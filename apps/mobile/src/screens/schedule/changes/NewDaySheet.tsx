@@ -7,6 +7,7 @@ import {
   type PlannedJob,
   showDay,
   showDayAndTime,
+  showEnd,
 } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -89,7 +90,7 @@ export function NewDaySheet({ mode, job, onClose }: NewDaySheetProps): ReactElem
       />
       <View style={styles.times}>
         <Shift from={`Starts ${shown(job.startAt)}`} to={mode === "move" && after && shown(after.startAt)} />
-        <Shift from={`Ends ${shown(job.endAt)}`} to={after && shown(after.endAt)} />
+        <Shift from={`Ends ${showEnd(job, zone, today)}`} to={after && showEnd(after, zone, today)} />
       </View>
       <DayPickerSheet
         visible={picking}
