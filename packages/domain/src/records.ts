@@ -215,6 +215,8 @@ export interface Alert {
   read: boolean;
   /** On a 24-hour delivery reminder, the order that it is about; otherwise null. */
   reminderForOrderId: string | null;
+  /** True when it says that one person's edit replaced another's. */
+  isEditNotice?: boolean;
 }
 
 export interface AlertPage extends Page<Alert> {

@@ -19,6 +19,7 @@ export const alerts = pgTable(
     text: text("text").notNull(),
     sentAt: instant("sent_at").notNull(),
     read: boolean("read").notNull().default(false),
+    isEditNotice: boolean("is_edit_notice").notNull().default(false),
     reminderForOrderId: uuid("reminder_for_order_id"),
     reminderForDeliveryAt: instant("reminder_for_delivery_at"),
   },

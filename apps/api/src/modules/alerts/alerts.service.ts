@@ -7,8 +7,9 @@ import { refuse } from "../../common/errors.js";
 import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 
-function toAlertRecord({ id, userId, jobId, kind, text, sentAt, read, reminderForOrderId }: AlertRow): Alert {
-  return { id, userId, jobId, kind, text, sentAt: toInstant(sentAt), read, reminderForOrderId };
+function toAlertRecord(row: AlertRow): Alert {
+  const { id, userId, jobId, kind, text, sentAt, read, reminderForOrderId, isEditNotice } = row;
+  return { id, userId, jobId, kind, text, sentAt: toInstant(sentAt), read, reminderForOrderId, isEditNotice };
 }
 
 @Injectable()

@@ -1,0 +1,1 @@
+ALTER TABLE "alerts" ADD COLUMN "is_edit_notice" boolean DEFAULT false NOT NULL;
