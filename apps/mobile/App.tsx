@@ -7,6 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmHost } from "./src/components/confirm";
 import { CrashBoundary } from "./src/components/CrashBoundary";
+import { DoubleTapGuard } from "./src/components/DoubleTapGuard";
 import { ToastHost } from "./src/components/toast";
 import { SessionGate } from "./src/navigation/SessionGate";
 import { colors } from "./src/theme";
@@ -16,7 +17,8 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
+        <DoubleTapGuard>
+<PaperProvider theme={paperTheme}>
           <StatusBar style="dark" />
           <CrashBoundary>
             <SessionGate />
@@ -24,6 +26,7 @@ export function App(): ReactElement {
           <ToastHost />
           <ConfirmHost />
         </PaperProvider>
+</DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

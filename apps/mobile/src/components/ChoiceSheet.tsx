@@ -7,6 +7,7 @@ import { Icon } from "./Icon";
 import type { IconName } from "./icon-set";
 import { ListRow } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
+import { afterSheetCloses } from "./SheetModal";
 import { TextBox } from "./TextBox";
 
 const SEARCH_FROM = 15;
@@ -23,7 +24,7 @@ interface ChoiceSheetProps<Value> extends Omit<SheetProps, "children" | "scroll"
   /** For a list that is not whole: makes one more choice out of what is typed. */
   unlisted?: (typed: string) => Choice<Value>;
   selected?: Value;
-  /** Called after `onClose`, so it may open another sheet. */
+  /** Called once the sheet has gone, so it may open another sheet. */
   onChoose: (value: Value) => unknown;
 }
 
@@ -35,10 +36,11 @@ export function ChoiceSheet<Value>({
   onChoose,
   ...sheet
 }: ChoiceSheetProps<Value>): ReactElement {
-  const choose = (value: Value): void => {
-    sheet.onClose();
-    void onChoose(value);
-  };
+  const choose = (value: Value): void =>
+    afterSheetCloses(() => {
+      sheet.onClose();
+      void onChoose(value);
+    });
   return (
     <Sheet {...sheet} scroll={false}>
       <ChoiceList choices={choices} unlisted={unlisted} selected={selected} onChoose={choose} />

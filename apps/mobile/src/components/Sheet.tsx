@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "../hooks/useLayout";
@@ -8,6 +8,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconName } from "./icon-set";
 import { IconAction } from "./IconAction";
+import { SheetModal } from "./SheetModal";
 
 export interface SheetProps {
   /** Leave it out to show the sheet for as long as it is mounted. */
@@ -38,14 +39,7 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <SheetModal title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, { paddingTop: top + 32 }, isTablet && styles.centred]}>
           <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
@@ -83,7 +77,7 @@ export function Sheet({
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -4,16 +4,18 @@ import { type ReactElement, useState } from "react";
 import { colors } from "../theme";
 import { ActionButton } from "./ActionButton";
 import { Sheet } from "./Sheet";
+import { afterSheetCloses } from "./SheetModal";
 import { fromPickerDate, PICKER_ZONE, type SystemPickerProps, toPickerDate } from "./system-picker-props";
 
 /** iOS draws its picker in place and reports every turn of a wheel, so it sits in a sheet with Done. */
 export function SystemPicker(props: SystemPickerProps): ReactElement {
   const { mode, title, value, onPick, onClose } = props;
   const [date, setDate] = useState(() => toPickerDate(value));
-  const finish = (): void => {
-    onClose();
-    void onPick(fromPickerDate(date, props));
-  };
+  const finish = (): void =>
+    afterSheetCloses(() => {
+      onClose();
+      void onPick(fromPickerDate(date, props));
+    });
   return (
     <Sheet title={title} onClose={onClose} footer={<ActionButton label="Done" onPress={finish} />}>
       <DateTimePicker

@@ -1,7 +1,7 @@
 import { type Job, nextCommand, schedulingProblems } from "@concrete/domain";
 import type { ReactElement } from "react";
 
-import { ActionButton, AppText } from "../../../components";
+import { ActionButton, AppText, useDoubleTapGuard } from "../../../components";
 import { useSession } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
 import { submitChange } from "../../../offline/writes";
@@ -11,6 +11,7 @@ import { announceSaved, attempt } from "../feedback";
 export function NextStepButton({ job }: { job: Job }): ReactElement | null {
   const navigation = useAppNavigation();
   const step = nextCommand(job.status, useSession().user.role);
+  useDoubleTapGuard(step);
   const jobId = job.id;
   const run = (command: "schedule" | "start", words: string): Promise<boolean> =>
     attempt(async () =>

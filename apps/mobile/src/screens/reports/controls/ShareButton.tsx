@@ -1,12 +1,12 @@
 import type { ReportFilter } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { jobsCsvPath, summaryCsvPath } from "../../../api/reports";
-import { ActionButton, errorText, Icon, ListRow, Notice, Sheet } from "../../../components";
+import { ActionButton, afterSheetCloses, errorText, Icon, ListRow, Notice, Sheet } from "../../../components";
 import { useOnline } from "../../../hooks/useConnection";
 import { shareCsv } from "../../../services/sharing";
-import { colors, space } from "../../../theme";
+import { space } from "../../../theme";
 
 interface ShareProps {
   filter: ReportFilter;
@@ -45,58 +45,53 @@ function fileName(file: CsvFile, { from, to, client = "" }: ReportFilter): strin
   return `${[file.kind, ...(whose ?? []), from, "to", to].join("-")}.csv`;
 }
 
-export function ShareButton(props: ShareProps): ReactElement {
+/** The sheet goes before the share sheet comes: on iOS, a modal that is removed from under it stays behind. */
+export function ShareButton({ filter, covers }: ShareProps): ReactElement {
   const online = useOnline();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <ActionButton icon="share" label="Share" disabled={!online} onPress={() => setOpen(true)} />
-      {open && <FileSheet {...props} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
-
-/** It stays open until the file is handed over: iOS cannot present the share sheet from a closing modal. */
-function FileSheet({ filter, covers, onClose }: ShareProps & { onClose: () => void }): ReactElement {
-  const [busy, setBusy] = useState<CsvFile | null>(null);
+  const [step, setStep] = useState<"idle" | "choosing" | "sharing">("idle");
   const [failure, setFailure] = useState<string | null>(null);
 
-  const share = async (file: CsvFile): Promise<void> => {
-    setBusy(file);
+  const close = (): void => {
+    setStep("idle");
     setFailure(null);
+  };
+  const share = async (file: CsvFile): Promise<void> => {
+    setStep("sharing");
     try {
       await shareCsv(file.path(filter), fileName(file, filter));
-      onClose();
+      close();
     } catch (error) {
       setFailure(errorText(error));
-      setBusy(null);
+      setStep("choosing");
     }
   };
 
   return (
-    <Sheet title="Share as CSV" subtitle={covers} onClose={onClose}>
-      <View style={styles.files}>
-        {FILES.map((file) => (
-          <ListRow
-            key={file.kind}
-            icon={file.icon}
-            title={file.title}
-            detail={file.detail(filter)}
-            disabled={busy !== null}
-            trailing={
-              busy === file ? (
-                <ActivityIndicator aria-label="Preparing the file" color={colors.navy} />
-              ) : (
-                <Icon name="share" />
-              )
-            }
-            onPress={() => void share(file)}
-            style={styles.file}
-          />
-        ))}
-      </View>
-      {failure && <Notice tone="error" title="The file was not shared" lines={[failure]} />}
-    </Sheet>
+    <>
+      <ActionButton
+        icon="share"
+        label="Share"
+        disabled={!online}
+        busy={step === "sharing"}
+        onPress={() => setStep("choosing")}
+      />
+      <Sheet visible={step === "choosing"} title="Share as CSV" subtitle={covers} onClose={close}>
+        <View style={styles.files}>
+          {FILES.map((file) => (
+            <ListRow
+              key={file.kind}
+              icon={file.icon}
+              title={file.title}
+              detail={file.detail(filter)}
+              trailing={<Icon name="share" />}
+              onPress={() => afterSheetCloses(() => void share(file))}
+              style={styles.file}
+            />
+          ))}
+        </View>
+        {failure && <Notice tone="error" title="The file was not shared" lines={[failure]} />}
+      </Sheet>
+    </>
   );
 }
 
