@@ -18,15 +18,15 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <DoubleTapGuard>
-<PaperProvider theme={paperTheme}>
-          <StatusBar style="dark" />
-          <CrashBoundary>
-            <SessionGate />
-          </CrashBoundary>
-          <ToastHost />
-          <ConfirmHost />
-        </PaperProvider>
-</DoubleTapGuard>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <CrashBoundary>
+              <SessionGate />
+            </CrashBoundary>
+            <ToastHost />
+            <ConfirmHost />
+          </PaperProvider>
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

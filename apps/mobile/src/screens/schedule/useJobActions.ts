@@ -1,6 +1,7 @@
 import { type AwaitedDelivery, type Day, nextWorkingMorning, type PlannedJob } from "@concrete/domain";
 import { useMemo, useState } from "react";
 
+import { afterSheetCloses } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 
@@ -27,9 +28,10 @@ export interface JobActions {
 export function useJobActions(): [OpenSheet | null, JobActions] {
   const navigation = useAppNavigation();
   const zone = useSession().company.timeZone;
-  const [sheet, show] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const actions = useMemo((): JobActions => {
+    const show = (next: OpenSheet | null): void => afterSheetCloses(() => setSheet(next));
     const openJob = (jobId: string): void => {
       show(null);
       navigation.navigate("JobSheet", { jobId });
