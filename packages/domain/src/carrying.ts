@@ -31,6 +31,10 @@ export function carryForEdit(before: JobTimes, after: JobTimes, zone: string): C
   return (when, item) => carries[item](when, item);
 }
 
+export function isAwaitedConcrete({ isConcrete, unit, status }: OrderFields): boolean {
+  return isConcrete && unit === "m3" && isOneOf(AWAITED_ORDER_STATUSES, status);
+}
+
 type CarriedOrder = Omit<OrderFields, "deliveryAt"> & { id: string; deliveryAt: When };
 
 /** The awaited orders that a change would take along. One whose new time has passed stays, as do those left. */

@@ -27,6 +27,8 @@ interface Update<Fields> {
   changes: Partial<Fields>;
   /** The record's `updatedAt` when the form opened. */
   updatedAt?: Instant;
+  /** For a job's new start: the orders that stay where they are. */
+  leaveOrderIds?: string[];
 }
 
 type Edit<Fields> = Update<Fields> | { op: "delete" };
@@ -102,8 +104,10 @@ function callFor(change: Change): Call {
   switch (change.op) {
     case "create":
       return { method: "POST", path: listPath(change), body: { ...change.fields, id } };
-    case "update":
-      return { method: "PATCH", path, body: { changes: change.changes, updatedAt: change.updatedAt } };
+    case "update": {
+      const { changes, updatedAt, leaveOrderIds } = change;
+      return { method: "PATCH", path, body: { changes, updatedAt, leaveOrderIds } };
+    }
     case "delete":
       return { method: "DELETE", path };
     case "command":

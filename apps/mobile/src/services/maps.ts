@@ -1,11 +1,11 @@
-import type { JobFields } from "@concrete/domain";
+import { type JobFields, showSite } from "@concrete/domain";
 import { Linking, Platform } from "react-native";
 
 type Site = Pick<JobFields, "lat" | "lng" | "address" | "suburb">;
 
-function mapsLink({ lat, lng, address, suburb }: Site): string {
-  const written = [address, suburb].filter(Boolean).join(", ");
-  const query = encodeURIComponent(lat !== null && lng !== null ? `${lat},${lng}` : written);
+function mapsLink(site: Site): string {
+  const { lat, lng } = site;
+  const query = encodeURIComponent(lat !== null && lng !== null ? `${lat},${lng}` : showSite(site));
   return Platform.select({
     ios: `https://maps.apple.com/?q=${query}`,
     android: `geo:0,0?q=${query}`,

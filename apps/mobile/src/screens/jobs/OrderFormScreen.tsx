@@ -26,7 +26,7 @@ import { useRecordForm } from "./forms/useRecordForm";
 import { layout } from "./layout";
 import { useScreenTitle } from "./useScreenTitle";
 import { WithSheet } from "./WithSheet";
-import { jobLine } from "./wording";
+import { jobLine, useShowWhen } from "./wording";
 
 const UNIT_CHOICES = UNITS.map((value) => ({ value, label: UNIT_LABELS[value] }));
 
@@ -39,13 +39,15 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
   const zone = useSession().company.timeZone;
   const saved = job.materials.find(({ id }) => id === orderId);
   const usualSupplier = quantity === undefined || saved ? undefined : suppliers[0];
+  const [savedDeliveryAt] = useState(saved?.deliveryAt);
+  const showWhen = useShowWhen();
   const [initial] = useState(() =>
     saved
-      ? typedOrder(saved)
+      ? typedOrder(saved, deliveryAt)
       : blankOrder(usualSupplier ?? "", deliveryAt ?? usualDelivery(job, Date.now(), zone), quantity),
   );
   const { form, busy, saving } = useRecordForm(initial, (typed: TypedOrder) =>
-    readOrder(typed, Date.now(), saved && initial.deliveryAt),
+    readOrder(typed, Date.now(), savedDeliveryAt),
   );
   const { control } = form;
   const save = saving(usePartSaver("material", job.id, saved));
@@ -61,7 +63,12 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
     <FormPage control={control} footer={<ActionButton label="Save order" busy={busy} onPress={save} />}>
       <View>
         <AppText variant="row">{jobLine(job)}</AppText>
-        <AppText variant="supporting">Saving alerts the crew. The app does not contact the supplier.</AppText>
+        <AppText variant="supporting">
+          {job.status === "draft"
+            ? "The crew are told once the job is scheduled."
+            : "Saving alerts the crew."}{" "}
+          The app does not contact the supplier.
+        </AppText>
       </View>
       <SuggestField control={control} name="supplier" label="Supplier" suggestions={suppliers} />
       <TextField control={control} name="material" label="Material" />
@@ -83,7 +90,16 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
           hint="It counts as booked for this job. Untick it for sand or road base."
         />
       )}
-      <DateTimeField control={control} name="deliveryAt" label="Delivery" />
+      <DateTimeField
+        control={control}
+        name="deliveryAt"
+        label="Delivery"
+        hint={
+          savedDeliveryAt &&
+          deliveryAt &&
+          `It was ${showWhen(savedDeliveryAt)}. Ring the supplier about the new time.`
+        }
+      />
       <ChoiceField control={control} name="status" label="Status" choices={wordChoices(ORDER_STATUSES)} />
     </FormPage>
   );

@@ -24,21 +24,26 @@ interface JobFormProps {
 export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactElement {
   const leave = useLeave();
   const zone = useSession().company.timeZone;
-  const [{ jobId, updatedAt, status }] = useState(() => ({
-    jobId: job?.id ?? newId(),
-    updatedAt: job?.updatedAt,
-    status: job?.status ?? "draft",
-  }));
+  const [{ jobId, opened }] = useState(() => ({ jobId: job?.id ?? newId(), opened: job }));
+  const { updatedAt, status = "draft" } = opened ?? {};
   const [stored, setStored] = useState<Partial<JobFields> | undefined>(job);
   const { form, busy, saving } = useRecordForm(
     job ? typedJob(job, zone) : blankJob(zone, day, assigneeId),
-    (typed: TypedJob) => readJob(typed, zone, status),
+    (typed: TypedJob) => readJob(typed, zone, opened),
   );
 
   async function store(fields: JobFields): Promise<SaveOutcome> {
+    const left = form.getValues("leaveOrderIds");
     const outcome = await submitChange(
       stored
-        ? { entity: "job", jobId, op: "update", changes: changedFields(stored, fields), updatedAt }
+        ? {
+            entity: "job",
+            jobId,
+            op: "update",
+            changes: changedFields(stored, fields),
+            updatedAt,
+            ...(left.length > 0 && { leaveOrderIds: left }),
+          }
         : { entity: "job", jobId, op: "create", fields },
     );
     setStored(fields);
@@ -82,7 +87,7 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
     );
   return (
     <FormPage control={form.control} footer={footer}>
-      <JobInputs form={form} />
+      <JobInputs form={form} edited={job && opened && { job, opened }} />
       {job && <EndJobButton job={job} onEnded={onEnded} />}
     </FormPage>
   );

@@ -9,6 +9,7 @@ import { useCached } from "../../../hooks/useCached";
 import { currentPlace } from "../../../services/location";
 import { layout } from "../layout";
 import { CrewField } from "./CrewField";
+import { CrewEffects, DateEffects, type EditedJob, PinQuestion } from "./EditEffects";
 import type { TypedJob } from "./job-values";
 import { SuggestField } from "./SuggestField";
 
@@ -60,7 +61,13 @@ function PinInputs({ form }: { form: UseFormReturn<TypedJob> }): ReactElement {
   );
 }
 
-export function JobInputs({ form }: { form: UseFormReturn<TypedJob> }): ReactElement {
+export function JobInputs({
+  form,
+  edited,
+}: {
+  form: UseFormReturn<TypedJob>;
+  edited?: EditedJob;
+}): ReactElement {
   const { control } = form;
   const clients = useCached<Suggestions>(SUGGESTIONS_PATH).data?.clients ?? [];
   return (
@@ -84,6 +91,7 @@ export function JobInputs({ form }: { form: UseFormReturn<TypedJob> }): ReactEle
           style={layout.field}
         />
       </View>
+      {edited && <PinQuestion control={control} {...edited} />}
       <View style={layout.fields}>
         <DateTimeField control={control} name="startAt" label="Start" clearable style={layout.wideField} />
         <DateTimeField
@@ -96,8 +104,10 @@ export function JobInputs({ form }: { form: UseFormReturn<TypedJob> }): ReactEle
           style={layout.wideField}
         />
       </View>
+      {edited && <DateEffects control={control} {...edited} />}
       <TextField control={control} name="quotedPrice" label="Quoted price ($)" keyboardType="decimal-pad" />
       <CrewField control={control} />
+      {edited && <CrewEffects control={control} {...edited} />}
       <TextField control={control} name="notes" label="Notes" multiline />
       <PinInputs form={form} />
     </>

@@ -15,8 +15,11 @@ export interface TypedOrder extends Omit<OrderFields, "quantity" | "deliveryAt">
   deliveryAt: Instant | null;
 }
 
-export function typedOrder(order: OrderFields): TypedOrder {
-  const { supplier, material, unit, deliveryAt, status, isConcrete } = order;
+/** Given a new time, the order goes back to "ordered", because the supplier has not confirmed that one. */
+export function typedOrder(order: OrderFields, newDeliveryAt?: Instant): TypedOrder {
+  const { supplier, material, unit, isConcrete } = order;
+  const deliveryAt = newDeliveryAt ?? order.deliveryAt;
+  const status = newDeliveryAt ? "ordered" : order.status;
   return { supplier, material, quantity: typedNumber(order.quantity), unit, deliveryAt, status, isConcrete };
 }
 

@@ -32,7 +32,11 @@ export function EndJobButton({
       : "The job becomes read-only and keeps its evidence. This cannot be undone.";
     const calls =
       liveOrders.length > 0
-        ? ["", "Ring these suppliers, as the app does not contact them:", ...liveOrders]
+        ? [
+            "",
+            `Ring these suppliers, as the app does not contact them${isDraft ? "" : ", and then mark each order cancelled"}:`,
+            ...liveOrders,
+          ]
         : [];
     const agreed = await confirm({
       title: `${isDraft ? "Delete" : "Cancel"} ${job.ref}?`,

@@ -1,4 +1,4 @@
-import { endOfDay, isClosed, type Job, plannedSpan, showDay, showMoney, showTime } from "@concrete/domain";
+import { isClosed, type Job, showJobTimes, showPrice, showSite } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +11,7 @@ import { openInMaps } from "../../../services/maps";
 import { attempt } from "../feedback";
 import { layout } from "../layout";
 import { SyncBadge } from "../SyncBadge";
-import { jobHeading, useShowWhen } from "../wording";
+import { jobHeading } from "../wording";
 import { NextStepButton } from "./NextStepButton";
 
 function Detail({ label, text }: { label: string; text: string | undefined }): ReactElement | null {
@@ -31,12 +31,7 @@ function Detail({ label, text }: { label: string; text: string | undefined }): R
 function useDates({ startAt, endAt }: Job): string {
   const zone = useSession().company.timeZone;
   const today = useToday();
-  const showWhen = useShowWhen();
-  if (!startAt || !endAt) return "No date yet";
-  const { firstDay, lastDay } = plannedSpan(startAt, endAt, zone);
-  if (endAt === endOfDay(lastDay, zone))
-    return showWhen(startAt) + (lastDay === firstDay ? "" : ` to ${showDay(lastDay, today)}`);
-  return `${showWhen(startAt)} to ${lastDay === firstDay ? showTime(endAt, zone) : showWhen(endAt)}`;
+  return startAt && endAt ? showJobTimes({ startAt, endAt }, zone, today) : "No date yet";
 }
 
 export const JobSummary = memo(function JobSummary({ job }: { job: ShownJob }): ReactElement {
@@ -54,12 +49,12 @@ export const JobSummary = memo(function JobSummary({ job }: { job: ShownJob }): 
         <SyncBadge sync={job.sync} />
         {isClosed(job.status) && <AppText variant="supporting">Read-only</AppText>}
       </View>
-      <Detail label="Site" text={[job.address, job.suburb].filter(Boolean).join(", ")} />
+      <Detail label="Site" text={showSite(job)} />
       <Detail label="When" text={dates} />
       <Detail label="Client" text={job.client} />
       <Detail label="Client ref" text={job.clientRef} />
       <Detail label="Crew" text={job.assigneeIds.map(nameOf).join(", ") || "Nobody yet"} />
-      <Detail label="Quoted" text={job.quotedPrice && showMoney(job.quotedPrice)} />
+      <Detail label="Quoted" text={job.quotedPrice && showPrice(job.quotedPrice)} />
       <Detail label="Notes" text={job.notes} />
       <NextStepButton job={job} />
       <ButtonRow>

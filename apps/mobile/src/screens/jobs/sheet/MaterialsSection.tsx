@@ -1,8 +1,11 @@
 import {
+  AWAITED_ORDER_STATUSES,
   capitalise,
   isClosed,
+  isOneOf,
   jobConcrete,
   litresToM3,
+  type MaterialOrder,
   type OrderStatus,
   showM3,
   showQuantity,
@@ -14,8 +17,9 @@ import { ActionButton, AppText, Pill } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
 import { type ScreenProps, useAppNavigation } from "../../../navigation/routes";
+import { submitChange } from "../../../offline/writes";
 import type { Tone } from "../../../theme";
-import { confirmAndDelete } from "../feedback";
+import { announceSaved, attempt, confirmAndDelete } from "../feedback";
 import { layout } from "../layout";
 import { useShowWhen } from "../wording";
 import { PartRow, SheetSection } from "./SheetSection";
@@ -27,10 +31,21 @@ const ORDER_TONES: Record<OrderStatus, Tone> = {
   cancelled: "error",
 };
 
+function markCancelled({ id, jobId, updatedAt }: MaterialOrder): Promise<boolean> {
+  const changes = { status: "cancelled" } as const;
+  return attempt(async () =>
+    announceSaved(
+      "Order cancelled",
+      await submitChange({ entity: "material", op: "update", jobId, id, changes, updatedAt }),
+    ),
+  );
+}
+
 export const MaterialsSection = memo(function MaterialsSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const showWhen = useShowWhen();
-  const canEdit = useSession().user.role === "manager" && !isClosed(job.status);
+  const isManager = useSession().user.role === "manager";
+  const canEdit = isManager && !isClosed(job.status);
   const { needLitres, bookedLitres, toOrderLitres } = jobConcrete(job.measurements, job.materials);
   const toOrder = litresToM3(toOrderLitres);
   const open = (order?: Omit<ScreenProps<"OrderForm">, "jobId">): void =>
@@ -41,7 +56,7 @@ export const MaterialsSection = memo(function MaterialsSection({ job }: { job: S
       empty="No orders."
       add={canEdit && { label: "Add order", onPress: () => open() }}
     >
-      {needLitres > 0 && (
+      {needLitres > 0 && job.status !== "cancelled" && (
         <AppText variant="supporting">
           Concrete: {showM3(litresToM3(needLitres))} needed, {showM3(litresToM3(bookedLitres))} booked.
         </AppText>
@@ -74,6 +89,14 @@ export const MaterialsSection = memo(function MaterialsSection({ job }: { job: S
             </AppText>
             <View style={layout.wrap}>
               <Pill label={capitalise(order.status)} tone={ORDER_TONES[order.status]} />
+              {isManager && job.status === "cancelled" && isOneOf(AWAITED_ORDER_STATUSES, order.status) && (
+                <ActionButton
+                  variant="link"
+                  label="Mark cancelled"
+                  aria-label={`Mark cancelled: ${name}`}
+                  onPress={() => markCancelled(order)}
+                />
+              )}
             </View>
           </PartRow>
         );

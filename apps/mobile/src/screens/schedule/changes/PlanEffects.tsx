@@ -1,19 +1,11 @@
-import {
-  type PlanResult,
-  type ShiftedDelivery,
-  showCount,
-  showDay,
-  showDayAndTime,
-  showQuantity,
-} from "@concrete/domain";
+import { type PlanResult, showCount, showDay } from "@concrete/domain";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { AppText, Notice, TickRow } from "../../../components";
-import { useSession, useToday } from "../../../hooks/useSession";
+import { Notice } from "../../../components";
+import { useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { listOf } from "../wording";
-import { planStyles, Shift, Subheading } from "./parts";
+import { MovedDeliveries } from "./MovedDeliveries";
 import type { Plan } from "./usePlan";
 
 const MOST_CLASH_LINES = 8;
@@ -36,53 +28,6 @@ function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
   return <Notice tone="error" title={showCount(newCount, "new clash", "new clashes")} lines={lines} />;
 }
 
-function Deliveries({ deliveries, plan }: { deliveries: ShiftedDelivery[]; plan: Plan }): ReactElement {
-  const today = useToday();
-  const zone = useSession().company.timeZone;
-  const willMove = ({ id, moves }: ShiftedDelivery): boolean => moves && !plan.leftOrderIds.includes(id);
-  const moving = deliveries.filter(willMove);
-  const suppliers = [...new Set(moving.map(({ supplier }) => supplier))];
-  return (
-    <>
-      <View>
-        <Subheading>
-          {moving.length > 0
-            ? `${showCount(moving.length, "delivery moves", "deliveries move")} too`
-            : "No delivery moves"}
-        </Subheading>
-        {deliveries.map((delivery) => {
-          const was = showDayAndTime(delivery.wasAt, zone, today);
-          const stays = `Stays on ${was}${delivery.moves ? "" : ", as its new time has passed"}`;
-          return (
-            <TickRow
-              key={delivery.id}
-              label={`${showQuantity(delivery.quantity, delivery.unit)} ${delivery.material} for ${delivery.ref}`}
-              detail={
-                willMove(delivery) ? (
-                  <Shift from={was} to={showDayAndTime(delivery.deliveryAt, zone, today)} />
-                ) : (
-                  stays
-                )
-              }
-              checked={willMove(delivery)}
-              disabled={!delivery.moves || plan.locked}
-              onChange={(moves) => plan.setOrderMoves(delivery.id, moves)}
-              style={planStyles.divided}
-            />
-          );
-        })}
-      </View>
-      {moving.length > 0 && (
-        <Notice tone="warning" icon="phone" title={`Ring ${listOf(suppliers)}`}>
-          <AppText variant="supporting" tone="warning">
-            A moved delivery goes back to “ordered”. The app does not tell the supplier.
-          </AppText>
-        </Notice>
-      )}
-    </>
-  );
-}
-
 /** What else a change would do: the clashes that it leaves, and the deliveries that go with it. */
 export function PlanEffects({ plan }: { plan: Plan }): ReactElement | null {
   if (!plan.preview) return null;
@@ -90,7 +35,14 @@ export function PlanEffects({ plan }: { plan: Plan }): ReactElement | null {
   return (
     <>
       <Clashes clashes={clashes} />
-      {deliveries.length > 0 && <Deliveries deliveries={deliveries} plan={plan} />}
+      {deliveries.length > 0 && (
+        <MovedDeliveries
+          deliveries={deliveries}
+          leftOrderIds={plan.leftOrderIds}
+          setOrderMoves={plan.setOrderMoves}
+          disabled={plan.locked}
+        />
+      )}
     </>
   );
 }
