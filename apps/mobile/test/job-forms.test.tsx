@@ -1,10 +1,10 @@
 import type { JobSheet, MaterialOrder } from "@concrete/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import * as Picker from "expo-image-picker";
 
 import { MeasurementFormScreen } from "../src/screens/jobs/MeasurementFormScreen";
 import { OrderFormScreen } from "../src/screens/jobs/OrderFormScreen";
 import { PhotoFormScreen } from "../src/screens/jobs/PhotoFormScreen";
+import { picker } from "./support/device/picker";
 import { renderScreen } from "./support/render";
 import { Refusal } from "./support/stand-in";
 
@@ -52,9 +52,7 @@ async function press(name: string | RegExp): Promise<void> {
 }
 
 test("a refused camera leads to the gallery", async () => {
-  jest
-    .mocked(Picker.requestCameraPermissionsAsync)
-    .mockResolvedValueOnce({ granted: false } as Picker.PermissionResponse);
+  picker.cameraAllowed = false;
   await renderScreen(<PhotoFormScreen jobId="job" />, { role: "crew", answers: SHEET });
   await press("Take photo");
   await screen.findByText("The camera is not allowed");

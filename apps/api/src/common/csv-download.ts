@@ -1,9 +1,9 @@
 /** The one CSV dialect: RFC 4180, with a byte-order mark and with formulas defused. */
-import { Readable } from "node:stream";
-
 import type { DayRange } from "@concrete/domain";
-import { StreamableFile } from "@nestjs/common";
+import type { StreamableFile } from "@nestjs/common";
 import { stringify } from "csv-stringify/sync";
+
+import { fileDownload } from "./file-download.js";
 
 /** Each column's heading, and how to read its cell from a row. Null leaves the cell empty. */
 export type CsvColumns<Row> = Record<string, (row: Row) => string | number | null>;
@@ -11,8 +11,6 @@ export type CsvColumns<Row> = Record<string, (row: Row) => string | number | nul
 type Pages<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
 
 const DIALECT = { record_delimiter: "\r\n", quote_record_delimiter: true, escape_formulas: true };
-/** Room for a few pages, so that the next is written while the last is being compressed. */
-const BUFFERED_BYTES = 256 * 1024;
 
 export function csvVolume(m3: number): string {
   return m3.toFixed(3);
@@ -29,18 +27,11 @@ async function* csvText<Row>(columns: CsvColumns<Row>, pages: Pages<Row>): Async
   }
 }
 
-/** Sends each page as it is read, so that a long file is never held whole. */
-export function csvDownload<Row>(
+export async function csvDownload<Row>(
   name: string,
   { from, to }: DayRange,
   columns: CsvColumns<Row>,
   pages: Pages<Row>,
-): StreamableFile {
-  return new StreamableFile(
-    Readable.from(csvText(columns, pages), { objectMode: false, highWaterMark: BUFFERED_BYTES }),
-    {
-      type: "text/csv; charset=utf-8",
-      disposition: `attachment; filename="${name}-${from}-to-${to}.csv"`,
-    },
-  );
+): Promise<StreamableFile> {
+  return fileDownload(`${name}-${from}-to-${to}.csv`, "text/csv; charset=utf-8", csvText(columns, pages));
 }

@@ -1,6 +1,7 @@
 /** Calls as the signed-in user. The session plugs itself in here, so that imports run one way. */
 import { LIMITS, type Page } from "@concrete/domain";
 
+import { downloadFile, type DownloadOptions, type SaveChunk } from "./download";
 import {
   type Call,
   type Connection,
@@ -71,7 +72,7 @@ export async function getWhole<T extends { id: string }>(path: string): Promise<
   return { items: [...items.values()], nextCursor: null };
 }
 
-/** Bytes, because decoding text would drop a CSV file's byte-order mark. */
+/** For a picture in a browser. A file to keep or share goes through `download`, which checks it. */
 export async function getBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
   return currentHost().run((connection) =>
     exchange(connection, { method: "GET", path }, async (response) => {
@@ -79,6 +80,10 @@ export async function getBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
       return new Uint8Array(await response.arrayBuffer());
     }),
   );
+}
+
+export function download(path: string, save: SaveChunk, options?: DownloadOptions): Promise<void> {
+  return currentHost().run((connection) => downloadFile(connection, path, save, options));
 }
 
 /** A change that needs a connection. Screens refresh even if it fails, as only its reply may be lost. */

@@ -1,6 +1,8 @@
 /** The one fetch wrapper. It holds no state, so the Outbox can use it for any user on any server. */
 import type { ErrorBody, Problem } from "@concrete/domain";
 
+import { startDeadline } from "./deadline";
+
 export interface Connection {
   serverUrl: string;
   token: string | null;
@@ -15,6 +17,9 @@ export interface Call {
   idempotencyKey?: string;
   /** The ETag of an answer that need not be sent again. */
   heldTag?: string;
+  timeoutMs?: number;
+  /** Ends the call at once. */
+  signal?: AbortSignal;
 }
 
 export interface RawAnswer {
@@ -98,7 +103,7 @@ function asCallError(error: unknown): Error {
   if (error instanceof ApiError) return error;
   return CLEARTEXT_REFUSAL.test(errorMessage(error))
     ? new NetworkError(
-        "This phone only connects to secure servers. Ask your manager for the https:// address.",
+        "This phone refuses addresses that are not encrypted. Use the server's https:// address.",
       )
     : new NetworkError();
 }
@@ -117,31 +122,35 @@ function send(connection: Connection, call: Call, signal: AbortSignal): Promise<
   });
 }
 
-/** Makes the call and reads its answer, both within the time limit. `read` throws if the answer is not ours. */
+/** Null where the date may be old: a cache may have kept the answer, or the app was suspended mid-call. */
+function clockOffset({ headers }: Response, sentMs: number): number | null {
+  const nowMs = Date.now();
+  const isFresh = !headers.get("Cache-Control")?.includes("max-age") && nowMs - sentMs <= ANSWER_TIMEOUT_MS;
+  const serverMs = Date.parse(headers.get("Date") ?? "");
+  return isFresh && serverMs ? nowMs - serverMs : null;
+}
+
+/**
+ * Makes the call and reads its answer, both within the time limit. `read` throws if the answer is not ours,
+ * and may restart the limit as a long answer arrives.
+ */
 export async function exchange<T>(
   connection: Connection,
   call: Call,
-  read: (response: Response) => Promise<T>,
+  read: (response: Response, restartDeadline: () => void) => Promise<T>,
 ): Promise<T> {
-  const abort = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  // Aborting is not enough: on iOS, reading a body that was cut or aborted never settles (expo/expo#48124).
-  const deadline = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new NetworkError());
-      abort.abort();
-    }, ANSWER_TIMEOUT_MS);
-  });
+  const deadline = startDeadline(call.timeoutMs ?? ANSWER_TIMEOUT_MS, call.signal);
+  const sentMs = Date.now();
   try {
-    const response = await Promise.race([send(connection, call, abort.signal), deadline]);
-    const aheadMs = Date.now() - Date.parse(response.headers.get("Date") ?? "");
-    const answer = await Promise.race([read(response), deadline]);
-    if (!Number.isNaN(aheadMs)) connection.onClockOffset?.(aheadMs);
+    const response = await deadline.race(send(connection, call, deadline.signal));
+    const aheadMs = clockOffset(response, sentMs);
+    const answer = await deadline.race(read(response, deadline.restart));
+    if (aheadMs !== null) connection.onClockOffset?.(aheadMs);
     return answer;
   } catch (error) {
     throw asCallError(error);
   } finally {
-    clearTimeout(timer);
+    deadline.clear();
   }
 }
 

@@ -19,6 +19,8 @@ import { JobPhotosScreen } from "../screens/reports/JobPhotosScreen";
 import { ReportJobsScreen } from "../screens/reports/ReportJobsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { TeamScreen } from "../screens/team/TeamScreen";
+import { reportCrash } from "../services/crash-reports";
+import { recoverPhoto } from "../services/interrupted-pick";
 import { pushService } from "../services/push";
 import { navigationTheme } from "../theme/library-themes";
 import { watchAlertToasts } from "./alert-toasts";
@@ -40,7 +42,8 @@ function formTitle(thing: string, id: string | undefined): { title: string } {
 }
 
 export function RootStack(): ReactElement {
-  const isManager = useSession().user.role === "manager";
+  const { user } = useSession();
+  const isManager = user.role === "manager";
   const container = useNavigationContainerRef<RootRoutes>();
   const [ready, setReady] = useState(false);
 
@@ -51,6 +54,16 @@ export function RootStack(): ReactElement {
       jobId ? container.navigate("JobSheet", { jobId }) : container.navigate("Alerts"),
     );
   }, [container, ready]);
+  useEffect(() => {
+    if (!ready) return;
+    recoverPhoto(user.id)
+      .then((recovered) => {
+        if (!recovered) return;
+        container.navigate("JobSheet", { jobId: recovered.jobId });
+        container.navigate("PhotoForm", { jobId: recovered.jobId, recovered });
+      })
+      .catch(reportCrash);
+  }, [container, ready, user.id]);
 
   return (
     <SafeAreaView edges={["left", "right"]} style={styles.fill}>

@@ -2,6 +2,8 @@ import type { Day, Instant, ReportJobsFilter } from "@concrete/domain";
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 
+import type { RecoveredPhoto } from "../services/interrupted-pick";
+
 export type JobSection = "tasks" | "measurements" | "photos" | "materials" | "signOff";
 
 /** The figure that a list of report jobs adds up to. */
@@ -26,7 +28,7 @@ export type RootRoutes = {
   /** Given a quantity, the form fills in concrete, m³ and the last supplier. */
   OrderForm: { jobId: string; orderId?: string; quantity?: number; deliveryAt?: Instant };
   TaskForm: { jobId: string; taskId?: string };
-  PhotoForm: { jobId: string };
+  PhotoForm: { jobId: string; recovered?: RecoveredPhoto };
   SignOff: { jobId: string };
   JobPhotos: { jobId: string };
   ReportJobs: { title: string; filter: ReportJobsFilter; figure: ReportFigure };

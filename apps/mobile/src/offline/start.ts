@@ -5,7 +5,6 @@ import { reportCrash, startCrashReports } from "../services/crash-reports";
 import { defaultServerUrl } from "../services/default-server";
 import { watchNetwork } from "../services/network";
 import { pushService } from "../services/push";
-import { keepReminders } from "./reminders";
 import { createRounds } from "./rounds";
 import { restoreSession, updateProfile } from "./session";
 import { type Account, networkStore, sessionStore, signedInAccount, type Workspace } from "./state";
@@ -53,7 +52,7 @@ function runInBackground(account: Account): () => void {
     clearInterval(timer);
     foreground.remove();
     stopWatching();
-    keepReminders(pushService, []).catch(reportCrash);
+    pushService.clear().catch(reportCrash);
   };
 }
 

@@ -14,6 +14,8 @@ export interface PushService {
   /** The alerts that are scheduled and not yet shown. */
   pendingIds(): Promise<string[]>;
   withdraw(id: string): Promise<void>;
+  /** Removes what is scheduled and what is in the tray, so that the device's next user sees none of it. */
+  clear(): Promise<void>;
 }
 
 export const ALERT_TITLES: Record<PushAlert["kind"], string> = {

@@ -1,6 +1,7 @@
 /** Local notifications only: no vendor delivers anything to a closed app. */
 import { epochMs } from "@concrete/domain";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { ALERT_TITLES, type PushAlert, type PushService } from "./push-types";
 
@@ -21,11 +22,12 @@ export const pushService: PushService = {
           shouldSetBadge: false,
         }),
     });
-    // Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
-    await Notifications.setNotificationChannelAsync(channelId, {
-      name: "Job alerts",
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    // Android 13 shows its permission prompt only once a channel exists.
+    if (Platform.OS === "android")
+      await Notifications.setNotificationChannelAsync(channelId, {
+        name: "Job alerts",
+        importance: Notifications.AndroidImportance.HIGH,
+      });
     if (!(await Notifications.requestPermissionsAsync()).granted) return null;
     // Expo Go, and an Android build without Firebase, have no token. Local notifications still work.
     const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
@@ -66,4 +68,10 @@ export const pushService: PushService = {
   },
 
   withdraw: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  async clear() {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 };

@@ -9,6 +9,7 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 const receivers = new Set<(alert: PushAlert) => void>();
 const openers = new Set<(jobId: string | null) => void>();
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const showing = new Set<Notification>();
 
 function listen<T>(handlers: Set<T>, handler: T): () => void {
   handlers.add(handler);
@@ -18,7 +19,10 @@ function listen<T>(handlers: Set<T>, handler: T): () => void {
 function notify(alert: PushAlert): void {
   if (typeof Notification === "undefined" || Notification.permission !== "granted") return;
   try {
-    new Notification(ALERT_TITLES[alert.kind], { body: alert.text, tag: alert.id }).onclick = () => {
+    const notification = new Notification(ALERT_TITLES[alert.kind], { body: alert.text, tag: alert.id });
+    showing.add(notification);
+    notification.onclose = () => showing.delete(notification);
+    notification.onclick = () => {
       window.focus();
       for (const open of openers) open(alert.jobId);
     };
@@ -56,4 +60,8 @@ export const pushService: PushService = {
   schedule: async (alert) => showWhenDue(alert),
   pendingIds: async () => [...timers.keys()],
   withdraw: async (id) => cancel(id),
+  async clear() {
+    for (const id of timers.keys()) cancel(id);
+    for (const notification of showing) notification.close();
+  },
 };

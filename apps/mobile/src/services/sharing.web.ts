@@ -1,10 +1,12 @@
-import { getBytes } from "../api/client";
+import { download } from "../api/client";
+import type { DownloadOptions } from "../api/download";
 import { keptBlob } from "../storage/files.web";
 import { safeFileName } from "./file-names";
+import { CSV, type FileType } from "./file-types";
 
 const DOWNLOAD_START_MS = 60_000;
 
-function download(blob: Blob, fileName: string): void {
+function saveAs(blob: Blob, fileName: string): void {
   const link = document.createElement("a");
   link.href = URL.createObjectURL(blob);
   link.download = safeFileName(fileName);
@@ -12,10 +14,21 @@ function download(blob: Blob, fileName: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
 
-export async function shareCsv(path: string, fileName: string): Promise<void> {
-  download(new Blob([await getBytes(path)], { type: "text/csv" }), fileName);
+export async function shareDownload(
+  path: string,
+  fileName: string,
+  { mimeType }: FileType,
+  options?: DownloadOptions,
+): Promise<void> {
+  const chunks: BlobPart[] = [];
+  await download(path, (chunk) => chunks.push(chunk), options);
+  saveAs(new Blob(chunks, { type: mimeType }), fileName);
+}
+
+export function shareCsv(path: string, fileName: string): Promise<void> {
+  return shareDownload(path, fileName, CSV);
 }
 
 export async function shareKeptPhoto(path: string): Promise<void> {
-  download(await keptBlob(path), path.slice(path.lastIndexOf("/") + 1));
+  saveAs(await keptBlob(path), path.slice(path.lastIndexOf("/") + 1));
 }

@@ -1,5 +1,4 @@
 import type { Alert, MaterialOrder } from "@concrete/domain";
-import * as Notifications from "expo-notifications";
 
 import { signOut } from "../../src/offline/session";
 import { ROUND_MS, startApp } from "../../src/offline/start";
@@ -8,10 +7,10 @@ import { pushService } from "../../src/services/push";
 import { setOnline } from "../support/device/netinfo";
 import {
   getDevicePushTokenAsync,
-  getLastNotificationResponse,
   requestPermissionsAsync,
   scheduled,
   shown,
+  tapNotification,
 } from "../support/device/notifications";
 import { alert, order, sheet, signedInAs } from "./fixtures";
 import { enterAs, runApp, server, settle } from "./running-app";
@@ -32,9 +31,7 @@ function serveJob(userId: string, ...materials: MaterialOrder[]): void {
 }
 
 function reminderTimes(): string[] {
-  return [...scheduled.values()].map(({ trigger }) =>
-    new Date((trigger as Notifications.DateTriggerInput).date).toISOString(),
-  );
+  return [...scheduled.values()].map(({ trigger }) => new Date(trigger?.timestamp ?? NaN).toISOString());
 }
 
 test("a new alert is raised once, within 30 seconds, and earlier ones never", async () => {
@@ -100,7 +97,7 @@ test("signing out withdraws the reminders", async () => {
 });
 
 test("the device's token is sent to the server", async () => {
-  getDevicePushTokenAsync.mockResolvedValueOnce({ data: "device-1" });
+  getDevicePushTokenAsync.mockResolvedValueOnce("device-1");
   server.replies.set("PATCH /me", { ...signedInAs("token").user, pushToken: "device-1" });
   await enterAs("token");
   expect(server.calls.find(({ route }) => route === "PATCH /me")?.body).toEqual({
@@ -117,12 +114,10 @@ test("with notifications refused, the list of alerts still fills", async () => {
   expect(server.calls.map(({ route }) => route)).not.toContain("PATCH /me");
 });
 
-test("the tap that started the app opens its job", () => {
+test("the tap that started the app opens its job, once", async () => {
   const open = jest.fn();
-  getLastNotificationResponse.mockReturnValueOnce({
-    notification: { request: { content: { data: alert("a") } } },
-  });
-  pushService.onOpen(open)();
-  expect(open).toHaveBeenCalledWith("job");
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  await pushService.schedule(alert("a"));
+  tapNotification("a");
+  for (let times = 0; times < 2; times += 1) pushService.onOpen(open)();
+  expect(open.mock.calls).toEqual([["job"]]);
 });

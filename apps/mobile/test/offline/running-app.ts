@@ -1,4 +1,4 @@
-/** The whole data layer, started as at launch, against a scripted `fetch` and fake timers. */
+/** The whole data layer, started as at launch, against a scripted server and fake timers. */
 import type { Role } from "@concrete/domain";
 import { createHash } from "node:crypto";
 
@@ -7,6 +7,7 @@ import { openSession, setServerUrl, signOut } from "../../src/offline/session";
 import { startApp } from "../../src/offline/start";
 import { requireAccount, signedInAccount } from "../../src/offline/state";
 import { openDeviceStore } from "../../src/storage/device-store";
+import { type SentRequest, serveOnNetwork } from "../support/device/fetch";
 import { setOnline } from "../support/device/netinfo";
 import { scheduled, shown } from "../support/device/notifications";
 import { AT, SERVER, signedInAs } from "./fixtures";
@@ -20,7 +21,7 @@ export interface SeenCall {
   status?: number;
 }
 
-/** A JSON body, or a function that gives one. A body with a `statusCode` is an error. */
+/** A JSON body or a Response, or a function that gives one. A body with a `statusCode` is an error. */
 type Reply = object | ((call: SeenCall) => object | Promise<object>);
 
 export const server = { calls: [] as SeenCall[], replies: new Map<string, Reply>() };
@@ -31,26 +32,21 @@ function usualReply({ route, body }: SeenCall): object {
   return { id: route.split("/").at(-1), ...body, ...(body.changes as object) };
 }
 
-async function scriptedFetch(url: string, init: RequestInit): Promise<Partial<Response>> {
+async function scriptedServer(url: string, init: SentRequest): Promise<Response> {
   const call: SeenCall = {
     route: `${init.method} ${url.replace(SERVER, "")}`,
-    token: (init.headers as Record<string, string>).Authorization?.replace("Bearer ", ""),
-    body: JSON.parse((init.body as string | undefined) ?? "{}") as SeenCall["body"],
+    token: init.headers.Authorization?.replace("Bearer ", ""),
+    body: JSON.parse(init.body ?? "{}") as SeenCall["body"],
   };
   server.calls.push(call);
   const reply = server.replies.get(call.route) ?? usualReply;
   const body = typeof reply === "function" ? ((await reply(call)) as object) : reply;
+  if (body instanceof Response) return body;
   const text = JSON.stringify(body);
   const etag = `"${createHash("sha1").update(text).digest("hex")}"`;
-  const isHeld = (init.headers as Record<string, string>)["If-None-Match"] === etag;
+  const isHeld = init.headers["If-None-Match"] === etag;
   call.status = "statusCode" in body ? Number(body.statusCode) : isHeld ? 304 : 200;
-  return {
-    status: call.status,
-    ok: call.status < 300,
-    headers: new Headers({ etag }),
-    text: async () => (isHeld ? "" : text),
-    arrayBuffer: async () => (body as Uint8Array<ArrayBuffer>).buffer,
-  };
+  return new Response(call.status === 304 ? null : text, { status: call.status, headers: { etag } });
 }
 
 export function settle(ms = 0): Promise<void> {
@@ -78,7 +74,7 @@ export function runApp(): void {
   beforeAll(openDeviceStore);
   beforeEach(async () => {
     jest.useFakeTimers({ now: new Date(AT) });
-    globalThis.fetch = scriptedFetch as typeof fetch;
+    serveOnNetwork(scriptedServer);
     server.calls = [];
     server.replies.clear();
     scheduled.clear();

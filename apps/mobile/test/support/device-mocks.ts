@@ -1,13 +1,56 @@
-/** Replaces every native module that the data layer uses. The app's own device files run unchanged. */
+/**
+ * Puts a fake where each library meets its native code. The libraries' own JavaScript runs, and so do the
+ * app's device files. Only those whose work is all native (SQLite, images, haptics, ids, Sentry) are replaced whole.
+ */
+import type * as Sharing from "expo-sharing";
+import { NativeModules } from "react-native";
 import type initSqlJs from "sql.js";
 
-import type * as Images from "./device/images";
+import { datePickerModules } from "./device/date-picker";
+import { fetchModule } from "./device/fetch";
+import { disk, fileSystemModule } from "./device/file-system";
+import { locationModule } from "./device/location";
+import { nativeModule } from "./device/native-module";
+import { netInfoModule } from "./device/netinfo";
+import { notificationModules } from "./device/notifications";
+import { pickerModule } from "./device/picker";
 import type * as Sqlite from "./device/sqlite";
 
-jest.mock("expo-file-system", () => jest.requireActual<object>("./device/file-system"));
+const keychain = new Map<string, string>();
+
+const expoModules: Record<string, object | null> = {
+  ...notificationModules,
+  ExpoGo: null,
+  ExpoFetchModule: fetchModule,
+  ExpoLocation: locationModule,
+  ExponentImagePicker: pickerModule,
+  FileSystem: fileSystemModule,
+  ExpoSecureStore: nativeModule({
+    getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => void keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => void keychain.delete(key),
+  }),
+  ExpoSharing: nativeModule({
+    async shareAsync(uri: string) {
+      if (!disk.has(uri)) throw new Error(`${uri} cannot be read`);
+    },
+  }),
+};
+
+const core = jest.requireMock<{ requireNativeModule: (name: string) => object | null }>("expo-modules-core");
+const inPreset = core.requireNativeModule;
+core.requireNativeModule = (name) => (expoModules[name] === undefined ? inPreset(name) : expoModules[name]);
+jest.doMock("expo-modules-core", () => core);
+for (const [name, value] of Object.entries({ ...datePickerModules, RNCNetInfo: netInfoModule }))
+  Object.defineProperty(NativeModules, name, { value });
+
+// The real function, which tests can watch.
+jest.mock("expo-sharing", () => {
+  const sharing = jest.requireActual<typeof Sharing>("expo-sharing");
+  return { ...sharing, shareAsync: jest.fn(sharing.shareAsync) };
+});
+
 jest.mock("expo-image-manipulator", () => jest.requireActual<object>("./device/images"));
-jest.mock("expo-notifications", () => jest.requireActual<object>("./device/notifications"));
-jest.mock("@react-native-community/netinfo", () => jest.requireActual<object>("./device/netinfo"));
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock("expo-crypto", () => jest.requireActual<object>("node:crypto"));
 
@@ -18,42 +61,8 @@ jest.mock("expo-sqlite", () => ({
       .openMemoryDatabase(jest.requireActual<typeof initSqlJs>("sql.js/dist/sql-wasm-inline.js")),
 }));
 
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map<string, string>();
-  return {
-    getItemAsync: async (key: string) => keychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
-    deleteItemAsync: async (key: string) => void keychain.delete(key),
-  };
-});
-
-jest.mock("expo-sharing", () => ({
-  isAvailableAsync: jest.fn(async () => true),
-  shareAsync: jest.fn(async () => undefined),
-}));
-
 jest.mock("expo-haptics", () => ({
   NotificationFeedbackType: { Success: "success", Error: "error" },
   selectionAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-jest.mock("expo-location", () => ({
-  Accuracy: { High: 4 },
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  getLastKnownPositionAsync: jest.fn(async () => null),
-  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: -33.87, longitude: 151.21 } })),
-}));
-
-jest.mock("expo-image-picker", () => {
-  const { PICKED_URI, putPicture } = jest.requireActual<typeof Images>("./device/images");
-  const pick = async (): Promise<object> => ({
-    canceled: false,
-    assets: [{ uri: putPicture(PICKED_URI, "jpeg 4032x3024") }],
-  });
-  return {
-    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-    launchCameraAsync: jest.fn(pick),
-    launchImageLibraryAsync: jest.fn(pick),
-  };
-});

@@ -1,6 +1,8 @@
 /** The stand-in for the server: a fixed token, a user with a role, and answers that a test supplies. */
 import type { AlertPage, Company, ErrorBody, Problem, Profile, Role, SignedIn } from "@concrete/domain";
 
+import { fileResponse, serveOnNetwork } from "./device/fetch";
+
 export const SERVER_URL = "https://stand-in.test";
 export const TOKEN = "fixed-token";
 
@@ -49,7 +51,7 @@ export class Refusal {
   }
 }
 
-/** An object is sent as JSON, a string as it is, and null as 204. A function that throws is a lost connection. */
+/** An object is sent as JSON, a string as a file, a Response as it is, and null as 204. A function that throws is a lost connection. */
 type Answer = object | string | null;
 /** Keyed like "GET /team". */
 export type Answers = Record<string, Answer | ((call: SeenCall) => Answer | Promise<Answer>)>;
@@ -64,12 +66,14 @@ function responseTo(answer: Answer): Response {
   if (answer === null) return new Response(null, { status: 204 });
   if (answer instanceof Refusal)
     return new Response(JSON.stringify(answer.body), { status: answer.body.statusCode });
-  return new Response(typeof answer === "string" ? answer : JSON.stringify(answer));
+  if (answer instanceof Response) return answer;
+  return typeof answer === "string" ? fileResponse(answer) : new Response(JSON.stringify(answer));
 }
 
 export function serveStandIn(role: Role, given: Answers = {}): StandIn {
   const calls: SeenCall[] = [];
   const answers: Answers = {
+    "GET /health": { status: "ok" },
     "GET /me": profileOf(role),
     "GET /company": COMPANY,
     "GET /team": { items: [profileOf("manager"), profileOf("crew")], nextCursor: null },
@@ -80,13 +84,13 @@ export function serveStandIn(role: Role, given: Answers = {}): StandIn {
     "POST /auth/logout": null,
     ...given,
   };
-  globalThis.fetch = async (input, { method = "GET", body } = {}) => {
-    const { pathname: path, searchParams } = new URL(input as string);
+  serveOnNetwork(async (url, { method, body }) => {
+    const { pathname: path, searchParams } = new URL(url);
     const call: SeenCall = {
       method,
       path,
       query: Object.fromEntries(searchParams),
-      body: typeof body === "string" ? JSON.parse(body) : body,
+      body: body && JSON.parse(body),
     };
     calls.push(call);
     const answer = answers[`${method} ${path}`];
@@ -94,6 +98,6 @@ export function serveStandIn(role: Role, given: Answers = {}): StandIn {
     return responseTo(
       typeof answer === "function" ? await (answer as (call: SeenCall) => Answer)(call) : answer,
     );
-  };
+  });
   return { answers, callsTo: (route) => calls.filter(({ method, path }) => `${method} ${path}` === route) };
 }

@@ -1,6 +1,6 @@
 import { capitalise, isClosed, type Job } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 
 import {
   ActionButton,
@@ -48,7 +48,7 @@ function Calculator({ wastePct }: { wastePct: number }): ReactElement {
     .filter(({ status }) => !isClosed(status))
     .map((job) => ({ value: job, label: jobLine(job), detail: job.client }));
   return (
-    <Page narrow automaticallyAdjustKeyboardInsets>
+    <Page narrow>
       <LiveVolume control={form.control} />
       <DimensionInputs control={form.control} />
       <TextField
@@ -77,10 +77,10 @@ function Calculator({ wastePct }: { wastePct: number }): ReactElement {
 export function CalculatorScreen(): ReactElement {
   const { defaultWastePct } = useSession().user;
   return (
-    <View style={layout.fill}>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <TabHeader title="Calculator" />
       <ConnectionStrip />
       <Calculator key={defaultWastePct} wastePct={defaultWastePct} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }

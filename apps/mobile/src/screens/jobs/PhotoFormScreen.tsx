@@ -10,7 +10,8 @@ import type { ScreenProps } from "../../navigation/routes";
 import { savePhoto } from "../../offline/writes";
 import { successFeedback } from "../../services/haptics";
 import { newId } from "../../services/ids";
-import { type PhotoOrigin, pickPhoto, placeOfPhoto } from "../../services/picker";
+import { pickPhotoFor, type RecoveredPhoto } from "../../services/interrupted-pick";
+import { type PhotoOrigin, type PickedPhoto, placeOfPhoto } from "../../services/picker";
 import { colors, radii } from "../../theme";
 import { attempt } from "./feedback";
 import { PhotoInputs, readPhoto, type TypedPhoto } from "./forms/PhotoInputs";
@@ -27,22 +28,27 @@ interface Capture {
   place: Promise<Place>;
 }
 
-function PhotoForm({ job }: { job: ShownSheet }): ReactElement {
+function captureOf(photo: PickedPhoto): Capture {
+  return { uri: photo.uri, takenAt: photo.takenAt, place: placeOfPhoto(photo) };
+}
+
+function PhotoForm({ job, recovered }: { job: ShownSheet; recovered?: RecoveredPhoto }): ReactElement {
   const leave = useLeave();
-  const [nextStage = "finish"] = lackingStages(job, useSession().company.qaStages);
+  const { user, company } = useSession();
+  const [nextStage = "finish"] = lackingStages(job, company.qaStages);
   const [id] = useState(newId);
-  const [capture, setCapture] = useState<Capture | null>(null);
+  const [capture, setCapture] = useState(() => recovered && captureOf(recovered.photo));
   const [refused, setRefused] = useState(false);
-  const initial: TypedPhoto = { stage: nextStage, caption: "" };
+  const initial: TypedPhoto = recovered?.typed ?? { stage: nextStage, caption: "" };
   const { form, busy, saving } = useRecordForm(initial, readPhoto);
 
   const pick = (source: PhotoOrigin): Promise<boolean> =>
     attempt(async () => {
-      const result = await pickPhoto(source);
+      const result = await pickPhotoFor({ userId: user.id, jobId: job.id, typed: form.getValues() }, source);
       setRefused(result.outcome === "refused");
       if (result.outcome !== "picked") return;
       form.clearErrors("root");
-      setCapture({ uri: result.photo.uri, takenAt: result.photo.takenAt, place: placeOfPhoto(result.photo) });
+      setCapture(captureOf(result.photo));
     });
 
   const save = saving(async (fields) => {
@@ -94,9 +100,9 @@ function PhotoForm({ job }: { job: ShownSheet }): ReactElement {
   );
 }
 
-export function PhotoFormScreen({ jobId }: ScreenProps<"PhotoForm">): ReactElement {
+export function PhotoFormScreen({ jobId, recovered }: ScreenProps<"PhotoForm">): ReactElement {
   useScreenTitle("New photo");
-  return <WithSheet jobId={jobId}>{(job) => <PhotoForm job={job} />}</WithSheet>;
+  return <WithSheet jobId={jobId}>{(job) => <PhotoForm job={job} recovered={recovered} />}</WithSheet>;
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,27 @@
-/** Stands in for netinfo. `setOnline` tells whoever listens. */
-type Listener = (state: { isConnected: boolean; isInternetReachable: boolean }) => void;
+/** The native side of netinfo. Only Android adds a verdict on the internet (ConnectivityReceiver.java). */
+import { DeviceEventEmitter } from "react-native";
 
-const listeners = new Set<Listener>();
-let online = true;
+import { isAndroid } from "./native-module";
 
-export function setOnline(value: boolean): void {
-  online = value;
-  for (const listener of listeners) listener({ isConnected: online, isInternetReachable: online });
+let link = { isConnected: true, hasInternet: true };
+
+function currentState(): object {
+  const { isConnected, hasInternet } = link;
+  return {
+    type: isConnected ? "wifi" : "none",
+    isConnected,
+    ...(isAndroid && { isInternetReachable: hasInternet }),
+  };
 }
 
-export default {
-  configure: jest.fn(),
-  refresh: jest.fn(async () => undefined),
-  addEventListener(listener: Listener): () => void {
-    listeners.add(listener);
-    listener({ isConnected: online, isInternetReachable: online });
-    return () => void listeners.delete(listener);
-  },
+export function setOnline(isConnected: boolean, { hasInternet = isConnected } = {}): void {
+  link = { isConnected, hasInternet };
+  DeviceEventEmitter.emit("netInfo.networkStatusDidChange", currentState());
+}
+
+export const netInfoModule = {
+  configure: () => undefined,
+  addListener: () => undefined,
+  removeListeners: () => undefined,
+  getCurrentState: async () => currentState(),
 };

@@ -1,42 +1,71 @@
-/** Stands in for expo-notifications: one with a date waits in `scheduled`, and any other lands in `shown`. */
-import type { NotificationRequestInput } from "expo-notifications";
+/** The native side of expo-notifications. One with a date waits in `scheduled`; any other lands in the tray. */
+import { isAndroid, nativeModule, permission } from "./native-module";
 
-type Listener = (notification: { request: NotificationRequestInput }) => void;
+interface NotificationRequest {
+  identifier: string;
+  content: { title: string; body: string; data: object };
+  trigger: { timestamp?: number } | null;
+}
 
-export const scheduled = new Map<string | undefined, NotificationRequestInput>();
-export const shown: NotificationRequestInput[] = [];
-const listeners = new Set<Listener>();
+export const scheduled = new Map<string, NotificationRequest>();
+/** Every one that was shown, whether or not it is still in the tray. */
+export const shown: NotificationRequest[] = [];
+export const tray = new Map<string, NotificationRequest>();
+let lastResponse: object | null = null;
 
-export const AndroidImportance = { HIGH: 6 };
-export const SchedulableTriggerInputTypes = { DATE: "date" };
-export const setNotificationHandler = jest.fn();
-export const setNotificationChannelAsync = jest.fn(async () => null);
-export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));
-export const getDevicePushTokenAsync = jest.fn(async (): Promise<{ data: string }> => {
-  throw new Error("No push token in Expo Go");
+export const requestPermissionsAsync = jest.fn(async () => permission(true));
+export const getDevicePushTokenAsync = jest.fn((): Promise<string> =>
+  Promise.reject(new Error("No push token")),
+);
+
+const emitter = nativeModule({
+  getLastNotificationResponse: () => lastResponse,
+  clearLastNotificationResponse: () => void (lastResponse = null),
 });
-export const getLastNotificationResponse = jest.fn((): unknown => null);
-export const clearLastNotificationResponse = jest.fn();
-export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
 
-export function addNotificationReceivedListener(listener: Listener): { remove(): void } {
-  listeners.add(listener);
-  return { remove: () => void listeners.delete(listener) };
+/** Android hands the data back as text. */
+function delivered({ content: { data, ...content }, ...request }: NotificationRequest): object {
+  return {
+    request: {
+      ...request,
+      content: { ...content, ...(isAndroid ? { dataString: JSON.stringify(data) } : { data }) },
+    },
+  };
 }
 
-export async function scheduleNotificationAsync(request: NotificationRequestInput): Promise<void> {
-  if (request.trigger && "date" in request.trigger) {
-    scheduled.set(request.identifier, request);
-    return;
-  }
-  shown.push(request);
-  for (const listener of listeners) listener({ request });
+export function tapNotification(identifier: string): void {
+  const request = tray.get(identifier);
+  if (!request) throw new Error(`${identifier} is not in the tray`);
+  tray.delete(identifier);
+  lastResponse = { notification: delivered(request) };
+  emitter.emit("onDidReceiveNotificationResponse", lastResponse);
 }
 
-export async function getAllScheduledNotificationsAsync(): Promise<NotificationRequestInput[]> {
-  return [...scheduled.values()];
-}
-
-export async function cancelScheduledNotificationAsync(id: string): Promise<void> {
-  scheduled.delete(id);
-}
+export const notificationModules = {
+  ExpoNotificationsEmitter: emitter,
+  ExpoNotificationsHandlerModule: nativeModule({}),
+  ExpoNotificationChannelGroupManager: nativeModule({}),
+  ExpoNotificationChannelManager: nativeModule({ setNotificationChannelAsync: async () => null }),
+  ExpoNotificationPermissionsModule: nativeModule({ requestPermissionsAsync }),
+  ExpoPushTokenManager: nativeModule({ getDevicePushTokenAsync }),
+  NotificationsServerRegistrationModule: nativeModule({ getRegistrationInfoAsync: async () => null }),
+  ExpoNotificationPresenter: nativeModule({ dismissAllNotificationsAsync: async () => tray.clear() }),
+  ExpoNotificationScheduler: nativeModule({
+    async scheduleNotificationAsync(
+      identifier: string,
+      content: NotificationRequest["content"],
+      trigger: NotificationRequest["trigger"],
+    ) {
+      const request = { identifier, content, trigger };
+      (trigger?.timestamp ? scheduled : tray).set(identifier, request);
+      if (!trigger?.timestamp) {
+        shown.push(request);
+        emitter.emit("onDidReceiveNotification", delivered(request));
+      }
+      return identifier;
+    },
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    cancelScheduledNotificationAsync: async (identifier: string) => void scheduled.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
+  }),
+};
