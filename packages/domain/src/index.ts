@@ -1,5 +1,7 @@
 export * from "./amounts.js";
+export * from "./authorship.js";
 export * from "./days.js";
+export * from "./device-times.js";
 export * from "./format.js";
 export * from "./job-figures.js";
 export * from "./limits.js";

@@ -25,6 +25,7 @@ export interface FieldKind {
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const INSTANT = /^(?<day>(19|2\d)\d\d-\d\d-\d\d)T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const FAR_YEAR = /^(?!19|2)(\d{4}|[+-]\d{6})(?=-)/;
 const DECIMAL = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 
 export function isId(value: unknown): value is string {
@@ -117,16 +118,24 @@ export function IdListField(options?: FieldOptions): PropertyDecorator {
   );
 }
 
+function instantKind(accepts: (value: unknown) => value is string): FieldKind {
+  return {
+    expected: "a date and time with an offset, such as 2027-01-11T07:00:00+11:00",
+    accepts,
+    read: (value) => (accepts(value) ? toInstant(value) : value),
+  };
+}
+
 /** ISO 8601 with an offset, turned into an `Instant` in UTC. */
 export function InstantField(options?: FieldOptions): PropertyDecorator {
-  return Field(
-    {
-      expected: "a date and time with an offset, such as 2027-01-11T07:00:00+11:00",
-      accepts: isInstant,
-      read: (value) => (isInstant(value) ? toInstant(value) : value),
-    },
-    options,
-  );
+  return Field(instantKind(isInstant), options);
+}
+
+/** The same, in any year: a wrong clock or a blank EXIF date must not cost the record. */
+export function DeviceTimeField(options?: FieldOptions): PropertyDecorator {
+  const accepts = (value: unknown): value is string =>
+    isText(value) && isInstant(value.replace(FAR_YEAR, "2000")) && !Number.isNaN(Date.parse(value));
+  return Field(instantKind(accepts), options);
 }
 
 export function DayField(options?: FieldOptions): PropertyDecorator {

@@ -14,23 +14,25 @@ function rowOf(userId: string, key: string): SQL | undefined {
 
 export async function findFirstAnswer<T>(
   db: Queryable,
-  { caller, key, request }: Writer,
+  { caller, key, request, bodyHash }: Writer,
 ): Promise<FirstAnswer<T> | null> {
   if (key === null) return null;
   const [first] = await db.select().from(idempotencyKeys).where(rowOf(caller.id, key));
   if (!first) return null;
   // Answering with another request's record would tell the sender that this one was saved.
-  if (first.request !== request) refuse(409, "That Idempotency-Key was already used for another request.");
+  if (first.request !== request || (first.bodyHash ?? bodyHash) !== bodyHash) {
+    refuse(409, "That Idempotency-Key was already used for another request.");
+  }
   return first.answer as FirstAnswer<T>;
 }
 
 /** Null when the key is new. A twin that is still in flight makes the insert wait for its outcome. */
 export async function claimKey<T>(tx: Tx, writer: Writer, now: Date): Promise<FirstAnswer<T> | null> {
-  const { caller, key, request } = writer;
+  const { caller, key, request, bodyHash } = writer;
   if (key === null) return null;
   const claimed = await tx
     .insert(idempotencyKeys)
-    .values({ userId: caller.id, key, request, createdAt: now })
+    .values({ userId: caller.id, key, request, bodyHash, createdAt: now })
     .onConflictDoNothing()
     .returning({ key: idempotencyKeys.key });
   return claimed.length > 0 ? null : findFirstAnswer<T>(tx, writer);

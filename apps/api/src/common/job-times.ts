@@ -4,9 +4,3 @@ import type { Instant } from "@concrete/domain";
 export function toDate<Absent extends null | undefined>(instant: Instant | Absent): Date | Absent {
   return typeof instant === "string" ? new Date(instant) : instant;
 }
-
-/** A phone may report a time from long ago, because it was offline, but never one from the future. */
-export function deviceTime(reported: Instant | null | undefined, now: Date): Date {
-  const time = toDate(reported) ?? now;
-  return time < now ? time : now;
-}

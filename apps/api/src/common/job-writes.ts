@@ -5,6 +5,7 @@ import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { DatabaseService } from "../infra/database/database.service.js";
 import type { Caller } from "./caller.js";
 import { Clock } from "./clock.js";
+import { blankDeletedAnswers } from "./deleted-answers.js";
 import { companyJobsFor, refuseUnseenJob, requireEditable, visibleTo } from "./job-access.js";
 import { type FigureSettings, refreshJobFigures } from "./job-figures.js";
 import { claimKey, keepAnswer } from "./job-repeats.js";
@@ -86,6 +87,7 @@ export class JobWrites {
         if (dryRun) throw new DryRunEnd(answer);
         await recordDepartures(write, locked);
         if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
+        if (writer.request.startsWith("DELETE ")) await blankDeletedAnswers(tx, ids);
         await keepAnswer(tx, writer, answer);
         return answer;
       });

@@ -6,22 +6,36 @@ import { refuse, refuseField, requireValid } from "./errors.js";
 import { isPlainObject } from "./fields.js";
 
 const MOST_DEPTH = 8;
+/** Of one object. class-transformer's time grows with their square. */
+const MOST_FIELDS = 100;
+/** Of a whole body. A swap of crew on 500 jobs has 2,500. */
+const MOST_VALUES = 5000;
 const MOST_PROBLEMS = 20;
 /** PostgreSQL stores neither a NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const RESERVED_KEYS = new Set(Object.getOwnPropertyNames(Object.prototype));
 
-function requireStorable(value: unknown, field: string, depth: number): void {
-  if (typeof value === "string" && UNSTORABLE.test(value)) {
-    refuseField(400, field, `${field} holds a character that cannot be stored.`);
+/** Refuses what could not be stored, and what would take long to check. It runs before any other work on a body. */
+export function requireStorable(body: unknown): void {
+  let valuesLeft = MOST_VALUES;
+  function visit(value: unknown, field: string, depth: number): void {
+    if (typeof value === "string" && UNSTORABLE.test(value)) {
+      refuseField(400, field, `${field} holds a character that cannot be stored.`);
+    }
+    if (typeof value !== "object" || value === null) return;
+    if (depth > MOST_DEPTH) refuse(400, "The request is nested too deeply.");
+    const count = Object.keys(value).length;
+    valuesLeft -= count;
+    if (valuesLeft < 0 || (count > MOST_FIELDS && !Array.isArray(value))) {
+      refuse(400, "The request has too many fields.");
+    }
+    for (const [key, inner] of Object.entries(value)) {
+      if (UNSTORABLE.test(key) || RESERVED_KEYS.has(key))
+        refuse(400, "A field has a name that cannot be used.");
+      visit(inner, Array.isArray(value) ? field : key, depth + 1);
+    }
   }
-  if (typeof value !== "object" || value === null) return;
-  if (depth > MOST_DEPTH) refuse(400, "The request is nested too deeply.");
-  for (const [key, inner] of Object.entries(value)) {
-    if (UNSTORABLE.test(key) || RESERVED_KEYS.has(key))
-      refuse(400, "A field has a name that cannot be used.");
-    requireStorable(inner, Array.isArray(value) ? field : key, depth + 1);
-  }
+  visit(body, "", 0);
 }
 
 /** A problem inside `changes` names the field itself, as a form knows it. */
@@ -49,7 +63,7 @@ export function readDto<T extends object>(
   unknownFields: "refuse" | "ignore" = "refuse",
 ): T {
   if (!isPlainObject(sent)) refuse(400, "Send a JSON object.");
-  requireStorable(sent, "", 0);
+  requireStorable(sent);
   const value = plainToInstance(dto, { ...sent });
   const errors = validateSync(value, { whitelist: true, forbidNonWhitelisted: unknownFields === "refuse" });
   requireValid(errors.flatMap(toProblems).slice(0, MOST_PROBLEMS));

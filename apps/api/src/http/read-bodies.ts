@@ -1,9 +1,10 @@
 import { LIMITS } from "@concrete/domain";
 import multipart from "@fastify/multipart";
+import { UnsupportedMediaTypeException } from "@nestjs/common";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { Refusal } from "../common/errors.js";
 
-/** JSON and multipart forms, and nothing else. */
+/** JSON and multipart forms. Any other type is taken only with no body, as some proxies send a command. */
 export async function readBodies(app: NestFastifyApplication): Promise<void> {
   const fastify = app.getHttpAdapter().getInstance();
   fastify.removeAllContentTypeParsers();
@@ -17,6 +18,9 @@ export async function readBodies(app: NestFastifyApplication): Promise<void> {
       return;
     }
     done(null, body);
+  });
+  fastify.addContentTypeParser("*", { parseAs: "buffer" }, (_, bytes, done) => {
+    done(bytes.length === 0 ? null : new UnsupportedMediaTypeException());
   });
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 20, fieldSize: LIMITS.jsonBytes },

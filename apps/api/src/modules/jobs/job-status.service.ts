@@ -4,6 +4,7 @@ import {
   type Job,
   JOB_COMMANDS,
   type JobCommand,
+  jobEventTime,
   placeProblems,
   schedulingProblems,
   type SignOff,
@@ -15,7 +16,6 @@ import { alertPeople, jobTitle } from "../../common/job-alerts.js";
 import { alertNewCrew } from "../../common/job-news.js";
 import { toJobRecord, toSignOffRecord } from "../../common/job-records.js";
 import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
-import { deviceTime } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import type { SignOffDto } from "./dto/sign-off.dto.js";
@@ -64,7 +64,7 @@ export class JobStatusService {
       requireValid(placeProblems(sent));
       const held = { tasks: await listItems(tx, tasks, jobId), photos: await listItems(tx, photos, jobId) };
       requireValid(signOffProblems(held), 409);
-      const stamp = { signedBy: caller.id, signedAt: deviceTime(signedAt, now), receivedAt: now };
+      const stamp = { signedBy: caller.id, signedAt: jobEventTime(signedAt, job, now), receivedAt: now };
       const rows = await tx
         .insert(signOffs)
         .values({ ...sent, ...stamp, jobId, checklist })

@@ -16,7 +16,7 @@ import { type Caller, CurrentCaller } from "../../common/caller.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
 import { PhotoFileQuery, PhotoPatchDto } from "./dto/photo.dto.js";
-import { type MultipartRequest, readPhotoUpload } from "./photo-upload.js";
+import { type MultipartRequest, withPhotoUpload } from "./photo-upload.js";
 import { PhotosService } from "./photos.service.js";
 
 @Controller("jobs/:jobId")
@@ -25,12 +25,12 @@ export class PhotosController {
 
   @Post("photos")
   @Allow("member")
-  async create(
+  create(
     @CurrentWriter() writer: Writer,
     @IdParam("jobId") jobId: string,
     @Req() request: MultipartRequest,
   ): Promise<Photo> {
-    return this.photos.create(writer, jobId, await readPhotoUpload(request));
+    return withPhotoUpload(request, (upload) => this.photos.create(writer, jobId, upload));
   }
 
   @Get("photos/:id/file")

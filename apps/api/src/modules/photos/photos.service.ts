@@ -1,14 +1,17 @@
-import { photos } from "@concrete/database";
+import { type PhotoRow, photos } from "@concrete/database";
 import {
   bitsToStages,
   companyStageBits,
-  type Instant,
+  isAuthorOrManager,
   type Patched,
   type Photo,
   photoProblems,
   type PhotoRequestResult,
+  photoTime,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
+import pLimit from "p-limit";
+import { bodyHash } from "../../common/body-hash.js";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { Refusal, refuse, requireValid } from "../../common/errors.js";
@@ -17,9 +20,8 @@ import { alertPeople, jobTitle } from "../../common/job-alerts.js";
 import { toPhotoRecord } from "../../common/job-records.js";
 import { findFirstAnswer } from "../../common/job-repeats.js";
 import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
-import { deviceTime } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
-import { JobWrites } from "../../common/job-writes.js";
+import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import { admitEvidence } from "../../common/late-evidence.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
@@ -27,12 +29,17 @@ import { PhotoFiles } from "./photo-files.js";
 import type { PhotoUpload } from "./photo-upload.js";
 import { preparePicture } from "./picture.js";
 
-function savedTime({ savedAt, takenAt }: NewPhotoDto): Instant {
-  return savedAt ?? takenAt;
+function requireAuthor({ caller }: JobWrite, photo: PhotoRow, action: "change" | "delete"): void {
+  if (!isAuthorOrManager(caller, photo)) {
+    refuse(403, `Only the person who took this photo, or a manager, can ${action} it.`);
+  }
 }
 
 @Injectable()
 export class PhotosService {
+  /** So the memory that photos take is that of one, however many arrive. */
+  private readonly oneAtATime = pLimit(1);
+
   constructor(
     private readonly database: DatabaseService,
     private readonly writes: JobWrites,
@@ -41,18 +48,23 @@ export class PhotosService {
   ) {}
 
   /** The files are whole in the store before the row commits, and no transaction waits for them. */
-  async create(writer: Writer, jobId: string, { fields, bytes }: PhotoUpload): Promise<Photo> {
+  async create(sender: Writer, jobId: string, { fields, file }: PhotoUpload): Promise<Photo> {
+    const writer = { ...sender, bodyHash: bodyHash({ ...fields, file: file.digest() }) };
     const { db } = this.database;
-    // These two only spare the image work. The write decides again, under its lock.
+    // These checks only spare the image work. The write decides again, under its lock.
     const first = await findFirstAnswer<Photo>(db, writer);
     if (first) return first.value;
     const job = await findJob(db, companyJobsFor(writer.caller), jobId);
-    await admitEvidence(db, writer.caller, job, { savedAt: savedTime(fields), now: this.clock.now() });
+    const now = this.clock.now();
+    const savedAt = fields.savedAt ?? photoTime(fields.takenAt, now).toISOString();
+    await admitEvidence(db, writer.caller, job, { savedAt, now });
     requireValid(photoProblems(fields));
 
-    const storagePath = await this.files.keep(writer.caller.companyId, await preparePicture(bytes));
+    const storagePath = await this.oneAtATime(async () =>
+      this.files.keep(writer.caller.companyId, await preparePicture(await file.read())),
+    );
     try {
-      const photo = await this.record(writer, jobId, fields, storagePath);
+      const photo = await this.record(writer, jobId, { ...fields, savedAt }, storagePath);
       if (photo.storagePath !== storagePath) await this.files.discard(storagePath);
       return photo;
     } catch (error) {
@@ -80,6 +92,7 @@ export class PhotosService {
   ): Promise<Patched<Photo>> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
       const photo = await findItem(write.tx, photos, jobId, id);
+      requireAuthor(write, photo, "change");
       requireValid(photoProblems(changes));
       const caption = changes.caption === "" ? null : changes.caption;
       const saved = await saveChanges(write, photos, photo, { ...changes, caption });
@@ -90,9 +103,7 @@ export class PhotosService {
   async remove(writer: Writer, jobId: string, id: string): Promise<void> {
     const storagePath = await this.writes.toEditableJob(writer, jobId, async (write) => {
       const photo = await findItem(write.tx, photos, jobId, id);
-      if (photo.createdBy !== write.caller.id && write.caller.role !== "manager") {
-        refuse(403, "Only the person who took this photo, or a manager, can delete it.");
-      }
+      requireAuthor(write, photo, "delete");
       await removeItem(write, photos, photo);
       return photo.storagePath;
     });
@@ -111,10 +122,14 @@ export class PhotosService {
     });
   }
 
-  private record(writer: Writer, jobId: string, fields: NewPhotoDto, storagePath: string): Promise<Photo> {
-    const evidence = { what: "photo", savedAt: savedTime(fields) } as const;
-    return this.writes.addEvidence(writer, jobId, evidence, async (write, _, late) => {
-      const takenAt = deviceTime(fields.takenAt, write.now);
+  private record(
+    writer: Writer,
+    jobId: string,
+    { savedAt, ...fields }: NewPhotoDto,
+    storagePath: string,
+  ): Promise<Photo> {
+    return this.writes.addEvidence(writer, jobId, { what: "photo", savedAt }, async (write, _, late) => {
+      const takenAt = photoTime(fields.takenAt, write.now);
       const caption = fields.caption || null;
       return toPhotoRecord(
         await addItem(write, photos, jobId, { ...fields, takenAt, caption, storagePath, late }),

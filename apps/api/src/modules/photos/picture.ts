@@ -1,6 +1,6 @@
 /** Turns an upload into what is stored: upright JPEGs with no metadata. */
 import { LIMITS } from "@concrete/domain";
-import sharp from "sharp";
+import sharp, { type Metadata } from "sharp";
 import { refuse } from "../../common/errors.js";
 import type { PhotoSize } from "./dto/photo.dto.js";
 
@@ -12,6 +12,10 @@ const QUALITY: Record<PhotoSize, number> = { full: 88, thumb: 75 };
 
 /** The first bytes of JPEG, PNG and WebP, in hex. No other decoder ever sees an upload. */
 const KNOWN_FORMATS = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+const MOST_WORKING_BYTES = 200e6;
+/** Measured: scaling holds up to this many rows, and four copies of each. */
+const HELD_ROWS = 1400;
 
 // No picture is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -38,15 +42,42 @@ function render(bytes: Buffer, size: PhotoSize): Promise<Buffer> {
   );
 }
 
+/** What a decoder holds for each pixel when it cannot work row by row. */
+function decoderBytesPerPixel(
+  { format, isProgressive, chromaSubsampling, channels }: Metadata,
+  pixelBytes: number,
+): number {
+  if (format === "webp") return 8;
+  if (!isProgressive) return 0;
+  if (format === "png") return pixelBytes;
+  return chromaSubsampling === "4:2:0" ? 3 : channels * 2;
+}
+
+/** The memory that `render` would take, from the header alone. A small file can ask for gigabytes. */
+function workingBytes(header: Metadata): number {
+  const { width, height, channels, depth, orientation = 1 } = header;
+  const pixelBytes = channels * (depth === "ushort" ? 2 : 1);
+  const rows = width * Math.min(HELD_ROWS, height * 4) * pixelBytes;
+  const scale = Math.min(1, LONGEST_SIDE.full / Math.max(width, height));
+  const turned = orientation > 1 ? scale ** 2 * pixelBytes : 0;
+  return rows + width * height * (decoderBytesPerPixel(header, pixelBytes) + turned);
+}
+
 export async function preparePicture(bytes: Buffer): Promise<Picture> {
   if (!KNOWN_FORMATS.test(bytes.toString("hex", 0, 12))) {
     refusePicture(400, "That file is not a JPEG, PNG or WebP picture.");
   }
-  const { width, height } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
+  const header = await sharp(bytes, { failOn: "error", limitInputPixels: false })
     .metadata()
     .catch(refuseDamaged);
-  if (width * height > LIMITS.photoPixels) {
+  if (header.width * header.height > LIMITS.photoPixels) {
     refusePicture(413, `A photo can be at most ${LIMITS.photoPixels / 1e6} megapixels.`);
+  }
+  if (workingBytes(header) > MOST_WORKING_BYTES) {
+    refusePicture(
+      413,
+      "That picture is too large to open in this format. Send it smaller, or as a plain JPEG.",
+    );
   }
   const full = await render(bytes, "full");
   return { full, thumb: await render(full, "thumb") };

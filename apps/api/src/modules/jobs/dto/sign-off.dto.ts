@@ -1,8 +1,8 @@
 import { type Instant, LIMITS } from "@concrete/domain";
 import {
+  DeviceTimeField,
   Field,
   IdField,
-  InstantField,
   isPlainObject,
   NumberField,
   OPTIONAL,
@@ -29,7 +29,7 @@ export class SignOffDto {
   )
   checklist?: Record<string, boolean>;
 
-  @InstantField(OPTIONAL_OR_NULL) signedAt?: Instant | null;
+  @DeviceTimeField(OPTIONAL_OR_NULL) signedAt?: Instant | null;
   @NumberField(OPTIONAL_OR_NULL) lat?: number | null;
   @NumberField(OPTIONAL_OR_NULL) lng?: number | null;
 }

@@ -1,8 +1,8 @@
 import { type Instant, type Shape, SHAPES } from "@concrete/domain";
 import {
   ChoiceField,
+  DeviceTimeField,
   IdField,
-  InstantField,
   NumberField,
   OPTIONAL,
   OPTIONAL_OR_NULL,
@@ -19,7 +19,7 @@ export class NewMeasurementDto {
   @NumberField() depthM!: number;
   @NumberField(OPTIONAL) wastePct?: number;
   @NumberField(OPTIONAL_OR_NULL) bulking?: number | null;
-  @InstantField(OPTIONAL) savedAt?: Instant;
+  @DeviceTimeField(OPTIONAL) savedAt?: Instant;
 }
 
 class MeasurementChangesDto {

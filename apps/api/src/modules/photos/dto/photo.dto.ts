@@ -1,8 +1,8 @@
 import { type Instant, PHOTO_STAGES, type PhotoStage } from "@concrete/domain";
 import {
   ChoiceField,
+  DeviceTimeField,
   IdField,
-  InstantField,
   NumberTextField,
   OPTIONAL,
   OPTIONAL_OR_NULL,
@@ -17,8 +17,8 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export class NewPhotoDto {
   @IdField(OPTIONAL) id?: string;
   @ChoiceField(PHOTO_STAGES) stage!: PhotoStage;
-  @InstantField() takenAt!: Instant;
-  @InstantField(OPTIONAL) savedAt?: Instant;
+  @DeviceTimeField() takenAt!: Instant;
+  @DeviceTimeField(OPTIONAL) savedAt?: Instant;
   @TextField(OPTIONAL) caption?: string;
   @NumberTextField(OPTIONAL) lat?: number;
   @NumberTextField(OPTIONAL) lng?: number;
