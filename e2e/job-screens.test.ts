@@ -110,7 +110,7 @@ test("Mine narrows the list to jobs with an open task, and opening a job clears 
   expect(await seriousViolations(page)).toEqual([]);
 });
 
-test("a photo that arrives after a colleague's sign-off stays on the device until it is discarded", async () => {
+test("a photo saved after a colleague's sign-off stays on the device until it is discarded", async () => {
   const { manager, crew, job, stored } = await crewedJob(app, {
     status: "in_progress",
     photos: ["before", "finish"],
@@ -118,8 +118,8 @@ test("a photo that arrives after a colleague's sign-off stays on the device unti
   const page = await app.open(crew);
   await openJob(page, job);
   await page.context().setOffline(true);
-  await addPhoto(page, "pour");
   await manager.post(`/jobs/${job.id}/sign-off`, { checklist: {} });
+  await addPhoto(page, "pour");
   await page.context().setOffline(false);
 
   await button(page, /1 could not be sent/).click();

@@ -1,5 +1,6 @@
 /** The app's real Outbox, sender and SQL, on a phone whose signal, power and sign-in a test controls. */
 import { randomUUID } from "node:crypto";
+import { setTimeout as pause } from "node:timers/promises";
 
 import type { SignedIn } from "@concrete/domain";
 import initSqlJs from "sql.js";
@@ -12,7 +13,7 @@ import {
   type Upload,
 } from "../../apps/mobile/src/api/changes.js";
 import { type RawAnswer, rawAnswer } from "../../apps/mobile/src/api/http.js";
-import type { OutboxItem } from "../../apps/mobile/src/offline/outbox-item.js";
+import { type OutboxItem, sendableItems } from "../../apps/mobile/src/offline/outbox-item.js";
 import { createOutbox, type Outbox } from "../../apps/mobile/src/offline/outbox.js";
 import { createSender, type Sender } from "../../apps/mobile/src/offline/sender.js";
 import { createSqlStore, type SqlDatabase } from "../../apps/mobile/src/storage/sql-store.js";
@@ -20,7 +21,18 @@ import { openMemoryDatabase } from "../../apps/mobile/test/support/device/sqlite
 import { type Account, PASSWORD } from "../../scripts/sample/client.js";
 import { sitePicture } from "../../scripts/sample/picture.js";
 
-export type Fault = "lost request" | "lost reply" | "503" | "500 after saving" | "portal" | "crash";
+export const FAULTS = [
+  "lost request",
+  "lost reply",
+  "cut reply",
+  "short reply",
+  "lost signal",
+  "503",
+  "500 after saving",
+  "portal",
+  "crash",
+] as const;
+export type Fault = (typeof FAULTS)[number];
 
 const PICTURE = new Uint8Array(await sitePicture("pour"));
 const NEVER = new Promise<never>(() => undefined);
@@ -34,17 +46,26 @@ export const unreliableFetch: typeof fetch = (url, init) => {
   return phone ? phone.carry(() => realFetch(url, init)) : realFetch(url, init);
 };
 
+/** The first half of an answer, which then breaks off with an error, or ends as if it were whole. */
+function halfOf(body: ArrayBuffer, status: number, breaksOff: boolean): Response {
+  const stream = new ReadableStream<Uint8Array>({
+    start: (controller) => controller.enqueue(new Uint8Array(body, 0, body.byteLength >> 1)),
+    pull: (controller) => (breaksOff ? controller.error(new TypeError("terminated")) : controller.close()),
+  });
+  return new Response(stream, { status });
+}
+
 export class SimulatedPhone {
   online = true;
   signedIn = false;
   nextFault: () => Fault | null = () => null;
   readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
   readonly editedBy: string[] = [];
-  /** How often each fault, and each 401, was met. */
-  readonly met = new Map<Fault | "401", number>();
+  /** Each try at sending, and each fault and 401, in order. */
+  readonly log: string[] = [];
   private token = "";
   private booting?: Promise<void>;
-  private life?: { outbox: Outbox; sender: Sender; end(): void };
+  private life?: { outbox: Outbox; sender: Sender; end(): void; isWaking: boolean };
 
   private constructor(
     readonly account: Account,
@@ -68,8 +89,8 @@ export class SimulatedPhone {
     });
     this.token = token;
     phonesByToken.set(`Bearer ${token}`, this);
-    await this.restart();
     this.signedIn = true;
+    await this.restart();
   }
 
   /** Ends the sign-in on the server, without telling the phone. */
@@ -97,9 +118,22 @@ export class SimulatedPhone {
   }
 
   async reconnect(): Promise<void> {
-    this.online = true;
     await this.booting;
-    await Promise.race([this.life?.sender.reconnected(), new Promise((resolve) => setTimeout(resolve, 200))]);
+    this.online = true;
+    this.wake();
+    await this.settle();
+  }
+
+  /** Resolves when the phone can do no more by itself. Acting only then keeps a run the same for the same faults. */
+  async settle(): Promise<void> {
+    for (;;) {
+      const { booting } = this;
+      await booting;
+      const canSend = this.online && this.signedIn && sendableItems(this.items).length > 0;
+      const isBusy = this.life?.isWaking || this.life?.outbox.store.getState().sending;
+      if (booting === this.booting && !canSend && !isBusy) return;
+      await pause(1);
+    }
   }
 
   async switchOff(): Promise<void> {
@@ -109,7 +143,7 @@ export class SimulatedPhone {
 
   async carry(call: () => Promise<Response>): Promise<Response> {
     const fault = this.online ? this.nextFault() : "lost request";
-    if (fault) this.count(fault);
+    if (fault) this.log.push(fault);
     if (fault === "lost request") throw new TypeError("Network request failed");
     if (fault === "portal") return new Response("<html>Welcome to Cafe Wi-Fi</html>");
     if (fault === "503") return Response.json({ statusCode: 503, message: "Busy." }, { status: 503 });
@@ -117,14 +151,20 @@ export class SimulatedPhone {
     if (fault === "crash") void this.restart();
     const response = await answering;
     if (fault === null && this.online) return response;
-    await response.arrayBuffer();
+    const body = await response.arrayBuffer();
+    if (fault === "lost signal") this.online = false;
+    if ((fault === "cut reply" || fault === "short reply") && body.byteLength > 0)
+      return halfOf(body, response.status, fault === "cut reply");
     if (fault === "500 after saving")
       return Response.json({ statusCode: 500, message: "Failed." }, { status: 500 });
     throw new TypeError("Network request failed");
   }
 
-  private count(event: Fault | "401"): void {
-    this.met.set(event, (this.met.get(event) ?? 0) + 1);
+  private wake(): void {
+    const { life } = this;
+    if (!life) return;
+    life.isWaking = true;
+    void life.sender.reconnected().then(() => (life.isWaking = false));
   }
 
   private async upload({ url, headers, fields, file }: Upload): Promise<RawAnswer> {
@@ -148,16 +188,19 @@ export class SimulatedPhone {
       removeFile: async (path) => void this.files.delete(path),
       newId: randomUUID,
     });
+    const connection = { serverUrl: this.account.url, token: this.token };
+    const courier = createCourier(connection, (upload) => this.upload(upload));
     const sender = createSender({
       outbox,
-      deliver: createCourier({ serverUrl: this.account.url, token: this.token }, (upload) =>
-        this.upload(upload),
-      ),
+      deliver: (item, onProgress) => {
+        this.log.push(`${item.change.op} ${item.change.entity}`);
+        return courier(item, onProgress);
+      },
       isOnline: () => this.online,
       onSent: async (_item, receipt) => void (receipt?.editedBy && this.editedBy.push(receipt.editedBy)),
       onAnswered: () => undefined,
       onUnauthorised: () => {
-        this.count("401");
+        this.log.push("401");
         this.signedIn = false;
       },
       onFault: (error) => {
@@ -170,7 +213,7 @@ export class SimulatedPhone {
       isAlive = false;
       sender.stop();
     };
-    this.life = { outbox, sender, end };
-    void sender.reconnected();
+    this.life = { outbox, sender, end, isWaking: false };
+    this.wake();
   }
 }

@@ -59,6 +59,13 @@ export interface SignOffChange {
 export type Change = JobChange | PartChange | SignOffChange;
 export type NewPhoto = Extract<Change, { entity: "photo"; op: "create" }>;
 
+export interface SavedChange {
+  /** Also the idempotency key. */
+  id: string;
+  change: Change;
+  savedAt: Instant;
+}
+
 /** The record as the server now has it, or null after a delete. */
 export type Receipt = { id: string; editedBy?: string | null } | null;
 
@@ -88,6 +95,11 @@ export function isNewPhoto(change: Change): change is NewPhoto {
   return change.entity === "photo" && change.op === "create";
 }
 
+/** The server takes these even after the job has closed, if they were saved before it did. */
+export function isEvidence(change: Change): boolean {
+  return isNewPhoto(change) || (change.entity === "measurement" && change.op === "create");
+}
+
 /** Where a new photo waits. It is relative, because iOS moves an app's folder on every update. */
 export function photoFileOf(photoId: string): string {
   return `unsent-photos/${photoId}.jpg`;
@@ -98,12 +110,16 @@ function listPath(change: Change): string {
   return `${jobPath(change.jobId)}/${change.entity === "signOff" ? "sign-off" : PART_LISTS[change.entity]}`;
 }
 
-function callFor(change: Change): Call {
+function callFor({ change, savedAt }: SavedChange): Call {
   const id = recordId(change);
   const path = `${listPath(change)}/${id}`;
   switch (change.op) {
     case "create":
-      return { method: "POST", path: listPath(change), body: { ...change.fields, id } };
+      return {
+        method: "POST",
+        path: listPath(change),
+        body: { ...change.fields, id, ...(isEvidence(change) && { savedAt }) },
+      };
     case "update": {
       const { changes, updatedAt, leaveOrderIds } = change;
       return { method: "PATCH", path, body: { changes, updatedAt, leaveOrderIds } };
@@ -115,27 +131,28 @@ function callFor(change: Change): Call {
   }
 }
 
-function formFields({ id, fields }: NewPhoto): Record<string, string> {
-  const given = Object.entries({ ...fields, id }).filter(([, value]) => value !== null);
+function formFields({ id, fields }: NewPhoto, savedAt: Instant): Record<string, string> {
+  const given = Object.entries({ ...fields, id, savedAt }).filter(([, value]) => value !== null);
   return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
 }
 
-export type Courier = (change: Change, key: string, onProgress: Upload["onProgress"]) => Promise<Receipt>;
+export type Courier = (item: SavedChange, onProgress: Upload["onProgress"]) => Promise<Receipt>;
 
 /** Sends changes as one user. Only an answer that names the record counts, as a Wi-Fi portal also says 200. */
 export function createCourier(connection: Connection, upload: Uploader): Courier {
-  return async (change, key, onProgress) => {
+  return async (item, onProgress) => {
+    const { id: key, change } = item;
     const answer = isNewPhoto(change)
       ? readAnswer(
           await upload({
             url: connection.serverUrl + listPath(change),
             headers: headersFor(connection, key),
-            fields: formFields(change),
+            fields: formFields(change, item.savedAt),
             file: photoFileOf(change.id),
             onProgress,
           }),
         )
-      : await request<Receipt>(connection, { ...callFor(change), idempotencyKey: key });
+      : await request<Receipt>(connection, { ...callFor(item), idempotencyKey: key });
     const isOurs = change.op === "delete" ? answer === null : answer?.id === recordId(change);
     if (!isOurs) throw new NetworkError();
     return answer as Receipt;

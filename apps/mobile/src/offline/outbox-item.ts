@@ -1,7 +1,10 @@
 /** What the Outbox holds, and which items have to wait for which. */
-import type { Instant, Problem } from "@concrete/domain";
+import type { Problem } from "@concrete/domain";
 
-import { type Change, recordId } from "../api/changes";
+import { type Change, recordId, type SavedChange } from "../api/changes";
+import type { ClockReading } from "./device-clock";
+
+export const OUTBOX_FORMAT = 2;
 
 export interface Flag {
   /** "refused" is the server's word. "unsent" ran out of retries, and is tried again on reconnection. */
@@ -11,13 +14,13 @@ export interface Flag {
   problems: Problem[];
 }
 
-export interface OutboxItem {
-  /** Also the idempotency key. */
-  id: string;
-  change: Change;
+export interface OutboxItem extends SavedChange {
+  /** Absent in format 1, as are the other optional fields. */
+  format?: typeof OUTBOX_FORMAT;
   /** Names the job even after its sheet has left the device. */
   jobName: string;
-  savedAt: Instant;
+  /** How the device's clock stood at the last contact before the save. */
+  clock?: ClockReading | null;
   attempts: number;
   flag: Flag | null;
 }

@@ -3,7 +3,8 @@ import { toInstant } from "@concrete/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Change, isNewPhoto, photoFileOf, type Receipt } from "../api/changes";
-import { type Flag, needsRecordOf, type OutboxItem, type OutboxStorage } from "./outbox-item";
+import type { ClockReading } from "./device-clock";
+import { type Flag, needsRecordOf, OUTBOX_FORMAT, type OutboxItem, type OutboxStorage } from "./outbox-item";
 
 export interface OutboxState {
   items: OutboxItem[];
@@ -15,6 +16,7 @@ export interface OutboxParts {
   storage: OutboxStorage;
   removeFile(path: string): Promise<void>;
   newId(): string;
+  readClock?: () => ClockReading | null;
 }
 
 export type Verdict =
@@ -26,14 +28,17 @@ export interface Outbox {
   load(): Promise<void>;
   /** Resolves once the item is on disk. */
   add(change: Change, jobName: string): Promise<OutboxItem>;
-  amend(id: string, state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change">>): Promise<void>;
+  amend(
+    id: string,
+    state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change" | "format">>,
+  ): Promise<void>;
   /** Forgets an item that need not be sent any more. */
   settle(id: string): Promise<void>;
   /** Forgets an item, and the later ones that are about a record that it would have made. */
   discard(id: string): Promise<void>;
 }
 
-export function createOutbox({ storage, removeFile, newId }: OutboxParts): Outbox {
+export function createOutbox({ storage, removeFile, newId, readClock }: OutboxParts): Outbox {
   const store = createStore<OutboxState>(() => ({ items: [], sending: null }));
   const items = (): OutboxItem[] => store.getState().items;
   let lastTurn: Promise<unknown> = Promise.resolve();
@@ -68,11 +73,13 @@ export function createOutbox({ storage, removeFile, newId }: OutboxParts): Outbo
       }),
     add: (change, jobName) =>
       inTurn(async () => {
-        const item = {
+        const item: OutboxItem = {
           id: newId(),
+          format: OUTBOX_FORMAT,
           change,
           jobName,
           savedAt: toInstant(Date.now()),
+          clock: readClock?.(),
           attempts: 0,
           flag: null,
         };

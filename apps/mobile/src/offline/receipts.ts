@@ -44,7 +44,15 @@ function placeInLists(cache: ReadCache, jobId: string, job: Job | null): Promise
   ];
 }
 
+/** A repeat of a write whose record has since been deleted is answered with its ids alone. */
+function isBare(receipt: Receipt): boolean {
+  return (
+    receipt !== null && Object.keys(receipt).every((field) => ["id", "jobId", "editedBy"].includes(field))
+  );
+}
+
 export async function fileReceipt(cache: ReadCache, change: Change, receipt: Receipt): Promise<void> {
+  if (isBare(receipt)) return;
   const { jobId } = change;
   const edits = [
     change.entity === "job" && !receipt

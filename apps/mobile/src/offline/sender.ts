@@ -1,5 +1,5 @@
 /** Sends one Outbox in order, one item at a time. It knows nothing of React or the device. */
-import type { Courier, Receipt } from "../api/changes";
+import type { Receipt } from "../api/changes";
 import { ApiError, errorMessage, hasStatus } from "../api/http";
 import { dropReplaced } from "./corrections";
 import type { Outbox, Verdict } from "./outbox";
@@ -9,7 +9,7 @@ export const MAX_RETRIES = 5;
 
 export interface SenderParts {
   outbox: Outbox;
-  deliver: Courier;
+  deliver(item: OutboxItem, onProgress: (fraction: number) => void): Promise<Receipt>;
   isOnline(): boolean;
   /** Runs before the item leaves the Outbox, so that its record never drops off the screen. */
   onSent(item: OutboxItem, receipt: Receipt): Promise<void>;
@@ -90,7 +90,7 @@ export function createSender(parts: SenderParts): Sender {
     let receipt: Receipt;
     showProgress(0);
     try {
-      receipt = await parts.deliver(item.change, item.id, showProgress);
+      receipt = await parts.deliver(item, showProgress);
     } catch (error) {
       // A delete whose record is already gone has what it wanted.
       if (item.change.op !== "delete" || !hasStatus(error, 404)) return recordFailure(item, error);

@@ -1,8 +1,8 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
 import { ALERTS_PATH } from "../api/alerts";
-import { createCourier, type Receipt } from "../api/changes";
+import { createCourier, isEvidence, type Receipt } from "../api/changes";
 import { getIfChanged, getWhole } from "../api/client";
-import type { Connection } from "../api/http";
+import { ApiError, type Connection, request } from "../api/http";
 import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../services/crash-reports";
@@ -12,14 +12,17 @@ import { openDeviceStore } from "../storage/device-store";
 import { removeKeptFile } from "../storage/files";
 import { dropOutdatedAnswers } from "./cache-versions";
 import { ENTITY_NAMES } from "./describe";
+import { createDeviceClock, type DeviceClock, inServerTime } from "./device-clock";
 import { readKeptWork } from "./kept-work";
 import { createOutbox } from "./outbox";
 import type { OutboxItem } from "./outbox-item";
+import { resendLateEvidence } from "./outbox-upgrade";
 import { createReadCache, type ReadCache } from "./read-cache";
 import { fileReceipt } from "./receipts";
-import { createSender } from "./sender";
+import { createSender, type SenderParts } from "./sender";
 import { networkStore, noticeStore, type Workspace } from "./state";
 
+const CLOCK_SETTING = "clock";
 const MOST_SHEETS_AHEAD = 60;
 
 /** The open jobs that this user is on, soonest first. Their sheets must open on site with no signal. */
@@ -38,14 +41,35 @@ function noteClash({ id, change, jobName }: OutboxItem, receipt: Receipt): void 
   noticeStore.setState(({ notices }) => ({ notices: [...notices, { id, jobId: change.jobId, text }] }));
 }
 
+/** Compares the clocks first, unless that was just done, or the item carries no time. */
+function deliverInServerTime(connection: Connection, clock: DeviceClock): SenderParts["deliver"] {
+  const courier = createCourier(connection, uploadFile);
+  return async (item, onProgress) => {
+    if (!clock.isFresh() && (isEvidence(item.change) || item.change.entity === "signOff"))
+      await request(connection, { method: "GET", path: "/health" }).catch((error: unknown) => {
+        if (!(error instanceof ApiError)) throw error;
+      });
+    return courier(inServerTime(item, clock.last()), onProgress);
+  };
+}
+
 export async function openWorkspace(
-  connection: Connection,
+  server: Connection,
   userId: string,
   onUnauthorised: () => void,
 ): Promise<Workspace> {
   const device = await openDeviceStore();
   const owner = userId;
-  const outbox = createOutbox({ storage: device.outboxOf(owner), removeFile: removeKeptFile, newId });
+  const clock = createDeviceClock(await device.readSetting(CLOCK_SETTING), (reading) => {
+    device.writeSetting(CLOCK_SETTING, reading).catch(reportCrash);
+  });
+  const connection = { ...server, onClockOffset: clock.hear };
+  const outbox = createOutbox({
+    storage: device.outboxOf(owner),
+    removeFile: removeKeptFile,
+    newId,
+    readClock: clock.last,
+  });
   const cache: ReadCache = createReadCache({
     storage: device.cacheOf(owner),
     read(path) {
@@ -61,7 +85,7 @@ export async function openWorkspace(
   });
   const sender = createSender({
     outbox,
-    deliver: createCourier(connection, uploadFile),
+    deliver: deliverInServerTime(connection, clock),
     isOnline: () => networkStore.getState().online,
     async onSent(item, receipt) {
       await fileReceipt(cache, item.change, receipt);
@@ -73,6 +97,7 @@ export async function openWorkspace(
   });
   const cacheLoaded = dropOutdatedAnswers(device, owner).then(() => cache.load());
   await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);
+  await resendLateEvidence(outbox);
   const keptForOthers = (await readKeptWork()).filter((work) => work.userId !== userId);
   return { owner, connection, cache, outbox, sender, keptForOthers };
 }

@@ -51,6 +51,7 @@ test("a queued photo uploads after the picker's cache is cleared and the app res
     id: "p1",
     stage: "before",
     takenAt: expect.any(String),
+    savedAt: expect.any(String),
     lat: "-33.87",
     lng: "151.21",
   });

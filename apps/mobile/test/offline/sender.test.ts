@@ -6,7 +6,7 @@ import { createOutbox, type Outbox } from "../../src/offline/outbox";
 import type { OutboxStorage } from "../../src/offline/outbox-item";
 import { createSender, type Sender } from "../../src/offline/sender";
 import { openDeviceStore } from "../../src/storage/device-store";
-import { editLength, newMeasurement, newPhoto, newSignOff, SERVER } from "./fixtures";
+import { AT, editLength, newMeasurement, newPhoto, newSignOff, SERVER } from "./fixtures";
 
 const REFUSAL = new ApiError({ statusCode: 409, message: "No." });
 
@@ -26,7 +26,7 @@ async function rig(
   const storage = (await openDeviceStore()).outboxOf(randomUUID());
   const outbox = createOutbox({ storage, removeFile: async () => undefined, newId: randomUUID });
   const tried: string[] = [];
-  const deliver: Courier = async (change) => {
+  const deliver: Courier = async ({ change }) => {
     tried.push(recordId(change));
     const error = fail(change);
     if (error) throw error;
@@ -121,5 +121,7 @@ test.each([
   [401, "<html>Log in to use this Wi-Fi</html>"],
 ])("an answer of %i %s is not the server's", async (status, text) => {
   const deliver = createCourier({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
-  await expect(deliver(newPhoto("p"), "key", jest.fn())).rejects.toBeInstanceOf(NetworkError);
+  await expect(deliver({ id: "key", change: newPhoto("p"), savedAt: AT }, jest.fn())).rejects.toBeInstanceOf(
+    NetworkError,
+  );
 });
