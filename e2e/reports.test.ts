@@ -98,7 +98,7 @@ test("acceptance check 10: three jobs completed this month show their count, val
 test("the owner asks for a missing boxing photo in at most 2 taps", async () => {
   const page = await openReports();
   const taps = tapCounter();
-  await sees(page, "Missing boxing, pour, finish");
+  await sees(page, /^Missing boxing, pour$/);
   await taps.on(button(page, `Ask for photos: ${underWay.ref}`));
   await sees(page, `Asked Crew A for ${underWay.ref}`);
 
@@ -207,7 +207,7 @@ test.each(["phone", "landscape"] as const)("axe finds nothing serious at %s size
   await sees(page, "Completed per month");
   expect(await seriousViolations(page)).toEqual([]);
   await button(page, /^QA coverage/).click();
-  await page.getByLabel("Total: 5 jobs").waitFor();
+  await page.getByLabel("Total: 2 jobs").waitFor();
   expect(await seriousViolations(page)).toEqual([]);
 });
 

@@ -29,6 +29,7 @@ async function ownerWithJobs(): Promise<Person> {
   for (const entry of ENTRIES) {
     const { id } = await enterJob(owner, entry);
     await api.db.update(jobs).set({ number: numbers.shift() }).where(eq(jobs.id, id));
+    await api.db.transaction((tx) => refreshJobFigures(tx, owner.company.timeZone, eq(jobs.id, id)));
   }
   return owner;
 }
@@ -58,23 +59,27 @@ it("follows a change of the QA stages without writing to a job", async () => {
   await owner.patch("/company", { qaStages: ["before", "pour", "finish"] });
   expect(await rowsOf(owner)).toEqual(before);
   const asked = await owner.post<PhotoRequestResult>(`/jobs/${before[1]?.id}/photo-request`);
-  expect(asked.missingStages).toEqual(["before", "pour", "finish"]);
+  expect(asked.missingStages).toEqual(["before", "pour"]);
 });
 
-it("recomputes the first version's figures, in a restored backup and at start", async () => {
+it.each([1, 2])("recomputes version %i's figures, in a restored backup and at start", async (version) => {
   const owner = await ownerWithJobs();
   await owner.patch("/company", { qaStages: ["before", "finish"] });
   const current = await rowsOf(owner);
-  // That version stored only the stages that the company had turned on.
+  // The first stored only the stages that the company had turned on.
   const on = stagesToBits(["before", "finish"]);
   await api.db
     .update(jobs)
-    .set({ requiredStageBits: on, missingStageBits: sql`${jobs.missingStageBits} & ${on}::smallint` })
+    .set({
+      requiredStageBits: on,
+      missingStageBits: sql`${jobs.missingStageBits} & ${on}::smallint`,
+      searchText: sql`default`,
+      clientKey: "ōtaki",
+      overrunLitres: 400,
+      unmeasured: false,
+    })
     .where(eq(jobs.companyId, owner.company.id));
-  await api.db
-    .update(companies)
-    .set({ figuresVersion: sql`default` })
-    .where(eq(companies.id, owner.company.id));
+  await api.db.update(companies).set({ figuresVersion: version }).where(eq(companies.id, owner.company.id));
   expect(await rowsOf(owner)).not.toEqual(current);
 
   const archive = join(api.dataDir, "backup.tar.gz");

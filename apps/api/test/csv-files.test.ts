@@ -42,7 +42,7 @@ it("writes the jobs file byte for byte, with each amount only where the report c
   expect(bytes.toString()).toBe(
     JOBS_HEADER +
       'J-0003,Footpath,Ōtaki,PO 7,"1 ""King"" St, rear",Newtown,completed,2027-01-13,2027-01-11,2027-01-15,Olive Owner,Olive Owner; Cam Crew,12345.50,12345.50,3.000,3.400,0.000,\r\n' +
-      "J-0001,Footpath,Inner West Council,,1 King St,,in_progress,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,200.00,,,,,before; boxing; finish\r\n" +
+      "J-0001,Footpath,Inner West Council,,1 King St,,in_progress,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,200.00,,,,,before; boxing\r\n" +
       "J-0002,Footpath,Inner West Council,,1 King St,,cancelled,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,,,,,,\r\n",
   );
 });

@@ -141,7 +141,7 @@ describe("photo QA", () => {
       fixable: 1,
       stages: [{ stage: "before" }, { stage: "finish" }],
     });
-    expect(await listed(owner, `${JANUARY}&qa=fixable`)).toEqual([["J-0004", ["before", "finish"]]]);
+    expect(await listed(owner, `${JANUARY}&qa=fixable`)).toEqual([["J-0004", ["before"]]]);
     expect(await listed(owner, `${JANUARY}&qa=gaps`)).toEqual([]);
     expect(await listed(owner, `${JANUARY}&stage=pour`)).toEqual([]);
 

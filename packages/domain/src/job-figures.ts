@@ -1,7 +1,9 @@
 /** The figures that are stored beside each job, so that SQL only has to filter and sum them. */
 import { earlierDay } from "./days.js";
-import { missingStages, requiredStages, stagesToBits } from "./qa.js";
+import { jobRef } from "./job-ref.js";
+import { qaGaps, requiredStages, stagesToBits } from "./qa.js";
 import type { Day, Dimensions } from "./records.js";
+import { jobSearchText, nameKey, type SearchedFields } from "./search.js";
 import { type PhotoStage, QA_STAGES } from "./vocabulary.js";
 import { jobConcrete, type JobConcrete, type OrderAmount } from "./volume.js";
 import { dayOf, epochMs, type When } from "./zone.js";
@@ -17,15 +19,6 @@ export function plannedSpan(startAt: When, endAt: When, zone: string): DaySpan {
     firstDay: dayOf(startAt, zone),
     lastDay: dayOf(Math.max(epochMs(startAt), epochMs(endAt) - 1), zone),
   };
-}
-
-/** Names that differ only in letter case or spacing are one client. */
-export function clientKey(client: string): string {
-  return client.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
-}
-
-export function jobRef(number: number): string {
-  return `J-${String(number).padStart(4, "0")}`;
 }
 
 export function jobPlace(job: { suburb: string; address: string }): string {
@@ -64,8 +57,8 @@ export function jobDays(job: JobMoments, zone: string): JobDays {
   };
 }
 
-export interface JobFacts extends JobMoments {
-  client: string;
+export interface JobFacts extends JobMoments, SearchedFields {
+  number: number;
   measurements: readonly Dimensions[];
   orders: readonly OrderAmount[];
   photoStages: readonly PhotoStage[];
@@ -73,6 +66,7 @@ export interface JobFacts extends JobMoments {
 
 export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly"> {
   clientKey: string;
+  searchText: string;
   /** As if the company required every stage. Mask both with `companyStageBits` to read them. */
   requiredStageBits: number;
   missingStageBits: number;
@@ -85,9 +79,10 @@ export function jobFigures(job: JobFacts, zone: string): JobFigures {
   const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
   const required = requiredStages(QA_STAGES, excavationOnly);
   return {
-    clientKey: clientKey(job.client),
+    clientKey: nameKey(job.client),
+    searchText: jobSearchText(jobRef(job.number), job),
     requiredStageBits: stagesToBits(required),
-    missingStageBits: stagesToBits(missingStages(required, job.photoStages)),
+    missingStageBits: stagesToBits(qaGaps(required, job.photoStages, job.signedAt !== null)),
     ...jobDays(job, zone),
     ...concrete,
   };

@@ -10,6 +10,15 @@ export function missingStages(required: readonly QaStage[], present: readonly Ph
   return required.filter((stage) => !present.includes(stage));
 }
 
+/** What photo QA holds against a job. Until sign-off, which demands one, no finish photo is due. */
+export function qaGaps(
+  required: readonly QaStage[],
+  present: readonly PhotoStage[],
+  isSignedOff: boolean,
+): QaStage[] {
+  return missingStages(required, present).filter((stage) => isSignedOff || stage !== "finish");
+}
+
 /** A set of stages as one small number, for SQL to group by. */
 export function stagesToBits(stages: readonly QaStage[]): number {
   return QA_STAGES.reduce((bits, stage, n) => (stages.includes(stage) ? bits | (1 << n) : bits), 0);

@@ -186,7 +186,7 @@ export interface ReportJob extends JobLabel {
   measuredM3: number;
   bookedM3: number;
   spoilM3: number;
-  /** Booked less measured on a job that has both, when that is above 0; otherwise 0. */
+  /** Booked less need on a job with measured concrete, when that is above 0; otherwise 0. */
   overrunM3: number;
   unmeasured: boolean;
   /** Filled for completed and in-progress jobs. */
@@ -209,7 +209,7 @@ export interface Report extends DayRange {
   };
   /** Completed jobs with an overrun: how many, by how much in all, and the three largest. */
   overruns: { count: number; totalM3: number; largest: ReportJob[] };
-  /** Completed jobs in the range that have no measurement, so add nothing to concrete poured. */
+  /** Completed jobs in the range that are unmeasured, so add nothing to concrete poured. */
   unmeasuredCount: number;
 }
 
@@ -221,8 +221,12 @@ export interface ReportJobsFilter extends DayRange {
   qa?: "gaps" | "fixable" | "covered";
   /** Completed jobs that require this stage. */
   stage?: QaStage;
+  /** Of those, the ones that have its photo, or the ones that lack it. */
+  photo?: "present" | "missing";
   /** Completed jobs with an overrun, largest first. */
   overrun?: boolean;
+  /** Completed jobs that are unmeasured. */
+  unmeasured?: boolean;
 }
 
 export interface ReportJobsPage extends Page<ReportJob> {
@@ -230,6 +234,8 @@ export interface ReportJobsPage extends Page<ReportJob> {
   sum: {
     count: number;
     value: Money;
+    /** The part of `value` that comes from completed jobs. */
+    completedValue: Money;
     measuredM3: number;
     bookedM3: number;
     spoilM3: number;

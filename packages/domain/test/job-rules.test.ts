@@ -20,10 +20,12 @@ import {
 const zone = "Australia/Sydney";
 const at = (day, hour) => instantAt(day, hour * HOUR_MS, zone);
 const size = { lengthM: 5, widthM: 1, depthM: 0.5, wastePct: 10, bulking: null };
+const signedAt = at("2027-01-12", 9);
 const fields = (problems) => problems.map((problem) => problem.field);
 const figures = (facts) =>
   jobFigures(
     {
+      number: 1,
       client: "Council",
       startAt: null,
       endAt: null,
@@ -66,7 +68,7 @@ describe("a job's days", () => {
 
 it("requires the company's stages, but only before and finish of an excavation", () => {
   const missing = (facts, qaStages = [...QA_STAGES]) =>
-    bitsToStages(figures(facts).missingStageBits & companyStageBits(qaStages));
+    bitsToStages(figures({ signedAt, ...facts }).missingStageBits & companyStageBits(qaStages));
   expect(missing({ photoStages: ["defect", "pour"] })).toEqual(["before", "boxing", "finish"]);
   expect(missing({}, ["before", "pour", "finish"])).toEqual(["before", "pour", "finish"]);
   expect(missing({ measurements: [{ shape: "excavation", ...size }] })).toEqual(["before", "finish"]);
@@ -76,7 +78,7 @@ it("stores stage bits from which any company's required and missing stages can b
   const everySet = Array.from({ length: 2 ** QA_STAGES.length }, (_, bits) => bitsToStages(bits));
   for (const shape of ["slab", "excavation"]) {
     for (const photoStages of everySet) {
-      const stored = figures({ measurements: [{ shape, ...size }], photoStages });
+      const stored = figures({ signedAt, measurements: [{ shape, ...size }], photoStages });
       for (const qaStages of everySet) {
         const required = requiredStages(qaStages, shape === "excavation");
         const read = (bits) => bitsToStages(bits & companyStageBits(qaStages));

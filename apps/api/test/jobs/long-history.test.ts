@@ -1,4 +1,4 @@
-import { clientKey, type Job, type Page, type Suggestions } from "@concrete/domain";
+import { type Job, jobRef, jobSearchText, nameKey, type Page, type Suggestions } from "@concrete/domain";
 import { sql } from "drizzle-orm";
 import { expect, it } from "vitest";
 
@@ -11,12 +11,14 @@ const api = useTestApi();
 /** Jobs J-9001 to J-12000 take the clients in turn. */
 async function ownerWithClients(count: number) {
   const owner = await api.newOwner();
-  const { id } = await enterJob(owner, { ...days("01-12"), client: "Ward 0" });
+  const job = await enterJob(owner, { ...days("01-12"), client: "Ward 0" });
   const copies = Array.from({ length: 3000 }, (_, n) => {
     const client = `Ward ${n % count}`;
-    return { number: 9001 + n, client, clientKey: clientKey(client), address: `${n} Ōtaki Road` };
+    const [number, address] = [9001 + n, `${n} Ōtaki Road`];
+    const searchText = jobSearchText(jobRef(number), { ...job, client, address });
+    return { number, client, clientKey: nameKey(client), address, searchText };
   });
-  await copyJob(api.db, id, copies);
+  await copyJob(api.db, job.id, copies);
   await api.db.execute(sql`vacuum analyze jobs`);
   return owner;
 }

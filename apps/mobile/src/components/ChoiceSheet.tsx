@@ -1,3 +1,4 @@
+import { nameKey, searchMatcher, searchText } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
@@ -55,9 +56,10 @@ function ChoiceList<Value>({
   onChoose,
 }: Pick<ChoiceSheetProps<Value>, "choices" | "unlisted" | "selected" | "onChoose">): ReactElement {
   const [search, setSearch] = useState("");
-  const wanted = search.trim().toLowerCase();
-  const found = choices.filter(({ label }) => label.toLowerCase().includes(wanted));
-  if (unlisted && wanted && found.every(({ label }) => label.toLowerCase() !== wanted))
+  const wanted = nameKey(search);
+  const isFound = searchMatcher(search);
+  const found = choices.filter(({ label }) => isFound(searchText(label)));
+  if (unlisted && wanted && found.every(({ label }) => nameKey(label) !== wanted))
     found.push(unlisted(search.trim()));
   return (
     <>

@@ -1,4 +1,4 @@
-import { isClosed, type Job, type JobSheet } from "@concrete/domain";
+import { isClosed, type Job, jobSearchText, type JobSheet, searchMatcher } from "@concrete/domain";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 
@@ -27,10 +27,13 @@ export interface JobList extends LoadStatus {
   loadMore: () => void;
 }
 
-function matches(job: Job, search: string): boolean {
-  return [job.ref, job.client, job.clientRef, job.address, job.suburb].some((text) =>
-    text.toLowerCase().includes(search),
-  );
+/** Kept for as long as the cache keeps a job's object, so that each new search only compares. */
+const searchTexts = new WeakMap<Job, string>();
+
+function searchTextOf(job: Job): string {
+  const text = searchTexts.get(job) ?? jobSearchText(job.ref, job);
+  searchTexts.set(job, text);
+  return text;
 }
 
 /** Drafts, scheduled jobs and jobs in progress as the server has them, with the Outbox laid over. */
@@ -48,7 +51,7 @@ export function useOpenJobs(): Cached<ShownJob[]> {
 /** Open jobs are searched on the device. Closed ones are searched by the server, or in the cached page offline. */
 export function useJobList(query = ""): JobList {
   const { user } = useSession();
-  const search = query.trim().toLowerCase();
+  const search = query.trim();
   const items = useUnsentItems();
   const open = useCached<OpenJobs>(OPEN_JOBS_PATH);
   const recent = usePaged<Job>(closedJobsPath());
@@ -58,7 +61,8 @@ export function useJobList(query = ""): JobList {
   const data = useMemo(() => {
     const jobs = overlayJobs([...(open.data?.items ?? []), ...closed.items], items, user.id);
     if (!open.data && jobs.length === 0) return undefined;
-    return search ? jobs.filter((job) => matches(job, search)) : jobs;
+    const isFound = searchMatcher(search);
+    return search ? jobs.filter((job) => isFound(searchTextOf(job))) : jobs;
   }, [open.data, closed.items, items, user.id, search]);
 
   const { refresh: refreshOpen } = open;

@@ -7,7 +7,8 @@ import type { RecoveredPhoto } from "../services/interrupted-pick";
 export type JobSection = "tasks" | "measurements" | "photos" | "materials" | "signOff";
 
 /** The figure that a list of report jobs adds up to. */
-export type ReportFigure = "count" | "value" | "poured" | "booked" | "spoil" | "overrun" | "qa";
+export type ReportFigure =
+  "count" | "value" | "quoted" | "poured" | "booked" | "spoil" | "unmeasured" | "overrun" | "qa";
 
 export type TabRoutes = {
   Jobs: undefined;

@@ -57,7 +57,16 @@ export function pageOf(
   return {
     items,
     nextCursor,
-    sum: { count: items.length, value: "0.00", measuredM3: 0, bookedM3: 0, spoilM3: 0, overrunM3: 0, ...sum },
+    sum: {
+      count: items.length,
+      value: "0.00",
+      completedValue: "0.00",
+      measuredM3: 0,
+      bookedM3: 0,
+      spoilM3: 0,
+      overrunM3: 0,
+      ...sum,
+    },
   };
 }
 

@@ -51,7 +51,9 @@ test.each([
     { from: "2027-03-01", to: "2027-03-07", status: "completed" },
   ],
   ["Still to finish: $2,999.50", { ...MARCH, status: "open" }],
-  ["Boxing: 2 of 3 photographed", { ...MARCH, stage: "boxing" }],
+  ["Boxing: 2 of 3 photographed", { ...MARCH, stage: "boxing", photo: "present" }],
+  ["Boxing: 1 missing", { ...MARCH, stage: "boxing", photo: "missing" }],
+  ["Completed jobs in February: 5", { from: "2027-02-01", to: "2027-02-28", status: "completed" }],
   ["Jobs with status Cancelled: 0, $0 in all", { ...MARCH, status: "cancelled" }],
 ])("“%s” opens its jobs", async (label, filter) => {
   const { currentRoute } = await openTab();

@@ -1,5 +1,5 @@
 import { JOB_STATUSES } from "@concrete/domain";
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -17,19 +17,6 @@ import { companies, companyLink, userLink, users } from "./accounts.js";
 import { day, editHistory, instant, place, recordId, wholeNumber } from "./columns.js";
 
 export const jobStatusEnum = pgEnum("job_status", JOB_STATUSES);
-
-/** What search looks in, besides the client. A query must spell these as the index does, or it goes unused. */
-export function searchedTexts({
-  clientRef,
-  address,
-  suburb,
-  number,
-}: Record<"clientRef" | "address" | "suburb" | "number", SQLWrapper>): Record<"details" | "ref", SQL> {
-  return {
-    details: sql`lower(${clientRef} || E'\\n' || ${address} || E'\\n' || ${suburb})`,
-    ref: sql`('j-' || lpad(${number}::text, greatest(4, length(${number}::text)), '0'))`,
-  };
-}
 
 export const jobs = pgTable(
   "jobs",
@@ -67,6 +54,7 @@ export const jobs = pgTable(
       .notNull()
       .default(sql`'{}'::uuid[]`),
     clientKey: text("client_key").notNull(),
+    searchText: text("search_text").notNull().default(""),
     startDay: day("start_day"),
     endDay: day("end_day"),
     firstDay: day("first_day"),
@@ -90,11 +78,7 @@ export const jobs = pgTable(
     index("jobs_by_status").on(table.companyId, table.status, table.number),
     index("jobs_by_client").on(table.companyId, table.clientKey, table.number),
     index("jobs_by_text")
-      .using(
-        "gin",
-        table.clientKey.op("gin_trgm_ops"),
-        ...Object.values(searchedTexts(table)).map((searched) => sql`${searched} gin_trgm_ops`),
-      )
+      .using("gin", table.searchText.op("gin_trgm_ops"))
       // In KB. Every search reads this list of new entries, and the write that fills it has to merge it.
       .with({ gin_pending_list_limit: 512 }),
   ],

@@ -1,21 +1,13 @@
-import { jobs, searchedTexts } from "@concrete/database";
-import { clientKey } from "@concrete/domain";
-import { like, or, type SQL, sql } from "drizzle-orm";
+import { jobs } from "@concrete/database";
+import { searchTerms } from "@concrete/domain";
+import { and, like, or, type SQL } from "drizzle-orm";
 
-const { details, ref } = searchedTexts(jobs);
-
-/** A LIKE pattern in which the user's own % and _ are plain characters. */
-function containing(text: string): string {
-  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+/** The user's own % and _ are plain characters. */
+function contains(spelling: string): SQL {
+  return like(jobs.searchText, `%${spelling.replace(/[\\%_]/g, "\\$&")}%`);
 }
 
-/** Text too short for the trigram index is tried on every job, so the ref is left out unless it could match. */
-export function matchesSearch(text: string): SQL | undefined {
-  const pattern = sql`lower(${containing(text)})`;
-  const couldBeRef = /^j?-?\d*$/i.test(text);
-  return or(
-    like(jobs.clientKey, containing(clientKey(text))),
-    like(details, pattern),
-    couldBeRef ? like(ref, pattern) : undefined,
-  );
+/** The domain's `searchMatcher`, as a condition that the trigram index can answer. */
+export function matchesSearch(typed: string): SQL | undefined {
+  return and(...searchTerms(typed).map((spellings) => or(...spellings.map(contains))));
 }

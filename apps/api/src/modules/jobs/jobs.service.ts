@@ -69,7 +69,11 @@ export class JobsService {
   create(writer: Writer, { id, ...sent }: NewJobDto): Promise<Job> {
     return this.writes.toJobs(writer, { jobIds: [] }, async (write) => {
       const { tx, caller, company, now } = write;
-      const columns = { ...(await mergeJob(write, BLANK_JOB, sent)), createdAt: now };
+      const columns = {
+        ...(await mergeJob(write, BLANK_JOB, sent)),
+        createdAt: now,
+        number: await takeJobNumber(write),
+      };
       const rows = await tx
         .insert(jobs)
         .values({
@@ -77,7 +81,6 @@ export class JobsService {
           ...jobFigures({ ...columns, ...NO_CHILDREN }, company.timeZone),
           id,
           companyId: company.id,
-          number: await takeJobNumber(write),
           status: "draft",
           createdBy: caller.id,
           updatedAt: now,

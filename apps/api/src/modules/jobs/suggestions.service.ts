@@ -1,5 +1,5 @@
 import { jobs, materialOrders } from "@concrete/database";
-import { LIMITS, type Suggestions } from "@concrete/domain";
+import { distinctNames, LIMITS, type Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, desc, lt, max, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
@@ -16,7 +16,7 @@ export class SuggestionsService {
 
   async names(caller: Caller): Promise<Suggestions> {
     const [clients, suppliers] = await Promise.all([this.clients(caller), this.suppliers(caller)]);
-    return { clients: clients.map(({ name }) => name), suppliers: suppliers.map(({ name }) => name) };
+    return { clients: clients.map(({ name }) => name), suppliers };
   }
 
   /** From every job, because Reports offers these as its filter. */
@@ -61,7 +61,7 @@ export class SuggestionsService {
       .orderBy(desc(jobs.number));
   }
 
-  private suppliers(caller: Caller): Promise<{ name: string }[]> {
+  private async suppliers(caller: Caller): Promise<string[]> {
     const { db } = this.database;
     const { supplier, seq, jobId } = materialOrders;
     const recentJobs = db
@@ -70,12 +70,13 @@ export class SuggestionsService {
       .where(visibleTo(caller))
       .orderBy(desc(jobs.number))
       .limit(SUPPLIERS_FROM_JOBS);
-    return db
-      .select({ name: sql<string>`(array_agg(${supplier} order by ${seq} desc))[1]` })
+    const spellings = await db
+      .select({ name: supplier })
       .from(materialOrders)
       .where(isAmong(jobId, recentJobs))
-      .groupBy(sql`lower(${supplier})`)
+      .groupBy(supplier)
       .orderBy(desc(max(seq)))
       .limit(LIMITS.suggestions);
+    return distinctNames(spellings.map(({ name }) => name));
   }
 }

@@ -15,7 +15,8 @@ const PAGES_AT_ONCE = 3;
 const LINE_COLUMNS = [
   ...(["number", "jobType", "client", "clientRef", "address", "suburb", "status"] as const),
   ...(["reportDay", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
-  ...(["priceCents", "measuredLitres", "bookedLitres", "spoilLitres", "missingStageBits"] as const),
+  ...(["priceCents", "measuredLitres", "bookedLitres", "spoilLitres"] as const),
+  ...(["unmeasured", "missingStageBits"] as const),
 ];
 
 export type JobLine = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;

@@ -1,12 +1,20 @@
 /** The columns of the two report files. */
-import { centsToMoney, type Company, isLive, jobRef, litresToM3, type Report } from "@concrete/domain";
+import {
+  centsToMoney,
+  type Company,
+  hasNoMeasurement,
+  isLive,
+  jobRef,
+  litresToM3,
+  type Report,
+} from "@concrete/domain";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
 import type { RosterEntry } from "../../common/view-reads.js";
 import type { JobLine } from "./job-lines.js";
 import { missingPhotosIn } from "./report-jobs.js";
 
-function onceCompleted(read: (job: JobLine) => string): (job: JobLine) => string | null {
+function onceCompleted(read: (job: JobLine) => string | null): (job: JobLine) => string | null {
   return (job) => (job.status === "completed" ? read(job) : null);
 }
 
@@ -30,9 +38,11 @@ export function jobsFileColumns(company: Company, roster: readonly RosterEntry[]
     Crew: (job) => job.assigneeIds.map(nameOf).join("; "),
     "Quoted value": (job) => (isLive(job.status) ? centsToMoney(job.priceCents) : null),
     "Completed value": onceCompleted((job) => centsToMoney(job.priceCents)),
-    "Poured m3": onceCompleted((job) => csvVolume(litresToM3(job.measuredLitres))),
+    "Poured m3": onceCompleted((job) => (job.unmeasured ? null : csvVolume(litresToM3(job.measuredLitres)))),
     "Booked m3": onceCompleted((job) => csvVolume(litresToM3(job.bookedLitres))),
-    "Spoil m3": onceCompleted((job) => csvVolume(litresToM3(job.spoilLitres))),
+    "Spoil m3": onceCompleted((job) =>
+      hasNoMeasurement(job.unmeasured, job.spoilLitres) ? null : csvVolume(litresToM3(job.spoilLitres)),
+    ),
     "Missing photos": (job) => missingPhotos(job).join("; "),
   };
 }

@@ -1,12 +1,12 @@
 /** Which jobs a report, a list or a file covers. All three use this, so they cannot disagree. */
 import { jobs } from "@concrete/database";
 import {
-  clientKey,
   type Company,
   companyStageBits,
   type Day,
   type DayRange,
   LIVE_STATUSES,
+  nameKey,
   OPEN_STATUSES,
   rangeProblems,
   type ReportJobsFilter,
@@ -37,17 +37,22 @@ export function stageBitsIn(company: Company): Record<"requiredStageBits" | "mis
 }
 
 export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
-  const { from, to, client, status, qa, stage, overrun } = filter;
+  const { from, to, client, status, qa, stage, photo, overrun, unmeasured } = filter;
   const { requiredStageBits, missingStageBits } = stageBitsIn(company);
   const conditions = [
     eq(jobs.companyId, company.id),
     qa === "fixable" ? hasStatus("in_progress") : between(jobs.reportDay, from, to),
   ];
-  if (client) conditions.push(eq(jobs.clientKey, clientKey(client)));
+  if (client) conditions.push(eq(jobs.clientKey, nameKey(client)));
   if (status) conditions.push(hasStatus(status));
   if (qa) conditions.push(qa === "covered" ? eq(missingStageBits, 0) : gt(missingStageBits, 0));
-  if (stage) conditions.push(sql`${requiredStageBits} & ${stagesToBits([stage])}::smallint > 0`);
+  if (stage) {
+    const bit = sql`${stagesToBits([stage])}::smallint`;
+    conditions.push(sql`${requiredStageBits} & ${bit} > 0`);
+    if (photo) conditions.push(sql`${missingStageBits} & ${bit} = ${photo === "missing" ? bit : 0}`);
+  }
+  if (unmeasured) conditions.push(eq(jobs.unmeasured, true));
   if (overrun) conditions.push(gt(jobs.overrunLitres, 0));
-  if (qa !== "fixable" && (qa || stage || overrun)) conditions.push(hasStatus("completed"));
+  if (qa !== "fixable" && (qa || stage || overrun || unmeasured)) conditions.push(hasStatus("completed"));
   return and(...conditions);
 }

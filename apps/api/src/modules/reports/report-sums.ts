@@ -71,7 +71,9 @@ export function readGroups(
     .groupBy(...positions);
 }
 
-export function addUp(groups: readonly Sums[]): ReportJobsPage["sum"] {
+type Sum = Omit<ReportJobsPage["sum"], "completedValue">;
+
+function addUp(groups: readonly Sums[]): Sum {
   const total = (key: Exclude<keyof Sums, "cents">): number =>
     groups.reduce((sum, group) => sum + group[key], 0);
   return {
@@ -84,11 +86,17 @@ export function addUp(groups: readonly Sums[]): ReportJobsPage["sum"] {
   };
 }
 
-function completed(
-  groups: readonly JobGroup[],
-  only: (group: JobGroup) => boolean = () => true,
-): ReportJobsPage["sum"] {
+type StatusGroup = Sums & Pick<JobGroup, "status">;
+
+function completed<Group extends StatusGroup>(
+  groups: readonly Group[],
+  only: (group: Group) => boolean = () => true,
+): Sum {
   return addUp(groups.filter((group) => group.status === "completed" && only(group)));
+}
+
+export function listSum(groups: readonly StatusGroup[]): ReportJobsPage["sum"] {
+  return { ...addUp(groups), completedValue: completed(groups).value };
 }
 
 function coveredCount(groups: readonly JobGroup[]): number {

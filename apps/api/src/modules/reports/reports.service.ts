@@ -14,6 +14,7 @@ import { Injectable, type StreamableFile } from "@nestjs/common";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { csvDownload } from "../../common/csv-download.js";
+import { requireValid } from "../../common/errors.js";
 import { readRoster } from "../../common/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { ReportJobsQuery, ReportQuery } from "./dto/report.dto.js";
@@ -22,7 +23,7 @@ import { jobsFileColumns, SUMMARY_FILE } from "./report-files.js";
 import { matchingJobs, readRange } from "./report-filter.js";
 import { readReportJobs } from "./report-jobs.js";
 import {
-  addUp,
+  listSum,
   overrunTotals,
   periodTotals,
   qaCoverage,
@@ -70,12 +71,18 @@ export class ReportsService {
 
   async jobsBehind(caller: Caller, query: ReportJobsQuery): Promise<ReportJobsPage> {
     const { db } = this.database;
+    if (query.photo && !query.stage)
+      requireValid([{ field: "stage", message: "Say which stage's photo to look for." }]);
     const filter = { ...query, ...readRange(query, this.today(caller)) };
     const [page, sums] = await Promise.all([
       readReportJobs(db, caller.company, filter, query),
-      db.select(SUM_COLUMNS).from(jobs).where(matchingJobs(caller.company, filter)),
+      db
+        .select({ status: jobs.status, ...SUM_COLUMNS })
+        .from(jobs)
+        .where(matchingJobs(caller.company, filter))
+        .groupBy(jobs.status),
     ]);
-    return { ...page, sum: addUp(sums) };
+    return { ...page, sum: listSum(sums) };
   }
 
   async jobsFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {

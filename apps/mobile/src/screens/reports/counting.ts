@@ -3,7 +3,7 @@
 export const HOW_COUNTED = {
   tiles: [
     "A completed job counts on the day it was signed off, in the company's time zone. Its value is its quoted price, and its concrete is its measured slabs, footings and kerbs.",
-    "The comparison is the range just before, of the same length. Arrows appear once the range is over, because half a month is not down on a whole one.",
+    "The comparison is the range just before, of the same length. Tap it for its own jobs. Arrows appear once the range is over, because half a month is not down on a whole one.",
   ],
   completed: [
     "Each completed job counts once, in the week or month in which it was signed off. Weeks run Monday to Sunday, and the first and last are cut to the range, so the columns add up to the tiles.",
@@ -14,8 +14,8 @@ export const HOW_COUNTED = {
     "A completed job counts on its sign-off day, and an open job on its last scheduled day. Still to finish is quoted less completed. It is not profit or cash flow.",
   ],
   photos: [
-    "A completed job is fully photographed when it has a photo of every stage that the company requires in Settings. A job with only excavation needs before and finish. Photos count once they have reached the server.",
-    "Jobs in progress can still be fixed, so they show whatever the range. Ask for photos sends their crew an alert that names the missing stages.",
+    "A completed job is fully photographed when it has a photo of every stage that the company requires in Settings. A job measured as excavation only, with no concrete booked, needs before and finish. Photos count once they have reached the server.",
+    "Jobs in progress can still be fixed, so they show whatever the range. They never miss finish, which sign-off asks for. Ask for photos sends their crew an alert that names the missing stages.",
   ],
   status: [
     "Every job is in exactly one range: a completed job by its sign-off day, any other by its last scheduled day, and a draft with no dates by the day it was created.",
@@ -23,6 +23,7 @@ export const HOW_COUNTED = {
   ],
   concrete: [
     "These figures cover the jobs completed in the range. Poured is their measured slabs, footings and kerbs, without waste. Booked is their concrete orders in m³ that were not cancelled. Spoil is excavation, with bulking, and is never added to concrete.",
-    "An overrun is booked less poured, on a job that has both. It includes the waste allowance.",
+    "An overrun is what a job booked beyond its need: its measured concrete with waste, rounded up to 0.2 m³. So ordering what the app recommends is never an overrun.",
+    "A job is not measured when it has no measurement, or has concrete booked and only its dig measured. It adds nothing to poured, and cannot show an overrun.",
   ],
 } as const;

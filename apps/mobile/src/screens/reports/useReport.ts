@@ -9,9 +9,9 @@ import {
 } from "@concrete/domain";
 import { useCallback, useMemo, useState } from "react";
 
-import { reportPath } from "../../api/reports";
+import { firstJobsPath, reportPath } from "../../api/reports";
 import { type Cached, useCached } from "../../hooks/useCached";
-import { useSession, useToday } from "../../hooks/useSession";
+import { useSession, useToday, useWorkspace } from "../../hooks/useSession";
 
 /** A preset is kept by name, so that it follows the date and the company's financial year. */
 export type RangeChoice = RangePreset | DayRange;
@@ -35,6 +35,7 @@ export interface ReportView extends Cached<Report> {
  */
 export function useReport(): ReportView {
   const { company } = useSession();
+  const { cache } = useWorkspace();
   const today = useToday();
   const [rangeChoice, setRangeChoice] = useState<RangeChoice>("this_month");
   const [client, chooseClient] = useState<string>();
@@ -52,6 +53,15 @@ export function useReport(): ReportView {
   const wanted = isRegrouped ? regrouped : usual;
   const { data, fetchedAt } = wanted.data ? wanted : usual;
 
+  // The jobs that a card lists under a count are fetched with it, or the two could disagree.
+  const { refresh: refreshFigures } = wanted;
+  const refresh = useCallback(async () => {
+    const lists = [firstJobsPath(scope, "fixable"), firstJobsPath(scope, "gaps")].filter((path) =>
+      cache.peek(path),
+    );
+    await Promise.all([refreshFigures(), ...lists.map((path) => cache.refresh(path))]);
+  }, [cache, scope, refreshFigures]);
+
   const chooseRange = useCallback((choice: RangeChoice) => {
     setRangeChoice(choice);
     setGroupBy(undefined);
@@ -60,5 +70,5 @@ export function useReport(): ReportView {
     () => ({ rangeChoice, scope, chooseRange, chooseClient, chooseGrouping: setGroupBy }),
     [rangeChoice, scope, chooseRange],
   );
-  return { ...wanted, data, fetchedAt, filters };
+  return { ...wanted, data, fetchedAt, refresh, filters };
 }

@@ -6,6 +6,7 @@ import {
   type DayRange,
   type Grouping,
   type JobLabel,
+  type JobStatus,
   type Money,
   moneyToCents,
   monthEnd,
@@ -54,9 +55,10 @@ export function nameJob(job: Pick<JobLabel, "ref" | "jobType">): string {
   return `${job.ref} ${job.jobType}`;
 }
 
-/** "Missing boxing, finish" */
-export function nameMissing(stages: readonly QaStage[]): string {
-  return `Missing ${stages.join(", ")}`;
+/** "Missing boxing, pour", or that nothing is. */
+export function nameGaps(stages: readonly QaStage[], status: JobStatus): string {
+  if (stages.length > 0) return `Missing ${stages.join(", ")}`;
+  return status === "completed" ? "Fully photographed" : "Nothing missing so far";
 }
 
 /** Rounded down, so that 100% is never shown while a job has a gap. */

@@ -25,5 +25,7 @@ export class ReportJobsQuery extends PageQuery implements Partial<ReportJobsFilt
   @ChoiceField([...JOB_STATUSES, "open", "live"], OPTIONAL) status?: ReportJobsFilter["status"];
   @ChoiceField(["gaps", "fixable", "covered"], OPTIONAL) qa?: ReportJobsFilter["qa"];
   @ChoiceField(QA_STAGES, OPTIONAL) stage?: QaStage;
+  @ChoiceField(["present", "missing"], OPTIONAL) photo?: ReportJobsFilter["photo"];
   @FlagField() overrun?: boolean;
+  @FlagField() unmeasured?: boolean;
 }

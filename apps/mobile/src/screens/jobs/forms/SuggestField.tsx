@@ -1,4 +1,4 @@
-import { clientKey } from "@concrete/domain";
+import { searchMatcher, searchText } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -23,9 +23,8 @@ export function SuggestField<Values extends FieldValues>({
   const { field } = useController({ control: input.control, name: input.name });
   const [listOpen, setListOpen] = useState(false);
   const typed = String(field.value);
-  const matches = suggestions.includes(typed)
-    ? []
-    : suggestions.filter((text) => clientKey(text).includes(clientKey(typed)));
+  const isFound = searchMatcher(typed);
+  const matches = suggestions.includes(typed) ? [] : suggestions.filter((text) => isFound(searchText(text)));
   return (
     <View style={layout.stack}>
       <TextField {...input} autoCorrect={false} />

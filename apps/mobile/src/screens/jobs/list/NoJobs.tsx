@@ -20,7 +20,7 @@ export function NoJobs({ searching, mine }: { searching: boolean; mine: boolean 
       <EmptyState
         icon="search"
         title="No jobs match"
-        message="Try a ref, client, client ref, address or suburb."
+        message="Every word must be in the ref, job type, client, client ref, address or suburb. Try fewer words."
       />
     );
   if (role === "crew") {

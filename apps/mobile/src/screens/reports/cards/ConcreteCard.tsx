@@ -14,9 +14,13 @@ import { type CardProps, COMPLETED } from "./card-props";
 export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
   const navigation = useAppNavigation();
   const { totals, overruns, unmeasuredCount } = report;
-  const openPoured = (): void => openJobs("Concrete poured", "poured", COMPLETED);
   const bars = [
-    { label: "Poured", m3: totals.pouredM3, color: colors.navy, onPress: openPoured },
+    {
+      label: "Poured",
+      m3: totals.pouredM3,
+      color: colors.navy,
+      onPress: () => openJobs("Concrete poured", "poured", COMPLETED),
+    },
     {
       label: "Booked",
       m3: totals.bookedM3,
@@ -55,13 +59,13 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
           tone="warning"
           words="Not measured, so not in poured"
           figure={showCount(unmeasuredCount, "job")}
-          onPress={openPoured}
+          onPress={() => openJobs("Not measured", "unmeasured", { unmeasured: true })}
         />
       )}
       {overruns.count === 0 ? (
         totals.bookedM3 > 0 && (
           <View style={[rowStyles.row, styles.band]}>
-            <AppText variant="supporting">No measured job booked more than it poured.</AppText>
+            <AppText variant="supporting">No measured job booked more than it needed.</AppText>
           </View>
         )
       ) : (

@@ -1,27 +1,38 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
+import { space } from "../../../theme";
 
-/** A card's leading figure with the words that follow it. */
-export function Headline({
-  figure,
-  words,
-  onPress,
-}: {
+interface HeadlineProps {
   figure: string;
   words: string;
   onPress: () => void;
-}): ReactElement {
+  /** For words that hold a figure of their own. */
+  onPressWords?: () => void;
+}
+
+/** A card's leading figure with the words that follow it. */
+export function Headline({ figure, words, onPress, onPressWords }: HeadlineProps): ReactElement {
+  const after = (
+    <AppText variant="supporting" style={styles.part}>
+      {words}
+    </AppText>
+  );
   return (
-    <Tappable aria-label={`${figure} ${words}`} onPress={onPress} style={styles.line}>
-      <AppText variant="figure" style={styles.part}>
-        {figure}
-      </AppText>
-      <AppText variant="supporting" style={styles.part}>
-        {words}
-      </AppText>
-    </Tappable>
+    <View style={[styles.line, styles.raised]}>
+      <Tappable aria-label={`${figure} ${words}`} onPress={onPress} style={[styles.line, styles.target]}>
+        <AppText variant="figure" style={styles.part}>
+          {figure}
+        </AppText>
+        {!onPressWords && after}
+      </Tappable>
+      {onPressWords && (
+        <Tappable onPress={onPressWords} style={[styles.line, styles.target]}>
+          {after}
+        </Tappable>
+      )}
+    </View>
   );
 }
 
@@ -32,8 +43,8 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     alignContent: "center",
     columnGap: 6,
-    marginTop: -8,
-    paddingVertical: 6,
   },
+  raised: { marginTop: -8 },
+  target: { minWidth: space.target, maxWidth: "100%", paddingVertical: 6 },
   part: { maxWidth: "100%" },
 });

@@ -1,25 +1,22 @@
-import { capitalise, type Report, type ReportJobsFilter, type ReportJobsPage } from "@concrete/domain";
+import type { ReportJobsPage } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { reportJobsPath } from "../../../api/reports";
-import { AppText, Group, Icon, ListRow, LoadState, Panel, Tappable } from "../../../components";
+import { firstJobsPath } from "../../../api/reports";
+import { Group, ListRow, LoadState, Panel } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
 import { useAppNavigation } from "../../../navigation/routes";
-import { colors, space, tones } from "../../../theme";
-import { Meter } from "../charts/Meter";
+import { space } from "../../../theme";
 import { HOW_COUNTED } from "../counting";
 import { QaRow } from "../lists/QaRow";
 import type { ReportFilters } from "../useReport";
 import { showPart, showWhole } from "../wording";
-import { type CardProps, COMPLETED } from "./card-props";
+import type { CardProps } from "./card-props";
 import { Headline } from "./Headline";
+import { StageBar } from "./StageBar";
 
-const ROWS_SHOWN = 5;
-const TRACK = { fill: colors.divider };
-
-export function openCoverage({ report: { qa }, openJobs }: CardProps): void {
-  openJobs(`${showPart(qa.covered, qa.jobs)} fully photographed`, "qa", COMPLETED);
+export function openCoverage(openJobs: CardProps["openJobs"]): void {
+  openJobs("Fully photographed", "qa", { qa: "covered" });
 }
 
 interface PhotoQaCardProps extends CardProps {
@@ -37,7 +34,7 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
         <Headline
           figure={jobs === 0 ? "–" : showPart(covered, jobs)}
           words={jobs === 0 ? "No completed jobs to check" : "fully photographed"}
-          onPress={() => openCoverage({ report, openJobs })}
+          onPress={() => openCoverage(openJobs)}
         />
         {jobs > 0 && (
           <View style={styles.stages}>
@@ -56,7 +53,7 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
           title={`${showWhole(fixable)} in progress, still fixable`}
         >
           <FirstJobs
-            filter={{ ...scope, qa: "fixable" }}
+            path={firstJobsPath(scope, "fixable")}
             onSeeAll={() => openJobs("Still fixable", "qa", { qa: "fixable" })}
           />
         </Group>
@@ -70,7 +67,7 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
           title={`${showWhole(gaps)} completed with gaps`}
         >
           <FirstJobs
-            filter={{ ...scope, qa: "gaps" }}
+            path={firstJobsPath(scope, "gaps")}
             onSeeAll={() => openJobs("Completed with gaps", "qa", { qa: "gaps" })}
           />
         </Group>
@@ -79,46 +76,9 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
   );
 }
 
-function StageBar({
-  stage,
-  required,
-  present,
-  openJobs,
-}: Report["qa"]["stages"][number] & Pick<CardProps, "openJobs">): ReactElement {
-  const isWhole = present === required;
-  const tone = required === 0 ? "neutral" : isWhole ? "good" : "warning";
-  const count = required === 0 ? "Not needed" : showPart(present, required);
-  const title = `${capitalise(stage)}: ${count}${required === 0 ? "" : " photographed"}`;
-  return (
-    <Tappable aria-label={title} onPress={() => openJobs(title, "qa", { stage })} style={styles.stage}>
-      <View style={styles.stageWords}>
-        <AppText variant="supporting" color={colors.navy} weight="600">
-          {capitalise(stage)}
-        </AppText>
-        <View style={styles.count}>
-          {required > 0 && (
-            <Icon
-              name={isWhole ? "check" : "triangle-alert"}
-              size={13}
-              color={tones[tone].text}
-              strokeWidth={2.4}
-            />
-          )}
-          <AppText variant="label" tone={tone}>
-            {count}
-          </AppText>
-        </View>
-      </View>
-      <Meter part={present} whole={required} color={tones[tone].solid} track={TRACK} />
-    </Tappable>
-  );
-}
-
-function FirstJobs({ filter, onSeeAll }: { filter: ReportJobsFilter; onSeeAll: () => void }): ReactElement {
+function FirstJobs({ path, onSeeAll }: { path: string; onSeeAll: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const { data, error, refresh } = useCached<ReportJobsPage>(
-    reportJobsPath({ ...filter, limit: ROWS_SHOWN }),
-  );
+  const { data, error, refresh } = useCached<ReportJobsPage>(path);
   if (!data) return <LoadState what="these jobs" error={error} onRetry={refresh} />;
   return (
     <>
@@ -133,12 +93,4 @@ function FirstJobs({ filter, onSeeAll }: { filter: ReportJobsFilter; onSeeAll: (
 const styles = StyleSheet.create({
   coverage: { paddingHorizontal: space.card, paddingBottom: 6 },
   stages: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, marginTop: -6 },
-  stage: { flexGrow: 1, flexBasis: "40%", justifyContent: "center", gap: 5 },
-  stageWords: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
-  count: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

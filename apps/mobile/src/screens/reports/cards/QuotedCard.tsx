@@ -17,6 +17,7 @@ const TITLE = "Quoted against completed";
 export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
   const { quotedValue, completedValue } = report.totals;
   const toFinish = showMoney(subtractMoney(quotedValue, completedValue));
+  const openCompleted = (): void => openJobs("Completed value", "value", COMPLETED);
   const columns = report.periods.map((period): Column => {
     const [value, whole] = [toDollars(period.completedValue), toDollars(period.quotedValue)];
     return {
@@ -35,7 +36,8 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
         <Headline
           figure={showMoney(completedValue)}
           words={`of ${showMoney(quotedValue)} quoted`}
-          onPress={() => openJobs("Quoted value", "value", { status: "live" })}
+          onPress={openCompleted}
+          onPressWords={() => openJobs("Quoted value", "value", { status: "live" })}
         />
         <Meter
           part={toDollars(completedValue)}
@@ -47,7 +49,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
         <View style={styles.legend}>
           <Tappable
             aria-label={`Completed: ${showMoney(completedValue)}`}
-            onPress={() => openJobs("Completed value", "value", COMPLETED)}
+            onPress={openCompleted}
             style={styles.key}
           >
             <View style={[styles.swatch, styles.done]} />
@@ -73,7 +75,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
         columns={columns}
         tick={abbreviateDollars}
         plotHeight={102}
-        onOpen={({ from, to }) => openJobs("Quoted value", "value", { status: "live", from, to })}
+        onOpen={({ from, to }) => openJobs(TITLE, "quoted", { status: "live", from, to })}
       />
     </Panel>
   );

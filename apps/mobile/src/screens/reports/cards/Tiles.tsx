@@ -1,4 +1,4 @@
-import { type Report, showCount } from "@concrete/domain";
+import { laterDay, LIMITS, type Report, showCount } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -18,6 +18,8 @@ interface TileFacts {
   trend: Trend | null;
   edge: string;
   onPress: () => void;
+  /** For a note that holds a figure of its own. */
+  onPressNote?: () => void;
 }
 
 const EDGES: Record<MeasureName, string> = {
@@ -64,16 +66,20 @@ export function Tiles({ report, openJobs, width }: CardProps & { width: number }
   const { fontScale } = useWindowDimensions();
   const { totals, previous, qa } = report;
   const before = nameRange(previous, report.today);
+  const hadJobs = previous.completedCount > 0;
+  // The range before may start earlier than any job can, and than a list may ask for.
+  const earlier = { ...COMPLETED, from: laterDay(previous.from, LIMITS.firstDay), to: previous.to };
 
   const tiles = MEASURE_NAMES.map((name): TileFacts => {
     const { title, show, amount } = MEASURES[name];
     return {
       title,
       figure: show(totals),
-      note: previous.completedCount === 0 ? `None in ${before}` : `${before}: ${show(previous)}`,
+      note: hadJobs ? `${before}: ${show(previous)}` : `None in ${before}`,
       trend: trendOf(report, amount(totals), amount(previous)),
       edge: EDGES[name],
       onPress: () => openJobs(title, name, COMPLETED),
+      onPressNote: hadJobs ? () => openJobs(title, name, earlier) : undefined,
     };
   });
   tiles.push({
@@ -82,7 +88,7 @@ export function Tiles({ report, openJobs, width }: CardProps & { width: number }
     note: qa.jobs === 0 ? "No completed jobs" : `${showWhole(qa.covered)} of ${showCount(qa.jobs, "job")}`,
     trend: null,
     edge: tones[qa.jobs > 0 && qa.covered === qa.jobs ? "good" : "warning"].solid,
-    onPress: () => openCoverage({ report, openJobs }),
+    onPress: () => openCoverage(openJobs),
   });
   const { tileWidth, fontSize } = fitTiles(
     width,
@@ -115,34 +121,44 @@ function Tile({
   trend,
   edge,
   onPress,
+  onPressNote,
   width,
   fontSize,
 }: TileFacts & { width: number; fontSize: number }): ReactElement {
   const change = trend && TRENDS[trend];
-  return (
-    <Tappable
-      aria-label={`${title}: ${figure}. ${note}${change?.words ?? ""}`}
-      onPress={onPress}
-      // A little under its share, so that a browser's scroll bar does not push a tile onto the next line.
-      style={[styles.tile, { flexBasis: width * 0.85 }]}
-    >
-      <View style={[styles.edge, { backgroundColor: edge }]} />
-      <View style={styles.line}>
-        <AppText variant="label" style={styles.fill}>
-          {title}
-        </AppText>
-        <Icon name="chevron-right" size={16} color={colors.secondary} />
-      </View>
-      <AppText variant="figure" style={{ fontSize }}>
-        {figure}
+  const noteLine = (
+    <View style={[styles.line, styles.note]}>
+      {change && <Icon name={change.icon} size={14} color={change.color} strokeWidth={2.6} />}
+      <AppText variant="caption" style={styles.fill}>
+        {note.replace(" m³", "\u00a0m³")}
       </AppText>
-      <View style={styles.line}>
-        {change && <Icon name={change.icon} size={14} color={change.color} strokeWidth={2.6} />}
-        <AppText variant="caption" style={styles.fill}>
-          {note.replace(" m³", "\u00a0m³")}
-        </AppText>
-      </View>
-    </Tappable>
+      {onPressNote && <Icon name="chevron-right" size={16} color={colors.secondary} />}
+    </View>
+  );
+  return (
+    // A little under its share, so that a browser's scroll bar does not push a tile onto the next line.
+    <View style={[styles.tile, { flexBasis: width * 0.85 }]}>
+      <View style={[styles.edge, { backgroundColor: edge }]} />
+      <Tappable aria-label={`${title}: ${figure}. ${note}${change?.words ?? ""}`} onPress={onPress}>
+        <View style={styles.main}>
+          <View style={styles.line}>
+            <AppText variant="label" style={styles.fill}>
+              {title}
+            </AppText>
+            <Icon name="chevron-right" size={16} color={colors.secondary} />
+          </View>
+          <AppText variant="figure" style={{ fontSize }}>
+            {figure}
+          </AppText>
+        </View>
+        {!onPressNote && noteLine}
+      </Tappable>
+      {onPressNote && (
+        <Tappable aria-label={`${title} in ${note}`} onPress={onPressNote}>
+          {noteLine}
+        </Tappable>
+      )}
+    </View>
   );
 }
 
@@ -150,15 +166,18 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap" },
   tile: {
     flexGrow: 1,
-    gap: 2,
-    paddingHorizontal: space.card,
-    paddingTop: 12,
-    paddingBottom: 10,
     backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     borderRadius: radii.card,
     overflow: "hidden",
+  },
+  main: { gap: 2, paddingHorizontal: space.card, paddingTop: 12, paddingBottom: 4 },
+  note: {
+    minHeight: space.target,
+    marginHorizontal: space.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
   edge: { position: "absolute", top: 0, left: 0, right: 0, height: 3 },
   line: { flexDirection: "row", alignItems: "center", gap: 2 },

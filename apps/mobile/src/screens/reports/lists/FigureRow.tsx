@@ -1,4 +1,4 @@
-import { type ReportJob, showDay, showM3, showVolume, STATUS_LABELS } from "@concrete/domain";
+import { type ReportJob, showDay, STATUS_LABELS } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,7 +6,7 @@ import { AppText, Icon, Tappable } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import { colors, statusTones } from "../../../theme";
 import { nameJob } from "../wording";
-import { JOB_FIGURES, NOT_MEASURED } from "./figures";
+import { describeOverrun, JOB_FIGURES, NOT_MEASURED } from "./figures";
 import { rowStyles } from "./row-styles";
 
 interface FigureRowProps {
@@ -48,9 +48,7 @@ export function FigureRow({ job, figure, brief, selected, onPress }: FigureRowPr
           </AppText>
         )}
         {isOverrun ? (
-          <AppText variant="supporting">
-            {showM3(job.bookedM3)} booked, {showVolume(job.measuredM3)} poured
-          </AppText>
+          <AppText variant="supporting">{describeOverrun(job)}</AppText>
         ) : (
           <AppText variant="supporting">
             <AppText variant="supporting" tone={statusTones[job.status]} weight="600">

@@ -6,7 +6,7 @@ import { AppText, Icon, Tappable } from "../../../components";
 import { colors, space } from "../../../theme";
 import { AskForPhotos } from "../photos/AskForPhotos";
 import { useWidth } from "../useWidth";
-import { nameJob, nameMissing } from "../wording";
+import { nameGaps, nameJob } from "../wording";
 import { rowStyles } from "./row-styles";
 
 /** Below this, the button's words go on two lines to leave the job's name some room. */
@@ -42,7 +42,7 @@ export function QaRow({
             weight="500"
             tone={isCovered ? "good" : isFixable ? "warning" : "error"}
           >
-            {isCovered ? "Fully photographed" : nameMissing(job.missingStages)}
+            {nameGaps(job.missingStages, job.status)}
           </AppText>
         </View>
         {!isFixable && <Icon name="chevron-right" size={16} color={colors.secondary} />}

@@ -1,5 +1,16 @@
 /** For each figure: what a job adds to it, and what a list of jobs comes to. */
-import { type ReportJob, type ReportJobsPage, showCount, showM3, showMoney } from "@concrete/domain";
+import {
+  hasNoMeasurement,
+  litresToM3,
+  m3ToLitres,
+  overrunPct,
+  type ReportJob,
+  type ReportJobsPage,
+  showCount,
+  showM3,
+  showMoney,
+  showVolume,
+} from "@concrete/domain";
 
 import type { ReportFigure } from "../../../navigation/routes";
 
@@ -10,11 +21,21 @@ export const NOT_MEASURED = "Not measured";
 export const JOB_FIGURES: Record<Exclude<ReportFigure, "qa">, (job: ReportJob) => string> = {
   count: (job) => showMoney(job.quotedPrice),
   value: (job) => showMoney(job.quotedPrice),
+  quoted: (job) => showMoney(job.quotedPrice),
   poured: (job) => (job.unmeasured ? NOT_MEASURED : showM3(job.measuredM3)),
   booked: (job) => showM3(job.bookedM3),
-  spoil: (job) => (job.unmeasured ? NOT_MEASURED : showM3(job.spoilM3)),
+  spoil: (job) => (hasNoMeasurement(job.unmeasured, job.spoilM3) ? NOT_MEASURED : showM3(job.spoilM3)),
+  unmeasured: (job) => (job.bookedM3 > 0 ? `${showM3(job.bookedM3)} booked` : NOT_MEASURED),
   overrun: (job) => `+${showM3(job.overrunM3)}`,
 };
+
+/** "5.0 m³ booked, 3.4 needed, 47% over" */
+export function describeOverrun({ bookedM3, overrunM3 }: ReportJob): string {
+  const overrunLitres = m3ToLitres(overrunM3);
+  const needLitres = m3ToLitres(bookedM3) - overrunLitres;
+  const pct = overrunPct({ overrunLitres, needLitres });
+  return `${showM3(bookedM3)} booked, ${showVolume(litresToM3(needLitres))} needed, ${pct || "under 1"}% over`;
+}
 
 /** The total, and the words that follow it. */
 export function describeSum(figure: ReportFigure, sum: Sum): [string, string] {
@@ -24,12 +45,19 @@ export function describeSum(figure: ReportFigure, sum: Sum): [string, string] {
       return [jobs, `worth ${showMoney(sum.value)} ex. tax`];
     case "value":
       return [showMoney(sum.value), `ex. tax, from ${jobs}`];
+    case "quoted":
+      return [
+        showMoney(sum.completedValue),
+        `completed, of ${showMoney(sum.value)} quoted for ${jobs}, ex. tax`,
+      ];
     case "poured":
       return [showM3(sum.measuredM3), `poured on ${jobs}`];
     case "booked":
       return [showM3(sum.bookedM3), `booked for ${jobs}`];
     case "spoil":
       return [showM3(sum.spoilM3), `dug out on ${jobs}`];
+    case "unmeasured":
+      return [jobs, "with no concrete measured"];
     case "overrun":
       return [showM3(sum.overrunM3), `over, on ${jobs}`];
     case "qa":

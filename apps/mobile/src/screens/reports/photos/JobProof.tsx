@@ -2,8 +2,8 @@ import {
   isOneOf,
   jobConcrete,
   type JobSheet,
-  missingStages,
   PHOTO_STAGES,
+  qaGaps,
   requiredStages,
   showDayAndTime,
 } from "@concrete/domain";
@@ -20,7 +20,7 @@ import { useTeam } from "../../../hooks/useTeam";
 import { useAppNavigation } from "../../../navigation/routes";
 import { AskForPhotos } from "./AskForPhotos";
 import { StagePanel } from "./StagePanel";
-import { nameJob, nameMissing } from "../wording";
+import { nameGaps, nameJob } from "../wording";
 
 /** A job's proof of work by stage. Like the report, it shows only photos that have reached the server. */
 export function JobProof({ jobId }: { jobId: string }): ReactElement {
@@ -42,9 +42,10 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
   const { signOff } = job;
   const photos = [...job.photos].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
   const present = photos.map(({ stage }) => stage);
-  const missing = missingStages(
+  const missing = qaGaps(
     requiredStages(company.qaStages, jobConcrete(job.measurements, job.materials).excavationOnly),
     present,
+    signOff !== null,
   );
   const isFixable = job.status === "in_progress" && missing.length > 0;
   return (
@@ -67,7 +68,7 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
             </AppText>
           )}
           <AppText variant="row" tone={missing.length === 0 ? "good" : isFixable ? "warning" : "error"}>
-            {missing.length === 0 ? "Fully photographed" : nameMissing(missing)}
+            {nameGaps(missing, job.status)}
           </AppText>
         </View>
         <ButtonRow>
