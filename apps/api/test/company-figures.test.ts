@@ -82,7 +82,7 @@ it.each([1, 2])("recomputes version %i's figures, in a restored backup and at st
   await api.db.update(companies).set({ figuresVersion: version }).where(eq(companies.id, owner.company.id));
   expect(await rowsOf(owner)).not.toEqual(current);
 
-  const archive = join(api.dataDir, "backup.tar.gz");
+  const archive = join(api.dataDir, `backup-${version}.tar.gz`);
   await backUp(api.db, api.app.get(PhotoStore), archive);
   const restored = new TestApi();
   await restored.start();

@@ -46,7 +46,7 @@ describe("search", () => {
   it("follows an edit", async () => {
     const other = await api.newOwner();
     const job = await enterJob(other, { status: "draft" });
-    await other.patch(`/jobs/${job.id}`, { changes: { jobType: "Kerb ramp" }, updatedAt: job.updatedAt });
+    await other.patch(`/jobs/${job.id}`, { jobType: "Kerb ramp" });
     expect([await found(other, "ramp"), await found(other, "footpath")]).toEqual([["J-0001"], []]);
   });
 });
