@@ -1,5 +1,5 @@
 /** The open jobs that need the owner, and why. */
-import { findClashes } from "./clashes.js";
+import { clashesByDay } from "./clashes.js";
 import { addDays } from "./days.js";
 import { forecastRange } from "./forecast.js";
 import type { DaySpan } from "./job-figures.js";
@@ -16,20 +16,10 @@ type FirstClash = NonNullable<AttentionItem["clash"]>;
 
 function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, FirstClash> {
   const first = new Map<string, FirstClash>();
-  for (const {
-    jobs: [a, b],
-    userIds,
-    days: [day],
-  } of findClashes(jobs, { from: today, to: forecastRange(today).to })) {
-    for (const [job, other] of [
-      [a, b],
-      [b, a],
-    ] as const) {
-      const known = first.get(job.id);
-      if (day && (!known || day < known.day)) {
-        first.set(job.id, { day, userIds, otherJobId: other.id, otherRef: other.ref });
-      }
-    }
+  for (const { job, day, other } of clashesByDay(jobs, { from: today, to: forecastRange(today).to })) {
+    if (first.has(job.id)) continue;
+    const userIds = job.assigneeIds.filter((id) => other.assigneeIds.includes(id));
+    first.set(job.id, { day, userIds, otherJobId: other.id, otherRef: other.ref });
   }
   return first;
 }

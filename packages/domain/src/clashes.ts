@@ -1,4 +1,5 @@
 /** Who is wanted in two places at once. A clash warns; it never blocks. */
+import { eachDay } from "./days.js";
 import type { DaySpan } from "./job-figures.js";
 import type { Day } from "./records.js";
 import { isOpen } from "./status.js";
@@ -64,25 +65,77 @@ export function clashOf<Job extends CrewedJob>(a: Job, b: Job): JobClash<Job> | 
   return isOpen(a.status) && isOpen(b.status) ? clashBetween(slotOf(a), slotOf(b)) : null;
 }
 
-/** Every clashing pair, once. Each job is compared only with those that its own crew are on when it starts. */
-export function findClashes<Job extends CrewedJob>(jobs: readonly Job[], within: DayRange): JobClash<Job>[] {
-  const byStart = jobs
+/** The open jobs that take any time and have a day in the range. */
+function slotsByStart<Job extends CrewedJob>(jobs: readonly Job[], within: DayRange): Slot<Job>[] {
+  return jobs
     .filter((job) => isOpen(job.status) && job.lastDay >= within.from && job.firstDay <= within.to)
     .map((job) => slotOf(job, within))
+    .filter(({ start, end }) => start < end)
     .sort((a, b) => a.start - b.start);
-  const clashes: JobClash<Job>[] = [];
-  const runningByPerson = new Map<string, Slot<Job>[]>();
-  for (const next of byStart) {
+}
+
+function listAt<Key, Item>(lists: Map<Key, Item[]>, key: Key): Item[] {
+  const list = lists.get(key) ?? [];
+  lists.set(key, list);
+  return list;
+}
+
+/**
+ * Every clashing pair that has a job of interest, once. Pairs grow with the square of the jobs, so they are
+ * found only as they are asked for, and other pairs are never looked at.
+ */
+export function* findClashes<Job extends CrewedJob>(
+  jobs: readonly Job[],
+  within: DayRange,
+  isOfInterest: (job: Job) => boolean,
+): Generator<JobClash<Job>> {
+  const running = { all: new Map<string, Slot<Job>[]>(), ofInterest: new Map<string, Slot<Job>[]>() };
+  for (const next of slotsByStart(jobs, within)) {
+    const wanted = isOfInterest(next.job);
+    const candidates = wanted ? running.all : running.ofInterest;
     const rivals = new Set<Slot<Job>>();
     for (const userId of next.job.assigneeIds) {
-      const running = (runningByPerson.get(userId) ?? []).filter(({ end }) => end > next.start);
-      for (const slot of running) rivals.add(slot);
-      runningByPerson.set(userId, [...running, next]);
+      const unfinished = listAt(candidates, userId).filter(({ end }) => end > next.start);
+      for (const slot of unfinished) rivals.add(slot);
+      candidates.set(userId, unfinished);
+      listAt(running.all, userId).push(next);
+      if (wanted) listAt(running.ofInterest, userId).push(next);
     }
     for (const rival of rivals) {
       const clash = clashBetween(rival, next);
-      if (clash) clashes.push(clash);
+      if (clash) yield clash;
     }
   }
-  return clashes;
+}
+
+export interface DayClash<Job> {
+  job: Job;
+  userId: string;
+  day: Day;
+  /** Of the jobs that it clashes with then, the one that starts first. */
+  other: Job;
+}
+
+/** For each of one person's jobs on one day, by start: the first that overlaps it. */
+function* firstOverlaps<Job>(slots: Slot<Job>[]): Generator<[Slot<Job>, Slot<Job>]> {
+  let front = 0;
+  for (const [at, slot] of slots.entries()) {
+    while ((slots[front]?.end ?? Infinity) <= slot.start) front += 1;
+    const other = slots[front < at ? front : at + 1];
+    if (other && other.start < slot.end) yield [slot, other];
+  }
+}
+
+/** Each job's clashes by person and day, earliest day first. It lists no pairs, so it grows in step with the jobs. */
+export function* clashesByDay<Job extends CrewedJob>(jobs: readonly Job[], within: DayRange): Generator<DayClash<Job>> {
+  const slots = slotsByStart(jobs, within);
+  for (const day of eachDay(within.from, within.to)) {
+    const byPerson = new Map<string, Slot<Job>[]>();
+    for (const slot of slots.filter(({ days }) => days.has(day))) {
+      for (const userId of slot.job.assigneeIds) listAt(byPerson, userId).push(slot);
+    }
+    for (const [userId, own] of byPerson) {
+      for (const [{ job }, other] of firstOverlaps(own)) yield { job, userId, day, other: other.job };
+    }
+  }
 }

@@ -17,6 +17,7 @@ export const LIMITS = {
   firstDay: "2000-01-01",
   lastDay: "2100-12-31",
   pageSize: 200,
+  listedClashes: 5000,
   suggestions: 500,
   lateEvidenceDays: 30,
   inviteDays: 7,

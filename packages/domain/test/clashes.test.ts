@@ -1,11 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { clashOf, type Day, findClashes, type JobClash, type PlannedJob } from "../src/index.js";
+import { clashesByDay, clashOf, type Day, findClashes, type JobClash, type PlannedJob } from "../src/index.js";
 import { plannedJob } from "./support/planned-job.js";
 
+const allClashes = (jobs, range) => [...findClashes(jobs, range, () => true)];
+
 function clashDays(...jobs: PlannedJob[]): Day[] {
-  return findClashes(jobs, { from: "2027-01-01", to: "2027-01-31" }).flatMap((clash) => clash.days);
+  return allClashes(jobs, { from: "2027-01-01", to: "2027-01-31" }).flatMap((clash) => clash.days);
 }
 
 describe("clashes", () => {
@@ -14,7 +16,7 @@ describe("clashes", () => {
   it("names the people who are on both jobs", () => {
     const first = { ...morning, assigneeIds: ["ann", "bob"] };
     const second = plannedJob("01-11 10:00", "01-12 15:00", { assigneeIds: ["bob", "cy"] });
-    expect(findClashes([second, first], { from: "2027-01-11", to: "2027-01-17" })).toEqual([
+    expect(allClashes([second, first], { from: "2027-01-11", to: "2027-01-17" })).toEqual([
       { jobs: [first, second], userIds: ["bob"], days: ["2027-01-11"] },
     ]);
   });
@@ -49,21 +51,45 @@ describe("clashes", () => {
     ]);
   });
 
-  it("finds what comparing every pair finds, each pair once", () => {
     const anyJob = fc
       .tuple(fc.integer({ min: 10, max: 20 }), fc.nat(5), fc.subarray(["ann", "bob", "cy"]), fc.boolean())
       .map(([day, length, assigneeIds, early]) =>
         plannedJob(`01-${day} ${early ? "07" : "11"}:00`, `01-${day + length} 11:00`, { assigneeIds }),
       );
+
+  it("finds what comparing every pair finds, each pair once", () => {
     fc.assert(
       fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
         const told = ({ jobs: pair, userIds, days }: JobClash<PlannedJob>) =>
           JSON.stringify([pair.map((job) => jobs.indexOf(job)).sort(), userIds, days]);
         const everyPair = jobs.flatMap((a, at) => jobs.slice(at + 1).flatMap((b) => clashOf(a, b) ?? []));
-        const found = findClashes(jobs, { from: "2027-01-01", to: "2027-01-31" });
+        const found = allClashes(jobs, { from: "2027-01-01", to: "2027-01-31" });
         expect(found.map(told).sort()).toEqual(everyPair.map(told).sort());
       }),
       { seed: 11, numRuns: 200 },
+    );
+  });
+
+  it("finds the same for the jobs of interest, and the same by person and day", () => {
+    const range = { from: "2027-01-12", to: "2027-01-18" };
+    fc.assert(
+      fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
+        const pairs = allClashes(jobs, range);
+        const isOfInterest = (job) => jobs.indexOf(job) % 3 === 0;
+        expect([...findClashes(jobs, range, isOfInterest)]).toEqual(pairs.filter((pair) => pair.jobs.some(isOfInterest)));
+
+        const told = (job, userId, day) => `${jobs.indexOf(job)} ${userId} ${day}`;
+        const expected = pairs.flatMap(({ jobs: pair, userIds, days }) =>
+          pair.flatMap((job) => userIds.flatMap((userId) => days.map((day) => told(job, userId, day)))),
+        );
+        const found = [...clashesByDay(jobs, range)];
+        expect(found.map(({ job, userId, day }) => told(job, userId, day)).sort()).toEqual([...new Set(expected)].sort());
+        for (const { job, other, day } of found) {
+          expect(other).not.toBe(job);
+          expect(clashOf(job, other)?.days).toContain(day);
+        }
+      }),
+      { seed: 12, numRuns: 200 },
     );
   });
 });

@@ -1,10 +1,10 @@
 import type { Queryable } from "@concrete/database";
-import { earlierDay, findClashes, clashOf, laterDay, OPEN_STATUSES, type PlanResult } from "@concrete/domain";
+import { earlierDay, findClashes, clashOf, laterDay, LIMITS, OPEN_STATUSES, type PlanResult } from "@concrete/domain";
 
 import type { JobPlan, PlacedJob } from "./job-plan.js";
 import { onSchedule, readPlannedJobs } from "./planned-jobs.js";
 
-/** The clashes that the planned jobs would have, with each other and with the rest of the schedule. */
+/** The clashes that the planned jobs would have, with each other and with the rest of the schedule, up to the limit. */
 export async function clashesAfter(
   db: Queryable,
   companyId: string,
@@ -18,18 +18,21 @@ export async function clashesAfter(
   const earlier = new Map(plans.map(({ before }) => [before.id, before]));
   const nearby = await readPlannedJobs(db, onSchedule(companyId, OPEN_STATUSES, range));
   const asItWas = (job: PlacedJob): PlacedJob => earlier.get(job.id) ?? job;
-  return findClashes([...changed, ...nearby.filter((job) => !earlier.has(job.id))], range)
-    .filter(({ jobs }) => jobs.some((job) => earlier.has(job.id)))
-    .map(({ jobs: [a, b], userIds, days }) => {
-      const known = clashOf(asItWas(a), asItWas(b))?.userIds ?? [];
-      return {
-        jobs: [
-          { id: a.id, ref: a.ref },
-          { id: b.id, ref: b.ref },
-        ],
-        userIds,
-        days,
-        isNew: userIds.some((id) => !known.includes(id)),
-      };
+  const all = [...changed, ...nearby.filter((job) => !earlier.has(job.id))];
+  const clashes: PlanResult["clashes"] = [];
+  for (const { jobs, userIds, days } of findClashes(all, range, (job) => earlier.has(job.id))) {
+    if (clashes.length === LIMITS.listedClashes) break;
+    const [a, b] = jobs;
+    const known = clashOf(asItWas(a), asItWas(b))?.userIds ?? [];
+    clashes.push({
+      jobs: [
+        { id: a.id, ref: a.ref },
+        { id: b.id, ref: b.ref },
+      ],
+      userIds,
+      days,
+      isNew: userIds.some((id) => !known.includes(id)),
     });
+  }
+  return clashes;
 }

@@ -1,8 +1,8 @@
 import {
+  clashesByDay,
   type Day,
   type DayRange,
   eachDay,
-  findClashes,
   type PlannedJob,
   type WeekJob,
   type WeekView,
@@ -14,16 +14,9 @@ import type { RosterEntry } from "../../common/view-reads.js";
 /** For each person, the days on which each of their jobs clashes. */
 function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): Map<string, Map<string, Set<Day>>> {
   const found = new Map<string, Map<string, Set<Day>>>();
-  for (const clash of findClashes(jobs, week)) {
-    for (const userId of clash.userIds) {
-      const byJob = found.get(userId) ?? new Map<string, Set<Day>>();
-      found.set(userId, byJob);
-      for (const { id } of clash.jobs) {
-        const days = byJob.get(id) ?? new Set();
-        for (const day of clash.days) days.add(day);
-        byJob.set(id, days);
-      }
-    }
+  for (const { job, userId, day } of clashesByDay(jobs, week)) {
+    const byJob = found.get(userId) ?? new Map<string, Set<Day>>();
+    found.set(userId, byJob.set(job.id, (byJob.get(job.id) ?? new Set<Day>()).add(day)));
   }
   return found;
 }

@@ -1,4 +1,4 @@
-import { type PlanResult, showCount, showDay } from "@concrete/domain";
+import { LIMITS, type PlanResult, showCount, showDay } from "@concrete/domain";
 import type { ReactElement } from "react";
 
 import { Notice } from "../../../components";
@@ -14,6 +14,7 @@ function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
   const today = useToday();
   const { nameOf } = useTeam();
   if (clashes.length === 0) return <Notice tone="good" title="No clashes" />;
+  if (clashes.length >= LIMITS.listedClashes) return <Notice tone="error" title="Too many clashes to list" />;
   const newFirst = [...clashes].sort((a, b) => Number(b.isNew) - Number(a.isNew));
   const lines = newFirst.slice(0, MOST_CLASH_LINES).map(({ userIds, jobs, days, isNew }) => {
     const when = listOf(
