@@ -127,7 +127,10 @@ function* firstOverlaps<Job>(slots: Slot<Job>[]): Generator<[Slot<Job>, Slot<Job
 }
 
 /** Each job's clashes by person and day, earliest day first. It lists no pairs, so it grows in step with the jobs. */
-export function* clashesByDay<Job extends CrewedJob>(jobs: readonly Job[], within: DayRange): Generator<DayClash<Job>> {
+export function* clashesByDay<Job extends CrewedJob>(
+  jobs: readonly Job[],
+  within: DayRange,
+): Generator<DayClash<Job>> {
   const slots = slotsByStart(jobs, within);
   for (const day of eachDay(within.from, within.to)) {
     const byPerson = new Map<string, Slot<Job>[]>();

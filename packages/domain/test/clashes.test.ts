@@ -1,7 +1,14 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { clashesByDay, clashOf, type Day, findClashes, type JobClash, type PlannedJob } from "../src/index.js";
+import {
+  clashesByDay,
+  clashOf,
+  type Day,
+  findClashes,
+  type JobClash,
+  type PlannedJob,
+} from "../src/index.js";
 import { plannedJob } from "./support/planned-job.js";
 
 const allClashes = (jobs, range) => [...findClashes(jobs, range, () => true)];
@@ -51,11 +58,11 @@ describe("clashes", () => {
     ]);
   });
 
-    const anyJob = fc
-      .tuple(fc.integer({ min: 10, max: 20 }), fc.nat(5), fc.subarray(["ann", "bob", "cy"]), fc.boolean())
-      .map(([day, length, assigneeIds, early]) =>
-        plannedJob(`01-${day} ${early ? "07" : "11"}:00`, `01-${day + length} 11:00`, { assigneeIds }),
-      );
+  const anyJob = fc
+    .tuple(fc.integer({ min: 10, max: 20 }), fc.nat(5), fc.subarray(["ann", "bob", "cy"]), fc.boolean())
+    .map(([day, length, assigneeIds, early]) =>
+      plannedJob(`01-${day} ${early ? "07" : "11"}:00`, `01-${day + length} 11:00`, { assigneeIds }),
+    );
 
   it("finds what comparing every pair finds, each pair once", () => {
     fc.assert(
@@ -76,14 +83,18 @@ describe("clashes", () => {
       fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
         const pairs = allClashes(jobs, range);
         const isOfInterest = (job) => jobs.indexOf(job) % 3 === 0;
-        expect([...findClashes(jobs, range, isOfInterest)]).toEqual(pairs.filter((pair) => pair.jobs.some(isOfInterest)));
+        expect([...findClashes(jobs, range, isOfInterest)]).toEqual(
+          pairs.filter((pair) => pair.jobs.some(isOfInterest)),
+        );
 
         const told = (job, userId, day) => `${jobs.indexOf(job)} ${userId} ${day}`;
         const expected = pairs.flatMap(({ jobs: pair, userIds, days }) =>
           pair.flatMap((job) => userIds.flatMap((userId) => days.map((day) => told(job, userId, day)))),
         );
         const found = [...clashesByDay(jobs, range)];
-        expect(found.map(({ job, userId, day }) => told(job, userId, day)).sort()).toEqual([...new Set(expected)].sort());
+        expect(found.map(({ job, userId, day }) => told(job, userId, day)).sort()).toEqual(
+          [...new Set(expected)].sort(),
+        );
         for (const { job, other, day } of found) {
           expect(other).not.toBe(job);
           expect(clashOf(job, other)?.days).toContain(day);

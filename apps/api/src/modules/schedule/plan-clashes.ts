@@ -1,5 +1,13 @@
 import type { Queryable } from "@concrete/database";
-import { earlierDay, findClashes, clashOf, laterDay, LIMITS, OPEN_STATUSES, type PlanResult } from "@concrete/domain";
+import {
+  earlierDay,
+  findClashes,
+  clashOf,
+  laterDay,
+  LIMITS,
+  OPEN_STATUSES,
+  type PlanResult,
+} from "@concrete/domain";
 
 import type { JobPlan, PlacedJob } from "./job-plan.js";
 import { onSchedule, readPlannedJobs } from "./planned-jobs.js";

@@ -1,7 +1,7 @@
 import { type JobRow, type TaskRow, tasks } from "@concrete/database";
-import { type Patched, type Task, taskHolder, taskProblems } from "@concrete/domain";
+import { isAuthorOrManager, type Patched, type Task, taskHolder, taskProblems } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { requireValid } from "../../common/errors.js";
+import { refuse, requireValid } from "../../common/errors.js";
 import { activeAmong, alertPeople, jobTitle, taskText } from "../../common/job-alerts.js";
 import { toTaskRecord } from "../../common/job-records.js";
 import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
@@ -15,6 +15,18 @@ async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow, news =
   await alertPeople(write, job, "task", `${news} on ${jobTitle(job)}: ${taskText(write, task)}`, [
     task.assigneeId,
   ]);
+}
+
+/** Crew may edit any task, so a rewording must not be a way to be rid of one unseen. */
+async function alertRewording(
+  write: JobWrite,
+  job: JobRow,
+  before: TaskRow,
+  { title }: TaskRow,
+): Promise<void> {
+  if (title === before.title || isAuthorOrManager(write.caller, before)) return;
+  const text = `${write.caller.name} reworded your task on ${jobTitle(job)}: "${before.title}" is now "${title}".`;
+  await alertPeople(write, job, "task", text, [before.createdBy]);
 }
 
 async function requireActive({ tx }: JobWrite, assigneeId: string): Promise<void> {
@@ -40,6 +52,7 @@ async function editTask(
     dueAt: toDate(changes.dueAt),
     doneAt: done ? (task.doneAt ?? write.now) : null,
   });
+  await alertRewording(write, job, task, saved);
   if (saved.assigneeId !== task.assigneeId) await alertAssignee(write, job, saved);
   else if (task.done) await alertAssignee(write, job, saved, "Task reopened");
   else if (saved !== task) await alertAssignee(write, job, saved, "Task changed");
@@ -77,7 +90,11 @@ export class TasksService {
 
   remove(writer: Writer, jobId: string, id: string): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
-      await removeItem(write, tasks, await findItem(write.tx, tasks, jobId, id));
+      const task = await findItem(write.tx, tasks, jobId, id);
+      if (!isAuthorOrManager(write.caller, task)) {
+        refuse(403, "Only the person who made this task, or a manager, can delete it.");
+      }
+      await removeItem(write, tasks, task);
     });
   }
 }

@@ -1,10 +1,13 @@
 import { capitalise, isClosed, type Measurement, showM3 } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
 import { useAppNavigation } from "../../../navigation/routes";
 import { confirmAndDelete } from "../feedback";
+import { LateBadge } from "../LateBadge";
+import { layout } from "../layout";
 import { PartRow, SheetSection } from "./SheetSection";
 
 function sizeLine({ shape, lengthM, widthM, depthM, wastePct, bulking }: Measurement): string {
@@ -40,6 +43,11 @@ export const MeasurementsSection = memo(function MeasurementsSection({
           }
         >
           <AppText variant="row">{part.label}</AppText>
+          {part.late && (
+            <View style={layout.wrap}>
+              <LateBadge uncounted={part.uncounted} />
+            </View>
+          )}
           <AppText variant="supporting">{sizeLine(part)}</AppText>
           <AppText>
             Volume {showM3(part.volumeM3)} · order {showM3(part.orderM3)}

@@ -35,7 +35,7 @@ interface PartRowProps {
   name: string;
   mark: SyncMark;
   /** Left out when the reader may not change the record. */
-  actions: false | { onEdit: () => void; onDelete: () => unknown };
+  actions: false | { onEdit: () => void; onDelete?: () => unknown };
   children: ReactNode;
 }
 
@@ -56,7 +56,9 @@ export function PartRow({ name, mark, actions, children }: PartRowProps): ReactE
         ) : null}
       </View>
       {actions && <IconAction icon="pencil" label={`Edit ${name}`} onPress={actions.onEdit} />}
-      {actions && <IconAction icon="trash-2" label={`Delete ${name}`} onPress={actions.onDelete} />}
+      {actions && actions.onDelete && (
+        <IconAction icon="trash-2" label={`Delete ${name}`} onPress={actions.onDelete} />
+      )}
     </View>
   );
 }

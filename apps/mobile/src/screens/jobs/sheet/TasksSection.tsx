@@ -1,8 +1,9 @@
-import { isClosed, type Task } from "@concrete/domain";
+import { isAuthorOrManager, isClosed, type Task } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 
 import { TickRow } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
+import { useSession } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { useAppNavigation } from "../../../navigation/routes";
 import { saveChange } from "../../../offline/writes";
@@ -18,6 +19,7 @@ function tick({ id, jobId, updatedAt }: Task, done: boolean): Promise<boolean> {
 
 export const TasksSection = memo(function TasksSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
+  const { user } = useSession();
   const { nameOf } = useTeam();
   const showWhen = useShowWhen();
   const canEdit = !isClosed(job.status);
@@ -37,7 +39,9 @@ export const TasksSection = memo(function TasksSection({ job }: { job: ShownShee
           actions={
             canEdit && {
               onEdit: () => open(task.id),
-              onDelete: () => confirmAndDelete("task", task, task.title),
+              onDelete: isAuthorOrManager(user, task)
+                ? () => confirmAndDelete("task", task, task.title)
+                : undefined,
             }
           }
         >
