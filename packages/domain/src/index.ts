@@ -24,3 +24,4 @@ export * from "./moving.js";
 export * from "./open-jobs.js";
 export * from "./periods.js";
 export * from "./working-days.js";
+export * from "./accounts.js";

@@ -60,8 +60,13 @@ export function readMoney(typed: string): Reading<Money> {
   return { value: centsToMoney(cents) };
 }
 
+/** A code is read in any case, with or without spaces or dashes. */
+export function bareCode(typed: string): string {
+  return typed.replace(/[\s\-–—]/g, "").toUpperCase();
+}
+
 export function readInviteCode(typed: string): Reading<string> {
-  const value = typed.replace(/[\s\-–—]/g, "").toUpperCase();
+  const value = bareCode(typed);
   return value.length === INVITE_CODE_LENGTH
     ? { value }
     : { error: `An invite code has ${INVITE_CODE_LENGTH} letters and digits.` };

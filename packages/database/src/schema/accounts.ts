@@ -3,9 +3,20 @@ import {
   DEFAULT_WASTE_PCT,
   QA_STAGES,
   type QaStage,
+  RESET_CODE_KINDS,
   ROLES,
 } from "@concrete/domain";
-import { boolean, doublePrecision, index, integer, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { instant, recordId } from "./columns.js";
 
@@ -42,6 +53,8 @@ export const users = pgTable(
     /** Trimmed and in lower case. */
     email: text("email").notNull().unique(),
     passwordHash: text("password_hash").notNull(),
+    /** Null while they still have their first password. */
+    passwordChangedAt: instant("password_changed_at"),
     role: roleEnum("role").notNull(),
     active: boolean("active").notNull().default(true),
     defaultWastePct: doublePrecision("default_waste_pct").notNull().default(DEFAULT_WASTE_PCT),
@@ -79,7 +92,24 @@ export const invites = pgTable("invites", {
   role: roleEnum("role").notNull().default("crew"),
   expiresAt: instant("expires_at").notNull(),
   usedBy: uuid("used_by").references(() => users.id),
+  /** Null for an invite from before makers were recorded. */
+  createdBy: uuid("created_by").references(() => users.id),
 });
+
+/** Each sets a new password once. A member has at most one of each kind. */
+export const resetCodes = pgTable(
+  "reset_codes",
+  {
+    userId: userLink("user_id"),
+    kind: text("kind", { enum: RESET_CODE_KINDS }).notNull(),
+    codeHash: text("code_hash").notNull(),
+    createdBy: userLink("created_by"),
+    createdAt: instant("created_at").notNull(),
+    /** Null for a recovery code. */
+    expiresAt: instant("expires_at"),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.kind] })],
+);
 
 export type CompanyRow = typeof companies.$inferSelect;
 export type UserRow = typeof users.$inferSelect;
