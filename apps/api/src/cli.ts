@@ -2,8 +2,10 @@
 import { isOneOf } from "@concrete/domain";
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
+import { databaseFolder, refuseRootIn } from "./infra/data-folder.js";
 import { openStores } from "./infra/stores.js";
 import { type Command, COMMAND_NAMES, type Outcome, runCommand } from "./operator/commands.js";
+import { snapshotBeforeMigration } from "./operator/snapshots.js";
 import { sendCommand } from "./operator/socket.js";
 import { BadSetting, readSettings } from "./settings.js";
 
@@ -18,16 +20,20 @@ Each reads the same settings: DATA_DIR, DATABASE_URL and the S3_ ones.`;
 
 async function operate(command: Command): Promise<Outcome> {
   const settings = readSettings(process.env);
-  if (!settings.databaseUrl) {
-    // Opening would make an empty database, and its backup would pass for a good one.
-    if (command.name !== "restore" && !existsSync(settings.dataDir)) {
-      throw new BadSetting(`DATA_DIR names no data: ${settings.dataDir} does not exist.`);
+  const { dataDir, databaseUrl, s3 } = settings;
+  if (!databaseUrl) {
+    // Opening would make an empty database.
+    if (command.name !== "restore" && !existsSync(databaseFolder(dataDir))) {
+      throw new BadSetting(
+        `There is no database in ${dataDir}. Use the same DATA_DIR and DATABASE_URL as the server.`,
+      );
     }
-    const outcome = await sendCommand(settings.dataDir, command);
+    const outcome = await sendCommand(dataDir, command);
     if (outcome) return outcome;
   }
-  const { database, photos } = await openStores(settings);
-  return runCommand(database.db, photos, command).finally(() => database.close());
+  if (command.name === "restore" && !(databaseUrl && s3)) refuseRootIn(dataDir);
+  const { database, photos } = await openStores(settings, snapshotBeforeMigration);
+  return runCommand({ db: database.db, photos, dataDir }, command).finally(() => database.close());
 }
 
 function finish({ ok, message }: Outcome): void {

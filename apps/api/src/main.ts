@@ -3,6 +3,7 @@ import { describeFault } from "./common/describe-fault.js";
 import { DatabaseService } from "./infra/database/database.service.js";
 import { PhotoStore } from "./infra/storage/photo-store.js";
 import { runCommand } from "./operator/commands.js";
+import { keepDailySnapshots } from "./operator/snapshots.js";
 import { acceptCommands } from "./operator/socket.js";
 import { type RunningServer, startServer } from "./server.js";
 import { BadSetting, readSettings } from "./settings.js";
@@ -19,11 +20,12 @@ process.on("uncaughtException", (error) => {
 async function start(): Promise<RunningServer> {
   const server = await startServer({ env: process.env });
   const { dataDir, databaseUrl } = readSettings(process.env);
-  if (!databaseUrl) {
-    const { db } = server.app.get(DatabaseService);
-    await acceptCommands(dataDir, (command) => runCommand(db, server.app.get(PhotoStore), command));
-  }
-  return server;
+  if (databaseUrl) return server;
+  const { db } = server.app.get(DatabaseService);
+  const photos = server.app.get(PhotoStore);
+  await acceptCommands(dataDir, (command) => runCommand({ db, photos, dataDir }, command));
+  const stopSnapshots = keepDailySnapshots(db, dataDir);
+  return { ...server, close: () => stopSnapshots().then(() => server.close()) };
 }
 
 const starting = start().catch((error: unknown) => {

@@ -10,6 +10,7 @@ import { readBodies } from "./http/read-bodies.js";
 import { serveWebApp } from "./http/serve-web-app.js";
 import { shapeReplies } from "./http/shape-replies.js";
 import { openStores, type Stores } from "./infra/stores.js";
+import { snapshotBeforeMigration } from "./operator/snapshots.js";
 import { BadSetting, readSettings, type Environment, type Settings } from "./settings.js";
 
 export interface ServerOptions {
@@ -73,7 +74,7 @@ async function drain(app: NestFastifyApplication): Promise<void> {
 
 export async function startServer({ env, now = Date.now }: ServerOptions): Promise<RunningServer> {
   const settings = readSettings(env);
-  const stores = await openStores(settings);
+  const stores = await openStores(settings, snapshotBeforeMigration);
   try {
     await stores.database.db.transaction(refreshOutdatedFigures);
     const app = await createApp(settings, stores, { now: () => new Date(now()) });

@@ -17,6 +17,11 @@ export function isUniqueViolation(error: unknown): boolean {
   return causeChain(error).some(({ code }) => code === "23505");
 }
 
+/** PostgreSQL is a standby or was set so; the embedded engine's disk is nearly full. */
+export function isReadOnly(error: unknown): boolean {
+  return causeChain(error).some(({ code }) => code === "25006");
+}
+
 export function isDatabaseDown(error: unknown): boolean {
   return causeChain(error).some(
     ({ code = "", message }) =>

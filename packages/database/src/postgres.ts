@@ -1,9 +1,8 @@
 import { drizzle } from "drizzle-orm/node-postgres";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Db, OpenDatabase } from "./connection.js";
-import { isDatabaseDown } from "./failures.js";
-import { MIGRATIONS, refuseNewerTables } from "./migrations.js";
+import { isDatabaseDown, isReadOnly } from "./failures.js";
+import { migrateToLatest } from "./migrations.js";
 
 const MIGRATION_LOCK = 20_270_106;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -18,9 +17,7 @@ async function migrateUnderLock(config: pg.ClientConfig): Promise<void> {
   await client.connect();
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    const db = drizzle(client);
-    await migrate(db, MIGRATIONS);
-    await refuseNewerTables(db);
+    await migrateToLatest(drizzle(client));
   } finally {
     // Ending the session gives the lock back, even after a failure.
     await client.end();
@@ -36,7 +33,8 @@ function transactionsOn(pool: pg.Pool): Db["transaction"] {
     try {
       return await db.transaction(work, config);
     } catch (error) {
-      isBroken = isDatabaseDown(error);
+      // After a failover, only a new connection reaches the server that takes writes.
+      isBroken = isDatabaseDown(error) || isReadOnly(error);
       throw error;
     } finally {
       client.release(isBroken);

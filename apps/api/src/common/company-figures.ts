@@ -23,7 +23,7 @@ async function refreshEveryJob(
   for (let first = 1; first <= (last ?? 0); first += JOBS_PER_BATCH) {
     const batch = between(jobs.number, first, first + JOBS_PER_BATCH - 1);
     await refresh(tx, company.timeZone, sql`${own} and ${batch}`);
-    // The embedded database runs on this thread, and its folder's lock lapses unless a timer renews it.
+    // The embedded database runs on this thread, so timers and signals need a turn.
     await nextTurn();
   }
 }
@@ -35,10 +35,13 @@ export function refreshCompanyDays(tx: Tx, company: FigureSettings): Promise<voi
 
 /** For data that an earlier release wrote, whether it was found at start or came from a backup. */
 export async function refreshOutdatedFigures(tx: Tx): Promise<void> {
+  const isOutdated = lt(companies.figuresVersion, FIGURES_VERSION);
+  // Even an update of no rows would stop a server on a full disk from starting.
+  if ((await tx.$count(companies, isOutdated)) === 0) return;
   const outdated = await tx
     .update(companies)
     .set({ figuresVersion: FIGURES_VERSION })
-    .where(lt(companies.figuresVersion, FIGURES_VERSION))
+    .where(isOutdated)
     .returning();
   for (const company of outdated) await refreshEveryJob(tx, company, refreshJobFigures);
 }

@@ -3,6 +3,7 @@ import { LIMITS, type ErrorBody } from "@concrete/domain";
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from "@nestjs/common";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { PhotoStoreDown } from "../infra/storage/photo-store.js";
+import { describeRefusedWrite } from "../infra/store-failures.js";
 import { describeFault } from "./describe-fault.js";
 import { Refusal } from "./errors.js";
 
@@ -22,6 +23,8 @@ function statusOf(error: unknown): number {
 
 export function toErrorBody(error: unknown): ErrorBody {
   if (error instanceof Refusal) return error.body;
+  const refusedWrite = describeRefusedWrite(error);
+  if (refusedWrite) return { statusCode: 503, message: `${refusedWrite} Try again later.` };
   if (error instanceof PhotoStoreDown) {
     return { statusCode: 503, message: "The server cannot reach its photo store. Try again shortly." };
   }

@@ -1,7 +1,14 @@
-import { causeChain, FolderInUse, openDatabase, type OpenDatabase } from "@concrete/database";
+import {
+  causeChain,
+  DatabaseDamaged,
+  type Db,
+  FolderInUse,
+  openDatabase,
+  type OpenDatabase,
+} from "@concrete/database";
 import { chmod, mkdir } from "node:fs/promises";
-import { join } from "node:path";
 import { BadSetting, type BucketSettings, type Settings } from "../settings.js";
+import { databaseFolder, photoFolder, recoverySteps, refuseRootIn } from "./data-folder.js";
 import { FolderPhotoStore } from "./storage/folder-photo-store.js";
 import type { PhotoStore } from "./storage/photo-store.js";
 
@@ -33,14 +40,32 @@ async function openBucket(settings: BucketSettings): Promise<PhotoStore> {
   return BucketPhotoStore.open(settings);
 }
 
-export async function openStores({ dataDir, databaseUrl, s3 }: Settings): Promise<Stores> {
+type BeforeMigration = (db: Db, dataDir: string) => Promise<void>;
+
+function openEmbedded(dataDir: string, beforeMigration: BeforeMigration): Promise<OpenDatabase> {
+  const place = {
+    folder: databaseFolder(dataDir),
+    beforeMigration: (db: Db) => beforeMigration(db, dataDir),
+  };
+  return openDatabase(place).catch((error: unknown) => {
+    if (error instanceof DatabaseDamaged) throw new BadSetting(`${error.message}\n${recoverySteps(dataDir)}`);
+    return blame("DATA_DIR")(error);
+  });
+}
+
+/** `beforeMigration` runs only on the embedded database. */
+export async function openStores(
+  { dataDir, databaseUrl, s3 }: Settings,
+  beforeMigration: BeforeMigration,
+): Promise<Stores> {
   const blameFolder = blame("DATA_DIR");
+  if (!databaseUrl) refuseRootIn(databaseFolder(dataDir));
   if (!databaseUrl || !s3) await makePrivateFolder(dataDir).catch(blameFolder);
   const photos = s3
     ? await openBucket(s3).catch(blame("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
-    : await FolderPhotoStore.open(join(dataDir, "photos")).catch(blameFolder);
+    : await FolderPhotoStore.open(photoFolder(dataDir)).catch(blameFolder);
   const database = databaseUrl
     ? await openDatabase({ url: databaseUrl }).catch(blame("DATABASE_URL"))
-    : await openDatabase({ folder: join(dataDir, "database") }).catch(blameFolder);
+    : await openEmbedded(dataDir, beforeMigration);
   return { database, photos };
 }

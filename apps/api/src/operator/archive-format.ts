@@ -1,9 +1,26 @@
 /**
  * A backup is a gzipped tar file that no database engine owns:
- * manifest.json, then tables/NAME/N.json (arrays of rows), then photos/KEY.
+ * manifest.json, then photos/KEY and tables/NAME/N.json (arrays of rows).
  */
+import { PHOTO_SIZES } from "../modules/photos/dto/photo.dto.js";
+import { keyOf } from "../modules/photos/photo-files.js";
+
 export const ARCHIVE_FORMAT = 1;
 export const MANIFEST = "manifest.json";
+
+export interface Manifest {
+  format: number;
+  madeAt: string;
+  /** Version 0.1.0 left it out. */
+  schemaVersion?: number;
+}
+
+export const FIRST_RELEASE_SCHEMA_VERSION = 4;
+
+/** The keys of one photo's files. */
+export function keysOf(storagePath: string): string[] {
+  return PHOTO_SIZES.map((size) => keyOf(storagePath, size));
+}
 
 /** Each table comes after those that it refers to. */
 export const ARCHIVED_TABLES = [

@@ -1,17 +1,10 @@
-import { type Db, photos } from "@concrete/database";
-import { eq, sql } from "drizzle-orm";
-import { randomUUID } from "node:crypto";
-import { createWriteStream, existsSync } from "node:fs";
-import { open, rename, rm } from "node:fs/promises";
-import { pipeline } from "node:stream/promises";
-import { createGzip } from "node:zlib";
-import tar from "tar-stream";
+import { companies, type Db, requireRoom, schemaVersionOf, type Tx } from "@concrete/database";
+import { existsSync, statSync } from "node:fs";
+import { dirname } from "node:path";
 import type { PhotoStore } from "../infra/storage/photo-store.js";
-import { PHOTO_SIZES } from "../modules/photos/dto/photo.dto.js";
-import { keyOf } from "../modules/photos/photo-files.js";
-import { ARCHIVE_FORMAT, ARCHIVED_TABLES, MANIFEST, OperatorError } from "./archive-format.js";
-
-type AddEntry = (name: string, content: string | Buffer) => Promise<void>;
+import { type AddEntry, writeArchive } from "./archive-file.js";
+import { ARCHIVE_FORMAT, keysOf, MANIFEST, type Manifest, OperatorError } from "./archive-format.js";
+import { listPhotoPaths, readRows } from "./table-rows.js";
 
 export interface BackupResult {
   photoCount: number;
@@ -19,75 +12,89 @@ export interface BackupResult {
   lostKeys: string[];
 }
 
-const TRIES = 3;
+const ONE_MOMENT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
 
-class PhotoDeletedMeanwhile extends OperatorError {}
-
-/** Every table as of one moment. Answers with the photos that those rows name. */
-function addTables(db: Db, add: AddEntry): Promise<string[]> {
-  return db.transaction(
-    async (tx) => {
-      for (const table of ARCHIVED_TABLES) {
-        await tx.execute(
-          sql`declare dump cursor for select to_json(t)::text as row from ${sql.identifier(table)} t`,
-        );
-        for (let page = 0; ; page += 1) {
-          const { rows } = await tx.execute<{ row: string }>(sql`fetch 1000 from dump`);
-          if (rows.length === 0) break;
-          await add(`tables/${table}/${page}.json`, `[${rows.map(({ row }) => row).join(",\n")}]`);
-        }
-        await tx.execute(sql`close dump`);
-      }
-      return (await tx.select({ path: photos.storagePath }).from(photos)).map(({ path }) => path);
-    },
-    { isolationLevel: "repeatable read", accessMode: "read only" },
-  );
+async function addManifest(db: Db, add: AddEntry): Promise<void> {
+  const manifest: Manifest = {
+    format: ARCHIVE_FORMAT,
+    madeAt: new Date().toISOString(),
+    schemaVersion: await schemaVersionOf(db),
+  };
+  await add(MANIFEST, JSON.stringify(manifest));
 }
 
-async function addEverything(db: Db, store: PhotoStore, add: AddEntry): Promise<BackupResult> {
-  await add(MANIFEST, JSON.stringify({ format: ARCHIVE_FORMAT, madeAt: new Date() }));
-  const paths = await addTables(db, add);
-  const lostKeys: string[] = [];
-  for (const path of paths) {
-    for (const key of PHOTO_SIZES.map((size) => keyOf(path, size))) {
+async function addTables(tx: Tx, add: AddEntry): Promise<void> {
+  let page = 0;
+  for await (const { table, json } of readRows(tx)) await add(`tables/${table}/${page++}.json`, json);
+}
+
+/**
+ * Photos are copied first, while the server works on. The tables follow as of one moment, with the few photos
+ * that came meanwhile, so a photo that is deleted during the backup is either whole in it or not named by it.
+ */
+async function addPhotosAndTables(db: Db, store: PhotoStore, add: AddEntry): Promise<BackupResult> {
+  const tried = new Set<string>();
+  const absent = new Set<string>();
+  async function addNewFiles(paths: string[]): Promise<void> {
+    for (const key of paths.filter((path) => !tried.has(path)).flatMap(keysOf)) {
       const bytes = await store.get(key);
       if (bytes) await add(`photos/${key}`, bytes);
-      else if (await db.$count(photos, eq(photos.storagePath, path))) lostKeys.push(key);
-      else throw new PhotoDeletedMeanwhile("Photos kept being deleted during the backup. Run it again.");
+      else absent.add(key);
     }
+    for (const path of paths) tried.add(path);
   }
-  return { photoCount: paths.length, lostKeys };
+
+  await addNewFiles(await db.transaction(listPhotoPaths));
+  for (;;) {
+    // Catching up here leaves little for the transaction, which keeps requests waiting.
+    await addNewFiles(await db.transaction(listPhotoPaths));
+    const result = await db.transaction(async (tx) => {
+      const absentBefore = absent.size;
+      const paths = await listPhotoPaths(tx);
+      await addNewFiles(paths);
+      // It was either lost or deleted just now. A later moment tells which.
+      if (absent.size > absentBefore) return null;
+      await addTables(tx, add);
+      return { photoCount: paths.length, lostKeys: paths.flatMap(keysOf).filter((key) => absent.has(key)) };
+    }, ONE_MOMENT);
+    if (result) return result;
+  }
 }
 
-async function writeArchive(db: Db, store: PhotoStore, path: string): Promise<BackupResult> {
-  const pack = tar.pack();
-  const add: AddEntry = (name, content) =>
-    new Promise((resolve, reject) =>
-      pack.entry({ name }, content, (error) => (error ? reject(error) : resolve())),
-    );
-  const filling = addEverything(db, store, add);
-  filling.then(
-    () => pack.finalize(),
-    (error: Error) => pack.destroy(error),
+/** An archive on the data's own disk must not take the room that the server needs. */
+function writeSparing<T>(dataDir: string, path: string, fill: (add: AddEntry) => Promise<T>): Promise<T> {
+  const sharesDisk = statSync(dirname(path)).dev === statSync(dataDir, { throwIfNoEntry: false })?.dev;
+  return writeArchive(path, (add) =>
+    fill((name, content) => {
+      if (sharesDisk) requireRoom(dataDir);
+      return add(name, content);
+    }),
   );
-  await pipeline(pack, createGzip({ level: 1 }), createWriteStream(path, { mode: 0o600 }));
-  const file = await open(path, "r+");
-  await file.sync().finally(() => file.close());
-  return filling;
 }
 
-/** The file appears only once it is whole and on disk. */
-export async function backUp(db: Db, store: PhotoStore, path: string): Promise<BackupResult> {
+export async function backUp(
+  db: Db,
+  store: PhotoStore,
+  dataDir: string,
+  path: string,
+): Promise<BackupResult> {
   if (existsSync(path)) throw new OperatorError(`${path} already exists. Choose another name.`);
-  const unfinished = `${path}.${randomUUID()}.part`;
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      const result = await writeArchive(db, store, unfinished);
-      await rename(unfinished, path);
-      return result;
-    } catch (error) {
-      await rm(unfinished, { force: true });
-      if (!(error instanceof PhotoDeletedMeanwhile) || attempt === TRIES) throw error;
-    }
+  if (!existsSync(dirname(path))) throw new OperatorError(`There is no folder ${dirname(path)}.`);
+  if ((await db.$count(companies)) === 0) {
+    throw new OperatorError(
+      "This database has no records to back up. Use the same DATA_DIR and DATABASE_URL as the server.",
+    );
   }
+  return writeSparing(dataDir, path, async (add) => {
+    await addManifest(db, add);
+    return addPhotosAndTables(db, store, add);
+  });
+}
+
+/** An archive without photos. */
+export function backUpRecords(db: Db, dataDir: string, path: string): Promise<void> {
+  return writeSparing(dataDir, path, async (add) => {
+    await addManifest(db, add);
+    await db.transaction((tx) => addTables(tx, add), ONE_MOMENT);
+  });
 }

@@ -19,29 +19,47 @@ export interface Outcome {
   message: string;
 }
 
-async function perform(db: Db, store: PhotoStore, { name, argument }: Command): Promise<string> {
+/** The stores that a command works on. */
+export interface Installation {
+  db: Db;
+  photos: PhotoStore;
+  dataDir: string;
+}
+
+function listFiles(heading: string, keys: string[]): string {
+  return keys.length === 0 ? "" : ["", heading, ...keys].join("\n");
+}
+
+async function perform({ db, photos, dataDir }: Installation, { name, argument }: Command): Promise<string> {
   switch (name) {
     case "backup": {
-      const { photoCount, lostKeys } = await backUp(db, store, argument);
+      const { photoCount, lostKeys } = await backUp(db, photos, dataDir, argument);
       const done = `Wrote ${argument}, with ${showCount(photoCount, "photo")}.`;
       if (lostKeys.length === 0) return done;
-      throw new OperatorError(
-        `${done} These files were missing from the photo store:\n${lostKeys.join("\n")}`,
+      throw new OperatorError(done + listFiles("These files were missing from the photo store:", lostKeys));
+    }
+    case "restore": {
+      const { lostKeys, keptKeys } = await restore(db, photos, argument);
+      return (
+        `Restored ${argument}. Everyone signs in again, with the password that they had.` +
+        listFiles("The photo store had differing copies of some files. They are kept as:", keptKeys) +
+        listFiles("These files are in neither the archive nor the photo store:", lostKeys)
       );
     }
-    case "restore":
-      await restore(db, store, argument);
-      return `Restored ${argument}. Everyone signs in again, with the password that they had.`;
     case "reset-password":
       return `The new password is ${await resetPassword(db, argument)}\nIt can be changed in Settings.`;
   }
 }
 
-export async function runCommand(db: Db, store: PhotoStore, command: Command): Promise<Outcome> {
+export async function runCommand(installation: Installation, command: Command): Promise<Outcome> {
   try {
-    return { ok: true, message: await perform(db, store, command) };
+    return { ok: true, message: await perform(installation, command) };
   } catch (error) {
     const cause = error instanceof OperatorError ? error : causeChain(error).at(-1);
-    return { ok: false, message: cause?.message ?? String(error) };
+    const reason = cause?.message ?? String(error);
+    return {
+      ok: false,
+      message: cause instanceof OperatorError ? reason : `The ${command.name} command failed. ${reason}`,
+    };
   }
 }

@@ -32,6 +32,17 @@ export class Relay {
     await work().finally(() => this.listener.off("connection", drop));
   }
 
+  /** Keeps every connection open, and each new one, but passes nothing on until `work` ends. */
+  async silenceDuring(work: () => Promise<void>): Promise<void> {
+    const silence = (): void => this.sockets.forEach((socket) => socket.cork());
+    silence();
+    this.listener.on("connection", silence);
+    await work().finally(() => {
+      this.listener.off("connection", silence);
+      for (const socket of this.sockets) while (socket.writableCorked) socket.uncork();
+    });
+  }
+
   close(): void {
     this.listener.close();
     this.sockets.forEach((socket) => socket.destroy());

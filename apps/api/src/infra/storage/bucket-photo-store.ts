@@ -1,19 +1,15 @@
 import { Client } from "minio";
 import { buffer } from "node:stream/consumers";
 import type { BucketSettings } from "../../settings.js";
+import { within } from "../within.js";
 import { orStoreDown, PhotoStore } from "./photo-store.js";
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 const OPEN_TIMEOUT_MS = 30_000;
-const CHECK_TIMEOUT_MS = 5000;
 
 /** minio has no timeout of its own, so a silent store would hold a request for ever. */
-function within<T>(limitMs: number, work: () => Promise<T>): Promise<T> {
-  let timer: NodeJS.Timeout;
-  const late = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error("The store did not answer in time.")), limitMs);
-  });
-  return orStoreDown(() => Promise.race([work(), late])).finally(() => clearTimeout(timer));
+function ask<T>(limitMs: number, work: () => Promise<T>): Promise<T> {
+  return orStoreDown(() => within(limitMs, work()));
 }
 
 /** Photos in any S3-compatible store. */
@@ -34,7 +30,7 @@ export class BucketPhotoStore extends PhotoStore {
       retryOptions: { maximumRetryCount: 3 },
       useSSL: endpoint.protocol === "https:",
     });
-    await within(OPEN_TIMEOUT_MS, async () => {
+    await ask(OPEN_TIMEOUT_MS, async () => {
       if (await client.bucketExists(bucket)) return;
       await client.makeBucket(bucket, account.region).catch(async (error: unknown) => {
         // Another server may have made it meanwhile.
@@ -45,13 +41,13 @@ export class BucketPhotoStore extends PhotoStore {
   }
 
   async put(key: string, bytes: Buffer): Promise<void> {
-    await within(TRANSFER_TIMEOUT_MS, () =>
+    await ask(TRANSFER_TIMEOUT_MS, () =>
       this.client.putObject(this.bucket, key, bytes, bytes.length, { "Content-Type": "image/jpeg" }),
     );
   }
 
   get(key: string): Promise<Buffer | null> {
-    return within(TRANSFER_TIMEOUT_MS, async () => {
+    return ask(TRANSFER_TIMEOUT_MS, async () => {
       try {
         return await buffer(await this.client.getObject(this.bucket, key));
       } catch (error) {
@@ -62,11 +58,11 @@ export class BucketPhotoStore extends PhotoStore {
   }
 
   remove(key: string): Promise<void> {
-    return within(TRANSFER_TIMEOUT_MS, () => this.client.removeObject(this.bucket, key));
+    return ask(TRANSFER_TIMEOUT_MS, () => this.client.removeObject(this.bucket, key));
   }
 
   check(): Promise<void> {
-    return within(CHECK_TIMEOUT_MS, async () => {
+    return orStoreDown(async () => {
       if (!(await this.client.bucketExists(this.bucket))) throw new Error("The bucket is gone.");
     });
   }

@@ -1,3 +1,4 @@
+import { requireRoom, syncFolder } from "@concrete/database";
 import { randomUUID } from "node:crypto";
 import { access, constants, mkdir, open, readFile, rename, rm } from "node:fs/promises";
 import { dirname, join, resolve, sep } from "node:path";
@@ -16,13 +17,6 @@ async function writeSynced(path: string, bytes: Buffer): Promise<void> {
   }
 }
 
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot sync a folder, and has no need to.
-  if (process.platform === "win32") return;
-  const folder = await open(path, "r");
-  await folder.sync().finally(() => folder.close());
-}
-
 export class FolderPhotoStore extends PhotoStore {
   private constructor(private readonly root: string) {
     super();
@@ -37,6 +31,7 @@ export class FolderPhotoStore extends PhotoStore {
     const path = this.pathOf(key);
     const unfinished = join(this.root, INCOMING, randomUUID());
     await orStoreDown(async () => {
+      requireRoom(this.root);
       try {
         await writeSynced(unfinished, bytes);
         await mkdir(dirname(path), { recursive: true, mode: 0o700 });
@@ -46,7 +41,7 @@ export class FolderPhotoStore extends PhotoStore {
         throw error;
       }
       for (let folder = dirname(path); folder.startsWith(this.root); folder = dirname(folder)) {
-        await syncFolder(folder);
+        syncFolder(folder);
       }
     });
   }
@@ -69,7 +64,10 @@ export class FolderPhotoStore extends PhotoStore {
   }
 
   check(): Promise<void> {
-    return orStoreDown(() => access(join(this.root, INCOMING), constants.W_OK));
+    return orStoreDown(async () => {
+      await access(join(this.root, INCOMING), constants.W_OK);
+      requireRoom(this.root);
+    });
   }
 
   private pathOf(key: string): string {

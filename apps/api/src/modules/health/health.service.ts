@@ -1,12 +1,25 @@
+import { companies } from "@concrete/database";
+import type { Problem } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 import { requireValid } from "../../common/errors.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { PhotoStore } from "../../infra/storage/photo-store.js";
+import { describeRefusedWrite } from "../../infra/store-failures.js";
+import { within } from "../../infra/within.js";
 
 export interface StoreHealth {
   database: "ok";
   photos: "ok";
+}
+
+const CHECK_TIMEOUT_MS = 4000;
+
+function problemsOf(field: keyof StoreHealth, name: string, check: Promise<unknown>): Promise<Problem[]> {
+  return within(CHECK_TIMEOUT_MS, check).then(
+    () => [],
+    (error: unknown) => [{ field, message: describeRefusedWrite(error) ?? `${name} cannot be reached.` }],
+  );
 }
 
 @Injectable()
@@ -16,21 +29,14 @@ export class HealthService {
     private readonly photos: PhotoStore,
   ) {}
 
-  /** Refuses with 503, naming each store that is down. */
+  /** Refuses with 503, naming each store that is down or takes no writes. */
   async checkStores(): Promise<StoreHealth> {
-    const [database, photos] = await Promise.allSettled([
-      this.database.db.execute(sql`select 1`),
-      this.photos.check(),
+    const emptyWrite = sql`update ${companies} set name = name where false`;
+    const problems = await Promise.all([
+      problemsOf("database", "The database", this.database.db.execute(emptyWrite)),
+      problemsOf("photos", "The photo store", this.photos.check()),
     ]);
-    const stores = [
-      { status: database.status, field: "database", message: "The database cannot be reached." },
-      { status: photos.status, field: "photos", message: "The photo store cannot be reached." },
-    ];
-    const down = stores.filter(({ status }) => status === "rejected");
-    requireValid(
-      down.map(({ field, message }) => ({ field, message })),
-      503,
-    );
+    requireValid(problems.flat(), 503);
     return { database: "ok", photos: "ok" };
   }
 }
