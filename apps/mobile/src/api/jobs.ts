@@ -1,5 +1,6 @@
 import {
   applyOpenJobsUpdate,
+  type Day,
   type Job,
   type OpenJobsUpdate,
   type PhotoRequestResult,
@@ -24,6 +25,11 @@ export async function getOpenJobs(held: OpenJobs | undefined): Promise<OpenJobs>
   const tagged = held?.tags ? { items: held.items, tags: held.tags } : null;
   const update = await get<OpenJobsUpdate>(withQuery("/jobs/open", { held: tagged?.tags.join(".") }));
   return applyOpenJobsUpdate(tagged, update);
+}
+
+/** By job id. A tag changes whenever anything on that job's sheet does. */
+export function getSheetTags(through: Day): Promise<Record<string, string>> {
+  return get(withQuery("/jobs/sheet-tags", { through }));
 }
 
 export function closedJobsPath(q = ""): string {

@@ -1,52 +1,57 @@
-import type { Alert, AlertPage, Page } from "@concrete/domain";
-import { useCallback } from "react";
+import type { Alert, AlertPage } from "@concrete/domain";
+import { useMemo } from "react";
 
-import { ALERTS_PATH, postAlertRead } from "../api/alerts";
-import { getWhole } from "../api/client";
+import { ALERTS_PATH, type HeldAlerts, type ReadMark } from "../api/alerts";
+import type { ReadCache } from "../offline/read-cache";
+import { withMark } from "../offline/read-marks";
 import { type Paged, usePaged } from "./useCached";
 import { useWorkspace } from "./useSession";
 
-export interface Alerts extends Paged<Alert, AlertPage> {
-  unreadCount: number;
-  unreadJobIds: string[];
-  /** Neither rejects: with no connection, the alerts stay unread. */
+/** None rejects: with no connection, the server hears later. */
+interface Marking {
   markRead: (alertId: string) => Promise<void>;
   markJobRead: (jobId: string) => Promise<void>;
+  markAllRead: () => Promise<void>;
+}
+
+export interface Alerts extends Paged<Alert, AlertPage>, Marking {
+  unreadCount: number;
+  unreadJobIds: string[];
 }
 
 const NO_JOBS: string[] = [];
 
+function markingIn(cache: ReadCache): Marking {
+  let lastJobMark = "";
+  async function save(mark: ReadMark): Promise<void> {
+    await cache.edit<HeldAlerts>(ALERTS_PATH, (page) => page && withMark(page, mark));
+    await cache.refresh(ALERTS_PATH);
+  }
+  const newestId = (): string | undefined => cache.peek<AlertPage>(ALERTS_PATH)?.items[0]?.id;
+  return {
+    markRead: (id) => save({ id }),
+    async markJobRead(jobId) {
+      const throughId = newestId();
+      // An open job sheet asks whenever its job shows as unread, so a mark that did not take is not repeated.
+      if (!throughId || lastJobMark === throughId + jobId) return;
+      lastJobMark = throughId + jobId;
+      await save({ throughId, jobId });
+    },
+    async markAllRead() {
+      const throughId = newestId();
+      if (throughId) await save({ throughId });
+    },
+  };
+}
+
 export function useAlerts(): Alerts {
   const { cache } = useWorkspace();
   const alerts = usePaged<Alert, AlertPage>(ALERTS_PATH);
-
-  const markAll = useCallback(
-    async (ids: string[]) => {
-      if (ids.length === 0) return;
-      await Promise.allSettled(ids.map(postAlertRead));
-      await cache.edit(ALERTS_PATH, (page) => page);
-      await cache.refresh(ALERTS_PATH);
-    },
-    [cache],
-  );
-  const markRead = useCallback((alertId: string) => markAll([alertId]), [markAll]);
-  const markJobRead = useCallback(
-    async (jobId: string) => {
-      const unreadIn = (page?: Page<Alert> | null): string[] =>
-        (page?.items ?? []).filter((alert) => alert.jobId === jobId && !alert.read).map(({ id }) => id);
-      await markAll(unreadIn(cache.peek<AlertPage>(ALERTS_PATH)));
-      const first = cache.peek<AlertPage>(ALERTS_PATH);
-      const hasOlder = first?.nextCursor && first.unreadJobIds.includes(jobId);
-      if (hasOlder) await markAll(unreadIn(await getWhole<Alert>(ALERTS_PATH).catch(() => null)));
-    },
-    [cache, markAll],
-  );
-
+  const marking = useMemo(() => markingIn(cache), [cache]);
   return {
     ...alerts,
+    ...marking,
     unreadCount: alerts.data?.unreadCount ?? 0,
     unreadJobIds: alerts.data?.unreadJobIds ?? NO_JOBS,
-    markRead,
-    markJobRead,
   };
 }

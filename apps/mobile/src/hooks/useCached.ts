@@ -23,6 +23,8 @@ export interface Cached<T> extends LoadStatus {
   data: T | undefined;
   /** Differs for each answer. */
   ticket: number | undefined;
+  /** There is no such thing, or not for this user, so trying again will not help. */
+  denied: boolean;
 }
 
 /** What the body of a screen draws. It stays equal while a refresh only comes and goes. */
@@ -79,6 +81,7 @@ export function useCached<T>(path: string | null): Cached<T> {
   return {
     data: entry?.data as T | undefined,
     ticket: entry?.ticket,
+    denied: entry?.denied ?? false,
     fetchedAt: entry?.fetchedAt,
     loading: entry?.loading ?? path !== null,
     error: entry?.error ?? null,

@@ -3,6 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { space } from "../theme";
 
 const TABLET_SHORT_EDGE = 600;
+/** A list of 270 beside a job sheet that is as wide as a phone. */
+const TWO_PANES_FROM = 630;
 
 export interface Layout {
   width: number;
@@ -12,6 +14,8 @@ export interface Layout {
   isWide: boolean;
   /** The width that a tab has beside the sidebar or rail. */
   contentWidth: number;
+  /** There is room for a list beside its detail. */
+  hasTwoPanes: boolean;
   gutter: number;
   gap: number;
 }
@@ -21,12 +25,14 @@ export function useLayout(): Layout {
   const isTablet = Math.min(width, height) >= TABLET_SHORT_EDGE;
   const isWide = isTablet && width > height;
   const beside = isWide ? space.sidebar : space.rail;
+  const contentWidth = isTablet ? width - beside : width;
   return {
     width,
     height,
     isTablet,
     isWide,
-    contentWidth: isTablet ? width - beside : width,
+    contentWidth,
+    hasTwoPanes: isTablet && contentWidth >= TWO_PANES_FROM,
     ...(isTablet ? space.tablet : space.phone),
   };
 }

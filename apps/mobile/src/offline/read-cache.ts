@@ -30,6 +30,8 @@ export interface CacheEntry {
   ticket?: number;
   loading: boolean;
   error: string | null;
+  /** The server last said that there is no such thing, or not for this user. */
+  denied?: boolean;
 }
 
 export interface CacheState {
@@ -110,7 +112,7 @@ export function createReadCache(parts: CacheParts): ReadCache {
     const json = JSON.stringify(answer);
     const data = reuseEqualParts(entries()[path]?.data, answer);
     heldTickets.set(path, ticket);
-    patch(path, { data, ...age, ticket, size: json.length, error: null });
+    patch(path, { data, ...age, ticket, size: json.length, error: null, denied: undefined });
     await storage.put({ path, json, fetchedAt: age.fetchedAt }).catch(onFault);
     await evict();
   }
@@ -129,8 +131,9 @@ export function createReadCache(parts: CacheParts): ReadCache {
         saved = hold(path, data, { fetchedAt: toInstant(Date.now()), revision }, ticket);
     } catch (error) {
       if (!isLate(path, ticket)) {
-        if (hasStatus(error, 403, 404)) saved = drop(path, ticket);
-        patch(path, { error: errorMessage(error) });
+        const denied = hasStatus(error, 403, 404);
+        if (denied) saved = drop(path, ticket);
+        patch(path, { error: errorMessage(error), ...(denied && { denied }) });
       }
     }
     if (flights.get(path)?.ticket === ticket) {

@@ -2,19 +2,16 @@
 import { type AlertPage, type JobSheet, toInstant } from "@concrete/domain";
 
 import { ALERTS_PATH } from "../api/alerts";
-import { jobPath, OPEN_JOBS_PATH } from "../api/jobs";
-import { TEAM_PATH } from "../api/team";
+import { jobPath } from "../api/jobs";
 import { reportCrash } from "../services/crash-reports";
 import { pushService } from "../services/push";
 import { openDeviceStore } from "../storage/device-store";
 import { alertsToRaise, type Heard, NOTHING_HEARD, unheardAlerts, withReminders } from "./announcer";
+import { createFetchAhead, ownJobIds } from "./fetch-ahead";
 import { overlaySheet } from "./overlay";
 import { keepReminders, remindersFor } from "./reminders";
 import { refreshIdentity } from "./session";
 import { networkStore, requireAccount, signedInAccount, type Workspace } from "./state";
-import { ownJobIds } from "./workspace";
-
-const FETCH_AHEAD_MS = 5 * 60_000;
 
 /** Skips a call while an earlier one is still going. */
 function oneAtATime(work: () => Promise<void>): () => Promise<void> {
@@ -33,10 +30,10 @@ export async function createRounds(workspace: Workspace, userId: string): Promis
   const device = await openDeviceStore();
   const setting = `heard ${workspace.owner}`;
   let heard = (await device.readSetting<Heard>(setting)) ?? NOTHING_HEARD;
-  let fetchedAhead = { at: 0, revision: -1 };
 
   const isCurrent = (): boolean => signedInAccount()?.workspace === workspace;
   const canAsk = (): boolean => isCurrent() && networkStore.getState().online;
+  const fetchAhead = createFetchAhead(cache, canAsk);
 
   async function remember(next: Heard): Promise<void> {
     if (JSON.stringify(next) === JSON.stringify(heard)) return;
@@ -56,18 +53,6 @@ export async function createRounds(workspace: Workspace, userId: string): Promis
     }
   });
 
-  async function fetchAhead(): Promise<void> {
-    const { revision } = cache.store.getState();
-    if (revision === fetchedAhead.revision && Date.now() - fetchedAhead.at < FETCH_AHEAD_MS) return;
-    const lists = [OPEN_JOBS_PATH, TEAM_PATH];
-    await Promise.all(lists.map((path) => cache.refresh(path)));
-    const sheets = ownJobIds(cache, userId).map(jobPath);
-    for (const path of sheets) if (canAsk()) await cache.refresh(path);
-    const { entries } = cache.store.getState();
-    if ([...lists, ...sheets].every((path) => entries[path]?.error === null))
-      fetchedAhead = { at: Date.now(), revision };
-  }
-
   async function remind(): Promise<void> {
     const { items } = outbox.store.getState();
     const sheets = ownJobIds(cache, userId).flatMap((jobId) => {
@@ -80,7 +65,7 @@ export async function createRounds(workspace: Workspace, userId: string): Promis
   }
 
   const prepareForSite = oneAtATime(async () => {
-    if (canAsk()) await fetchAhead();
+    if (canAsk()) await fetchAhead(requireAccount());
     if (isCurrent()) await remind();
   });
 

@@ -1,9 +1,9 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
-import { ALERTS_PATH } from "../api/alerts";
+import { ALERTS_PATH, syncAlerts } from "../api/alerts";
 import { createCourier, isEvidence, type Receipt } from "../api/changes";
 import { getIfChanged, getWhole } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
-import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
+import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../services/crash-reports";
 import { newId } from "../services/ids";
@@ -13,6 +13,7 @@ import { removeKeptFile } from "../storage/files";
 import { dropOutdatedAnswers } from "./cache-versions";
 import { ENTITY_NAMES } from "./describe";
 import { createDeviceClock, type DeviceClock, inServerTime } from "./device-clock";
+import { pathsAhead } from "./fetch-ahead";
 import { readKeptWork } from "./kept-work";
 import { createOutbox } from "./outbox";
 import type { OutboxItem } from "./outbox-item";
@@ -20,20 +21,9 @@ import { resendLateEvidence } from "./outbox-upgrade";
 import { createReadCache, type ReadCache } from "./read-cache";
 import { fileReceipt } from "./receipts";
 import { createSender, type SenderParts } from "./sender";
-import { networkStore, noticeStore, type Workspace } from "./state";
+import { networkStore, noticeStore, signedInAccount, type Workspace } from "./state";
 
 const CLOCK_SETTING = "clock";
-const MOST_SHEETS_AHEAD = 60;
-
-/** The open jobs that this user is on, soonest first. Their sheets must open on site with no signal. */
-export function ownJobIds(cache: ReadCache, userId: string): string[] {
-  const jobs = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items ?? [];
-  return jobs
-    .filter((job) => job.status !== "draft" && job.assigneeIds.includes(userId))
-    .sort((a, b) => (a.startAt ?? "").localeCompare(b.startAt ?? ""))
-    .slice(0, MOST_SHEETS_AHEAD)
-    .map((job) => job.id);
-}
 
 function noteClash({ id, change, jobName }: OutboxItem, receipt: Receipt): void {
   if (!receipt?.editedBy) return;
@@ -74,12 +64,14 @@ export async function openWorkspace(
     storage: device.cacheOf(owner),
     read(path) {
       if (path === OPEN_JOBS_PATH) return getOpenJobs(cache.peek(path));
+      if (path === ALERTS_PATH) return syncAlerts(cache.peek(path));
       return path === TEAM_PATH ? getWhole(path) : getIfChanged(path, cache.peek(path));
     },
     keptPaths: () => {
-      const unsentJobIds = outbox.store.getState().items.map(({ change }) => change.jobId);
-      const sheets = [...ownJobIds(cache, userId), ...unsentJobIds].map(jobPath);
-      return [OPEN_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...sheets];
+      const unsent = outbox.store.getState().items.map(({ change }) => jobPath(change.jobId));
+      const account = signedInAccount();
+      const ahead = account ? pathsAhead(account) : [];
+      return [OPEN_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...ahead, ...unsent];
     },
     onFault: reportCrash,
   });

@@ -12,6 +12,8 @@ import { keptFile } from "../storage/files";
 export function usePhotoSource(
   { id, jobId, storagePath }: Pick<Photo, "id" | "jobId" | "storagePath">,
   size: PhotoSize = "thumb",
+  /** Only a browser fetches the bytes itself. Here expo-image does, and reports its own failure. */
+  _onError?: () => void,
 ): ImageSource | null {
   const { connection } = useWorkspace();
   return useMemo(

@@ -197,12 +197,11 @@ hookTest("a paced value follows at once, then skips to the latest after each pau
 });
 
 hookTest("opening a job reads its alerts, also those beyond the first page", async () => {
-  const [recent, old] = [alert("recent", { jobId: "other" }), alert("old")];
-  server.replies.set("GET /alerts", { items: [recent], nextCursor: "2", unreadJobIds: ["job", "other"] });
-  server.replies.set("GET /alerts?limit=200", { items: [recent, old], nextCursor: null });
+  const items = [alert("recent", { jobId: "other" })];
+  server.replies.set("GET /alerts", { items, nextCursor: "2", unreadCount: 2, unreadJobIds: ["job", "other"] });
   const alerts = await mount(useAlerts);
   await step(() => alerts.current.markJobRead("job"));
-  expect(server.calls.map(({ route }) => route).filter((route) => route.endsWith("/read"))).toEqual([
-    "POST /alerts/old/read",
+  expect(server.calls.filter(({ route }) => route.endsWith("/read"))).toMatchObject([
+    { route: "POST /alerts/read", body: { throughId: "recent", jobId: "job" } },
   ]);
 });

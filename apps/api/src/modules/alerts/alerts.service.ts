@@ -1,15 +1,20 @@
 import { type AlertRow, alerts } from "@concrete/database";
 import { type Alert, type AlertPage, toInstant } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, count, desc, eq, lt, not } from "drizzle-orm";
+import { and, count, desc, eq, lt, lte, not } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
 import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
+import type { ReadAlertsDto } from "./dto/read-alerts.dto.js";
 
 function toAlertRecord(row: AlertRow): Alert {
   const { id, userId, jobId, kind, text, sentAt, read, reminderForOrderId, isEditNotice } = row;
   return { id, userId, jobId, kind, text, sentAt: toInstant(sentAt), read, reminderForOrderId, isEditNotice };
+}
+
+function refuseUnknownAlert(): never {
+  return refuse(404, "That alert was not found.");
 }
 
 @Injectable()
@@ -39,12 +44,26 @@ export class AlertsService {
     };
   }
 
+  async markReadThrough(caller: Caller, { throughId, jobId }: ReadAlertsDto): Promise<void> {
+    const { db } = this.database;
+    const own = eq(alerts.userId, caller.id);
+    const [newest] = await db
+      .select({ seq: alerts.seq })
+      .from(alerts)
+      .where(and(own, eq(alerts.id, throughId)));
+    const { seq } = newest ?? refuseUnknownAlert();
+    await db
+      .update(alerts)
+      .set({ read: true })
+      .where(and(own, not(alerts.read), lte(alerts.seq, seq), jobId ? eq(alerts.jobId, jobId) : undefined));
+  }
+
   async markRead(caller: Caller, id: string): Promise<Alert> {
     const [alert] = await this.database.db
       .update(alerts)
       .set({ read: true })
       .where(and(eq(alerts.id, id), eq(alerts.userId, caller.id)))
       .returning();
-    return toAlertRecord(alert ?? refuse(404, "That alert was not found."));
+    return toAlertRecord(alert ?? refuseUnknownAlert());
   }
 }

@@ -34,7 +34,6 @@ export function AlertsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  const unread = alerts.items.filter(({ read }) => !read);
 
   const open = ({ id, jobId, kind, read }: Alert): void => {
     if (!read) void alerts.markRead(id);
@@ -57,14 +56,14 @@ export function AlertsScreen(): ReactElement {
           { paddingHorizontal: gutter, paddingTop: gap, paddingBottom: gap + bottom },
         ]}
         ListHeaderComponent={
-          unread.length > 0 ? (
+          alerts.unreadCount > 0 ? (
             <View style={styles.summary}>
               <AppText variant="section">{alerts.unreadCount} unread</AppText>
               <ActionButton
                 variant="link"
                 icon="check"
-                label="Mark these read"
-                onPress={() => Promise.all(unread.map(({ id }) => alerts.markRead(id)))}
+                label="Mark all read"
+                onPress={alerts.markAllRead}
               />
             </View>
           ) : null

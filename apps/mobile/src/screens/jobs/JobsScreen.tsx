@@ -36,7 +36,7 @@ function ListBesideSheet(): ReactElement {
 export function JobsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const open = useCallback((jobId: string) => navigation.navigate("JobSheet", { jobId }), [navigation]);
-  return useLayout().isTablet ? <ListBesideSheet /> : <JobList selectedId={null} onOpen={open} />;
+  return useLayout().hasTwoPanes ? <ListBesideSheet /> : <JobList selectedId={null} onOpen={open} />;
 }
 
 const styles = StyleSheet.create({

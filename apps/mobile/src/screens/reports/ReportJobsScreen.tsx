@@ -17,13 +17,13 @@ const PAGE_SIZE = 100;
 /** The jobs behind a figure. A tablet shows the chosen one beside the list. */
 export function ReportJobsScreen({ filter, figure }: ScreenProps<"ReportJobs">): ReactElement {
   const navigation = useAppNavigation();
-  const { isTablet } = useLayout();
+  const { hasTwoPanes } = useLayout();
   const list = usePaged<ReportJob, ReportJobsPage>(reportJobsPath({ ...filter, limit: PAGE_SIZE }));
   const [chosenId, setChosenId] = useState<string>();
-  const shownId = isTablet ? (chosenId ?? list.items[0]?.id) : undefined;
+  const shownId = hasTwoPanes ? (chosenId ?? list.items[0]?.id) : undefined;
 
   const open = ({ id: jobId }: ReportJob): void => {
-    if (isTablet) setChosenId(jobId);
+    if (hasTwoPanes) setChosenId(jobId);
     else navigation.navigate(figure === "qa" ? "JobPhotos" : "JobSheet", { jobId });
   };
 

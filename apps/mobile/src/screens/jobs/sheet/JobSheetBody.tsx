@@ -3,13 +3,14 @@ import { type ComponentType, type ReactElement, useEffect, useRef } from "react"
 import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ActionButton, InViewFirst, LoadState, Notice, Page } from "../../../components";
+import { ActionButton, InViewFirst, Notice, Page } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
 import { type ShownSheet, useEditNotices, useJobSheet } from "../../../hooks/useJobs";
 import { useLayout } from "../../../hooks/useLayout";
 import { useSession } from "../../../hooks/useSession";
 import type { JobSection, ScreenProps } from "../../../navigation/routes";
 import { dismissNotice } from "../../../offline/state";
+import { JobLoadState } from "../JobLoadState";
 import { StaleNotice } from "../StaleNotice";
 import { HeldNotice, KeptWorkNotice } from "../unsent/UnsentNotices";
 import { EndJobButton } from "./EndJobButton";
@@ -61,7 +62,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
   useReadAlerts(jobId);
 
   const job = sheet.data;
-  if (!job) return <LoadState what="this job" error={sheet.error} onRetry={sheet.refresh} />;
+  if (!job) return <JobLoadState sheet={sheet} />;
 
   const reveal = (name: string, y: number): void => {
     if (name !== section || hasScrolled.current) return;

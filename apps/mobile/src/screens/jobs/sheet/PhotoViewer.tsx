@@ -1,5 +1,4 @@
 import { capitalise } from "@concrete/domain";
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -8,11 +7,10 @@ import { confirmDiscard } from "../../../components/form/useLeaveGuard";
 import type { ShownPhoto } from "../../../hooks/useJobs";
 import { useTeam } from "../../../hooks/useTeam";
 import { changedFields, submitChange } from "../../../offline/writes";
-import { usePhotoSource } from "../../../services/photo-source";
-import { colors, radii } from "../../../theme";
 import { announceSaved, confirmAndDelete } from "../feedback";
 import { PhotoInputs, readPhoto, type TypedPhoto } from "../forms/PhotoInputs";
 import { useRecordForm } from "../forms/useRecordForm";
+import { PhotoImage } from "../PhotoImage";
 import { showPlace, useShowWhen } from "../wording";
 
 interface PhotoViewerProps {
@@ -22,7 +20,6 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): ReactElement {
-  const source = usePhotoSource(photo, "full");
   const { nameOf } = useTeam();
   const showWhen = useShowWhen();
   const [opened] = useState(photo);
@@ -64,12 +61,7 @@ export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): Reac
       onClose={() => void close()}
     >
       {failure ? <Notice tone="error" title={failure} /> : null}
-      <Image
-        source={source}
-        accessibilityLabel={photo.caption ?? title}
-        contentFit="contain"
-        style={styles.picture}
-      />
+      <PhotoImage photo={photo} size="full" style={styles.picture} />
       <AppText variant="supporting">{showPlace(photo)}</AppText>
       {canEdit ? <PhotoInputs control={form.control} /> : <AppText>{photo.caption}</AppText>}
     </Sheet>
@@ -77,5 +69,5 @@ export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  picture: { width: "100%", aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: colors.muted },
+  picture: { width: "100%", aspectRatio: 4 / 3 },
 });

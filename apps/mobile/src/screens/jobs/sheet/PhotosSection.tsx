@@ -1,5 +1,4 @@
 import { capitalise, isClosed } from "@concrete/domain";
-import { Image } from "expo-image";
 import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,24 +6,17 @@ import { AppText, Pill, Tappable } from "../../../components";
 import type { ShownPhoto, ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
-import { usePhotoSource } from "../../../services/photo-source";
-import { colors, radii } from "../../../theme";
 import { layout } from "../layout";
+import { PhotoImage } from "../PhotoImage";
 import { lackingStages } from "../stages";
 import { SyncBadge } from "../SyncBadge";
 import { PhotoViewer } from "./PhotoViewer";
 import { SheetSection } from "./SheetSection";
 
 function Thumbnail({ photo, onPress }: { photo: ShownPhoto; onPress: () => void }): ReactElement {
-  const source = usePhotoSource(photo, "thumb");
   return (
     <Tappable onPress={onPress} style={styles.tile}>
-      <Image
-        source={source}
-        accessibilityLabel={photo.caption ?? "Photo"}
-        contentFit="cover"
-        style={styles.picture}
-      />
+      <PhotoImage photo={photo} size="thumb" style={styles.picture} />
       <AppText variant="label">{capitalise(photo.stage)}</AppText>
       <View style={styles.badge}>
         {photo.uploadState === "uploading" ? (
@@ -77,6 +69,6 @@ export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSh
 
 const styles = StyleSheet.create({
   tile: { width: 104, gap: 4 },
-  picture: { width: "100%", aspectRatio: 1, borderRadius: radii.control, backgroundColor: colors.muted },
+  picture: { width: "100%", aspectRatio: 1 },
   badge: { position: "absolute", top: 4, left: 4 },
 });

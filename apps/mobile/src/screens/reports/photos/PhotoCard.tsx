@@ -1,13 +1,11 @@
 import { capitalise, type Photo, showDayAndTime } from "@concrete/domain";
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import type { PhotoSize } from "../../../api/jobs";
-import { AppText, Icon, Sheet, Tappable } from "../../../components";
+import { AppText, Sheet, Tappable } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
-import { usePhotoSource } from "../../../services/photo-source";
-import { colors, radii } from "../../../theme";
+import { colors } from "../../../theme";
+import { PhotoImage } from "../../jobs/PhotoImage";
 
 /** A thumbnail with who took it and when. It opens the whole picture. */
 export function PhotoCard({
@@ -32,7 +30,7 @@ export function PhotoCard({
         onPress={() => setOpen(true)}
         style={[styles.card, { width }]}
       >
-        <Picture photo={photo} size="thumb" height={width * 0.75} />
+        <PhotoImage photo={photo} size="thumb" style={[styles.thumb, { height: width * 0.75 }]} />
         <AppText variant="supporting" color={colors.navy} weight="600" numberOfLines={1}>
           {author}
         </AppText>
@@ -45,7 +43,7 @@ export function PhotoCard({
       </Tappable>
       {open && (
         <Sheet title={title} subtitle={`${author} · ${taken}`} onClose={() => setOpen(false)}>
-          <Picture photo={photo} size="full" height={screenHeight * 0.5} />
+          <PhotoImage photo={photo} size="full" style={{ height: screenHeight * 0.5 }} />
           {photo.caption ? <AppText>{photo.caption}</AppText> : null}
           <AppText variant="supporting">
             {photo.lat === null || photo.lng === null
@@ -59,31 +57,7 @@ export function PhotoCard({
   );
 }
 
-function Picture({ photo, size, height }: { photo: Photo; size: PhotoSize; height: number }): ReactElement {
-  const source = usePhotoSource(photo, size);
-  return (
-    <View style={[styles.frame, { height }]}>
-      <Icon name="image" size={28} color={colors.axis} />
-      {source && (
-        <Image
-          source={source}
-          accessibilityLabel={`${capitalise(photo.stage)} photo`}
-          contentFit={size === "thumb" ? "cover" : "contain"}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 1 },
-  frame: {
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: 4,
-    backgroundColor: colors.muted,
-    borderRadius: radii.control,
-    overflow: "hidden",
-  },
+  thumb: { marginBottom: 4 },
 });

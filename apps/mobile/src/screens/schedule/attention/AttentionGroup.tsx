@@ -5,6 +5,7 @@ import { AppText, Group, type IconName, InViewFirst, Notice } from "../../../com
 import { useSession, useToday } from "../../../hooks/useSession";
 import type { Tone } from "../../../theme";
 import { Capped } from "../Capped";
+import { OrderLine } from "../concrete/OrderLine";
 import { Flag } from "../Flag";
 import { JobLine, type LineAction } from "../JobLine";
 import type { JobActions } from "../useJobActions";
@@ -53,6 +54,31 @@ function fixesOf(
   };
 }
 
+function EntryLine({ entry, actions }: { entry: AttentionEntry; actions: JobActions }): ReactElement {
+  const { job, kind, fix, title, detail } = entry;
+  const { icon, label, tone } = KINDS[kind];
+  const words = (
+    <>
+      <Flag icon={icon} label={label} tone={tone} />
+      <AppText variant="row" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="supporting" numberOfLines={3}>
+        {detail}
+      </AppText>
+    </>
+  );
+  return fix === "order" ? (
+    <OrderLine job={job} actions={actions}>
+      {words}
+    </OrderLine>
+  ) : (
+    <JobLine jobRef={job.ref} onOpen={() => actions.openJob(job.id)} {...fixesOf(entry, actions)}>
+      {words}
+    </JobLine>
+  );
+}
+
 interface AttentionGroupProps {
   attention: Attention;
   initiallyOpen: boolean;
@@ -83,28 +109,12 @@ export const AttentionGroup = memo(function AttentionGroup({
       initiallyOpen={initiallyOpen}
     >
       {ATTENTION_KINDS.map((kind) => {
-        const { many, ...flag } = KINDS[kind];
         const ofKind = entries.filter((entry) => entry.kind === kind);
         if (ofKind.length === 0) return null;
         return (
           <InViewFirst key={kind} leastHeight={Math.min(ofKind.length, FIRST_OF_EACH_KIND) * SHORTEST_LINE}>
-            <Capped items={ofKind} first={FIRST_OF_EACH_KIND} what={many}>
-              {(entry) => (
-                <JobLine
-                  key={entry.key}
-                  jobRef={entry.job.ref}
-                  onOpen={() => actions.openJob(entry.job.id)}
-                  {...fixesOf(entry, actions)}
-                >
-                  <Flag {...flag} />
-                  <AppText variant="row" numberOfLines={2}>
-                    {entry.title}
-                  </AppText>
-                  <AppText variant="supporting" numberOfLines={3}>
-                    {entry.detail}
-                  </AppText>
-                </JobLine>
-              )}
+            <Capped items={ofKind} first={FIRST_OF_EACH_KIND} what={KINDS[kind].many}>
+              {(entry) => <EntryLine key={entry.key} entry={entry} actions={actions} />}
             </Capped>
           </InViewFirst>
         );

@@ -10,6 +10,7 @@ import { Flag } from "../Flag";
 import { JobLine } from "../JobLine";
 import type { JobActions } from "../useJobActions";
 import { jobTitle, weekDates } from "../wording";
+import { OrderLine } from "./OrderLine";
 import { weekConcrete } from "./week-concrete";
 
 const EXPLANATION = [
@@ -33,16 +34,8 @@ function Amount({ label, m3, tone }: { label: string; m3: number; tone?: Tone })
 
 function ConcreteLine({ job, actions }: { job: WeekJob; actions: JobActions }): ReactElement {
   const isShort = job.toOrderM3 > 0;
-  const order = isShort
-    ? { label: "Order", primary: true, onPress: () => actions.act("order", job) }
-    : undefined;
-  const measure = { label: "Measure", onPress: () => actions.act("measure", job) };
-  return (
-    <JobLine
-      jobRef={job.ref}
-      onOpen={() => actions.openJob(job.id)}
-      action={job.unmeasured ? measure : order}
-    >
+  const words = (
+    <>
       <AppText variant="row" numberOfLines={2}>
         {jobTitle(job)}
       </AppText>
@@ -55,6 +48,18 @@ function ConcreteLine({ job, actions }: { job: WeekJob; actions: JobActions }): 
           {isShort && <Amount label="To order" m3={job.toOrderM3} tone="warning" />}
         </View>
       )}
+    </>
+  );
+  if (isShort)
+    return (
+      <OrderLine primary job={job} actions={actions}>
+        {words}
+      </OrderLine>
+    );
+  const measure = { label: "Measure", onPress: () => actions.act("measure", job) };
+  return (
+    <JobLine jobRef={job.ref} onOpen={() => actions.openJob(job.id)} action={job.unmeasured ? measure : undefined}>
+      {words}
     </JobLine>
   );
 }
