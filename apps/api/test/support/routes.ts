@@ -87,10 +87,12 @@ export const ROUTES: Record<string, Route> = {
   "GET /team": { who: "member", fields: () => PAGE },
   "PATCH /team/:id": { who: "manager", fields: () => ({ role: "crew", active: true }) },
   "GET /alerts": { who: "member", fields: () => PAGE },
+  "POST /alerts/read": { who: "recipient", fields: ({ alertId }) => ({ throughId: alertId }), namesRecord: true },
   "POST /alerts/:id/read": { who: "recipient" },
   "GET /suggestions": { who: "manager" },
 
   "GET /jobs": { who: "member", fields: () => ({ ...PAGE, status: "open", q: "", mine: false }) },
+  "GET /jobs/sheet-tags": { who: "member", fields: () => ({ through: "2027-01-31" }) },
   "GET /jobs/open": { who: "member", fields: () => ({ held: "" }) },
   "POST /jobs": { who: "manager", fields: withId(job) },
   "GET /jobs/:id": { who: "crew" },

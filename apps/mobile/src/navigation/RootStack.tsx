@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { TabHeader } from "../components";
+import { guardRecentTap } from "../components/DoubleTapGuard";
 import { useSession } from "../hooks/useSession";
 import { AlertsScreen } from "../screens/alerts/AlertsScreen";
 import { JobEditorScreen } from "../screens/jobs/JobEditorScreen";
@@ -68,7 +69,7 @@ export function RootStack(): ReactElement {
   return (
     <SafeAreaView edges={["left", "right"]} style={styles.fill}>
       <NavigationContainer ref={container} theme={navigationTheme} onReady={() => setReady(true)}>
-        <Stack.Navigator screenOptions={{ header }}>
+        <Stack.Navigator screenOptions={{ header }} screenListeners={{ focus: guardRecentTap }}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
           <Stack.Screen name="JobSheet" options={{ title: "Job sheet" }}>
             {({ route }) => <JobSheetScreen key={route.params.jobId} {...route.params} />}
