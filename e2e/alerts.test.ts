@@ -33,7 +33,6 @@ test("an alert about a job that one has left opens a plain message", async () =>
   await button(page, /^You are no longer on J-0001/).click();
   await sees(page, "You are not on this job");
   expect(await button(page, "Retry").count()).toBe(0);
-  //SHOT left
 });
 
 test("one tap reads 61 alerts", async () => {

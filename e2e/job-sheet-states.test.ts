@@ -21,7 +21,6 @@ test("a photo that fails to load says so, and Retry loads it and its thumbnail",
   await button(page, /J-0001/).click();
   await button(page, /^Not loaded/).click();
   await sees(page, "Could not load this photo.");
-  //SHOT photo
   await page.unroute(files);
   await button(page, "Retry").click();
   await page.getByRole("dialog").getByRole("img", { name: "Before photo" }).waitFor();
@@ -32,5 +31,4 @@ test("a 600 × 960 tablet gives the job sheet the whole screen", async () => {
   const page = await openJobs({ viewport: { width: 600, height: 960 } });
   await button(page, /J-0001/).click();
   expect((await button(page, "Start job").boundingBox()).width).toBeGreaterThan(400);
-  //SHOT tablet
 });

@@ -81,7 +81,6 @@ test("an order saved offline shows on the job's rows, which offer only what is s
   await order("2", "2");
   await expect.poll(() => page.getByText("5.0 m³ order not sent yet").count(), PATIENTLY).toBe(2);
   expect(await orders.count()).toBe(0);
-  //SHOT order
 });
 
 test("a ticked task fetches its own sheet again, and only those others that changed", async () => {

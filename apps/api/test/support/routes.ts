@@ -87,7 +87,11 @@ export const ROUTES: Record<string, Route> = {
   "GET /team": { who: "member", fields: () => PAGE },
   "PATCH /team/:id": { who: "manager", fields: () => ({ role: "crew", active: true }) },
   "GET /alerts": { who: "member", fields: () => PAGE },
-  "POST /alerts/read": { who: "recipient", fields: ({ alertId }) => ({ throughId: alertId }), namesRecord: true },
+  "POST /alerts/read": {
+    who: "recipient",
+    fields: ({ alertId }) => ({ throughId: alertId }),
+    namesRecord: true,
+  },
   "POST /alerts/:id/read": { who: "recipient" },
   "GET /suggestions": { who: "manager" },
 

@@ -91,7 +91,9 @@ export function createFetchAhead(
   return async (account) => {
     const { revision } = cache.store.getState();
     if (revision === last.revision && isRecent(last.at)) return;
-    const staleTabs = tabPaths(account).filter((path) => !isRecent(Date.parse(entryOf(path).fetchedAt ?? "")));
+    const staleTabs = tabPaths(account).filter(
+      (path) => !isRecent(Date.parse(entryOf(path).fetchedAt ?? "")),
+    );
     const lists = await Promise.all([OPEN_JOBS_PATH, TEAM_PATH].map(fetched));
     const rest = await Promise.all([fetchSheets(account), ...staleTabs.map(fetched)]);
     if ([...lists, ...rest.flat()].every(Boolean)) last = { at: Date.now(), revision };

@@ -198,7 +198,12 @@ hookTest("a paced value follows at once, then skips to the latest after each pau
 
 hookTest("opening a job reads its alerts, also those beyond the first page", async () => {
   const items = [alert("recent", { jobId: "other" })];
-  server.replies.set("GET /alerts", { items, nextCursor: "2", unreadCount: 2, unreadJobIds: ["job", "other"] });
+  server.replies.set("GET /alerts", {
+    items,
+    nextCursor: "2",
+    unreadCount: 2,
+    unreadJobIds: ["job", "other"],
+  });
   const alerts = await mount(useAlerts);
   await step(() => alerts.current.markJobRead("job"));
   expect(server.calls.filter(({ route }) => route.endsWith("/read"))).toMatchObject([

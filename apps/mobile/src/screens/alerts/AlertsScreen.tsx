@@ -59,12 +59,7 @@ export function AlertsScreen(): ReactElement {
           alerts.unreadCount > 0 ? (
             <View style={styles.summary}>
               <AppText variant="section">{alerts.unreadCount} unread</AppText>
-              <ActionButton
-                variant="link"
-                icon="check"
-                label="Mark all read"
-                onPress={alerts.markAllRead}
-              />
+              <ActionButton variant="link" icon="check" label="Mark all read" onPress={alerts.markAllRead} />
             </View>
           ) : null
         }

@@ -19,7 +19,11 @@ interface PhotoImageProps {
 /** One Retry serves every photo that failed, as a thumbnail is itself a button and cannot hold one. */
 const useRetries = create<number>(() => 0);
 
-function Picture({ photo, size, onError }: Omit<PhotoImageProps, "style"> & { onError: () => void }): ReactElement {
+function Picture({
+  photo,
+  size,
+  onError,
+}: Omit<PhotoImageProps, "style"> & { onError: () => void }): ReactElement {
   const source = usePhotoSource(photo, size, onError);
   return (
     <>

@@ -58,7 +58,11 @@ function ConcreteLine({ job, actions }: { job: WeekJob; actions: JobActions }): 
     );
   const measure = { label: "Measure", onPress: () => actions.act("measure", job) };
   return (
-    <JobLine jobRef={job.ref} onOpen={() => actions.openJob(job.id)} action={job.unmeasured ? measure : undefined}>
+    <JobLine
+      jobRef={job.ref}
+      onOpen={() => actions.openJob(job.id)}
+      action={job.unmeasured ? measure : undefined}
+    >
       {words}
     </JobLine>
   );

@@ -20,7 +20,9 @@ function useUnsentConcrete(job: PlannedJob): { unsentM3: number; toOrderM3: numb
   if (!served || !shown) return nothing;
   const { bookedLitres, toOrderLitres } = jobConcrete(shown.measurements, shown.materials);
   const unsentLitres = bookedLitres - jobConcrete([], served.materials).bookedLitres;
-  return unsentLitres > 0 ? { unsentM3: litresToM3(unsentLitres), toOrderM3: litresToM3(toOrderLitres) } : nothing;
+  return unsentLitres > 0
+    ? { unsentM3: litresToM3(unsentLitres), toOrderM3: litresToM3(toOrderLitres) }
+    : nothing;
 }
 
 interface OrderLineProps {
@@ -35,9 +37,15 @@ export function OrderLine({ job, actions, primary, children }: OrderLineProps): 
   const { unsentM3, toOrderM3 } = useUnsentConcrete(job);
   const order = { label: "Order", primary, onPress: () => actions.act("order", { ...job, toOrderM3 }) };
   return (
-    <JobLine jobRef={job.ref} onOpen={() => actions.openJob(job.id)} action={toOrderM3 > 0 ? order : undefined}>
+    <JobLine
+      jobRef={job.ref}
+      onOpen={() => actions.openJob(job.id)}
+      action={toOrderM3 > 0 ? order : undefined}
+    >
       {children}
-      {unsentM3 > 0 && <Flag icon="cloud-upload" tone="info" label={`${showM3(unsentM3)} order not sent yet`} />}
+      {unsentM3 > 0 && (
+        <Flag icon="cloud-upload" tone="info" label={`${showM3(unsentM3)} order not sent yet`} />
+      )}
     </JobLine>
   );
 }
