@@ -88,15 +88,11 @@ test("a job goes ahead without a deactivated member", async () => {
 
 test("an end at midnight is shown as the day before, and is saved as it was", async () => {
   const endAt = at(20, "00:00");
-  const { manager, job, stored } = await crewedJob(app, { ...THURSDAY, endAt });
+  const { manager, crew, job, stored } = await crewedJob(app, { ...THURSDAY, endAt });
   const page = await app.open(manager);
   await openTab(page, "Schedule");
-  await button(page, /Thursday 18 March/)
-    .first()
-    .click();
-  await button(page, new RegExp(`${job.ref}`))
-    .last()
-    .click();
+  await button(page, new RegExp(`^${crew.name}, Thu 18 Mar`)).click();
+  await button(page, new RegExp(`^${job.ref} Footpath Scheduled`)).click();
   await page.getByRole("dialog").getByRole("button", { name: /^Move/ }).click();
   await sees(page, /^Ends Fri 19 Mar → Mon 22 Mar$/);
 
