@@ -37,7 +37,7 @@ async function contentsOf(archive) {
 }
 
 function inUtc(column, value) {
-  return column.endsWith("_at") && value ? new Date(value).toISOString() : value;
+  return column.endsWith("_at") && typeof value === "string" ? new Date(value).toISOString() : value;
 }
 
 /** Checks that the server holds all that the fixture did, and answers with its rows. */
