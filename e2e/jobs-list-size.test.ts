@@ -55,7 +55,8 @@ test("with 10,000 jobs, the list fetches the open ones and a page of closed ones
   const page = await app.open();
   const fetched = new Map();
   page.on("response", async (response) => {
-    if (!new URL(response.url()).pathname.startsWith("/jobs")) return;
+    const { pathname } = new URL(response.url());
+    if (!pathname.startsWith("/jobs") || pathname === "/jobs/sheet-tags") return;
     const body = await response.json().catch(() => ({ items: [] }));
     for (const job of body.items ?? [body]) fetched.set(job.id, job.status);
   });

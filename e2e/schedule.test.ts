@@ -7,6 +7,7 @@ import {
   realApp,
   sees,
   seriousViolations,
+  signIn,
   SIZES,
   tapCounter,
   ZONE,
@@ -208,8 +209,9 @@ test("a forecast week opens its shares, and the forecast downloads as CSV", asyn
 test("offline, the figures and next week stay, and moving says that it needs a connection", async () => {
   const [owner, ana] = await company("Ana");
   await owner.addJob({ ...days(22), assigneeIds: [ana.id], quotedPrice: "4200" });
-  const page = await app.open(owner);
+  const page = await app.open();
   const nextWeek = page.waitForResponse(/\/schedule\?week=2027-03-22/);
+  await signIn(page, owner);
   await openTab(page, "Schedule");
   await (await nextWeek).finished();
   await sees(page, "$4,200");

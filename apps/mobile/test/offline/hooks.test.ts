@@ -40,10 +40,10 @@ function hookTest(name: string, body: () => Promise<void>): void {
 }
 
 hookTest("a screen asks at once for what is not cached, and after its first frame for what is", async () => {
-  server.replies.set("GET /forecast", { weeks: [] });
-  const asked = () => server.calls.filter(({ route }) => route === "GET /forecast").length;
+  server.replies.set("GET /forecast/jobs", { weeks: [] });
+  const asked = () => server.calls.filter(({ route }) => route === "GET /forecast/jobs").length;
   for (const afterTheFrame of [1, 2]) {
-    mounted.push(renderHook(() => useCached("/forecast")).unmount);
+    mounted.push(renderHook(() => useCached("/forecast/jobs")).unmount);
     await act(() => settle());
     expect(asked()).toBe(1);
     await step();
