@@ -2,6 +2,7 @@ export * from "./amounts.js";
 export * from "./authorship.js";
 export * from "./days.js";
 export * from "./device-times.js";
+export * from "./edit-text.js";
 export * from "./format.js";
 export * from "./job-figures.js";
 export * from "./job-ref.js";

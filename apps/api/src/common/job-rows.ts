@@ -8,11 +8,10 @@ import {
   type photos,
   type Queryable,
   type tasks,
-  users,
 } from "@concrete/database";
-import { epochMs, type Instant } from "@concrete/domain";
+import { epochMs } from "@concrete/domain";
 import { and, eq } from "drizzle-orm";
-import { refuse } from "./errors.js";
+import { refuse, refuseField } from "./errors.js";
 import type { JobWrite } from "./job-writes.js";
 
 export type ItemTable = typeof tasks | typeof measurements | typeof photos | typeof materialOrders;
@@ -59,7 +58,7 @@ export async function findItem<Table extends ItemTable>(
     .select()
     .from<ItemTable>(table)
     .where(and(eq(table.jobId, jobId), eq(table.id, id)));
-  return row ?? refuse(404, "That item is not on this job. Someone may have deleted it.");
+  return row ?? refuseField(404, "id", "That item is not on this job. Someone may have deleted it.");
 }
 
 export async function removeItem({ tx }: JobWrite, table: ItemTable, row: { id: string }): Promise<void> {
@@ -104,20 +103,4 @@ export function editsOf(row: { fieldEdits: FieldEdits }, fields: string[]): { by
     .flatMap((field) => Object.entries(row.fieldEdits[field] ?? {}))
     .map(([by, at]) => ({ by, atMs: epochMs(at) }))
     .sort((a, b) => b.atMs - a.atMs);
-}
-
-/** The name of someone else who changed one of the sent fields after the version that the sender saw. */
-export async function overwrittenEditor(
-  { tx, caller }: JobWrite,
-  row: { fieldEdits: FieldEdits },
-  sent: object,
-  seenAt: Instant | null | undefined,
-): Promise<string | null> {
-  if (!seenAt) return null;
-  const edit = editsOf(row, Object.keys(sent)).find(
-    ({ by, atMs }) => by !== caller.id && atMs > epochMs(seenAt),
-  );
-  if (!edit) return null;
-  const [editor] = await tx.select({ name: users.name }).from(users).where(eq(users.id, edit.by));
-  return editor?.name ?? null;
 }

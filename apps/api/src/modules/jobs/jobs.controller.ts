@@ -2,6 +2,7 @@ import type { Job, JobSheet, OpenJobsUpdate, Page, Patched, SignOff, Suggestions
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { DeleteQuery } from "../../common/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
 import { JobListQuery, JobPatchDto, NewJobDto, OpenJobsQuery } from "./dto/job.dto.js";
@@ -63,8 +64,8 @@ export class JobsController {
   @Delete("jobs/:id")
   @Allow("manager")
   @HttpCode(204)
-  remove(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<void> {
-    return this.jobs.remove(writer, id);
+  remove(@CurrentWriter() writer: Writer, @IdParam() id: string, @Query() seen: DeleteQuery): Promise<void> {
+    return this.jobs.remove(writer, id, seen);
   }
 
   @Post("jobs/:id/schedule")

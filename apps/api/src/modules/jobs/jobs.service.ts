@@ -11,17 +11,18 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
 import { findVisibleJob, requireEditable } from "../../common/job-access.js";
 import { refreshJobFigures } from "../../common/job-figures.js";
 import { toJobRecord } from "../../common/job-records.js";
 import { replanJob } from "../../common/job-replan.js";
-import { insertedRow, listItems, overwrittenEditor, saveChanges } from "../../common/job-rows.js";
+import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import { PhotoFiles } from "../photos/photo-files.js";
 import type { JobPatchDto, NewJobDto } from "./dto/job.dto.js";
-import { BLANK_JOB, mergeJob, sentColumns } from "./job-columns.js";
+import { BLANK_JOB, mergeJob } from "./job-columns.js";
 
 const NO_CHILDREN = { signedAt: null, measurements: [], orders: [], photoStages: [] };
 
@@ -92,17 +93,23 @@ export class JobsService {
   }
 
   update(writer: Writer, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
-    return this.writes.toJob(writer, id, async (write, job) => ({
-      ...toJobRecord(await editJob(write, job, patch), write.caller.role),
-      editedBy: await overwrittenEditor(write, job, sentColumns(patch.changes), patch.updatedAt),
-    }));
+    return this.writes.toJob(writer, id, async (write, job) => {
+      const saved = await editJob(write, job, patch);
+      const edit = { before: job, after: saved, seenAt: patch.updatedAt };
+      return {
+        ...toJobRecord(saved, write.caller.role),
+        editedBy: await reportReplacedEdits(write, saved, edit),
+      };
+    });
   }
 
-  async remove(writer: Writer, id: string): Promise<void> {
-    const storagePaths = await this.writes.toEditableJob(writer, id, async ({ tx }, job) => {
+  async remove(writer: Writer, id: string, seen: DeleteQuery): Promise<void> {
+    const storagePaths = await this.writes.toEditableJob(writer, id, async (write, job) => {
+      const { tx } = write;
       if (job.status !== "draft") {
         refuse(409, "Only a draft can be deleted. Cancel this job instead, which keeps its records.");
       }
+      await requireNoUnseenEdit(write, job, seen.updatedAt);
       const held = await listItems(tx, photos, id);
       await tx.delete(jobs).where(eq(jobs.id, id));
       return held.map((photo) => photo.storagePath);

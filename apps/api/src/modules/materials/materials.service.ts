@@ -8,18 +8,12 @@ import {
   type Patched,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
 import { requireValid } from "../../common/errors.js";
 import { requireEditable } from "../../common/job-access.js";
 import { alertPeople } from "../../common/job-alerts.js";
 import { toOrderRecord } from "../../common/job-records.js";
-import {
-  addItem,
-  changedFields,
-  findItem,
-  overwrittenEditor,
-  removeItem,
-  saveChanges,
-} from "../../common/job-rows.js";
+import { addItem, changedFields, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
 import { toDate } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
@@ -72,13 +66,15 @@ export class MaterialsService {
           changed.includes("status") ? capitalise(saved.status) : "Order changed",
         );
       }
-      return { ...toOrderRecord(saved), editedBy: await overwrittenEditor(write, order, changes, updatedAt) };
+      const edit = { before: order, after: saved, seenAt: updatedAt };
+      return { ...toOrderRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string): Promise<void> {
+  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const order = await findItem(write.tx, materialOrders, jobId, id);
+      await requireNoUnseenEdit(write, order, seen.updatedAt);
       await removeItem(write, materialOrders, order);
       if (isOneOf(AWAITED_ORDER_STATUSES, order.status)) await alertCrew(write, job, order, "Order removed");
     });

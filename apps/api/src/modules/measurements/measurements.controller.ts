@@ -1,6 +1,7 @@
 import type { Measurement, Patched } from "@concrete/domain";
-import { Body, Controller, Delete, HttpCode, Patch, Post } from "@nestjs/common";
+import { Body, Controller, Delete, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
+import { DeleteQuery } from "../../common/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
 import { NewMeasurementDto, MeasurementPatchDto } from "./dto/measurement.dto.js";
@@ -36,7 +37,8 @@ export class MeasurementsController {
     @CurrentWriter() writer: Writer,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
+    @Query() seen: DeleteQuery,
   ): Promise<void> {
-    return this.measurements.remove(writer, jobId, id);
+    return this.measurements.remove(writer, jobId, id, seen);
   }
 }

@@ -8,9 +8,10 @@ import {
   type Shape,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
 import { requireValid } from "../../common/errors.js";
 import { toMeasurementRecord } from "../../common/job-records.js";
-import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
+import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
 import type { Writer } from "../../common/job-writer.js";
 import { JobWrites } from "../../common/job-writes.js";
 import type { MeasurementPatchDto, NewMeasurementDto } from "./dto/measurement.dto.js";
@@ -50,22 +51,22 @@ export class MeasurementsService {
     id: string,
     { changes, updatedAt }: MeasurementPatchDto,
   ): Promise<Patched<Measurement>> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
+    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const part = await findItem(write.tx, measurements, jobId, id);
       const merged = { ...part, ...changes };
       merged.bulking = changes.bulking ?? impliedBulking(merged.shape, merged.bulking);
       requireValid(measurementProblems(merged));
       const saved = await saveChanges(write, measurements, part, merged);
-      return {
-        ...toMeasurementRecord(saved),
-        editedBy: await overwrittenEditor(write, part, changes, updatedAt),
-      };
+      const edit = { before: part, after: saved, seenAt: updatedAt };
+      return { ...toMeasurementRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string): Promise<void> {
+  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
-      await removeItem(write, measurements, await findItem(write.tx, measurements, jobId, id));
+      const part = await findItem(write.tx, measurements, jobId, id);
+      await requireNoUnseenEdit(write, part, seen.updatedAt);
+      await removeItem(write, measurements, part);
     });
   }
 }

@@ -13,6 +13,7 @@ import {
 } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { DeleteQuery } from "../../common/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
 import { PhotoFileQuery, PhotoPatchDto } from "./dto/photo.dto.js";
@@ -62,8 +63,9 @@ export class PhotosController {
     @CurrentWriter() writer: Writer,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
+    @Query() seen: DeleteQuery,
   ): Promise<void> {
-    return this.photos.remove(writer, jobId, id);
+    return this.photos.remove(writer, jobId, id, seen);
   }
 
   @Post("photo-request")

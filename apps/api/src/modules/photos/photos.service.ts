@@ -14,12 +14,13 @@ import pLimit from "p-limit";
 import { bodyHash } from "../../common/body-hash.js";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
 import { Refusal, refuse, requireValid } from "../../common/errors.js";
 import { companyJobsFor, findJob, findVisibleJob } from "../../common/job-access.js";
 import { alertPeople, jobTitle } from "../../common/job-alerts.js";
 import { toPhotoRecord } from "../../common/job-records.js";
 import { findFirstAnswer } from "../../common/job-repeats.js";
-import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
+import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import { admitEvidence } from "../../common/late-evidence.js";
@@ -90,20 +91,22 @@ export class PhotosService {
     id: string,
     { changes, updatedAt }: PhotoPatchDto,
   ): Promise<Patched<Photo>> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
+    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const photo = await findItem(write.tx, photos, jobId, id);
       requireAuthor(write, photo, "change");
       requireValid(photoProblems(changes));
       const caption = changes.caption === "" ? null : changes.caption;
       const saved = await saveChanges(write, photos, photo, { ...changes, caption });
-      return { ...toPhotoRecord(saved), editedBy: await overwrittenEditor(write, photo, changes, updatedAt) };
+      const edit = { before: photo, after: saved, seenAt: updatedAt };
+      return { ...toPhotoRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
     });
   }
 
-  async remove(writer: Writer, jobId: string, id: string): Promise<void> {
+  async remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     const storagePath = await this.writes.toEditableJob(writer, jobId, async (write) => {
       const photo = await findItem(write.tx, photos, jobId, id);
       requireAuthor(write, photo, "delete");
+      await requireNoUnseenEdit(write, photo, seen.updatedAt);
       await removeItem(write, photos, photo);
       return photo.storagePath;
     });

@@ -1,6 +1,7 @@
 import type { Task, Patched } from "@concrete/domain";
-import { Body, Controller, Delete, HttpCode, Patch, Post } from "@nestjs/common";
+import { Body, Controller, Delete, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
+import { DeleteQuery } from "../../common/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriter, type Writer } from "../../common/job-writer.js";
 import { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
@@ -36,7 +37,8 @@ export class TasksController {
     @CurrentWriter() writer: Writer,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
+    @Query() seen: DeleteQuery,
   ): Promise<void> {
-    return this.tasks.remove(writer, jobId, id);
+    return this.tasks.remove(writer, jobId, id, seen);
   }
 }

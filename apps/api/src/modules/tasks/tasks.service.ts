@@ -1,10 +1,11 @@
 import { type JobRow, type TaskRow, tasks } from "@concrete/database";
 import { isAuthorOrManager, type Patched, type Task, taskHolder, taskProblems } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
 import { activeAmong, alertPeople, jobTitle, taskText } from "../../common/job-alerts.js";
 import { toTaskRecord } from "../../common/job-records.js";
-import { addItem, findItem, overwrittenEditor, removeItem, saveChanges } from "../../common/job-rows.js";
+import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
 import { toDate } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
@@ -84,16 +85,18 @@ export class TasksService {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const task = await findItem(write.tx, tasks, jobId, id);
       const saved = await editTask(write, job, task, changes);
-      return { ...toTaskRecord(saved), editedBy: await overwrittenEditor(write, task, changes, updatedAt) };
+      const edit = { before: task, after: saved, seenAt: updatedAt };
+      return { ...toTaskRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string): Promise<void> {
+  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
       const task = await findItem(write.tx, tasks, jobId, id);
       if (!isAuthorOrManager(write.caller, task)) {
         refuse(403, "Only the person who made this task, or a manager, can delete it.");
       }
+      await requireNoUnseenEdit(write, task, seen.updatedAt);
       await removeItem(write, tasks, task);
     });
   }
