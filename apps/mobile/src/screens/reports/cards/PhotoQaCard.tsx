@@ -92,5 +92,5 @@ function FirstJobs({ path, onSeeAll }: { path: string; onSeeAll: () => void }): 
 
 const styles = StyleSheet.create({
   coverage: { paddingHorizontal: space.card, paddingBottom: 6 },
-  stages: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, marginTop: -6 },
+  stages: { marginTop: -6 },
 });

@@ -42,7 +42,7 @@ export function StageBar({ stage, required, present, openJobs }: StageBarProps):
         <Tappable
           aria-label={`${name}: ${showWhole(missing)} missing`}
           onPress={() => openJobs(`No ${stage} photo`, "qa", { stage, photo: "missing" })}
-          style={styles.count}
+          style={[styles.count, styles.missing]}
         >
           <Icon name="triangle-alert" size={13} color={tones.warning.text} strokeWidth={2.4} />
           <AppText variant="label" tone="warning">
@@ -56,8 +56,9 @@ export function StageBar({ stage, required, present, openJobs }: StageBarProps):
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, flexBasis: "40%" },
-  bar: { justifyContent: "center", gap: 5 },
+  stage: { flexDirection: "row", columnGap: 8 },
+  missing: { minWidth: 104, justifyContent: "flex-end" },
+  bar: { flex: 1, justifyContent: "center", gap: 5 },
   words: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   count: { flexDirection: "row", alignItems: "center", gap: 3 },
 });
