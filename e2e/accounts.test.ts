@@ -3,17 +3,9 @@ import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 
 import { Account, openTab, PASSWORD, realApp, sees, seriousViolations, SIZES } from "./support/browser.js";
+import { fill, press } from "./support/forms.js";
 
 const app = realApp();
-
-async function press(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
-
-async function fill(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(fields))
-    await page.getByRole("textbox", { name, exact: true }).fill(text);
-}
 
 async function join(code: string, email: string): Promise<Page> {
   const page = await app.open();
@@ -53,7 +45,10 @@ test("a code made under Team lets one person join as crew", async () => {
   await openTab(owner, "More");
   await press(owner, /^Team/);
   await press(owner, "Create invite code");
-  const code = await owner.getByText(/^[2-9A-Z]{4}-[2-9A-Z]{4}$/).innerText();
+  const code = await owner
+    .getByText(/^[2-9A-Z]{4}-[2-9A-Z]{4}$/)
+    .first()
+    .innerText();
   expect(await seriousViolations(owner)).toEqual([]);
 
   const crew = await join(code.toLowerCase(), "joiner@example.com");
@@ -78,6 +73,7 @@ test("a deactivated member is signed out at their next request, and the last man
 
   await press(owner, /^Owner \(you\)/);
   await press(owner, /^Make crew/);
+  await press(owner, "Make crew");
   expect(await owner.getByRole("dialog").getByRole("alert").innerText()).toMatch(/manager/);
 });
 

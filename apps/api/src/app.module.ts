@@ -16,12 +16,12 @@ import { ReportsModule } from "./modules/reports/reports.module.js";
 import { ScheduleModule } from "./modules/schedule/schedule.module.js";
 import { TasksModule } from "./modules/tasks/tasks.module.js";
 import { TeamModule } from "./modules/team/team.module.js";
+import type { Settings } from "./settings.js";
 
 @Module({
   imports: [
     TimersModule.forRoot(),
     HealthModule,
-    AuthModule,
     CompanyModule,
     TeamModule,
     JobsModule,
@@ -35,7 +35,10 @@ import { TeamModule } from "./modules/team/team.module.js";
   ],
 })
 export class AppModule {
-  static using(stores: Stores, clock: Clock): DynamicModule {
-    return { module: AppModule, imports: [InfraModule.over(stores), CommonModule.timedBy(clock)] };
+  static using(stores: Stores, clock: Clock, settings: Settings): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [InfraModule.over(stores), CommonModule.timedBy(clock), AuthModule.using(settings)],
+    };
   }
 }

@@ -30,7 +30,7 @@ const DRAIN_MS = 8000;
 
 async function createApp(settings: Settings, stores: Stores, clock: Clock): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
-    AppModule.using(stores, clock),
+    AppModule.using(stores, clock, settings),
     createAdapter(settings),
     { logger: ["error", "warn"], bodyParser: false, abortOnError: false },
   );

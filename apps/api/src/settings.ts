@@ -21,6 +21,8 @@ export interface Settings {
   s3: BucketSettings | null;
   /** The proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
+  /** Anyone may create a company, even when the server has one. */
+  openSignUp: boolean;
 }
 
 /** Stops the start. The message names the setting, and never repeats a secret. */
@@ -77,6 +79,11 @@ function readProxies(text: string | undefined): string[] {
   );
 }
 
+function readOpenSignUp(text = "false"): boolean {
+  if (/^(true|false)$/i.test(text)) return text.toLowerCase() === "true";
+  throw new BadSetting(`OPEN_SIGN_UP must be true or false, not "${text}".`);
+}
+
 /** A blank setting counts as unset. */
 export function readSettings(given: Environment): Settings {
   const env: Environment = Object.fromEntries(
@@ -90,5 +97,6 @@ export function readSettings(given: Environment): Settings {
     databaseUrl: readDatabaseUrl(env.DATABASE_URL),
     s3: readBucket(env),
     trustedProxies: readProxies(env.TRUST_PROXY),
+    openSignUp: readOpenSignUp(env.OPEN_SIGN_UP),
   };
 }

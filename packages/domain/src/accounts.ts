@@ -1,5 +1,6 @@
 /** The codes that let someone in, and the names that members are shown by. */
 import type { CompanySettings, Instant, Invite, Member } from "./records.js";
+import { nameKey } from "./search.js";
 import { bareCode, INVITE_CODE_LENGTH, type Reading } from "./typed-input.js";
 import type { QaStage } from "./vocabulary.js";
 
@@ -54,11 +55,6 @@ export function readResetCode(typed: string): Reading<{ code: string; kind: Rese
     : { error: `A reset code has ${reset} letters and digits, and a recovery code has ${recovery}.` };
 }
 
-/** Names that differ only in case, spacing or the kind of apostrophe look the same to a reader. */
-function lookOf(name: string): string {
-  return name.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, " ");
-}
-
 /**
  * New names, by id, for members who share one: "Sam Lee (1)" and "Sam Lee (2)", in the order that they joined.
  * Give the whole company, the deactivated included, so that a number stays with its person.
@@ -67,16 +63,16 @@ export function numberNamesakes(
   members: readonly { id: string; name: string; createdAt: Date }[],
 ): Map<string, string> {
   const holders = new Map<string, number>();
-  for (const { name } of members) holders.set(lookOf(name), (holders.get(lookOf(name)) ?? 0) + 1);
+  for (const { name } of members) holders.set(nameKey(name), (holders.get(nameKey(name)) ?? 0) + 1);
   const namesakes = members
-    .filter(({ name }) => holders.get(lookOf(name)) !== 1)
+    .filter(({ name }) => holders.get(nameKey(name)) !== 1)
     .sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime() || a.id.localeCompare(b.id));
   const taken = new Set(holders.keys());
   const names = new Map<string, string>();
   for (const { id, name } of namesakes) {
     let number = 1;
-    while (taken.has(lookOf(`${name} (${number})`))) number += 1;
-    taken.add(lookOf(`${name} (${number})`));
+    while (taken.has(nameKey(`${name} (${number})`))) number += 1;
+    taken.add(nameKey(`${name} (${number})`));
     names.set(id, `${name} (${number})`);
   }
   return names;

@@ -1,6 +1,6 @@
 /** What the Schedule and Reports routes both read. */
 import { type JobRow, type Queryable, type UserRow, users } from "@concrete/database";
-import { type JobLabel, jobPlace, jobRef } from "@concrete/domain";
+import { numberNamesakes, type JobLabel, jobPlace, jobRef } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
 
 export const LABEL_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
@@ -15,11 +15,18 @@ export function labelled<More extends object>(row: LabelRow, more: More): JobLab
 
 export type RosterEntry = Pick<UserRow, "id" | "name" | "active">;
 
-/** Everyone in the company by name, the deactivated included. */
-export function readRoster(db: Queryable, companyId: string): Promise<RosterEntry[]> {
-  return db
-    .select({ id: users.id, name: users.name, active: users.active })
+/** Everyone in the company by name, the deactivated included. Those who share a name have their distinct one. */
+export async function readRoster(db: Queryable, companyId: string): Promise<RosterEntry[]> {
+  const members = await db
+    .select({ id: users.id, name: users.name, active: users.active, createdAt: users.createdAt })
     .from(users)
     .where(eq(users.companyId, companyId))
-    .orderBy(sql`lower(${users.name})`, users.id);
+    .orderBy(sql`lower(${users.name})`, users.createdAt, users.id);
+  const names = numberNamesakes(members);
+  return members.map(({ id, name, active }) => ({ id, name: names.get(id) ?? name, active }));
+}
+
+/** The name to put in a message. */
+export async function readMemberName(db: Queryable, companyId: string, userId: string): Promise<string> {
+  return (await readRoster(db, companyId)).find(({ id }) => id === userId)?.name ?? "A team member";
 }

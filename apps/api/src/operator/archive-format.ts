@@ -27,6 +27,7 @@ export const ARCHIVED_TABLES = [
   "companies",
   "users",
   "invites",
+  "reset_codes",
   "job_counters",
   "jobs",
   "tasks",

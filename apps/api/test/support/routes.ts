@@ -3,7 +3,7 @@ import type { JobStatus } from "@concrete/domain";
 import { randomUUID } from "node:crypto";
 import type { Answer, Client } from "./client.js";
 import { at, days } from "./job-book.js";
-import { photoForm, type Scene } from "./scene.js";
+import { photoForm, RESET_CODE, type Scene } from "./scene.js";
 import { newEmail, PASSWORD } from "./test-api.js";
 
 export type Fields = Record<string, unknown>;
@@ -70,7 +70,16 @@ export const ROUTES: Record<string, Route> = {
   },
   "POST /invites/redeem": { who: "anyone", fields: ({ inviteCode }) => ({ ...account(), code: inviteCode }) },
   "POST /auth/logout": { who: "member" },
+  "POST /auth/reset": {
+    who: "anyone",
+    fields: ({ forgetful }) => ({ email: forgetful.user.email, code: RESET_CODE, password: PASSWORD }),
+  },
   "POST /invites": { who: "manager" },
+  "GET /invites": { who: "manager" },
+  "DELETE /invites/:id": { who: "manager" },
+  "POST /team/:id/reset-code": { who: "manager" },
+  "GET /me/recovery-code": { who: "manager" },
+  "POST /me/recovery-code": { who: "manager", fields: () => ({ password: PASSWORD }) },
   "GET /me": { who: "member" },
   "PATCH /me": { who: "member", fields: () => ({ name: "Pat", defaultWastePct: 5, pushToken: "device" }) },
   "POST /me/password": { who: "member", fields: () => ({ current: PASSWORD, next: PASSWORD }) },
@@ -82,6 +91,8 @@ export const ROUTES: Record<string, Route> = {
       timeZone: company.timeZone,
       financialYearStartMonth: 7,
       qaStages: company.qaStages,
+      addQaStages: ["pour"],
+      removeQaStages: [],
     }),
   },
   "GET /team": { who: "member", fields: () => PAGE },
@@ -157,10 +168,11 @@ export const ROUTES: Record<string, Route> = {
 };
 
 /** Fills in each `:id` by the word before it. */
-export function pathIn({ job, unassigned, alertId }: Scene, route: string): string {
+export function pathIn({ job, forgetful, alertId, inviteCode }: Scene, route: string): string {
   const ids: Record<string, string | undefined> = {
     jobs: job.id,
-    team: unassigned.id,
+    team: forgetful.id,
+    invites: inviteCode,
     alerts: alertId,
     tasks: job.tasks[0]?.id,
     measurements: job.measurements[0]?.id,

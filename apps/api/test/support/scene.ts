@@ -1,17 +1,25 @@
 /** One company with a record of every kind, and the people who might ask for them. */
+import { resetCodes } from "@concrete/database";
 import type { AlertPage, Invite, Job, JobSheet, JobStatus } from "@concrete/domain";
 import sharp from "sharp";
+import { hashPassword } from "../../src/modules/auth/passwords.js";
 import { days, enterJob, slab } from "./job-book.js";
 import type { Person, TestApi } from "./test-api.js";
 
 /** In the job's text and the company's name, so that a leak shows in any answer. */
 export const PRIVATE_WORD = "Wollondilly";
 export const PRIVATE_PRICE = "48213.57";
+export const RESET_CODE = "ABCD2345";
+
+/** Hashed once, since a scene is set for every route. */
+let resetCodeHash: Promise<string> | undefined;
 
 export interface Cast {
   owner: Person;
   assigned: Person;
   unassigned: Person;
+  /** Holds RESET_CODE in a scene, and may be signed out. */
+  forgetful: Person;
   /** Once a manager of the same company. */
   deactivated: Person;
   /** The manager of another company. */
@@ -37,11 +45,12 @@ export async function gatherCast(api: TestApi): Promise<Cast> {
   const owner = await api.newOwner({ name: `${PRIVATE_WORD} Boss`, companyName: `${PRIVATE_WORD} Concrete` });
   const assigned = await api.newCrew(owner);
   const unassigned = await api.newCrew(owner);
+  const forgetful = await api.newCrew(owner);
   const deactivated = await api.newCrew(owner);
   await owner.patch(`/team/${deactivated.id}`, { role: "manager", active: false });
   const outsider = await api.newOwner();
   const outsiderJob = await enterJob(outsider, days("01-11"));
-  return { owner, assigned, unassigned, deactivated, outsider, outsiderJob };
+  return { owner, assigned, unassigned, forgetful, deactivated, outsider, outsiderJob };
 }
 
 /** A fresh job that is ready for sign-off, but misses two QA stages. */
@@ -65,6 +74,17 @@ export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in
     );
   }
   await owner.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
+  const codeHash = await (resetCodeHash ??= hashPassword(RESET_CODE));
+  await api.db
+    .insert(resetCodes)
+    .values({
+      userId: cast.forgetful.id,
+      kind: "reset",
+      codeHash,
+      createdBy: owner.id,
+      createdAt: api.clock.now(),
+    })
+    .onConflictDoUpdate({ target: [resetCodes.userId, resetCodes.kind], set: { codeHash } });
   const alerts = await assigned.get<AlertPage>("/alerts");
   return {
     ...cast,

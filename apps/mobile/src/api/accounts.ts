@@ -1,6 +1,6 @@
-import type { Company, CompanySettings, Profile, SignedIn } from "@concrete/domain";
+import type { Company, CompanyChanges, Profile, RecoveryCode, SignedIn } from "@concrete/domain";
 
-import { ask, write } from "./client";
+import { write } from "./client";
 import { type Connection, request } from "./http";
 
 export interface Credentials {
@@ -19,9 +19,15 @@ export interface Joining extends Credentials {
   name: string;
 }
 
+/** The password is the new one. */
+export interface Reset extends Credentials {
+  code: string;
+}
+
 export type ProfileChanges = Partial<Pick<Profile, "name" | "defaultWastePct" | "pushToken">>;
 
 export const ME_PATH = "/me";
+export const RECOVERY_CODE_PATH = "/me/recovery-code";
 export const COMPANY_PATH = "/company";
 
 function enter(serverUrl: string, path: string, body: Credentials): Promise<SignedIn> {
@@ -40,6 +46,10 @@ export function postJoining(serverUrl: string, body: Joining): Promise<SignedIn>
   return enter(serverUrl, "/invites/redeem", body);
 }
 
+export function postReset(serverUrl: string, body: Reset): Promise<SignedIn> {
+  return enter(serverUrl, "/auth/reset", body);
+}
+
 export async function postLogout(connection: Connection): Promise<void> {
   await request(connection, { method: "POST", path: "/auth/logout" });
 }
@@ -48,10 +58,14 @@ export function patchProfile(changes: ProfileChanges): Promise<Profile> {
   return write({ method: "PATCH", path: ME_PATH, body: { changes } });
 }
 
-export function patchCompany(changes: Partial<CompanySettings>): Promise<Company> {
+export function patchCompany(changes: CompanyChanges): Promise<Company> {
   return write({ method: "PATCH", path: COMPANY_PATH, body: { changes } });
 }
 
 export async function changePassword(body: { current: string; next: string }): Promise<void> {
-  await ask({ method: "POST", path: `${ME_PATH}/password`, body });
+  await write({ method: "POST", path: `${ME_PATH}/password`, body });
+}
+
+export function makeRecoveryCode(body: { password: string }): Promise<RecoveryCode> {
+  return write({ method: "POST", path: RECOVERY_CODE_PATH, body });
 }

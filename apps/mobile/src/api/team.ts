@@ -1,11 +1,20 @@
-import type { Invite, Member } from "@concrete/domain";
+import type { Invite, Member, ResetCode } from "@concrete/domain";
 
-import { ask, write } from "./client";
+import { write } from "./client";
 
 export const TEAM_PATH = "/team";
+export const INVITES_PATH = "/invites";
 
 export function createInvite(): Promise<Invite> {
-  return ask({ method: "POST", path: "/invites", body: {} });
+  return write({ method: "POST", path: INVITES_PATH, body: {} });
+}
+
+export async function withdrawInvite(code: string): Promise<void> {
+  await write({ method: "DELETE", path: `${INVITES_PATH}/${code}` });
+}
+
+export function issueResetCode(memberId: string): Promise<ResetCode> {
+  return write({ method: "POST", path: `${TEAM_PATH}/${memberId}/reset-code`, body: {} });
 }
 
 export function updateMember(id: string, changes: Partial<Pick<Member, "role" | "active">>): Promise<Member> {

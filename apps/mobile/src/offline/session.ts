@@ -1,5 +1,5 @@
 /** Who is signed in, and on which server. */
-import { type CompanySettings, type SignedIn } from "@concrete/domain";
+import { type CompanyChanges, type SignedIn } from "@concrete/domain";
 
 import {
   COMPANY_PATH,
@@ -10,10 +10,11 @@ import {
   patchProfile,
   postJoining,
   postLogin,
-  postLogout,
   postRegistration,
+  postReset,
   type ProfileChanges,
   type Registration,
+  type Reset,
 } from "../api/accounts";
 import { type ClientHost, get, plugClientInto } from "../api/client";
 import { hasStatus, NetworkError } from "../api/http";
@@ -24,6 +25,7 @@ import { forgetViewedPhotos } from "../services/photo-cache";
 import { openDeviceStore } from "../storage/device-store";
 import { readToken, writeToken } from "../storage/token";
 import { describeKeptWork, readKeptWork, rememberName } from "./kept-work";
+import { queueSignOut, sendPendingSignOuts } from "./pending-sign-outs";
 import { readServerUrl } from "./server-address";
 import {
   networkStore,
@@ -111,6 +113,7 @@ export async function restoreSession(): Promise<void> {
     device.readSetting<Identity>(IDENTITY_SETTING),
     readToken().catch(() => null),
   ]);
+  sendPendingSignOuts();
   sessionStore.setState({ serverUrl: serverUrl ?? defaultServerUrl() });
   if (identity && token) await enterWorkspace({ token, ...identity });
   else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
@@ -149,10 +152,14 @@ export function joinCompany(joining: Joining): Promise<void> {
   return enterBy(postJoining, joining);
 }
 
-/** Works offline too: the device forgets the token whether or not the server hears. */
+export function resetPassword(reset: Reset): Promise<void> {
+  return enterBy(postReset, reset);
+}
+
+/** Works offline too: the server hears of it once it is in reach. */
 export async function signOut(): Promise<void> {
   const { workspace } = requireAccount();
-  postLogout(workspace.connection).catch(() => undefined);
+  await queueSignOut(workspace.connection);
   await closeSession(workspace, null);
 }
 
@@ -184,7 +191,7 @@ export async function updateProfile(changes: ProfileChanges): Promise<void> {
   await adopt(workspace, { user: await patchProfile(changes) });
 }
 
-export async function updateCompany(changes: Partial<CompanySettings>): Promise<void> {
+export async function updateCompany(changes: CompanyChanges): Promise<void> {
   const { workspace } = requireAccount();
   await adopt(workspace, { company: await patchCompany(changes) });
 }

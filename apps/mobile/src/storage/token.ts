@@ -2,10 +2,10 @@ import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 
 
 const KEY = "sign-in-token";
 
-export function readToken(): Promise<string | null> {
-  return getItemAsync(KEY);
+export function readToken(key = KEY): Promise<string | null> {
+  return getItemAsync(key);
 }
 
-export function writeToken(token: string | null): Promise<void> {
-  return token ? setItemAsync(KEY, token, { keychainAccessible: AFTER_FIRST_UNLOCK }) : deleteItemAsync(KEY);
+export function writeToken(token: string | null, key = KEY): Promise<void> {
+  return token ? setItemAsync(key, token, { keychainAccessible: AFTER_FIRST_UNLOCK }) : deleteItemAsync(key);
 }

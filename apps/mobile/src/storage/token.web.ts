@@ -3,10 +3,10 @@ import { openDeviceStore } from "./device-store";
 
 const KEY = "sign-in-token";
 
-export async function readToken(): Promise<string | null> {
-  return (await openDeviceStore()).readSetting<string>(KEY);
+export async function readToken(key = KEY): Promise<string | null> {
+  return (await openDeviceStore()).readSetting<string>(key);
 }
 
-export async function writeToken(token: string | null): Promise<void> {
-  await (await openDeviceStore()).writeSetting(KEY, token);
+export async function writeToken(token: string | null, key = KEY): Promise<void> {
+  await (await openDeviceStore()).writeSetting(key, token);
 }

@@ -4,6 +4,7 @@ import { Allow } from "../../common/allow.js";
 import { CurrentCaller, type SignedCaller } from "../../common/caller.js";
 import { AuthService } from "./auth.service.js";
 import { LoginDto, RegisterDto } from "./dto/auth.dto.js";
+import { CurrentSource, type RequestSource } from "./request-source.js";
 import { SignInsService } from "./sign-ins.service.js";
 
 @Controller("auth")
@@ -15,8 +16,8 @@ export class AuthController {
 
   @Post("register")
   @Allow("anyone")
-  register(@Body() form: RegisterDto): Promise<SignedIn> {
-    return this.auth.register(form);
+  register(@Body() form: RegisterDto, @CurrentSource() source: RequestSource): Promise<SignedIn> {
+    return this.auth.register(form, source);
   }
 
   @Post("login")

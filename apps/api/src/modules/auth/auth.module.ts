@@ -1,8 +1,10 @@
-import { Module } from "@nestjs/common";
+import { type DynamicModule, Module } from "@nestjs/common";
 import { APP_GUARD, Reflector } from "@nestjs/core";
 import { JwtModule } from "@nestjs/jwt";
 import { AudienceGuard } from "../../common/audience.guard.js";
+import { Clock } from "../../common/clock.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
+import type { Settings } from "../../settings.js";
 import { AuthController } from "./auth.controller.js";
 import { AuthService } from "./auth.service.js";
 import { GuessLimiter } from "./guess-limiter.js";
@@ -10,7 +12,10 @@ import { InvitesController } from "./invites.controller.js";
 import { InvitesService } from "./invites.service.js";
 import { MeController } from "./me.controller.js";
 import { MeService } from "./me.service.js";
+import { ResetCodesController } from "./reset-codes.controller.js";
+import { ResetCodesService } from "./reset-codes.service.js";
 import { SignInsService } from "./sign-ins.service.js";
+import { SignUpGate } from "./sign-up-gate.js";
 import { createTokenGuard } from "./token-guard.js";
 import { loadTokenSecret, TOKEN_ALGORITHM } from "./token-secret.js";
 
@@ -24,12 +29,13 @@ import { loadTokenSecret, TOKEN_ALGORITHM } from "./token-secret.js";
       }),
     }),
   ],
-  controllers: [AuthController, InvitesController, MeController],
+  controllers: [AuthController, InvitesController, MeController, ResetCodesController],
   providers: [
     AuthService,
     GuessLimiter,
     InvitesService,
     MeService,
+    ResetCodesService,
     SignInsService,
     {
       provide: APP_GUARD,
@@ -39,4 +45,13 @@ import { loadTokenSecret, TOKEN_ALGORITHM } from "./token-secret.js";
     },
   ],
 })
-export class AuthModule {}
+export class AuthModule {
+  static using({ openSignUp }: Settings): DynamicModule {
+    const gate = {
+      provide: SignUpGate,
+      inject: [DatabaseService, Clock],
+      useFactory: (database: DatabaseService, clock: Clock) => new SignUpGate(openSignUp, database, clock),
+    };
+    return { module: AuthModule, providers: [gate] };
+  }
+}

@@ -1,72 +1,68 @@
-import { showCount } from "@concrete/domain";
-import { Injectable } from "@nestjs/common";
+import type { UserRow } from "@concrete/database";
+import { Injectable, Logger } from "@nestjs/common";
 import { createHash } from "node:crypto";
 import { Clock } from "../../common/clock.js";
-import { refuse } from "../../common/errors.js";
+import { KeyedQueue } from "./keyed-queue.js";
+import { type Allowance, Tallies, WINDOW_MS } from "./tallies.js";
 
-const MINUTE_MS = 60_000;
-const WINDOW_MS = 15 * MINUTE_MS;
-const MOST_TALLIES = 100_000;
+const LOCKED_OUT =
+  "Too many wrong passwords or codes: more tries are refused for up to 15 minutes. Behind a proxy, " +
+  "TRUST_PROXY must name it, or everyone counts as one address and anyone's guesses lock others out.";
 
-/** How many wrong guesses one key may make in a window. */
-export interface Allowance {
-  key: string;
-  most: number;
+/** Gives undefined when it is wrong. */
+type Guess<T> = () => Promise<T | undefined>;
+
+export function hasFreshPassword({ passwordChangedAt }: UserRow, now: Date): boolean {
+  return passwordChangedAt !== null && now.getTime() - passwordChangedAt.getTime() < WINDOW_MS;
 }
 
-/**
- * A whole crew may share one address, and a stranger should not easily lock an owner out,
- * so only the pair of account and address is held tightly.
- */
-export function passwordAllowances(email: string, address: string): Allowance[] {
-  const account = createHash("sha256").update(email).digest("base64url");
-  return [
-    { key: `password ${account} ${address}`, most: 10 },
-    { key: `password ${address}`, most: 50 },
-    { key: `password ${account}`, most: 100 },
-  ];
-}
-
-export function inviteAllowances(address: string): Allowance[] {
-  return [{ key: `invite ${address}`, most: 10 }];
-}
-
-/** Slows wrong guesses at passwords and invite codes. Right ones are never counted. */
+/** Refuses wrong guesses at passwords and codes with 429, before any hashing. Right ones are never counted. */
 @Injectable()
 export class GuessLimiter {
-  /** Oldest first. */
-  private readonly tallies = new Map<string, { wrong: number; endsAt: number }>();
+  private readonly logger = new Logger("SignIn");
+  private readonly byAddress = new KeyedQueue();
+  private readonly wrong: Tallies;
 
-  constructor(private readonly clock: Clock) {}
-
-  /** Runs `guess`, which gives undefined when it is wrong, or refuses with 429. */
-  async attempt<T>(allowances: Allowance[], guess: () => Promise<T | undefined>): Promise<T | undefined> {
-    this.requireRoom(allowances);
-    const result = await guess();
-    // Guesses sent all at once pass the first check together, so they are judged again as each ends.
-    this.requireRoom(allowances);
-    if (result === undefined) allowances.forEach(({ key }) => this.countWrong(key));
-    return result;
+  constructor(private readonly clock: Clock) {
+    this.wrong = new Tallies(clock, "Too many wrong tries.");
   }
 
-  private requireRoom(allowances: Allowance[]): void {
-    const now = this.clock.now().getTime();
-    const waits = allowances.map(({ key, most }) => {
-      const tally = this.tallies.get(key);
-      return tally && tally.wrong >= most ? tally.endsAt - now : 0;
+  /**
+   * A whole crew may share one address, and a stranger should not easily lock an owner out,
+   * so only the pair of account and address is held tightly.
+   * A new password starts with a clean slate, whichever process set it, so a reset unlocks the account.
+   */
+  tryPassword<T>(
+    email: string,
+    user: UserRow | undefined,
+    address: string,
+    guess: Guess<T>,
+  ): Promise<T | undefined> {
+    const account = createHash("sha256").update(`${email} ${user?.passwordHash}`).digest("base64url");
+    const allowances = [
+      { key: `password ${account} ${address}`, most: 10 },
+      { key: `password ${account}`, most: 100 },
+    ];
+    const isFresh = user && hasFreshPassword(user, this.clock.now());
+    if (!isFresh) allowances.push({ key: `password ${address}`, most: 50 });
+    return this.attempt(address, allowances, guess);
+  }
+
+  /** Invite, reset and recovery codes share one allowance. */
+  tryCode<T>(address: string, guess: Guess<T>): Promise<T | undefined> {
+    return this.attempt(address, [{ key: `code ${address}`, most: 10 }], guess);
+  }
+
+  /** An address makes one guess at a time, so a rush from it waits on itself and delays nobody else. */
+  private attempt<T>(address: string, allowances: Allowance[], guess: Guess<T>): Promise<T | undefined> {
+    return this.byAddress.run(address, async () => {
+      this.wrong.requireRoom(allowances);
+      const result = await guess();
+      // Guesses at one account from many addresses pass the first check together.
+      this.wrong.requireRoom(allowances);
+      if (result !== undefined) return result;
+      if (allowances.map((each) => this.wrong.count(each)).includes(0)) this.logger.warn(LOCKED_OUT);
+      return undefined;
     });
-    const minutes = Math.ceil(Math.max(...waits) / MINUTE_MS);
-    if (minutes > 0) refuse(429, `Too many wrong tries. Try again in ${showCount(minutes, "minute")}.`);
-  }
-
-  private countWrong(key: string): void {
-    const now = this.clock.now().getTime();
-    for (const [oldest, { endsAt }] of this.tallies) {
-      if (endsAt > now && this.tallies.size < MOST_TALLIES) break;
-      this.tallies.delete(oldest);
-    }
-    const tally = this.tallies.get(key);
-    if (tally && tally.endsAt > now) tally.wrong += 1;
-    else this.tallies.set(key, { wrong: 1, endsAt: now + WINDOW_MS });
   }
 }

@@ -1,5 +1,5 @@
-import type { Invite, SignedIn } from "@concrete/domain";
-import { Body, Controller, Ip, Post } from "@nestjs/common";
+import type { Invite, LiveInvite, SignedIn } from "@concrete/domain";
+import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { CurrentCaller, type Caller } from "../../common/caller.js";
 import { RedeemDto } from "./dto/auth.dto.js";
@@ -13,6 +13,19 @@ export class InvitesController {
   @Allow("manager")
   create(@CurrentCaller() caller: Caller): Promise<Invite> {
     return this.invites.create(caller);
+  }
+
+  @Get()
+  @Allow("manager")
+  list(@CurrentCaller() caller: Caller): Promise<{ items: LiveInvite[] }> {
+    return this.invites.list(caller);
+  }
+
+  @Delete(":code")
+  @Allow("manager")
+  @HttpCode(204)
+  withdraw(@CurrentCaller() caller: Caller, @Param("code") code: string): Promise<void> {
+    return this.invites.withdraw(caller, code);
   }
 
   @Post("redeem")

@@ -1,15 +1,14 @@
 import argon2 from "argon2";
+import { KeyedQueue } from "./keyed-queue.js";
 
 /** Over 32 MiB, so that glibc gives the block back. It would keep a smaller one for each thread that had hashed. */
 const COST = { type: argon2.argon2id, memoryCost: 33 * 1024, timeCost: 2, parallelism: 1 } as const;
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const queue = new KeyedQueue();
 
 /** One hash at a time, so that a rush of sign-ins takes neither the memory nor the threads of other requests. */
 function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = lastInLine.then(work);
-  lastInLine = result.catch(() => undefined);
-  return result;
+  return queue.run("hash", work);
 }
 
 /** Two keyboards may spell the same "é" with different code points. */

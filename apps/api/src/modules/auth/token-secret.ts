@@ -10,9 +10,14 @@ export const TOKEN_ALGORITHM = "HS256";
 
 /** Made at the first start and kept in the database, so that every server on it agrees. */
 export async function loadTokenSecret({ db }: DatabaseService): Promise<string> {
+  const read = (): Promise<{ value: string }[]> =>
+    db.select().from(serverSecrets).where(eq(serverSecrets.name, NAME));
+  // Read first, because a server must start on a database that cannot be written to.
+  const [held] = await read();
+  if (held) return held.value;
   await db
     .insert(serverSecrets)
     .values({ name: NAME, value: randomBytes(48).toString("base64url") })
     .onConflictDoNothing();
-  return onlyRow(await db.select().from(serverSecrets).where(eq(serverSecrets.name, NAME))).value;
+  return onlyRow(await read()).value;
 }

@@ -17,15 +17,18 @@ export class CompanyService {
   /** Every job's stored days follow the zone, in the same transaction. */
   update(caller: Caller, changes: CompanyChangesDto): Promise<Patched<Company>> {
     requireValid(companyProblems(changes));
+    const { addQaStages = [], removeQaStages = [] } = changes;
     const mine = eq(companies.id, caller.companyId);
     return this.database.transaction(async (tx) => {
       const before = onlyRow(await tx.select().from(companies).where(mine).for("no key update"));
       const wanted = { ...before, ...changes };
+      const stages = [...wanted.qaStages, ...addQaStages].filter((stage) => !removeQaStages.includes(stage));
+      requireValid(companyProblems({ qaStages: stages }));
       const settings = {
         name: wanted.name,
         financialYearStartMonth: wanted.financialYearStartMonth,
         timeZone: findZone(wanted.timeZone) ?? before.timeZone,
-        qaStages: QA_STAGES.filter((stage) => wanted.qaStages.includes(stage)),
+        qaStages: QA_STAGES.filter((stage) => stages.includes(stage)),
       };
       const company = toCompany(onlyRow(await tx.update(companies).set(settings).where(mine).returning()));
       if (company.timeZone !== before.timeZone) await refreshCompanyDays(tx, company);

@@ -1,4 +1,4 @@
-import type { Member, Page, Patched } from "@concrete/domain";
+import type { ListedMember, Member, Page, Patched } from "@concrete/domain";
 import { Body, Controller, Get, Patch, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { CurrentCaller, type Caller } from "../../common/caller.js";
@@ -12,7 +12,7 @@ export class TeamController {
 
   @Get()
   @Allow("member")
-  list(@CurrentCaller() caller: Caller, @Query() query: TeamQuery): Promise<Page<Member>> {
+  list(@CurrentCaller() caller: Caller, @Query() query: TeamQuery): Promise<Page<ListedMember>> {
     return this.team.list(caller, query);
   }
 

@@ -1,5 +1,5 @@
-import { companies, signIns, users, type UserRow } from "@concrete/database";
-import type { Member, Page, Patched } from "@concrete/domain";
+import { companies, users, type UserRow } from "@concrete/database";
+import { numberNamesakes, type ListedMember, type Member, type Page, type Patched } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { toMember } from "../../common/account-records.js";
@@ -8,15 +8,16 @@ import { refuse } from "../../common/errors.js";
 import { isId } from "../../common/fields.js";
 import { readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
+import { endInvites, endResetCodes, endSignIns, isActiveManager } from "../auth/access-changes.js";
 import type { MemberChangesDto, TeamQuery } from "./dto/team.dto.js";
 
 /** Sorted here because the two database engines order text differently. */
 function byName(a: UserRow, b: UserRow): number {
-  return a.name.localeCompare(b.name, "en") || a.id.localeCompare(b.id);
-}
-
-function isActiveManager({ role, active }: UserRow): boolean {
-  return active && role === "manager";
+  return (
+    a.name.localeCompare(b.name, "en") ||
+    a.createdAt.getTime() - b.createdAt.getTime() ||
+    a.id.localeCompare(b.id)
+  );
 }
 
 @Injectable()
@@ -24,15 +25,16 @@ export class TeamService {
   constructor(private readonly database: DatabaseService) {}
 
   /** Deactivated members are listed too, because old jobs still name them. */
-  async list(caller: Caller, { cursor, limit }: TeamQuery): Promise<Page<Member>> {
+  async list(caller: Caller, { cursor, limit }: TeamQuery): Promise<Page<ListedMember>> {
     const [lastId] = readCursor(cursor, isId) ?? [];
     const team = await this.database.db.select().from(users).where(eq(users.companyId, caller.companyId));
+    const names = numberNamesakes(team);
     team.sort(byName);
     return toPage(
       team.slice(team.findIndex(({ id }) => id === lastId) + 1),
       limit,
       ({ id }) => [id],
-      (member) => toMember(member, caller.role),
+      (member) => ({ ...toMember(member, caller.role), distinctName: names.get(member.id) }),
     );
   }
 
@@ -48,11 +50,11 @@ export class TeamService {
         refuse(409, "The company needs at least one active manager. Make someone else a manager first.");
       }
       const { role, active } = member;
-      await tx
-        .update(users)
-        .set(active ? { role, active } : { role, active, pushToken: null })
-        .where(eq(users.id, memberId));
-      if (!active) await tx.delete(signIns).where(eq(signIns.userId, memberId));
+      await tx.update(users).set({ role, active }).where(eq(users.id, memberId));
+      const stopsManaging = isActiveManager(before) && !isActiveManager(member);
+      if (!active) await endSignIns(tx, memberId);
+      if (!active || stopsManaging) await endResetCodes(tx, memberId);
+      if (stopsManaging) await endInvites(tx, member);
       return { ...toMember(member, caller.role), editedBy: null };
     });
   }

@@ -1,9 +1,9 @@
-import { findZone, LIMITS } from "@concrete/domain";
+import { findZone, LIMITS, readResetCode } from "@concrete/domain";
 import { getCalendars } from "expo-localization";
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { hasStatus, NetworkError } from "../../api/http";
+import { NetworkError } from "../../api/http";
 import {
   ActionButton,
   AppText,
@@ -13,6 +13,7 @@ import {
   resolverOf,
   showFailure,
   TextField,
+  toast,
 } from "../../components";
 import { zoneChoices } from "../../components/time-zones";
 import { useSessionStatus } from "../../hooks/useSession";
@@ -38,8 +39,18 @@ const WORDS: Record<AuthMode, { title: string; intro: string; submit: string; li
     submit: "Join company",
     link: "Join with a code",
   },
+  reset: {
+    title: "Choose a new password",
+    intro:
+      "Ask a manager to issue you a reset code under Team. A manager can also use their own recovery code.",
+    submit: "Set password",
+    link: "Forgot password?",
+  },
 };
-const INVITE_EXPIRED = 410;
+const CODE_LABELS: Partial<Record<AuthMode, string>> = {
+  join: "Invite code",
+  reset: "Reset or recovery code",
+};
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
 export function AuthScreen(): ReactElement {
@@ -47,6 +58,7 @@ export function AuthScreen(): ReactElement {
   const [phoneZone] = useState(() => findZone(getCalendars()[0]?.timeZone ?? "") ?? "UTC");
   const zones = useMemo(() => zoneChoices(phoneZone), [phoneZone]);
   const [showsServer, setShowsServer] = useState(serverUrl === "");
+  const [unansweredMode, setUnansweredMode] = useState<AuthMode | null>(null);
   const form = useForm<AuthValues>({
     resolver: resolverOf(authProblems),
     defaultValues: {
@@ -64,20 +76,22 @@ export function AuthScreen(): ReactElement {
   const mode = useWatch({ control, name: "mode" });
   const isNew = mode !== "signIn";
   const otherModes: AuthMode[] = isNew ? ["signIn"] : ["create", "join"];
+  const switchTo = (next: AuthMode): void => form.reset({ ...form.getValues(), mode: next });
+  const codeLabel = CODE_LABELS[mode];
   const failure = formState.errors.root?.message;
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await submitAuth(values);
+      await submitAuth(values, unansweredMode === mode);
+      if (mode === "reset" && readResetCode(values.code).value?.kind === "recovery") {
+        toast("Your recovery code is used up. Make a new one in Settings.");
+      }
     } catch (error) {
-      if (error instanceof NetworkError) setShowsServer(true);
-      if (hasStatus(error, INVITE_EXPIRED))
-        form.setError(
-          "code",
-          { message: "This code has expired. Ask your manager for a new one." },
-          { shouldFocus: true },
-        );
-      else showFailure(form, error);
+      if (error instanceof NetworkError) {
+        setShowsServer(true);
+        setUnansweredMode(mode);
+      }
+      showFailure(form, error);
     }
   });
 
@@ -103,16 +117,16 @@ export function AuthScreen(): ReactElement {
           />
         </>
       )}
-      {mode === "join" && (
+      {codeLabel && (
         <TextField
           control={control}
           name="code"
-          label="Invite code"
+          label={codeLabel}
           autoCapitalize="characters"
           autoCorrect={false}
         />
       )}
-      {isNew && (
+      {(mode === "create" || mode === "join") && (
         <TextField
           control={control}
           name="name"
@@ -134,7 +148,7 @@ export function AuthScreen(): ReactElement {
       <TextField
         control={control}
         name="password"
-        label="Password"
+        label={mode === "reset" ? "New password" : "Password"}
         hint={isNew ? `At least ${LIMITS.passwordLength} characters.` : undefined}
         {...VERBATIM}
         secureTextEntry
@@ -154,13 +168,14 @@ export function AuthScreen(): ReactElement {
       )}
       {failure ? <Notice tone="error" title={failure} /> : null}
       <ActionButton label={WORDS[mode].submit} busy={formState.isSubmitting} onPress={submit} />
+      {!isNew && <ActionButton variant="link" label={WORDS.reset.link} onPress={() => switchTo("reset")} />}
       <ButtonRow>
         {otherModes.map((other) => (
           <ActionButton
             key={other}
             variant="outline"
             label={WORDS[other].link}
-            onPress={() => form.reset({ ...form.getValues(), mode: other })}
+            onPress={() => switchTo(other)}
           />
         ))}
       </ButtonRow>

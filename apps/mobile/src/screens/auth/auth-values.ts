@@ -1,11 +1,18 @@
-import { accountProblems, companyProblems, type Problem, readInviteCode } from "@concrete/domain";
+import {
+  accountProblems,
+  companyProblems,
+  type Problem,
+  readInviteCode,
+  readResetCode,
+} from "@concrete/domain";
 
+import { hasStatus } from "../../api/http";
 import { readServerUrl } from "../../offline/server-address";
-import { joinCompany, registerCompany, setServerUrl, signIn } from "../../offline/session";
+import { joinCompany, registerCompany, resetPassword, setServerUrl, signIn } from "../../offline/session";
 
-export type AuthMode = "signIn" | "create" | "join";
+export type AuthMode = "signIn" | "create" | "join" | "reset";
 
-/** One set of values serves all three modes, so that switching loses nothing typed. */
+/** One set of values serves every mode, so that switching loses nothing typed. */
 export interface AuthValues {
   mode: AuthMode;
   companyName: string;
@@ -32,6 +39,8 @@ function modeProblems({ mode, companyName, timeZone, code, name, email, password
       return [...accountProblems({ companyName, name, email, password }), ...companyProblems({ timeZone })];
     case "join":
       return [...problem("code", readInviteCode(code).error), ...accountProblems({ name, email, password })];
+    case "reset":
+      return [...problem("code", readResetCode(code).error), ...accountProblems({ email, password })];
   }
 }
 
@@ -39,17 +48,7 @@ export function authProblems(values: AuthValues): Problem[] {
   return [...modeProblems(values), ...problem("serverUrl", readServerUrl(values.serverUrl).error)];
 }
 
-export async function submitAuth({
-  mode,
-  companyName,
-  timeZone,
-  code,
-  name,
-  email,
-  password,
-  serverUrl,
-}: AuthValues): Promise<void> {
-  await setServerUrl(serverUrl);
+function send({ mode, companyName, timeZone, code, name, email, password }: AuthValues): Promise<void> {
   switch (mode) {
     case "signIn":
       return signIn({ email, password });
@@ -57,5 +56,23 @@ export async function submitAuth({
       return registerCompany({ companyName, name, email, password, timeZone });
     case "join":
       return joinCompany({ code, name, email, password });
+    case "reset":
+      return resetPassword({ code, email, password });
+  }
+}
+
+/**
+ * A try whose reply was lost may have made the account or used the code, and then this one is refused for that.
+ * Signing in finishes the job. If it cannot, the refusal stands.
+ */
+export async function submitAuth(values: AuthValues, followsLostReply: boolean): Promise<void> {
+  await setServerUrl(values.serverUrl);
+  try {
+    await send(values);
+  } catch (refusal) {
+    if (!followsLostReply || !hasStatus(refusal, 403, 404, 409)) throw refusal;
+    await send({ ...values, mode: "signIn" }).catch((error: unknown) => {
+      throw hasStatus(error, 401) ? refusal : error;
+    });
   }
 }

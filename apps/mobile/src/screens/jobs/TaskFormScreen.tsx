@@ -15,9 +15,12 @@ type TypedTask = Omit<TaskFields, "done">;
 const USUAL_DUE_HOUR = 15;
 
 function TaskForm({ job, saved }: { job: ShownSheet; saved: Task | undefined }): ReactElement {
-  const { nameOf } = useTeam();
-  const [soleMember = ""] = job.assigneeIds.length === 1 ? job.assigneeIds : [];
-  const assigneeIds = [...new Set([...job.assigneeIds, ...(saved ? [saved.assigneeId] : [])])];
+  const { members, nameOf } = useTeam();
+  const crewIds = job.assigneeIds.filter(
+    (id) => members.find((member) => member.id === id)?.active !== false,
+  );
+  const [soleMember = ""] = crewIds.length === 1 ? crewIds : [];
+  const assigneeIds = [...new Set([...crewIds, ...(saved ? [saved.assigneeId] : [])])];
   const { form, busy, saving } = useRecordForm<TypedTask, TypedTask>(
     { title: saved?.title ?? "", assigneeId: saved?.assigneeId ?? soleMember, dueAt: saved?.dueAt ?? null },
     (typed) => ({
@@ -34,6 +37,7 @@ function TaskForm({ job, saved }: { job: ShownSheet; saved: Task | undefined }):
         control={control}
         name="assigneeId"
         label="Assignee"
+        hint={crewIds.length === 0 ? "Add an active member to this job's crew first." : undefined}
         choices={assigneeIds.map((value) => ({ value, label: nameOf(value) }))}
       />
       <DateTimeField

@@ -1,7 +1,7 @@
 import {
   capitalise,
+  type CompanyChanges,
   companyProblems,
-  type CompanySettings,
   isOneOf,
   MONTH_NAMES,
   QA_STAGES,
@@ -11,7 +11,7 @@ import {
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { AppText, ChoiceSheet, ListRow, Notice, Panel, TickRow, toast } from "../../components";
+import { AppText, AttemptNotice, ChoiceSheet, ListRow, Panel, TickRow, toast } from "../../components";
 import { showZone, zoneChoices } from "../../components/time-zones";
 import { type Attempt, useAttempt } from "../../hooks/useAttempt";
 import { useSession } from "../../hooks/useSession";
@@ -20,19 +20,22 @@ import { TextSetting } from "./TextSetting";
 
 const MONTHS = MONTH_NAMES.map((label, index) => ({ label, value: index + 1 }));
 
-function useCompanyChange(): Attempt & { change: (changes: Partial<CompanySettings>) => Promise<void> } {
+function useCompanyChange(): Attempt & { change: (changes: CompanyChanges) => Promise<void> } {
   const attempt = useAttempt();
-  const change = (changes: Partial<CompanySettings>): Promise<void> =>
-    attempt.run(async () => {
-      await updateCompany(changes);
-      toast("Saved. Schedule and Reports follow this now.");
-    });
+  const change = (changes: CompanyChanges): Promise<void> =>
+    attempt.run(
+      async () => {
+        await updateCompany(changes);
+        toast("Saved. Schedule and Reports follow this now.");
+      },
+      { request: changes },
+    );
   return { ...attempt, change };
 }
 
 export function CompanyPanel(): ReactElement {
   const { company } = useSession();
-  const { failure, change } = useCompanyChange();
+  const { change, ...attempt } = useCompanyChange();
   const [open, setOpen] = useState<"zone" | "year" | null>(null);
   const zones = useMemo(() => zoneChoices(company.timeZone), [company.timeZone]);
   const close = (): void => setOpen(null);
@@ -59,7 +62,7 @@ export function CompanyPanel(): ReactElement {
           onPress={() => setOpen("year")}
         />
       </Panel>
-      {failure ? <Notice tone="error" title="Not saved" lines={[failure]} /> : null}
+      <AttemptNotice attempt={attempt} />
       <ChoiceSheet
         visible={open === "zone"}
         title="Time zone"
@@ -83,11 +86,9 @@ export function CompanyPanel(): ReactElement {
 
 export function QaStagesPanel(): ReactElement {
   const { qaStages } = useSession().company;
-  const { busy, failure, change } = useCompanyChange();
+  const { change, ...attempt } = useCompanyChange();
   const toggle = (stage: QaStage, required: boolean): Promise<void> =>
-    change({
-      qaStages: QA_STAGES.filter((other) => (other === stage ? required : qaStages.includes(other))),
-    });
+    change(required ? { addQaStages: [stage] } : { removeQaStages: [stage] });
   return (
     <Panel title="Required photo stages">
       <AppText variant="supporting">Reports counts a job as fully photographed when it has these.</AppText>
@@ -100,13 +101,13 @@ export function QaStagesPanel(): ReactElement {
               label={capitalise(stage)}
               detail={isFixed ? "Always needed for sign-off" : undefined}
               checked={qaStages.includes(stage)}
-              disabled={isFixed || busy}
+              disabled={isFixed || attempt.busy}
               onChange={(required) => toggle(stage, required)}
             />
           );
         })}
       </View>
-      {failure ? <Notice tone="error" title="Not saved" lines={[failure]} /> : null}
+      <AttemptNotice attempt={attempt} />
     </Panel>
   );
 }

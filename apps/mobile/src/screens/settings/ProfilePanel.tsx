@@ -5,6 +5,7 @@ import { ListRow, Panel } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { updateProfile } from "../../offline/session";
 import { PasswordSheet } from "./PasswordSheet";
+import { RecoveryCodeRow } from "./RecoveryCodeRow";
 import { TextSetting } from "./TextSetting";
 
 const WASTE_DECIMALS = 1;
@@ -28,6 +29,7 @@ export function ProfilePanel(): ReactElement {
       />
       <ListRow icon="info" title="Account" detail={`${user.email} · ${capitalise(user.role)}`} />
       <ListRow icon="lock" title="Change password" onPress={() => setChangingPassword(true)} />
+      {user.role === "manager" && <RecoveryCodeRow />}
       <TextSetting
         icon="ruler"
         title="Default waste"

@@ -1,61 +1,102 @@
-import { type Invite, LIMITS, showDayAndTime } from "@concrete/domain";
+import { type Invite, LIMITS, type LiveInvite, showCode } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { createInvite } from "../../api/team";
-import { ActionButton, AppText, ButtonRow, Notice, Panel } from "../../components";
+import { createInvite, withdrawInvite } from "../../api/team";
+import {
+  ActionButton,
+  AppText,
+  AttemptNotice,
+  ButtonRow,
+  confirm,
+  ListRow,
+  LoadState,
+  Panel,
+  toast,
+} from "../../components";
 import { shareText } from "../../components/share-text";
 import { useAttempt } from "../../hooks/useAttempt";
-import { useSession, useToday } from "../../hooks/useSession";
-import { colors, radii, space } from "../../theme";
+import type { Cached } from "../../hooks/useCached";
+import { useSession } from "../../hooks/useSession";
+import { useTeam } from "../../hooks/useTeam";
+import { CodeTicket } from "./CodeTicket";
+import { useExpiryText } from "./useExpiryText";
 
-export function InvitePanel(): ReactElement {
+export function InvitePanel({ live }: { live: Cached<{ items: LiveInvite[] }> }): ReactElement {
   const { company, serverUrl } = useSession();
-  const today = useToday();
-  const { busy, failure, run } = useAttempt();
+  const { nameOf } = useTeam();
+  const expiry = useExpiryText();
+  const making = useAttempt();
+  const withdrawing = useAttempt();
   const [invite, setInvite] = useState<Invite | null>(null);
-  const make = (): Promise<void> => run(async () => setInvite(await createInvite()));
-  const code = invite && `${invite.code.slice(0, 4)}-${invite.code.slice(4)}`;
-  const expiry = invite && `Expires ${showDayAndTime(invite.expiresAt, company.timeZone, today)}.`;
-  const share = (): Promise<void> =>
-    run(() => shareText(`Join ${company.name} at ${serverUrl} with the invite code ${code}. ${expiry}`));
+  const unused = live.data?.items ?? [];
+
+  const make = (): Promise<void> => making.run(async () => setInvite(await createInvite()));
+  const share = (made: Invite): Promise<void> =>
+    making.run(() =>
+      shareText(
+        `Join ${company.name} at ${serverUrl} with the invite code ${showCode(made.code)}. ${expiry(made)}`,
+      ),
+    );
+  const withdraw = async ({ code }: Invite): Promise<void> => {
+    const question = {
+      title: `Withdraw ${showCode(code)}?`,
+      message: "Nobody will be able to join with it.",
+      confirmLabel: "Withdraw",
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    if (invite?.code === code) setInvite(null);
+    await withdrawing.run(
+      async () => {
+        await withdrawInvite(code);
+        toast(`${showCode(code)} is withdrawn.`);
+      },
+      { request: code },
+    );
+  };
 
   return (
-    <Panel title="Invite someone">
-      <AppText variant="supporting">
-        A code lets one person join as crew, within {LIMITS.inviteDays} days. They enter it under “Join with a
-        code”.
-      </AppText>
-      {invite && (
-        <View aria-live="polite" style={styles.ticket}>
-          <AppText selectable variant="figure" style={styles.code}>
-            {code}
-          </AppText>
-          <AppText variant="supporting">{expiry}</AppText>
-        </View>
+    <>
+      <Panel title="Invite someone">
+        <AppText variant="supporting">
+          A code lets one person join as crew, within {LIMITS.inviteDays} days. They enter it under “Join with
+          a code”.
+        </AppText>
+        {invite && <CodeTicket code={invite.code} note={expiry(invite)} />}
+        <AttemptNotice attempt={making} title="That did not work" />
+        <ButtonRow>
+          <ActionButton
+            variant={invite ? "outline" : "primary"}
+            icon="user-plus"
+            label={invite ? "New code" : "Create invite code"}
+            busy={making.busy}
+            onPress={make}
+          />
+          {invite && <ActionButton icon="share" label="Share code" onPress={() => share(invite)} />}
+        </ButtonRow>
+      </Panel>
+      {!live.data && live.error && <LoadState what="the invites" error={live.error} onRetry={live.refresh} />}
+      <AttemptNotice attempt={withdrawing} title="Not withdrawn" />
+      {unused.length > 0 && (
+        <Panel flush title={`Unused invites (${unused.length})`}>
+          {unused.map((each) => (
+            <ListRow
+              key={each.code}
+              title={showCode(each.code)}
+              detail={`${each.createdBy ? `Made by ${nameOf(each.createdBy)}. ` : ""}${expiry(each)}`}
+              trailing={
+                <ActionButton
+                  variant="link"
+                  label="Withdraw"
+                  aria-label={`Withdraw ${showCode(each.code)}`}
+                  disabled={withdrawing.busy}
+                  onPress={() => withdraw(each)}
+                />
+              }
+            />
+          ))}
+        </Panel>
       )}
-      {failure ? <Notice tone="error" title={failure} /> : null}
-      <ButtonRow>
-        <ActionButton
-          variant={invite ? "outline" : "primary"}
-          icon="user-plus"
-          label={invite ? "New code" : "Create invite code"}
-          busy={busy}
-          onPress={make}
-        />
-        {invite && <ActionButton icon="share" label="Share code" onPress={share} />}
-      </ButtonRow>
-    </Panel>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  ticket: {
-    alignItems: "center",
-    gap: 4,
-    padding: space.card,
-    borderRadius: radii.control,
-    backgroundColor: colors.selected,
-  },
-  code: { fontSize: 28, letterSpacing: 3 },
-});

@@ -17,3 +17,8 @@ export class RegisterDto extends NewAccountDto {
 export class RedeemDto extends NewAccountDto {
   @TextField() code!: string;
 }
+
+/** `password` is the new one. */
+export class ResetDto extends LoginDto {
+  @TextField() code!: string;
+}

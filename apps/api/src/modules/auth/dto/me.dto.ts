@@ -19,3 +19,7 @@ export class NewPasswordDto {
   @ExactTextField() current!: string;
   @ExactTextField() next!: string;
 }
+
+export class OwnPasswordDto {
+  @ExactTextField() password!: string;
+}

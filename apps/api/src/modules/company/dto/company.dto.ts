@@ -7,6 +7,8 @@ export class CompanyChangesDto {
   @TextField(OPTIONAL) timeZone?: string;
   @NumberField(OPTIONAL) financialYearStartMonth?: number;
   @ChoiceListField(QA_STAGES, OPTIONAL) qaStages?: QaStage[];
+  @ChoiceListField(QA_STAGES, OPTIONAL) addQaStages?: QaStage[];
+  @ChoiceListField(QA_STAGES, OPTIONAL) removeQaStages?: QaStage[];
 }
 
 export class CompanyPatchDto extends PatchOf(CompanyChangesDto) {}

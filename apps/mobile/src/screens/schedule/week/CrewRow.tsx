@@ -51,7 +51,7 @@ export const CrewRow = memo(function CrewRow({
           variant="supporting"
           weight="600"
           color={colors.navy}
-          numberOfLines={namesAbove ? 1 : 2}
+          numberOfLines={namesAbove ? 2 : 4}
           style={styles.name}
         >
           {row.name}
@@ -63,7 +63,7 @@ export const CrewRow = memo(function CrewRow({
         )}
         {!row.active && (
           <AppText variant="caption" numberOfLines={1}>
-            Inactive
+            Deactivated
           </AppText>
         )}
       </View>

@@ -1,0 +1,40 @@
+import { waitFor } from "@testing-library/react-native";
+
+import { SIGN_OUT_RETRY_MS } from "../../src/offline/pending-sign-outs";
+import { restoreSession, signOut } from "../../src/offline/session";
+import { signedInAccount } from "../../src/offline/state";
+import { signInToStandIn } from "../support/render";
+import { Refusal } from "../support/stand-in";
+
+const LOGOUT = "POST /auth/logout";
+
+async function signOutOffline() {
+  const standIn = await signInToStandIn({
+    answers: { [LOGOUT]: () => Promise.reject(new Error("No signal")) },
+  });
+  jest.useFakeTimers();
+  await signOut();
+  await waitFor(() => expect(standIn.callsTo(LOGOUT)).toHaveLength(1));
+  return standIn;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test("a sign-out made offline is sent until the server has it, and then no more", async () => {
+  const { answers, callsTo } = await signOutOffline();
+  for (const answer of [new Refusal(503, "Try again shortly."), null, null]) {
+    answers[LOGOUT] = answer;
+    await jest.advanceTimersByTimeAsync(SIGN_OUT_RETRY_MS);
+  }
+  expect(callsTo(LOGOUT)).toHaveLength(3);
+});
+
+test("the next launch sends it, and stays signed out", async () => {
+  const { answers, callsTo } = await signOutOffline();
+  await jest.advanceTimersByTimeAsync(1);
+  jest.clearAllTimers();
+  answers[LOGOUT] = null;
+  await restoreSession();
+  await waitFor(() => expect(callsTo(LOGOUT)).toHaveLength(2));
+  expect(signedInAccount()).toBeNull();
+});
