@@ -1,9 +1,10 @@
 /** Who may see a job, and when it may change. */
-import { type JobRow, jobs, type Queryable, users } from "@concrete/database";
+import { type JobRow, jobs, type Queryable } from "@concrete/database";
 import { isClosed, type Problem, STATUS_LABELS } from "@concrete/domain";
-import { and, arrayContains, eq, inArray, ne, type SQL, sql } from "drizzle-orm";
+import { and, arrayContains, eq, ne, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "./caller.js";
 import { refuse } from "./errors.js";
+import { readRoster } from "./view-reads.js";
 
 /** The company's jobs, whoever is on them. Drafts are for managers only. */
 export function companyJobsFor(caller: Caller): SQL {
@@ -49,10 +50,7 @@ export async function newCrewProblems(
   field = "assigneeIds",
 ): Promise<Problem[]> {
   if (userIds.length === 0) return [];
-  const members = await db
-    .select({ name: users.name, active: users.active })
-    .from(users)
-    .where(and(eq(users.companyId, companyId), inArray(users.id, userIds)));
+  const members = (await readRoster(db, companyId)).filter(({ id }) => userIds.includes(id));
   if (members.length < userIds.length) return [{ field, message: "Choose the crew from your own team." }];
   return members
     .filter((member) => !member.active)

@@ -10,6 +10,7 @@ import { editsOf } from "./job-rows.js";
 import type { JobWrite } from "./job-writes.js";
 
 export type EvidenceKind = "photo" | "measurement";
+import { readMemberName } from "./view-reads.js";
 
 const WINDOW_MS = LIMITS.lateEvidenceDays * 24 * 3_600_000;
 
@@ -82,7 +83,8 @@ export async function alertLateEvidence(write: JobWrite, job: JobRow, what: Evid
   const { tx, caller } = write;
   const uncounted =
     what === "measurement" && isClosed(job.status) ? " It is not counted in the job's figures." : "";
-  const text = `Late ${what} on ${jobTitle(job)}: it arrived from ${caller.name} ${lateCause(job)}.${uncounted}`;
+  const author = await readMemberName(tx, caller);
+  const text = `Late ${what} on ${jobTitle(job)}: it arrived from ${author} ${lateCause(job)}.${uncounted}`;
   const sameUnread = and(
     eq(alerts.userId, users.id),
     eq(alerts.jobId, job.id),

@@ -2,6 +2,7 @@
 import { type JobRow, type Queryable, type UserRow, users } from "@concrete/database";
 import { numberNamesakes, type JobLabel, jobPlace, jobRef } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
+import type { Caller } from "./caller.js";
 
 export const LABEL_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
 
@@ -26,7 +27,7 @@ export async function readRoster(db: Queryable, companyId: string): Promise<Rost
   return members.map(({ id, name, active }) => ({ id, name: names.get(id) ?? name, active }));
 }
 
-/** The name to put in a message. */
-export async function readMemberName(db: Queryable, companyId: string, userId: string): Promise<string> {
-  return (await readRoster(db, companyId)).find(({ id }) => id === userId)?.name ?? "A team member";
+/** The name to put in a message about what the caller did. */
+export async function readMemberName(db: Queryable, caller: Caller): Promise<string> {
+  return (await readRoster(db, caller.companyId)).find(({ id }) => id === caller.id)?.name ?? caller.name;
 }

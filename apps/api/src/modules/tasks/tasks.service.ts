@@ -9,6 +9,7 @@ import { addItem, findItem, removeItem, saveChanges } from "../../common/job-row
 import { toDate } from "../../common/job-times.js";
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { readMemberName } from "../../common/view-reads.js";
 import type { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
 
 async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow, news = "Your task"): Promise<void> {
@@ -26,7 +27,8 @@ async function alertRewording(
   { title }: TaskRow,
 ): Promise<void> {
   if (title === before.title || isAuthorOrManager(write.caller, before)) return;
-  const text = `${write.caller.name} reworded your task on ${jobTitle(job)}: "${before.title}" is now "${title}".`;
+  const sender = await readMemberName(write.tx, write.caller);
+  const text = `${sender} reworded your task on ${jobTitle(job)}: "${before.title}" is now "${title}".`;
   await alertPeople(write, job, "task", text, [before.createdBy]);
 }
 
