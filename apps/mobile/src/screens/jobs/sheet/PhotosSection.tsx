@@ -1,4 +1,4 @@
-import { capitalise, isClosed } from "@concrete/domain";
+import { capitalise, isAuthorOrManager, isClosed } from "@concrete/domain";
 import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,6 +6,7 @@ import { AppText, Pill, Tappable } from "../../../components";
 import type { ShownPhoto, ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
+import { LateBadge } from "../LateBadge";
 import { layout } from "../layout";
 import { PhotoImage } from "../PhotoImage";
 import { lackingStages } from "../stages";
@@ -24,6 +25,7 @@ function Thumbnail({ photo, onPress }: { photo: ShownPhoto; onPress: () => void 
         ) : (
           <SyncBadge sync={photo.sync} />
         )}
+        {photo.late && <LateBadge />}
       </View>
     </Tappable>
   );
@@ -59,7 +61,7 @@ export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSh
       {viewed && (
         <PhotoViewer
           photo={viewed}
-          canEdit={canAdd && (user.role === "manager" || viewed.createdBy === user.id)}
+          canEdit={canAdd && isAuthorOrManager(user, viewed)}
           onClose={() => setViewedId(null)}
         />
       )}

@@ -1,10 +1,11 @@
 import { capitalise, type Photo, showDayAndTime } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText, Sheet, Tappable } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { colors } from "../../../theme";
+import { LateBadge } from "../../jobs/LateBadge";
 import { PhotoImage } from "../../jobs/PhotoImage";
 
 /** A thumbnail with who took it and when. It opens the whole picture. */
@@ -26,7 +27,7 @@ export function PhotoCard({
   return (
     <>
       <Tappable
-        aria-label={`${title} by ${author}, ${taken}. ${photo.caption ?? ""}`.trim()}
+        aria-label={`${title} by ${author}, ${taken}. ${photo.late ? "Late. " : ""}${photo.caption ?? ""}`.trim()}
         onPress={() => setOpen(true)}
         style={[styles.card, { width }]}
       >
@@ -40,6 +41,7 @@ export function PhotoCard({
             {photo.caption}
           </AppText>
         ) : null}
+{photo.late && <View style={styles.badge}><LateBadge /></View>}
       </Tappable>
       {open && (
         <Sheet title={title} subtitle={`${author} · ${taken}`} onClose={() => setOpen(false)}>
@@ -49,7 +51,7 @@ export function PhotoCard({
             {photo.lat === null || photo.lng === null
               ? "No location was recorded."
               : `Taken at ${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}.`}{" "}
-            Reached the server {showDayAndTime(photo.receivedAt, zone, today)}.
+            {photo.late ? "Late: it reached" : "Reached"} the server {showDayAndTime(photo.receivedAt, zone, today)}.
           </AppText>
         </Sheet>
       )}
@@ -59,5 +61,6 @@ export function PhotoCard({
 
 const styles = StyleSheet.create({
   card: { gap: 1 },
+  badge: { position: "absolute", top: 4, left: 4 },
   thumb: { marginBottom: 4 },
 });
