@@ -21,11 +21,18 @@ async function serverWithJobs(count) {
   const endAt = new Date(Date.now() + 4 * 86_400_000).toISOString();
   const job = await maker.post("/jobs", { ...FOOTPATH, startAt, endAt, assigneeIds: [maker.id] });
   await maker.post(`/jobs/${job.id}/schedule`);
-  await copyJob(seeder.db, job.id, Array.from({ length: count - 1 }, (_, at) => ({ number: at + 2 })));
+  await copyJob(
+    seeder.db,
+    job.id,
+    Array.from({ length: count - 1 }, (_, at) => ({ number: at + 2 })),
+  );
   await seeder.stop();
 
   const server = await serve(env);
-  const { token } = await new Client(server).post("/auth/login", { email: maker.user.email, password: PASSWORD });
+  const { token } = await new Client(server).post("/auth/login", {
+    email: maker.user.email,
+    password: PASSWORD,
+  });
   return { owner: new Client(server, token), job, pid: server.child.pid };
 }
 

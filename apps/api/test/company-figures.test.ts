@@ -83,7 +83,7 @@ it.each([1, 2])("recomputes version %i's figures, in a restored backup and at st
   expect(await rowsOf(owner)).not.toEqual(current);
 
   const archive = join(api.dataDir, `backup-${version}.tar.gz`);
-  await backUp(api.db, api.app.get(PhotoStore), archive);
+  await backUp(api.db, api.app.get(PhotoStore), api.dataDir, archive);
   const restored = new TestApi();
   await restored.start();
   onTestFinished(() => restored.stop());

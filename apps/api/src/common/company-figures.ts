@@ -3,8 +3,10 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { companies, jobs, type Tx } from "@concrete/database";
 import { FIGURES_VERSION } from "@concrete/domain";
 import { between, eq, lt, max, sql } from "drizzle-orm";
+import { blankDeletedAnswers } from "./deleted-answers.js";
 import { type FigureSettings, refreshJobDays, refreshJobFigures } from "./job-figures.js";
 import { onlyRow } from "./only-row.js";
+import { correctStoredTimes } from "./stored-times.js";
 
 const JOBS_PER_BATCH = 500;
 
@@ -33,7 +35,7 @@ export function refreshCompanyDays(tx: Tx, company: FigureSettings): Promise<voi
   return refreshEveryJob(tx, company, refreshJobDays);
 }
 
-/** For data that an earlier release wrote, whether it was found at start or came from a backup. */
+/** Brings up to date the data that an earlier release wrote, whether it was found at start or came from a backup. */
 export async function refreshOutdatedFigures(tx: Tx): Promise<void> {
   const isOutdated = lt(companies.figuresVersion, FIGURES_VERSION);
   // Even an update of no rows would stop a server on a full disk from starting.
@@ -43,5 +45,7 @@ export async function refreshOutdatedFigures(tx: Tx): Promise<void> {
     .set({ figuresVersion: FIGURES_VERSION })
     .where(isOutdated)
     .returning();
+  await correctStoredTimes(tx);
+  await blankDeletedAnswers(tx);
   for (const company of outdated) await refreshEveryJob(tx, company, refreshJobFigures);
 }

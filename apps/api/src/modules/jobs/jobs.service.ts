@@ -1,4 +1,4 @@
-import { jobCounters, type JobRow, jobs, photos } from "@concrete/database";
+import { alerts, jobCounters, type JobRow, jobs, photos } from "@concrete/database";
 import {
   carryForEdit,
   isClosed,
@@ -111,6 +111,8 @@ export class JobsService {
       }
       await requireNoUnseenEdit(write, job, seen.updatedAt);
       const held = await listItems(tx, photos, id);
+      // Notices of replaced edits quote its text.
+      await tx.delete(alerts).where(eq(alerts.jobId, id));
       await tx.delete(jobs).where(eq(jobs.id, id));
       return held.map((photo) => photo.storagePath);
     });

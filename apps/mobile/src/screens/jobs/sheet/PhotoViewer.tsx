@@ -63,7 +63,9 @@ export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): Reac
       {failure ? <Notice tone="error" title={failure} /> : null}
       <PhotoImage photo={photo} size="full" style={styles.picture} />
       <AppText variant="supporting">{showPlace(photo)}</AppText>
-{photo.late && <AppText variant="supporting">Late: it reached the server {showWhen(photo.receivedAt)}.</AppText>}
+      {photo.late && (
+        <AppText variant="supporting">Late: it reached the server {showWhen(photo.receivedAt)}.</AppText>
+      )}
       {canEdit ? <PhotoInputs control={form.control} /> : <AppText>{photo.caption}</AppText>}
     </Sheet>
   );

@@ -41,7 +41,11 @@ export function PhotoCard({
             {photo.caption}
           </AppText>
         ) : null}
-{photo.late && <View style={styles.badge}><LateBadge /></View>}
+        {photo.late && (
+          <View style={styles.badge}>
+            <LateBadge />
+          </View>
+        )}
       </Tappable>
       {open && (
         <Sheet title={title} subtitle={`${author} · ${taken}`} onClose={() => setOpen(false)}>
@@ -51,7 +55,8 @@ export function PhotoCard({
             {photo.lat === null || photo.lng === null
               ? "No location was recorded."
               : `Taken at ${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}.`}{" "}
-            {photo.late ? "Late: it reached" : "Reached"} the server {showDayAndTime(photo.receivedAt, zone, today)}.
+            {photo.late ? "Late: it reached" : "Reached"} the server{" "}
+            {showDayAndTime(photo.receivedAt, zone, today)}.
           </AppText>
         </Sheet>
       )}
