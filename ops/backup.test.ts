@@ -67,6 +67,12 @@ it("restores nothing from a damaged archive, and all of one in the first format"
     pouredM3: 3,
     bookedM3: 3.4,
   });
+  const client = encodeURIComponent("Otaki “North”");
+  expect(await owner.get(`/reports?${RANGE}&client=${client}`)).toMatchObject({
+    totals: { completedCount: 1 },
+    overruns: { count: 0 },
+  });
+  expect((await owner.get("/jobs?q=otaki+footpath")).items).toMatchObject([{ ref: "J-0001" }]);
 });
 
 it("accounts for every table", async () => {

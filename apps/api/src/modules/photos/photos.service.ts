@@ -119,7 +119,7 @@ export class PhotosService {
       if (job.status === "draft") refuse(409, "Schedule this job first. Its crew cannot see a draft.");
       const { qaStages } = write.caller.company;
       const missingStages = bitsToStages(job.missingStageBits & companyStageBits(qaStages));
-      if (missingStages.length === 0) refuse(409, "This job already has a photo of every required stage.");
+      if (missingStages.length === 0) refuse(409, "This job has every photo that is needed so far.");
       const text = `${write.caller.name} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
       return { id: jobId, missingStages, alertedUserIds: await alertPeople(write, job, "task", text) };
     });
