@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { jobs, openDatabase } from "@concrete/database";
+import { jobRef, jobSearchText } from "@concrete/domain";
 import { expect, onTestFinished, test } from "vitest";
 
 import { startServer } from "../apps/api/dist/server.js";
@@ -25,6 +26,7 @@ async function copyTheJob(folder) {
     ...original,
     id: randomUUID(),
     number: n + 2,
+    searchText: jobSearchText(jobRef(n + 2), original),
     status: n < OPEN_COUNT - 1 ? "scheduled" : "cancelled",
   }));
   for (let from = 0; from < copies.length; from += BATCH) {
