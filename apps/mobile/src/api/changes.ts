@@ -18,6 +18,7 @@ import {
   type RawAnswer,
   readAnswer,
   request,
+  withQuery,
 } from "./http";
 import { jobPath } from "./jobs";
 
@@ -31,7 +32,8 @@ interface Update<Fields> {
   leaveOrderIds?: string[];
 }
 
-type Edit<Fields> = Update<Fields> | { op: "delete" };
+/** A delete that gives the `updatedAt` it saw is refused if a colleague has edited the record since. */
+type Edit<Fields> = Update<Fields> | { op: "delete"; updatedAt?: Instant };
 
 export type JobChange = { entity: "job"; jobId: string } & (
   | { op: "create"; fields: JobFields }
@@ -125,7 +127,7 @@ function callFor({ change, savedAt }: SavedChange): Call {
       return { method: "PATCH", path, body: { changes, updatedAt, leaveOrderIds } };
     }
     case "delete":
-      return { method: "DELETE", path };
+      return { method: "DELETE", path: withQuery(path, { updatedAt: change.updatedAt }) };
     case "command":
       return { method: "POST", path: `${path}/${change.command}` };
   }

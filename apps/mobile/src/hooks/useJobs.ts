@@ -1,6 +1,5 @@
 import { isClosed, type Job, jobSearchText, type JobSheet, searchMatcher } from "@concrete/domain";
 import { useCallback, useMemo } from "react";
-import { useStore } from "zustand";
 
 import { isNewPhoto } from "../api/changes";
 import { closedJobsPath, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
@@ -11,7 +10,6 @@ import {
   type ShownJob,
   type ShownSheet,
 } from "../offline/overlay";
-import { type EditNotice, noticeStore } from "../offline/state";
 import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
 import { useUnsentItems } from "./useConnection";
 import { useStoreInView } from "./useInView";
@@ -118,10 +116,4 @@ export function useJobSheet(jobId: string | null | undefined): Cached<ShownSheet
   }, [served.data, items, user.id, sending]);
 
   return { ...served, data };
-}
-
-/** The "edited by" notices of one job, or of all. `dismissNotice` removes one. */
-export function useEditNotices(jobId?: string): EditNotice[] {
-  const notices = useStore(noticeStore, (state) => state.notices);
-  return useMemo(() => notices.filter((notice) => !jobId || notice.jobId === jobId), [notices, jobId]);
 }

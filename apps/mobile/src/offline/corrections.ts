@@ -1,7 +1,7 @@
 /** How a newer save mends or replaces one that the server refused. */
 import { type Change, recordId } from "../api/changes";
 import type { Outbox } from "./outbox";
-import type { OutboxItem } from "./outbox-item";
+import { isRecordGone, type OutboxItem } from "./outbox-item";
 
 type Update = Extract<Change, { op: "update" }>;
 
@@ -30,7 +30,7 @@ function withChanges(create: Change, updates: Update[]): Change {
  * Rewrites the create in its place in the queue, with the edits that waited on it and then this one, and
  * lets it go again. Gives the create as it stood without this edit.
  */
-export async function correctCreate(outbox: Outbox, refused: OutboxItem, edit: Update): Promise<Change> {
+export async function correctCreate(outbox: Outbox, refused: OutboxItem, ...edits: Update[]): Promise<Change> {
   const waiting = outbox.store
     .getState()
     .items.flatMap(({ id, change }) => (corrects(change, refused.change) ? { id, change } : []));
@@ -38,10 +38,25 @@ export async function correctCreate(outbox: Outbox, refused: OutboxItem, edit: U
     refused.change,
     waiting.map(({ change }) => change),
   );
-  await outbox.amend(refused.id, { change: withChanges(before, [edit]) });
+  await outbox.amend(refused.id, { change: withChanges(before, edits) });
   for (const { id } of waiting) await outbox.settle(id);
   await outbox.amend(refused.id, { attempts: 0, flag: null });
   return before;
+}
+
+/** A photo is left out, because its picture went with it. */
+export function canSaveAsNew({ change, flag, record }: OutboxItem): boolean {
+  return change.op === "update" && change.entity !== "photo" && !!record && isRecordGone(change, flag);
+}
+
+/** Turns the edits of a record that someone deleted into one create, in the first one's place in the queue. */
+export async function recreateRecord(outbox: Outbox, id: string): Promise<void> {
+  const first = outbox.store.getState().items.find((item) => recordId(item.change) === id && canSaveAsNew(item));
+  if (first?.change.op !== "update") return;
+  const { entity, jobId, changes } = first.change;
+  const change = { entity, jobId, id, op: "create", fields: { ...first.record, ...changes } } as Change;
+  await outbox.amend(first.id, { change });
+  await correctCreate(outbox, { ...first, change });
 }
 
 /** What a refused change still asks for after a newer one, or null if the newer one replaces all of it. */

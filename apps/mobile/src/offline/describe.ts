@@ -1,4 +1,4 @@
-import { capitalise } from "@concrete/domain";
+import { capitalise, type FieldContext, fieldLabel, showFieldValue, showItemName } from "@concrete/domain";
 
 import type { Change } from "../api/changes";
 import type { OutboxItem } from "./outbox-item";
@@ -32,21 +32,30 @@ function describeNew(change: Extract<Change, { op: "create" }>): string {
 }
 
 /** A line for the list of unsent items. */
-export function describeChange(change: Change): string {
+export function describeChange({ change, record }: OutboxItem): string {
+  const isNamed = record && change.entity !== "job";
+  const subject = isNamed ? showItemName(record as Parameters<typeof showItemName>[0]) : ENTITY_NAMES[change.entity];
   switch (change.op) {
     case "create":
       return describeNew(change);
     case "update":
-      return `Edit ${ENTITY_NAMES[change.entity]}`;
+      return `Edit ${subject}`;
     case "delete":
-      return `Delete ${ENTITY_NAMES[change.entity]}`;
+      return `Delete ${subject}`;
     case "command":
       return `${capitalise(change.command)} job`;
   }
 }
 
+/** What was typed, a line for each field. */
+export function describeEdits({ change }: OutboxItem, context: FieldContext): string[] {
+  return Object.entries(change.op === "update" ? change.changes : {}).map(
+    ([field, value]) => `${capitalise(fieldLabel(field))}: ${showFieldValue(field, value, context)}`,
+  );
+}
+
 /** Names the flagged item that another waits for. */
-export function describeHolder({ change, flag }: OutboxItem): string {
-  const fate = flag?.kind === "refused" ? "was refused" : "could not be sent";
-  return `Held back by “${describeChange(change)}”, which ${fate}.`;
+export function describeHolder(holder: OutboxItem): string {
+  const fate = holder.flag?.kind === "refused" ? "a refused item" : "an item that could not be sent";
+  return `Held back by ${fate}: ${describeChange(holder)}.`;
 }

@@ -14,11 +14,15 @@ export interface Flag {
   problems: Problem[];
 }
 
+export type RecordFields = Record<string, unknown>;
+
 export interface OutboxItem extends SavedChange {
   /** Absent in format 1, as are the other optional fields. */
   format?: typeof OUTBOX_FORMAT;
   /** Names the job even after its sheet has left the device. */
   jobName: string;
+  /** For an edit or a delete, the record as it was on screen. It may since have been deleted. */
+  record?: RecordFields;
   /** How the device's clock stood at the last contact before the save. */
   clock?: ClockReading | null;
   attempts: number;
@@ -33,6 +37,15 @@ export interface OutboxStorage {
   /** Does nothing if the item is gone. */
   replace(item: OutboxItem): Promise<void>;
   remove(id: string): Promise<void>;
+}
+
+/** A 404 may also mean that the user has left the job's crew, and then the record is still there. */
+export function isRecordGone(change: Change, refusal: Pick<Flag, "status" | "problems"> | null): boolean {
+  return refusal?.status === 404 && (change.entity === "job" || refusal.problems.some(({ field }) => field === "id"));
+}
+
+export function isOvertakenDelete({ change, flag }: OutboxItem): boolean {
+  return change.op === "delete" && (flag?.problems ?? []).some(({ field }) => field === "updatedAt");
 }
 
 function sharesField(a: object, b: object): boolean {

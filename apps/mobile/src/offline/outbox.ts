@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Change, isNewPhoto, photoFileOf, type Receipt } from "../api/changes";
 import type { ClockReading } from "./device-clock";
-import { type Flag, needsRecordOf, OUTBOX_FORMAT, type OutboxItem, type OutboxStorage } from "./outbox-item";
+import { type Flag, needsRecordOf, OUTBOX_FORMAT, type OutboxItem, type OutboxStorage, type RecordFields } from "./outbox-item";
 
 export interface OutboxState {
   items: OutboxItem[];
@@ -27,7 +27,7 @@ export interface Outbox {
   /** Reads the disk again, which a second browser tab shares. */
   load(): Promise<void>;
   /** Resolves once the item is on disk. */
-  add(change: Change, jobName: string): Promise<OutboxItem>;
+  add(change: Change, jobName: string, record?: RecordFields): Promise<OutboxItem>;
   amend(
     id: string,
     state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change" | "format">>,
@@ -71,13 +71,14 @@ export function createOutbox({ storage, removeFile, newId, readClock }: OutboxPa
         const stored = await storage.list();
         if (JSON.stringify(stored) !== JSON.stringify(items())) store.setState({ items: stored });
       }),
-    add: (change, jobName) =>
+    add: (change, jobName, record) =>
       inTurn(async () => {
         const item: OutboxItem = {
           id: newId(),
           format: OUTBOX_FORMAT,
           change,
           jobName,
+          record,
           savedAt: toInstant(Date.now()),
           clock: readClock?.(),
           attempts: 0,

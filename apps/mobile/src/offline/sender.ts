@@ -3,7 +3,7 @@ import type { Receipt } from "../api/changes";
 import { ApiError, errorMessage, hasStatus } from "../api/http";
 import { dropReplaced } from "./corrections";
 import type { Outbox, Verdict } from "./outbox";
-import { type Flag, type OutboxItem, sendableItems } from "./outbox-item";
+import { type Flag, isRecordGone, type OutboxItem, sendableItems } from "./outbox-item";
 
 export const MAX_RETRIES = 5;
 
@@ -93,7 +93,8 @@ export function createSender(parts: SenderParts): Sender {
       receipt = await parts.deliver(item, showProgress);
     } catch (error) {
       // A delete whose record is already gone has what it wanted.
-      if (item.change.op !== "delete" || !hasStatus(error, 404)) return recordFailure(item, error);
+      const isGone = error instanceof ApiError && isRecordGone(item.change, error);
+      if (item.change.op !== "delete" || !isGone) return recordFailure(item, error);
       receipt = null;
     }
     if (stopped) return;

@@ -29,7 +29,6 @@ import { queueSignOut, sendPendingSignOuts } from "./pending-sign-outs";
 import { readServerUrl } from "./server-address";
 import {
   networkStore,
-  noticeStore,
   requireAccount,
   sessionStore,
   signedInAccount,
@@ -62,7 +61,6 @@ async function closeSession(workspace: Workspace, reason: string | null): Promis
   workspace.sender.stop();
   const signOutNotice = [reason, unsentNotice(workspace)].filter(Boolean).join(" ") || null;
   sessionStore.setState({ status: "signedOut", signOutNotice });
-  noticeStore.setState({ notices: [] });
   await Promise.all([writeToken(null), storeIdentity(null), workspace.cache.clear(), rememberName(user)]);
   forgetViewedPhotos().catch(reportCrash);
 }

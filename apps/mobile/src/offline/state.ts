@@ -35,13 +35,6 @@ export interface SessionState {
   signOutNotice: string | null;
 }
 
-/** Says that a change of ours went over someone else's. */
-export interface EditNotice {
-  id: string;
-  jobId: string;
-  text: string;
-}
-
 export const sessionStore = createStore<SessionState>(() => ({
   status: "starting",
   serverUrl: "",
@@ -50,8 +43,6 @@ export const sessionStore = createStore<SessionState>(() => ({
 }));
 
 export const networkStore = createStore<{ online: boolean }>(() => ({ online: true }));
-
-export const noticeStore = createStore<{ notices: EditNotice[] }>(() => ({ notices: [] }));
 
 export function signedInAccount(): Account | null {
   const { status, account } = sessionStore.getState();
@@ -62,8 +53,4 @@ export function requireAccount(): Account {
   const account = signedInAccount();
   if (!account) throw new Error("Sign in first.");
   return account;
-}
-
-export function dismissNotice(id: string): void {
-  noticeStore.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) }));
 }

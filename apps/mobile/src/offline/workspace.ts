@@ -1,6 +1,6 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
 import { ALERTS_PATH, syncAlerts } from "../api/alerts";
-import { createCourier, isEvidence, type Receipt } from "../api/changes";
+import { createCourier, isEvidence } from "../api/changes";
 import { getIfChanged, getWhole } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
 import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
@@ -11,25 +11,17 @@ import { uploadFile } from "../services/upload";
 import { openDeviceStore } from "../storage/device-store";
 import { removeKeptFile } from "../storage/files";
 import { dropOutdatedAnswers } from "./cache-versions";
-import { ENTITY_NAMES } from "./describe";
 import { createDeviceClock, type DeviceClock, inServerTime } from "./device-clock";
 import { pathsAhead } from "./fetch-ahead";
 import { readKeptWork } from "./kept-work";
 import { createOutbox } from "./outbox";
-import type { OutboxItem } from "./outbox-item";
 import { resendLateEvidence } from "./outbox-upgrade";
 import { createReadCache, type ReadCache } from "./read-cache";
 import { fileReceipt } from "./receipts";
 import { createSender, type SenderParts } from "./sender";
-import { networkStore, noticeStore, signedInAccount, type Workspace } from "./state";
+import { networkStore, signedInAccount, type Workspace } from "./state";
 
 const CLOCK_SETTING = "clock";
-
-function noteClash({ id, change, jobName }: OutboxItem, receipt: Receipt): void {
-  if (!receipt?.editedBy) return;
-  const text = `${jobName}: this ${ENTITY_NAMES[change.entity]} was also edited by ${receipt.editedBy}. Your change replaced theirs.`;
-  noticeStore.setState(({ notices }) => ({ notices: [...notices, { id, jobId: change.jobId, text }] }));
-}
 
 /** Compares the clocks first, unless that was just done, or the item carries no time. */
 function deliverInServerTime(connection: Connection, clock: DeviceClock): SenderParts["deliver"] {
@@ -81,7 +73,6 @@ export async function openWorkspace(
     isOnline: () => networkStore.getState().online,
     async onSent(item, receipt) {
       await fileReceipt(cache, item.change, receipt);
-      noteClash(item, receipt);
     },
     onAnswered: () => cache.invalidate(),
     onUnauthorised,

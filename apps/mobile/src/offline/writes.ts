@@ -7,7 +7,8 @@ import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
 import { shareKeptPhoto } from "../services/sharing";
 import { shrinkPhoto } from "../services/shrink";
 import { keepFile } from "../storage/files";
-import { correctCreate, corrects, dropReplaced, refusedCreate } from "./corrections";
+import { correctCreate, corrects, dropReplaced, recreateRecord, refusedCreate } from "./corrections";
+import { editedRecord } from "./edited-record";
 import { holdersOf, type OutboxItem } from "./outbox-item";
 import { requireAccount, type Workspace } from "./state";
 
@@ -49,7 +50,9 @@ async function store(workspace: Workspace, change: Change): Promise<Saved | null
     return { id: refused.id, undo: () => outbox.amend(refused.id, { change: before }) };
   }
   if (change.op === "update" && Object.keys(change.changes).length === 0) return null;
-  const { id } = await outbox.add(change, jobName(workspace, change));
+  const seen = editedRecord(workspace, change);
+  const guarded = change.op === "delete" ? { ...change, updatedAt: seen?.updatedAt } : change;
+  const { id } = await outbox.add(guarded, jobName(workspace, change), seen?.fields);
   await dropReplaced(outbox);
   return { id, undo: () => outbox.discard(id) };
 }
@@ -102,6 +105,20 @@ export function changedFields<T extends object>(original: Partial<T>, edited: T)
 
 export function retryItem(id: string): Promise<void> {
   return requireAccount().workspace.sender.retry(id);
+}
+
+/** For an edit of a record that someone has deleted. */
+export async function saveAsNew({ change }: OutboxItem): Promise<void> {
+  const { outbox, sender } = requireAccount().workspace;
+  await recreateRecord(outbox, recordId(change));
+  await sender.send();
+}
+
+/** For a delete that met a colleague's later edit. */
+export async function deleteAnyway({ id, change }: OutboxItem): Promise<void> {
+  if (change.op !== "delete") return;
+  await requireAccount().workspace.outbox.amend(id, { change: { ...change, updatedAt: undefined } });
+  await retryItem(id);
 }
 
 /** Discarding a new record also discards the unsent changes to it. Ask the user first. */

@@ -52,10 +52,12 @@ export class AlertsService {
       .from(alerts)
       .where(and(own, eq(alerts.id, throughId)));
     const { seq } = newest ?? refuseUnknownAlert();
+    // Opening a job does not show that anyone read its edit notices.
+    const ofJob = jobId ? and(eq(alerts.jobId, jobId), not(alerts.isEditNotice)) : undefined;
     await db
       .update(alerts)
       .set({ read: true })
-      .where(and(own, not(alerts.read), lte(alerts.seq, seq), jobId ? eq(alerts.jobId, jobId) : undefined));
+      .where(and(own, not(alerts.read), lte(alerts.seq, seq), ofJob));
   }
 
   async markRead(caller: Caller, id: string): Promise<Alert> {

@@ -25,7 +25,7 @@ export const BLANK_JOB: JobColumns = {
 };
 
 /** Only the columns that were sent. A price that cannot be read is left for `mergeJob` to refuse. */
-export function sentColumns({ quotedPrice, startAt, endAt, ...plain }: JobChangesDto): Partial<JobColumns> {
+function sentColumns({ quotedPrice, startAt, endAt, ...plain }: JobChangesDto): Partial<JobColumns> {
   const price = quotedPrice === undefined ? undefined : readMoney(quotedPrice).value;
   return {
     ...plain,

@@ -3,16 +3,16 @@ import { type ComponentType, type ReactElement, useEffect, useRef } from "react"
 import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ActionButton, InViewFirst, Notice, Page } from "../../../components";
+import { InViewFirst, Page } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
-import { type ShownSheet, useEditNotices, useJobSheet } from "../../../hooks/useJobs";
+import { type ShownSheet, useJobSheet } from "../../../hooks/useJobs";
 import { useLayout } from "../../../hooks/useLayout";
 import { useSession } from "../../../hooks/useSession";
 import type { JobSection, ScreenProps } from "../../../navigation/routes";
-import { dismissNotice } from "../../../offline/state";
 import { JobLoadState } from "../JobLoadState";
 import { StaleNotice } from "../StaleNotice";
 import { HeldNotice, KeptWorkNotice } from "../unsent/UnsentNotices";
+import { EditNotices } from "./EditNotices";
 import { EndJobButton } from "./EndJobButton";
 import { JobSummary } from "./JobSummary";
 import { MaterialsSection } from "./MaterialsSection";
@@ -53,7 +53,6 @@ interface JobSheetBodyProps extends ScreenProps<"JobSheet"> {
 /** The job sheet without a header, for a screen of its own or a tablet's pane. */
 export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): ReactElement {
   const sheet = useJobSheet(jobId);
-  const notices = useEditNotices(jobId);
   const isManager = useSession().user.role === "manager";
   const { gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -72,11 +71,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
   return (
     <Page ref={page} narrow onRefresh={sheet.refresh} contentContainerStyle={{ paddingBottom: gap + bottom }}>
       <StaleNotice {...sheet} />
-      {notices.map(({ id, text }) => (
-        <Notice key={id} tone="info" title={text}>
-          <ActionButton variant="link" label="Dismiss" onPress={() => dismissNotice(id)} />
-        </Notice>
-      ))}
+      <EditNotices jobId={jobId} />
       <HeldNotice jobId={jobId} />
       <KeptWorkNotice jobId={jobId} />
       <JobSummary job={job} />

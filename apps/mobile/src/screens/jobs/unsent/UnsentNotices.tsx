@@ -21,8 +21,8 @@ function NotSentNotice({ title, lines }: { title: string; lines: string[] }): Re
   );
 }
 
-function withReason({ change }: OutboxItem, reason = ""): string {
-  return `${describeChange(change)}. ${reason}`;
+function withReason(item: OutboxItem, reason = ""): string {
+  return `${describeChange(item)}. ${reason}`;
 }
 
 export function FlaggedNotice({ title, items }: { title: string; items: OutboxItem[] }): ReactElement {
