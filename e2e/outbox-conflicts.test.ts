@@ -9,7 +9,11 @@ const BAY = { label: "North bay", shape: "slab", lengthM: 10, widthM: 3, depthM:
 
 /** The crew member has the job open, and has just lost the signal. */
 async function onSite() {
-  const scene = await crewedJob(app, { status: "in_progress", photos: ["before", "finish"], measurements: [BAY] });
+  const scene = await crewedJob(app, {
+    status: "in_progress",
+    photos: ["before", "finish"],
+    measurements: [BAY],
+  });
   const page = await app.open(scene.crew);
   await openJob(page, scene.job);
   await page.context().setOffline(true);
@@ -79,7 +83,9 @@ test("a sign-off refused for a new task completes once the task is ticked and it
   await manager.post(`/jobs/${job.id}/tasks`, { title: "Sweep up", assigneeId: crew.id });
   await reconnect();
   await sees(page, "1 could not be sent");
-  await section(page, "Tasks").getByRole("checkbox", { name: /Sweep up/ }).click();
+  await section(page, "Tasks")
+    .getByRole("checkbox", { name: /Sweep up/ })
+    .click();
   await expect.poll(async () => (await stored()).tasks[0].done).toBe(true);
   await signOff(page);
   await expect.poll(async () => (await stored()).status).toBe("completed");
@@ -128,7 +134,9 @@ test("a shared phone says whose photo it keeps, and it arrives late at their nex
   await button(page, /^Server: /).click();
   await fill(page, { "Server address": app.url.replace("127.0.0.1", "localhost") });
   await signIn(page, crew);
-  await expect.poll(async () => (await stored()).photos.filter(({ late }) => late)).toMatchObject([{ stage: "pour" }]);
+  await expect
+    .poll(async () => (await stored()).photos.filter(({ late }) => late))
+    .toMatchObject([{ stage: "pour" }]);
 });
 
 test("a phone whose clock says 2010 signs off at the true time, not when the signal returns", async () => {

@@ -43,7 +43,9 @@ test("the job sheet and the unsent edit open, and the old figures are dropped", 
   await sees(section(page, "Tasks"), "Strip boxing");
   await sees(section(page, "Measurements"), /12 × 3/);
   await sees(section(page, "Materials"), /Quarry Mix/);
-  await button(page, /1 unsent change/).filter({ visible: true }).click();
+  await button(page, /1 unsent change/)
+    .filter({ visible: true })
+    .click();
   await sees(page, "Length: 12 m");
 
   const keys = await page.evaluate(inDatabase(`return store("answers").getAllKeys();`));

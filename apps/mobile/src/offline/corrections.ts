@@ -30,7 +30,11 @@ function withChanges(create: Change, updates: Update[]): Change {
  * Rewrites the create in its place in the queue, with the edits that waited on it and then this one, and
  * lets it go again. Gives the create as it stood without this edit.
  */
-export async function correctCreate(outbox: Outbox, refused: OutboxItem, ...edits: Update[]): Promise<Change> {
+export async function correctCreate(
+  outbox: Outbox,
+  refused: OutboxItem,
+  ...edits: Update[]
+): Promise<Change> {
   const waiting = outbox.store
     .getState()
     .items.flatMap(({ id, change }) => (corrects(change, refused.change) ? { id, change } : []));
@@ -51,7 +55,9 @@ export function canSaveAsNew({ change, flag, record }: OutboxItem): boolean {
 
 /** Turns the edits of a record that someone deleted into one create, in the first one's place in the queue. */
 export async function recreateRecord(outbox: Outbox, id: string): Promise<void> {
-  const first = outbox.store.getState().items.find((item) => recordId(item.change) === id && canSaveAsNew(item));
+  const first = outbox.store
+    .getState()
+    .items.find((item) => recordId(item.change) === id && canSaveAsNew(item));
   if (first?.change.op !== "update") return;
   const { entity, jobId, changes } = first.change;
   const change = { entity, jobId, id, op: "create", fields: { ...first.record, ...changes } } as Change;

@@ -34,7 +34,9 @@ function describeNew(change: Extract<Change, { op: "create" }>): string {
 /** A line for the list of unsent items. */
 export function describeChange({ change, record }: OutboxItem): string {
   const isNamed = record && change.entity !== "job";
-  const subject = isNamed ? showItemName(record as Parameters<typeof showItemName>[0]) : ENTITY_NAMES[change.entity];
+  const subject = isNamed
+    ? showItemName(record as Parameters<typeof showItemName>[0])
+    : ENTITY_NAMES[change.entity];
   switch (change.op) {
     case "create":
       return describeNew(change);

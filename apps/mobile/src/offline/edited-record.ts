@@ -29,7 +29,8 @@ export function editedRecord(
   const served = cache.peek<JobSheet>(jobPath(jobId)) ?? (listed && emptySheet(listed));
   const unsent = outbox.store.getState().items.filter((item) => item.change.jobId === jobId);
   const sheet = overlaySheet(served, unsent, owner);
-  const record = entity === "job" ? sheet : sheet?.[PART_LISTS[entity]].find(({ id }) => id === recordId(change));
+  const record =
+    entity === "job" ? sheet : sheet?.[PART_LISTS[entity]].find(({ id }) => id === recordId(change));
   if (!record) return undefined;
   const fields = Object.entries(record).filter(([field]) => KEPT_FIELDS[entity].includes(field));
   return { fields: Object.fromEntries(fields), updatedAt: record.updatedAt };

@@ -41,7 +41,10 @@ export interface OutboxStorage {
 
 /** A 404 may also mean that the user has left the job's crew, and then the record is still there. */
 export function isRecordGone(change: Change, refusal: Pick<Flag, "status" | "problems"> | null): boolean {
-  return refusal?.status === 404 && (change.entity === "job" || refusal.problems.some(({ field }) => field === "id"));
+  return (
+    refusal?.status === 404 &&
+    (change.entity === "job" || refusal.problems.some(({ field }) => field === "id"))
+  );
 }
 
 export function isOvertakenDelete({ change, flag }: OutboxItem): boolean {

@@ -4,7 +4,14 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Change, isNewPhoto, photoFileOf, type Receipt } from "../api/changes";
 import type { ClockReading } from "./device-clock";
-import { type Flag, needsRecordOf, OUTBOX_FORMAT, type OutboxItem, type OutboxStorage, type RecordFields } from "./outbox-item";
+import {
+  type Flag,
+  needsRecordOf,
+  OUTBOX_FORMAT,
+  type OutboxItem,
+  type OutboxStorage,
+  type RecordFields,
+} from "./outbox-item";
 
 export interface OutboxState {
   items: OutboxItem[];

@@ -4,7 +4,9 @@ import type { Alert } from "@concrete/domain";
 import type { HeldAlerts, ReadMark } from "../api/alerts";
 
 function covers(mark: ReadMark, alert: Alert): boolean {
-  return "id" in mark ? alert.id === mark.id : !mark.jobId || (alert.jobId === mark.jobId && !alert.isEditNotice);
+  return "id" in mark
+    ? alert.id === mark.id
+    : !mark.jobId || (alert.jobId === mark.jobId && !alert.isEditNotice);
 }
 
 /** A `throughId` is the page's newest alert. The server corrects the count for alerts on later pages. */

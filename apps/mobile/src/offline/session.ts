@@ -27,13 +27,7 @@ import { readToken, writeToken } from "../storage/token";
 import { describeKeptWork, readKeptWork, rememberName } from "./kept-work";
 import { queueSignOut, sendPendingSignOuts } from "./pending-sign-outs";
 import { readServerUrl } from "./server-address";
-import {
-  networkStore,
-  requireAccount,
-  sessionStore,
-  signedInAccount,
-  type Workspace,
-} from "./state";
+import { networkStore, requireAccount, sessionStore, signedInAccount, type Workspace } from "./state";
 import { openWorkspace } from "./workspace";
 
 type Identity = Omit<SignedIn, "token">;

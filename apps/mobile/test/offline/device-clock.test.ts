@@ -12,7 +12,12 @@ function reading(aheadMs: number, hoursAfterSave: number): ClockReading {
 }
 
 /** A photo saved an hour after the last contact, and sent three hours later. Gives its two stamps as sent. */
-function stamps(before: number, atSave: number, now: number, takenAt = toInstant(SAVED_MS + atSave)): unknown[] {
+function stamps(
+  before: number,
+  atSave: number,
+  now: number,
+  takenAt = toInstant(SAVED_MS + atSave),
+): unknown[] {
   jest.useFakeTimers({ now: SAVED_MS + 3 * HOUR_MS + now });
   const photo = newPhoto("p");
   const change = { ...photo, fields: { ...photo.fields, takenAt } };

@@ -22,7 +22,11 @@ beforeAll(async () => {
   const database = await sqlite.openDatabaseAsync("concrete-jobs.db");
   await database.execAsync(TABLES);
   for (const { owner, item } of [...released.unsent, REFUSED])
-    await database.runAsync("INSERT INTO unsent VALUES (NULL, ?, ?, ?)", [item.id, owner, JSON.stringify(item)]);
+    await database.runAsync("INSERT INTO unsent VALUES (NULL, ?, ?, ?)", [
+      item.id,
+      owner,
+      JSON.stringify(item),
+    ]);
   for (const { owner, path, json, fetchedAt } of released.answers)
     await database.runAsync("INSERT INTO answers VALUES (?, ?, ?, ?)", [owner, path, json, fetchedAt]);
   jest.spyOn(sqlite, "openDatabaseAsync").mockResolvedValue(database);

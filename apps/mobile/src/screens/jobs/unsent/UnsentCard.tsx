@@ -29,7 +29,12 @@ function Actions({ item }: { item: OutboxItem }): ReactElement {
     return (
       <>
         <ActionButton label="Keep it" onPress={() => attempt(() => discardItem(item.id))} />
-        <ActionButton variant="danger" icon="trash-2" label="Delete anyway" onPress={() => attempt(() => deleteAnyway(item))} />
+        <ActionButton
+          variant="danger"
+          icon="trash-2"
+          label="Delete anyway"
+          onPress={() => attempt(() => deleteAnyway(item))}
+        />
       </>
     );
   return (
@@ -37,10 +42,17 @@ function Actions({ item }: { item: OutboxItem }): ReactElement {
       {canSaveAsNew(item) ? (
         <ActionButton icon="plus" label="Save as new" onPress={() => attempt(() => saveAsNew(item))} />
       ) : (
-        item.flag && <ActionButton icon="refresh-cw" label="Retry" onPress={() => attempt(() => retryItem(item.id))} />
+        item.flag && (
+          <ActionButton icon="refresh-cw" label="Retry" onPress={() => attempt(() => retryItem(item.id))} />
+        )
       )}
       {isNewPhoto(item.change) && (
-        <ActionButton variant="outline" icon="share" label="Share" onPress={() => attempt(() => shareUnsentPhoto(item))} />
+        <ActionButton
+          variant="outline"
+          icon="share"
+          label="Share"
+          onPress={() => attempt(() => shareUnsentPhoto(item))}
+        />
       )}
       <ActionButton variant="danger" icon="trash-2" label="Discard" onPress={() => confirmAndDiscard(item)} />
     </>
