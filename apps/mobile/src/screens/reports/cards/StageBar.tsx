@@ -38,7 +38,9 @@ export function StageBar({ stage, required, present, openJobs }: StageBarProps):
         </View>
         <Meter part={present} whole={required} color={tones[tone].solid} track={TRACK} />
       </Tappable>
-      {missing > 0 && (
+      {missing === 0 ? (
+        <View style={styles.missing} />
+      ) : (
         <Tappable
           aria-label={`${name}: ${showWhole(missing)} missing`}
           onPress={() => openJobs(`No ${stage} photo`, "qa", { stage, photo: "missing" })}
@@ -57,6 +59,7 @@ export function StageBar({ stage, required, present, openJobs }: StageBarProps):
 
 const styles = StyleSheet.create({
   stage: { flexDirection: "row", columnGap: 8 },
+  /** Held open on every row, so that the bars share one scale. */
   missing: { minWidth: 104, justifyContent: "flex-end" },
   bar: { flex: 1, justifyContent: "center", gap: 5 },
   words: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
