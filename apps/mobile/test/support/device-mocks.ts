@@ -9,12 +9,13 @@ import type initSqlJs from "sql.js";
 import { datePickerModules } from "./device/date-picker";
 import { fetchModule } from "./device/fetch";
 import { disk, fileSystemModule } from "./device/file-system";
+import * as mockImages from "./device/images";
 import { locationModule } from "./device/location";
 import { nativeModule } from "./device/native-module";
 import { netInfoModule } from "./device/netinfo";
 import { notificationModules } from "./device/notifications";
 import { pickerModule } from "./device/picker";
-import type * as Sqlite from "./device/sqlite";
+import { openMemoryDatabase } from "./device/sqlite";
 
 const keychain = new Map<string, string>();
 
@@ -50,15 +51,14 @@ jest.mock("expo-sharing", () => {
   return { ...sharing, shareAsync: jest.fn(sharing.shareAsync) };
 });
 
-jest.mock("expo-image-manipulator", () => jest.requireActual<object>("./device/images"));
+jest.mock("expo-image-manipulator", () => mockImages);
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock("expo-crypto", () => jest.requireActual<object>("node:crypto"));
 
-jest.mock("expo-sqlite", () => ({
+let database: Promise<object> | undefined;
+jest.doMock("expo-sqlite", () => ({
   openDatabaseAsync: () =>
-    jest
-      .requireActual<typeof Sqlite>("./device/sqlite")
-      .openMemoryDatabase(jest.requireActual<typeof initSqlJs>("sql.js/dist/sql-wasm-inline.js")),
+    (database ??= openMemoryDatabase(jest.requireActual<typeof initSqlJs>("sql.js/dist/sql-wasm-inline.js"))),
 }));
 
 jest.mock("expo-haptics", () => ({

@@ -1,5 +1,4 @@
-/** Replaces the native views. The date picker becomes a plain view, so a test can fire its `valueChange`. */
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: "DateTimePicker" }));
+/** Replaces the native views. */
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,

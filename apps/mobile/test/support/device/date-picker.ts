@@ -15,4 +15,4 @@ function dialogModule(mode: OpenDialog["mode"]): object {
   };
 }
 
-export const datePickerModules = { RNCDatePicker: dialogModule("date"), RNCTimePicker: dialogModule("time") };
+export const datePickerModules = { RNCDatePicker: dialogModule("date"), RNCTimePicker: dialogModule("time"), RNCMaterialDatePicker: dialogModule("date"), RNCMaterialTimePicker: dialogModule("time") };

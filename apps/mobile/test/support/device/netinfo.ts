@@ -1,5 +1,5 @@
 /** The native side of netinfo. Only Android adds a verdict on the internet (ConnectivityReceiver.java). */
-import { DeviceEventEmitter } from "react-native";
+import type * as ReactNative from "react-native";
 
 import { isAndroid } from "./native-module";
 
@@ -16,6 +16,8 @@ function currentState(): object {
 
 export function setOnline(isConnected: boolean, { hasInternet = isConnected } = {}): void {
   link = { isConnected, hasInternet };
+  // Looked up each time, because a relaunched app has a new one.
+  const { DeviceEventEmitter } = require("react-native") as typeof ReactNative;
   DeviceEventEmitter.emit("netInfo.networkStatusDidChange", currentState());
 }
 

@@ -1,0 +1,67 @@
+import { Platform } from "react-native";
+
+import { openDialogs } from "../support/device/date-picker";
+import { ON_SITE } from "../support/device/location";
+import { accepted, connect, loseSignal, pass, runPhone, shows, signIn, tap, type, ui } from "../support/phone";
+import { JOB, openJob, photo, PHOTOS, SLAB, takePhoto } from "./site";
+
+runPhone();
+
+/** Turns the open system picker to this wall-clock time and confirms it, or with null backs out. Gives where it began. */
+async function turnPicker(wallTime: string | null): Promise<string> {
+  const timestamp = Date.parse(`${wallTime}Z`);
+  const { fireEvent, screen } = ui();
+  let began: number;
+  if (Platform.OS === "android") {
+    const [dialog, ...others] = openDialogs.splice(0);
+    if (!dialog || others.length > 0) throw new Error("One dialog should be open");
+    began = dialog.options.value;
+    dialog.close(wallTime ? { action: `${dialog.mode}SetAction`, timestamp } : { action: "dismissedAction" });
+    await pass();
+  } else {
+    const picker = screen.getByTestId("system-picker");
+    began = (picker.props as { date: number }).date;
+    if (wallTime) fireEvent(picker, "change", { nativeEvent: { timestamp } });
+    await tap(wallTime ? "Done" : "Close");
+  }
+  return new Date(began).toISOString().slice(0, 16);
+}
+
+test("the editor's date and time pickers work in the company's zone, across a clock change", async () => {
+  const server = await signIn("manager", JOB, { "POST /jobs": (call) => ({ ...JOB, ...accepted(call) }) });
+  await tap("New job");
+  await type("Job type", "Driveway");
+  await type("Client or council", "Harbour Homes");
+  await type("Site address", "9 Mill Lane");
+  await tap(/^Start: /);
+  expect(await turnPicker("2027-04-06T07:00")).toBe("2027-03-17T07:00");
+  await tap(/^Start time: /);
+  await turnPicker("2027-04-06T06:30");
+  await tap(/^Start: /);
+  expect(await turnPicker(null)).toBe("2027-04-06T06:30");
+  await tap("Save draft");
+  expect(server.callsTo("POST /jobs").map(({ body }) => body)).toMatchObject([
+    { jobType: "Driveway", address: "9 Mill Lane", startAt: "2027-04-05T20:30:00.000Z" },
+  ]);
+});
+
+test("a job is finished from its sheet with no signal, and the sign-off follows its photo", async () => {
+  const job = { ...JOB, photos: [photo("before")], measurements: [SLAB] };
+  await signIn("crew", job);
+  loseSignal();
+  await openJob();
+  await tap("Sign off");
+  expect(shows("Still missing")).toBe(true);
+  await takePhoto("Finish");
+  await tap("Complete sign-off");
+  expect(shows("Completed")).toBe(true);
+
+  const arrived: string[] = [];
+  const server = await connect("crew", job, {
+    [PHOTOS]: (call) => (arrived.push("photo"), accepted(call)),
+    "POST /jobs/job/sign-off": (call) => (arrived.push("sign-off"), { ...job, status: "completed", signOff: accepted(call) }),
+  });
+  await pass(60_000);
+  expect(arrived).toEqual(["photo", "sign-off"]);
+  expect(server.callsTo("POST /jobs/job/sign-off")[0]?.body).toMatchObject({ lat: ON_SITE.latitude, lng: ON_SITE.longitude });
+});

@@ -1,0 +1,121 @@
+/**
+ * The whole app, launched as index.ts does it, against the stand-in server and fake timers. A relaunch loads
+ * every module afresh, so that only what is on the device outlives it.
+ */
+import type { JobSheet, Role } from "@concrete/domain";
+import type * as Testing from "@testing-library/react-native/pure";
+import type * as React from "react";
+import type * as ReactNative from "react-native";
+
+import type * as Root from "../../App";
+import type * as Session from "../../src/offline/session";
+import type * as Start from "../../src/offline/start";
+import type * as State from "../../src/offline/state";
+import type * as DeviceStore from "../../src/storage/device-store";
+import { AT } from "../offline/fixtures";
+import { serveOnNetwork } from "./device/fetch";
+import { setOnline } from "./device/netinfo";
+import { type Answers, type SeenCall, SERVER_URL, serveStandIn, signedInAs, type StandIn } from "./stand-in";
+
+/** With no cache, every screen must first be compiled. */
+const FIRST_LOAD_MS = 300_000;
+const WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
+
+/** The testing library, as loaded with the running app. */
+export function ui(): typeof Testing {
+  return require("@testing-library/react-native/pure") as typeof Testing;
+}
+
+export function pass(ms = 100): Promise<void> {
+  return ui().act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+async function launch(): Promise<void> {
+  (require("react-native") as typeof ReactNative).Dimensions.set({ window: WINDOW, screen: WINDOW });
+  const { createElement } = require("react") as typeof React;
+  await (require("../../src/offline/start") as typeof Start).startApp();
+  ui().render(createElement((require("../../App") as typeof Root).App));
+  await pass();
+}
+
+/** The system ends the app without warning, and the user opens it again. */
+export async function killAndRelaunch(): Promise<void> {
+  ui().cleanup();
+  jest.clearAllTimers();
+  jest.resetModules();
+  await launch();
+}
+
+export function loseSignal(): void {
+  serveOnNetwork(() => Promise.reject(new Error("The network is unreachable.")));
+  ui().act(() => setOnline(false));
+}
+
+/** Accepts a new record as it was sent. */
+export function accepted({ body }: SeenCall): object {
+  return { jobId: "job", createdBy: "crew", createdAt: AT, updatedAt: AT, ...(body as object) };
+}
+
+/** Gives the phone a connection to a server that has this job. */
+export async function connect(role: Role, job: JobSheet, answers: Answers = {}): Promise<StandIn> {
+  const server = serveStandIn(role, {
+    "POST /auth/login": signedInAs(role),
+    "GET /jobs/open": { tags: [], items: [job] },
+    [`GET /jobs/${job.id}`]: job,
+    ...answers,
+  });
+  ui().act(() => setOnline(true));
+  await pass(1000);
+  return server;
+}
+
+export async function tap(name: string | RegExp, role = "button"): Promise<void> {
+  const { fireEvent, screen } = ui();
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await pass();
+}
+
+export async function type(label: string, text: string): Promise<void> {
+  const { fireEvent, screen } = ui();
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await pass();
+}
+
+export function shows(text: string | RegExp): boolean {
+  return ui().screen.queryAllByText(text).length > 0;
+}
+
+export async function signIn(role: Role, job: JobSheet, answers?: Answers): Promise<StandIn> {
+  const server = await connect(role, job, answers);
+  await type("Email", `${role}@example.com`);
+  await type("Password", "a long password");
+  await tap("Sign in");
+  await pass(1000);
+  return server;
+}
+
+/** Makes the phone's dialogs answer with the button of this label. */
+export function answerDialogsWith(label: string): void {
+  jest
+    .spyOn((require("react-native") as typeof ReactNative).Alert, "alert")
+    .mockImplementation((_title, _message, buttons) => buttons?.find(({ text }) => text === label)?.onPress?.());
+}
+
+/** Call once at the top of a test file. Each test starts at the sign-in screen, and must leave nothing unsent. */
+export function runPhone(): void {
+  process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
+  beforeAll(() => void require("../../App"), FIRST_LOAD_MS);
+  // SQLite is compiled on real timers.
+  beforeAll(() => (require("../../src/storage/device-store") as typeof DeviceStore).openDeviceStore());
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date(AT) });
+    await launch();
+  });
+  afterEach(async () => {
+    ui().cleanup();
+    const isSignedIn = (require("../../src/offline/state") as typeof State).signedInAccount();
+    if (isSignedIn) await (require("../../src/offline/session") as typeof Session).signOut();
+    await pass();
+    jest.useRealTimers();
+  });
+}
