@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { openDialogs } from "../support/device/date-picker";
 import { ON_SITE } from "../support/device/location";
 import { accepted, connect, loseSignal, pass, runPhone, shows, signIn, tap, type, ui } from "../support/phone";
+import type { SeenCall } from "../support/stand-in";
 import { JOB, openJob, photo, PHOTOS, SLAB, takePhoto } from "./site";
 
 runPhone();
@@ -48,7 +49,7 @@ test("the editor's date and time pickers work in the company's zone, across a cl
 test("a job is finished from its sheet with no signal, and the sign-off follows its photo", async () => {
   const job = { ...JOB, photos: [photo("before")], measurements: [SLAB] };
   await signIn("crew", job);
-  loseSignal();
+  await loseSignal();
   await openJob();
   await tap("Sign off");
   expect(shows("Still missing")).toBe(true);
@@ -57,11 +58,12 @@ test("a job is finished from its sheet with no signal, and the sign-off follows 
   expect(shows("Completed")).toBe(true);
 
   const arrived: string[] = [];
-  const server = await connect("crew", job, {
-    [PHOTOS]: (call) => (arrived.push("photo"), accepted(call)),
-    "POST /jobs/job/sign-off": (call) => (arrived.push("sign-off"), { ...job, status: "completed", signOff: accepted(call) }),
-  });
+  const accept = (call: SeenCall): object => {
+    arrived.push(call.path);
+    return accepted(call);
+  };
+  const server = await connect("crew", job, { [PHOTOS]: accept, "POST /jobs/job/sign-off": accept });
   await pass(60_000);
-  expect(arrived).toEqual(["photo", "sign-off"]);
+  expect(arrived).toEqual(["/jobs/job/photos", "/jobs/job/sign-off"]);
   expect(server.callsTo("POST /jobs/job/sign-off")[0]?.body).toMatchObject({ lat: ON_SITE.latitude, lng: ON_SITE.longitude });
 });

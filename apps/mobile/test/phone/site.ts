@@ -10,7 +10,7 @@ const SAVED = { jobId: "job", createdBy: "crew", createdAt: AT, updatedAt: AT, l
 export const SLAB: Measurement = { ...SAVED, id: "slab", label: "Path", shape: "slab", lengthM: 10, widthM: 3, depthM: 0.1, wastePct: 10, bulking: null, uncounted: false, volumeM3: 3, orderM3: 3.3 };
 
 export function photo(stage: PhotoStage): Photo {
-  return { ...SAVED, id: stage, stage, caption: null, takenAt: AT, lat: null, lng: null, storagePath: stage, uploadState: "uploaded", receivedAt: AT };
+  return { ...SAVED, id: stage, stage, caption: null, takenAt: AT, lat: null, lng: null, storagePath: stage, uploadState: "done", receivedAt: AT };
 }
 
 export function openJob(): Promise<void> {

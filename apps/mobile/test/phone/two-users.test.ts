@@ -1,6 +1,6 @@
 import { alert, order, sheet } from "../offline/fixtures";
 import { scheduled, tapNotification, tray } from "../support/device/notifications";
-import { accepted, answerDialogsWith, loseSignal, pass, runPhone, shows, signIn, tap } from "../support/phone";
+import { accepted, answerDialogsWith, loseSignal, pass, runPhone, shows, signIn, tap, ui } from "../support/phone";
 import { Refusal, type StandIn } from "../support/stand-in";
 import { JOB, PHOTOS, takePhoto } from "./site";
 
@@ -17,9 +17,9 @@ async function raiseAlerts(server: StandIn, ...ids: string[]): Promise<void> {
 test("the next user sees none of the last one's jobs or notifications, and does not send their photo", async () => {
   const withDelivery = { ...JOB, materials: [order({ deliveryAt: "2027-03-19T20:00:00.000Z" })] };
   await raiseAlerts(await signIn("crew", withDelivery), "opened", "left");
-  tapNotification("opened");
+  await ui().act(async () => tapNotification("opened"));
   await pass();
-  loseSignal();
+  await loseSignal();
   await takePhoto("Before");
   expect([[...tray.keys()], scheduled.size]).toEqual([["left"], 1]);
 

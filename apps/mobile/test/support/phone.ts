@@ -30,7 +30,10 @@ export function pass(ms = 100): Promise<void> {
   return ui().act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
-async function launch(): Promise<void> {
+async function launch(now: number): Promise<void> {
+  // Loading the testing library resets the fake clock, so it goes first.
+  ui();
+  jest.useFakeTimers({ now });
   (require("react-native") as typeof ReactNative).Dimensions.set({ window: WINDOW, screen: WINDOW });
   const { createElement } = require("react") as typeof React;
   await (require("../../src/offline/start") as typeof Start).startApp();
@@ -43,12 +46,12 @@ export async function killAndRelaunch(): Promise<void> {
   ui().cleanup();
   jest.clearAllTimers();
   jest.resetModules();
-  await launch();
+  await launch(Date.now());
 }
 
-export function loseSignal(): void {
+export async function loseSignal(): Promise<void> {
   serveOnNetwork(() => Promise.reject(new Error("The network is unreachable.")));
-  ui().act(() => setOnline(false));
+  await ui().act(async () => setOnline(false));
 }
 
 /** Accepts a new record as it was sent. */
@@ -64,14 +67,15 @@ export async function connect(role: Role, job: JobSheet, answers: Answers = {}):
     [`GET /jobs/${job.id}`]: job,
     ...answers,
   });
-  ui().act(() => setOnline(true));
+  await ui().act(async () => setOnline(true));
   await pass(1000);
   return server;
 }
 
+/** Of several with this name, the last is on top. */
 export async function tap(name: string | RegExp, role = "button"): Promise<void> {
   const { fireEvent, screen } = ui();
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
   await pass();
 }
 
@@ -107,12 +111,10 @@ export function runPhone(): void {
   beforeAll(() => void require("../../App"), FIRST_LOAD_MS);
   // SQLite is compiled on real timers.
   beforeAll(() => (require("../../src/storage/device-store") as typeof DeviceStore).openDeviceStore());
-  beforeEach(async () => {
-    jest.useFakeTimers({ now: new Date(AT) });
-    await launch();
-  });
+  beforeEach(() => launch(Date.parse(AT)));
   afterEach(async () => {
     ui().cleanup();
+    setOnline(true);
     const isSignedIn = (require("../../src/offline/state") as typeof State).signedInAccount();
     if (isSignedIn) await (require("../../src/offline/session") as typeof Session).signOut();
     await pass();
