@@ -5,7 +5,7 @@ import { download } from "../api/client";
 import type { DownloadOptions } from "../api/download";
 import { keptFile } from "../storage/files";
 import { safeFileName } from "./file-names";
-import { CSV, type FileType, JPEG } from "./file-types";
+import { type FileType, JPEG } from "./file-types";
 
 async function openShareSheet(file: File, options: SharingOptions): Promise<void> {
   if (!(await isAvailableAsync())) throw new Error("This device cannot share files.");
@@ -28,10 +28,6 @@ export async function shareDownload(
     throw error;
   }
   await openShareSheet(file, { ...type, dialogTitle: fileName });
-}
-
-export function shareCsv(path: string, fileName: string): Promise<void> {
-  return shareDownload(path, fileName, CSV);
 }
 
 export function shareKeptPhoto(path: string): Promise<void> {

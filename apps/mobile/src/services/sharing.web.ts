@@ -2,7 +2,7 @@ import { download } from "../api/client";
 import type { DownloadOptions } from "../api/download";
 import { keptBlob } from "../storage/files.web";
 import { safeFileName } from "./file-names";
-import { CSV, type FileType } from "./file-types";
+import type { FileType } from "./file-types";
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -23,10 +23,6 @@ export async function shareDownload(
   const chunks: BlobPart[] = [];
   await download(path, (chunk) => chunks.push(chunk), options);
   saveAs(new Blob(chunks, { type: mimeType }), fileName);
-}
-
-export function shareCsv(path: string, fileName: string): Promise<void> {
-  return shareDownload(path, fileName, CSV);
 }
 
 export async function shareKeptPhoto(path: string): Promise<void> {

@@ -64,7 +64,7 @@ androidTest("a photo comes back to its job and stage when Android ends the app b
   await tap("Take photo");
   await killAndRelaunch();
 
-  await ui().screen.findByLabelText("The photo to save");
+  expect(ui().screen.getByLabelText("The photo to save")).toBeTruthy();
   await tap("Save photo");
   const thatMinute = expect.stringContaining(AT.slice(0, 16)) as string;
   expect(photosSent()).toMatchObject([{ stage: "pour", caption: "Second truck", takenAt: thatMinute, ...HERE }]);

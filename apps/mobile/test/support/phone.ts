@@ -26,7 +26,7 @@ export function ui(): typeof Testing {
   return require("@testing-library/react-native/pure") as typeof Testing;
 }
 
-export function pass(ms = 100): Promise<void> {
+export function pass(ms = 500): Promise<void> {
   return ui().act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
@@ -75,13 +75,13 @@ export async function connect(role: Role, job: JobSheet, answers: Answers = {}):
 /** Of several with this name, the last is on top. */
 export async function tap(name: string | RegExp, role = "button"): Promise<void> {
   const { fireEvent, screen } = ui();
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await pass();
 }
 
 export async function type(label: string, text: string): Promise<void> {
   const { fireEvent, screen } = ui();
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await pass();
 }
 

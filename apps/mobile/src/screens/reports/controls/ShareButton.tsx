@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { jobsCsvPath, summaryCsvPath } from "../../../api/reports";
 import { ActionButton, afterSheetCloses, errorText, Icon, ListRow, Notice, Sheet } from "../../../components";
 import { useOnline } from "../../../hooks/useConnection";
-import { shareCsv } from "../../../services/sharing";
+import { CSV } from "../../../services/file-types";
+import { shareDownload } from "../../../services/sharing";
 import { space } from "../../../theme";
 
 interface ShareProps {
@@ -58,7 +59,7 @@ export function ShareButton({ filter, covers }: ShareProps): ReactElement {
   const share = async (file: CsvFile): Promise<void> => {
     setStep("sharing");
     try {
-      await shareCsv(file.path(filter), fileName(file, filter));
+      await shareDownload(file.path(filter), fileName(file, filter), CSV);
       close();
     } catch (error) {
       setFailure(errorText(error));

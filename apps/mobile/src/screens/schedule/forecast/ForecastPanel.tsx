@@ -16,7 +16,8 @@ import { ActionButton, AppText, errorText, Panel, toast } from "../../../compone
 import { useOnline } from "../../../hooks/useConnection";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
-import { shareCsv } from "../../../services/sharing";
+import { CSV } from "../../../services/file-types";
+import { shareDownload } from "../../../services/sharing";
 import { colors, space } from "../../../theme";
 import { dotted, weekDates } from "../wording";
 import { ForecastWeekButton, type WeekShape } from "./ForecastWeekButton";
@@ -111,7 +112,7 @@ const ShareForecastButton = memo(function ShareForecastButton({ from, to }: DayR
   const share = async (): Promise<void> => {
     if (!online) return toast("Sharing needs a connection.");
     setBusy(true);
-    await shareCsv(forecastCsvPath(from), `forecast-${from}-to-${to}.csv`).catch((error: unknown) =>
+    await shareDownload(forecastCsvPath(from), `forecast-${from}-to-${to}.csv`, CSV).catch((error: unknown) =>
       toast(errorText(error)),
     );
     setBusy(false);
