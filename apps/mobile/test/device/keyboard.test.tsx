@@ -11,7 +11,9 @@ const KEYBOARD = { screenX: 0, screenY: 500, width: 390, height: 344 };
 function roomLeftBelow(view: ReactTestInstance | null): number {
   if (!view) return 0;
   const padding = typeof view.type === "string" ? StyleSheet.flatten(view.props.style as object) : undefined;
-  return ((padding as { paddingBottom?: number } | undefined)?.paddingBottom ?? 0) + roomLeftBelow(view.parent);
+  return (
+    ((padding as { paddingBottom?: number } | undefined)?.paddingBottom ?? 0) + roomLeftBelow(view.parent)
+  );
 }
 
 test("the Calculator's fields end above the keyboard", async () => {

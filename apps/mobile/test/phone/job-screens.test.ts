@@ -2,7 +2,18 @@ import { Platform } from "react-native";
 
 import { openDialogs } from "../support/device/date-picker";
 import { ON_SITE } from "../support/device/location";
-import { accepted, connect, loseSignal, pass, runPhone, shows, signIn, tap, type, ui } from "../support/phone";
+import {
+  accepted,
+  connect,
+  loseSignal,
+  pass,
+  runPhone,
+  shows,
+  signIn,
+  tap,
+  type,
+  ui,
+} from "../support/phone";
 import type { SeenCall } from "../support/stand-in";
 import { JOB, openJob, photo, PHOTOS, SLAB, takePhoto } from "./site";
 
@@ -65,5 +76,8 @@ test("a job is finished from its sheet with no signal, and the sign-off follows 
   const server = await connect("crew", job, { [PHOTOS]: accept, "POST /jobs/job/sign-off": accept });
   await pass(60_000);
   expect(arrived).toEqual(["/jobs/job/photos", "/jobs/job/sign-off"]);
-  expect(server.callsTo("POST /jobs/job/sign-off")[0]?.body).toMatchObject({ lat: ON_SITE.latitude, lng: ON_SITE.longitude });
+  expect(server.callsTo("POST /jobs/job/sign-off")[0]?.body).toMatchObject({
+    lat: ON_SITE.latitude,
+    lng: ON_SITE.longitude,
+  });
 });

@@ -1,7 +1,17 @@
 import { shareAsync } from "expo-sharing";
 
 import { disk, upload } from "../support/device/file-system";
-import { accepted, connect, killAndRelaunch, loseSignal, pass, runPhone, shows, signIn, tap } from "../support/phone";
+import {
+  accepted,
+  connect,
+  killAndRelaunch,
+  loseSignal,
+  pass,
+  runPhone,
+  shows,
+  signIn,
+  tap,
+} from "../support/phone";
 import { Refusal } from "../support/stand-in";
 import { JOB, openJob, PHOTOS, takePhoto } from "./site";
 
@@ -17,7 +27,10 @@ test("a refused photo can be shared from Unsent, and sent again", async () => {
   expect(shows("That photo is too large.")).toBe(true);
 
   await tap("Share");
-  expect(shareAsync).toHaveBeenCalledWith(keptPhotos()[0], expect.objectContaining({ mimeType: "image/jpeg" }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    keptPhotos()[0],
+    expect.objectContaining({ mimeType: "image/jpeg" }),
+  );
   server.answers[PHOTOS] = accepted;
   await tap("Retry");
   await pass(1000);
@@ -38,7 +51,10 @@ test("photos outlast a kill mid-upload and a cold start with no signal, and are 
 
   const server = await connect("crew", JOB, { [PHOTOS]: accepted });
   await pass(60_000);
-  expect(server.callsTo(PHOTOS).map(({ body }) => body)).toMatchObject([{ stage: "before" }, { stage: "pour" }]);
+  expect(server.callsTo(PHOTOS).map(({ body }) => body)).toMatchObject([
+    { stage: "before" },
+    { stage: "pour" },
+  ]);
   const [cut, repeated] = upload.mock.calls.map(([, { headers }]) => headers?.["Idempotency-Key"]);
   expect([repeated, keptPhotos()]).toEqual([cut, []]);
 });

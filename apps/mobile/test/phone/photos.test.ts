@@ -57,16 +57,21 @@ test("backing out of the camera saves nothing, and says what is needed", async (
   expect([shows("Take a photo or choose one first."), photosSent()]).toEqual([true, []]);
 });
 
-androidTest("a photo comes back to its job and stage when Android ends the app behind the camera", async () => {
-  picker.outcome = "endApp";
-  await chooseStage("Pour");
-  await type("Caption (optional)", "Second truck");
-  await tap("Take photo");
-  await killAndRelaunch();
+androidTest(
+  "a photo comes back to its job and stage when Android ends the app behind the camera",
+  async () => {
+    picker.outcome = "endApp";
+    await chooseStage("Pour");
+    await type("Caption (optional)", "Second truck");
+    await tap("Take photo");
+    await killAndRelaunch();
 
-  expect(ui().screen.getByLabelText("The photo to save")).toBeTruthy();
-  await tap("Save photo");
-  const thatMinute = expect.stringContaining(AT.slice(0, 16)) as string;
-  expect(photosSent()).toMatchObject([{ stage: "pour", caption: "Second truck", takenAt: thatMinute, ...HERE }]);
-  expect(shows("Sign off")).toBe(true);
-});
+    expect(ui().screen.getByLabelText("The photo to save")).toBeTruthy();
+    await tap("Save photo");
+    const thatMinute = expect.stringContaining(AT.slice(0, 16)) as string;
+    expect(photosSent()).toMatchObject([
+      { stage: "pour", caption: "Second truck", takenAt: thatMinute, ...HERE },
+    ]);
+    expect(shows("Sign off")).toBe(true);
+  },
+);

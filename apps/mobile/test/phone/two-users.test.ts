@@ -1,16 +1,37 @@
 import { alert, order, sheet } from "../offline/fixtures";
 import { scheduled, tapNotification, tray } from "../support/device/notifications";
-import { accepted, answerDialogsWith, loseSignal, pass, runPhone, shows, signIn, tap, ui } from "../support/phone";
+import {
+  accepted,
+  answerDialogsWith,
+  loseSignal,
+  pass,
+  runPhone,
+  shows,
+  signIn,
+  tap,
+  ui,
+} from "../support/phone";
 import { Refusal, type StandIn } from "../support/stand-in";
 import { JOB, PHOTOS, takePhoto } from "./site";
 
-const OTHER_JOB = sheet({ id: "other", ref: "J-0002", address: "9 Mill Lane", suburb: "", client: "Harbour Homes" });
+const OTHER_JOB = sheet({
+  id: "other",
+  ref: "J-0002",
+  address: "9 Mill Lane",
+  suburb: "",
+  client: "Harbour Homes",
+});
 
 runPhone();
 
 async function raiseAlerts(server: StandIn, ...ids: string[]): Promise<void> {
   const items = ids.map((id) => alert(id));
-  server.answers["GET /alerts"] = { items, nextCursor: null, unreadCount: items.length, unreadJobIds: ["job"] };
+  server.answers["GET /alerts"] = {
+    items,
+    nextCursor: null,
+    unreadCount: items.length,
+    unreadJobIds: ["job"],
+  };
   await pass(30_000);
 }
 
@@ -31,7 +52,11 @@ test("the next user sees none of the last one's jobs or notifications, and does 
 
   const second = await signIn("manager", OTHER_JOB, { [PHOTOS]: accepted });
   await pass(30_000);
-  expect([shows(/Harbour Homes/), shows(/Kiln Road|Ōtaki/), second.callsTo(PHOTOS)]).toEqual([true, false, []]);
+  expect([shows(/Harbour Homes/), shows(/Kiln Road|Ōtaki/), second.callsTo(PHOTOS)]).toEqual([
+    true,
+    false,
+    [],
+  ]);
   await tap("More", "tab");
   await tap(/^Settings/);
   await tap("Sign out");

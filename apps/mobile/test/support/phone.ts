@@ -102,7 +102,9 @@ export async function signIn(role: Role, job: JobSheet, answers?: Answers): Prom
 export function answerDialogsWith(label: string): void {
   jest
     .spyOn((require("react-native") as typeof ReactNative).Alert, "alert")
-    .mockImplementation((_title, _message, buttons) => buttons?.find(({ text }) => text === label)?.onPress?.());
+    .mockImplementation((_title, _message, buttons) =>
+      buttons?.find(({ text }) => text === label)?.onPress?.(),
+    );
 }
 
 /** Call once at the top of a test file. Each test starts at the sign-in screen, and must leave nothing unsent. */

@@ -15,4 +15,9 @@ function dialogModule(mode: OpenDialog["mode"]): object {
   };
 }
 
-export const datePickerModules = { RNCDatePicker: dialogModule("date"), RNCTimePicker: dialogModule("time"), RNCMaterialDatePicker: dialogModule("date"), RNCMaterialTimePicker: dialogModule("time") };
+export const datePickerModules = {
+  RNCDatePicker: dialogModule("date"),
+  RNCTimePicker: dialogModule("time"),
+  RNCMaterialDatePicker: dialogModule("date"),
+  RNCMaterialTimePicker: dialogModule("time"),
+};
