@@ -138,3 +138,17 @@ test("a blank price reads No price, and stays blank in the editor", async () => 
   await button(page, "Edit job").click();
   expect(await input(page, "Quoted price ($)").inputValue()).toBe("");
 });
+
+test("a date that the browser would finish by guessing is refused", async () => {
+  const { manager, job, stored } = await crewedJob(app, THURSDAY);
+  const page = await openEditor(manager, job);
+  await input(page, "Start").pressSequentially("0");
+  await button(page, "Save job").click();
+  await sees(page, "Finish the date and time, or clear it.");
+  expect(await stored()).toMatchObject({ startAt: THURSDAY.startAt });
+
+  await fill(page, { Start: "2027-03-22T07:00" });
+  await button(page, "Save job").click();
+  await sees(page, "Job saved.");
+  expect(await stored()).toMatchObject({ startAt: at(22, "07:00") });
+});

@@ -4,11 +4,10 @@ import {
   AWAITED_ORDER_STATUSES,
   dayOf,
   isOneOf,
-  type ShiftedDelivery,
+  plannedSpan,
   showJobTimes,
   showLoad,
   showSite,
-  type When,
 } from "@concrete/domain";
 import { alertPeople, alertTime, jobTitle, taskText } from "./job-alerts.js";
 import { changedFields, listItems } from "./job-rows.js";
@@ -19,8 +18,9 @@ const MOST_LISTED = 4;
 type Sentence = string | false | null;
 
 interface Carried {
-  deliveries: readonly ShiftedDelivery[];
-  handedOverTaskIds: readonly string[];
+  movedOrderIds: readonly string[];
+  /** Those with a new due date or a new assignee. */
+  changedTasks: readonly TaskRow[];
 }
 
 /** "Your tasks: Box up; Saw cuts." */
@@ -30,8 +30,13 @@ function listing(one: string, many: string, items: string[]): Sentence {
   return items.length > 0 && `${items.length === 1 ? one : many}: ${shown.join("; ")}.`;
 }
 
-function deliveryText({ company, now }: JobWrite, order: OrderRow | ShiftedDelivery, at: When): string {
-  return `${showLoad(order)}, ${alertTime(at, company.timeZone, now)}`;
+function deliveryText({ company, now }: JobWrite, order: OrderRow): string {
+  return `${showLoad(order)}, ${alertTime(order.deliveryAt, company.timeZone, now)}`;
+}
+
+async function awaitedOrders({ tx, now }: JobWrite, job: JobRow): Promise<OrderRow[]> {
+  const orders = await listItems(tx, materialOrders, job.id);
+  return orders.filter((order) => isOneOf(AWAITED_ORDER_STATUSES, order.status) && order.deliveryAt >= now);
 }
 
 /** Gives each person the news of the job, followed by those of these tasks that are theirs. */
@@ -57,9 +62,7 @@ async function tellEach(
 export async function alertNewCrew(write: JobWrite, job: JobRow, userIds: string[]): Promise<string[]> {
   if (userIds.length === 0) return [];
   const { tx, company, now } = write;
-  const awaited = (await listItems(tx, materialOrders, job.id))
-    .filter((order) => isOneOf(AWAITED_ORDER_STATUSES, order.status) && order.deliveryAt >= now)
-    .map((order) => deliveryText(write, order, order.deliveryAt));
+  const awaited = (await awaitedOrders(write, job)).map((order) => deliveryText(write, order));
   const starts = job.status === "in_progress" ? "is under way, from" : "starts";
   const news = (theirTasks: string[]): Sentence[] => [
     `You are on ${jobTitle(job)}.`,
@@ -78,8 +81,11 @@ function jobChanges({ company, now }: JobWrite, before: JobRow, after: JobRow): 
   const { startAt, endAt } = after;
   const zone = company.timeZone;
   const changes: string[] = [];
-  if (has("startAt", "endAt") && startAt && endAt)
-    changes.push(`now runs from ${showJobTimes({ startAt, endAt }, zone, dayOf(now, zone))}`);
+  if (has("startAt", "endAt") && startAt && endAt) {
+    const { firstDay, lastDay } = plannedSpan(startAt, endAt, zone);
+    const times = showJobTimes({ startAt, endAt }, zone, dayOf(now, zone));
+    changes.push(firstDay === lastDay ? `is now on ${times}` : `now runs from ${times}`);
+  }
   if (has("address", "suburb")) changes.push(`is now at ${showSite(after)}`);
   if (has("lat", "lng") && after.lat !== null) changes.push("has a new map pin");
   return changes;
@@ -90,7 +96,7 @@ export async function alertJobChange(
   write: JobWrite,
   before: JobRow,
   after: JobRow,
-  { deliveries, handedOverTaskIds }: Carried,
+  { movedOrderIds, changedTasks }: Carried,
 ): Promise<string[]> {
   const joined = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
   const stayed = after.assigneeIds.filter((id) => before.assigneeIds.includes(id));
@@ -98,20 +104,23 @@ export async function alertJobChange(
   // As its crew has known it until now.
   const title = jobTitle(before);
   const changes = jobChanges(write, before, after).join(", and ");
-  const moved = deliveries.filter(({ moves }) => moves).map((it) => deliveryText(write, it, it.deliveryAt));
-  const unmoved = deliveries.filter(({ moves }) => !moves).map((it) => deliveryText(write, it, it.wasAt));
+  const isRetimed = changedFields(before, after).some((field) => field === "startAt" || field === "endAt");
+  const awaited = isRetimed ? await awaitedOrders(write, after) : [];
+  const deliveries = (moved: boolean): string[] =>
+    awaited
+      .filter(({ id }) => movedOrderIds.includes(id) === moved)
+      .map((order) => deliveryText(write, order));
   const news = (theirTasks: string[]): Sentence[] => [
-    changes ? `${title} ${changes}.` : theirTasks.length > 0 && `The crew of ${title} has changed.`,
-    listing("Delivery moved", "Deliveries moved", moved),
-    listing("Delivery not moved", "Deliveries not moved", unmoved),
-    listing("Now your task", "Now your tasks", theirTasks),
+    changes
+      ? `${title} ${changes}.`
+      : theirTasks.length > 0 && `You take over from someone who has left ${title}.`,
+    listing("Delivery moved", "Deliveries moved", deliveries(true)),
+    listing("Delivery not moved", "Deliveries not moved", deliveries(false)),
+    listing("Your task", "Your tasks", theirTasks),
   ];
-  const handedOver = (await listItems(write.tx, tasks, after.id)).filter(({ id }) =>
-    handedOverTaskIds.includes(id),
-  );
   return [
     ...(await alertNewCrew(write, after, joined)),
     ...(await alertPeople(write, after, "assignment", `You are no longer on ${title}.`, left)),
-    ...(await tellEach(write, after, stayed, news, handedOver)),
+    ...(await tellEach(write, after, stayed, news, changedTasks)),
   ];
 }

@@ -1,5 +1,5 @@
 /** The one way in which a job's days or crew change, whether from Schedule, the job editor or the API. */
-import { type JobRow, jobs, materialOrders, tasks } from "@concrete/database";
+import { type JobRow, jobs, materialOrders, type TaskRow, tasks } from "@concrete/database";
 import {
   type Carry,
   jobRef,
@@ -47,26 +47,27 @@ async function carryDeliveries(
   return shifted;
 }
 
-/** Moves the open tasks' due dates, and hands on those of people who have left. Answers with the ids of those. */
-async function carryTasks(write: JobWrite, job: JobRow, { carry, replacements }: Replan): Promise<string[]> {
+/** Moves the open tasks' due dates, and hands on those of people who have left. Answers with those changed. */
+async function carryTasks(write: JobWrite, job: JobRow, { carry, replacements }: Replan): Promise<TaskRow[]> {
   const open = (await listItems(write.tx, tasks, job.id)).filter((task) => !task.done);
   if (open.length === 0) return [];
   const activeIds = await activeAmong(write.tx, job.assigneeIds);
-  const handedOver: string[] = [];
+  const changed: TaskRow[] = [];
   for (const task of open) {
     const assigneeId = taskHolder(task.assigneeId, job.assigneeIds, activeIds, replacements);
     const dueAt = task.dueAt && new Date(carry(task.dueAt, "task"));
-    await saveChanges(write, tasks, task, { assigneeId, dueAt });
-    if (assigneeId !== task.assigneeId) handedOver.push(task.id);
+    const saved = await saveChanges(write, tasks, task, { assigneeId, dueAt });
+    if (saved !== task) changed.push(saved);
   }
-  return handedOver;
+  return changed;
 }
 
 /** Saves the job, takes its deliveries and open tasks along, and gives each person affected one alert. */
 export async function replanJob(write: JobWrite, before: JobRow, plan: Replan): Promise<Replanned> {
   const job = await saveChanges(write, jobs, before, plan.changes);
   const deliveries = await carryDeliveries(write, job, plan);
-  const handedOverTaskIds = await carryTasks(write, job, plan);
-  const alertedUserIds = await alertJobChange(write, before, job, { deliveries, handedOverTaskIds });
+  const movedOrderIds = deliveries.filter(({ moves }) => moves).map(({ id }) => id);
+  const changedTasks = await carryTasks(write, job, plan);
+  const alertedUserIds = await alertJobChange(write, before, job, { movedOrderIds, changedTasks });
   return { job, deliveries, alertedUserIds };
 }

@@ -39,7 +39,7 @@ describe("alerts", () => {
     expect(await textsAbout(cam, job)).toEqual([assigned, `You are no longer on ${title}.`]);
     expect(await textsAbout(dee, job)).toEqual([
       assigned,
-      `${title} now runs from Fri 15 Jan, 7:00 am to 3:00 pm.`,
+      `${title} is now on Fri 15 Jan, 7:00 am to 3:00 pm.`,
       `${title} is cancelled.`,
     ]);
     expect(await textsAbout(idle, job)).toEqual([

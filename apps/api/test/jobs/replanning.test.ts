@@ -58,6 +58,9 @@ describe("a new start in the editor", () => {
     await addTask(job, firm.cam.id, { dueAt: at("01-15 12:00") });
     await edit(job, days("01-21"));
     expect((await sheetOf(firm.owner, job)).tasks).toMatchObject([{ dueAt: at("01-21 12:00") }]);
+    expect((await textsAbout(firm.cam, job)).at(-1)).toBe(
+      `${titleOf(job)} is now on Thu 21 Jan, 7:00 am to 3:00 pm. Delivery not moved: ${LOAD}, Fri 15 Jan, 8:00 am. Your task: Box up (due Thu 21 Jan, 12:00 pm).`,
+    );
     expect(await flags(job, "delivery_astray")).toMatchObject([
       { delivery: { id: order.id, deliveryAt: at("01-15 08:00") } },
     ]);
@@ -93,7 +96,7 @@ describe("someone who leaves a job", () => {
     expect(await edit(job, { assigneeIds: [dee.id] })).toMatchObject({ openTaskAssigneeIds: [dee.id] });
     expect(await holders(job)).toEqual([dee.id, cam.id]);
     expect((await textsAbout(dee, job)).slice(1)).toEqual([
-      `The crew of ${titleOf(job)} has changed. Now your task: Box up.`,
+      `You take over from someone who has left ${titleOf(job)}. Your task: Box up.`,
     ]);
     await firm.owner.patch(`/jobs/${job.id}/tasks/${done.id}`, { done: false });
     expect(await holders(job)).toEqual([dee.id, dee.id]);
@@ -139,7 +142,7 @@ describe("the crew are told", () => {
     await edit(job, { startAt: at("01-13 07:00"), endAt: null });
     await firm.owner.post("/schedule/changes", { changes: [{ jobId: job.id, endOn: "2027-01-14" }] });
     expect((await textsAbout(firm.cam, job)).slice(1)).toEqual([
-      `${titleOf(job)} now runs from Wed 13 Jan, 7:00 am.`,
+      `${titleOf(job)} is now on Wed 13 Jan, 7:00 am.`,
       `${titleOf(job)} now runs from Wed 13 Jan, 7:00 am to Thu 14 Jan.`,
     ]);
   });

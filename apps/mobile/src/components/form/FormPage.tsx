@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { type FieldValues, useFormState } from "react-hook-form";
+import { type FieldErrors, type FieldValues, useFormState } from "react-hook-form";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -18,6 +18,14 @@ interface FormPageProps<Values extends FieldValues> extends Pick<FieldProps<Valu
   children: ReactNode;
 }
 
+/** The marked field may be out of view, so a lone problem is repeated here. */
+function notSaved(errors: FieldErrors): string | undefined {
+  const [first, ...others] = Object.values(errors);
+  if (!first) return undefined;
+  const isAlone = others.length === 0 && typeof first.message === "string";
+  return `Not saved. ${isAlone ? first.message : "Check the marked fields."}`;
+}
+
 /**
  * A full-screen form. It shows the form's `root` error above the buttons, and asks before unsaved
  * input is left behind. Leaving from inside `handleSubmit` is not questioned.
@@ -34,9 +42,7 @@ export function FormPage<Values extends FieldValues>({
   const { bottom } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const [height, setHeight] = useState(frame.height);
-  const hasFieldErrors = submitCount > 0 && Object.keys(errors).length > 0;
-  const failure =
-    errors.root?.message ?? (hasFieldErrors ? "Not saved. Check the marked fields." : undefined);
+  const failure = errors.root?.message ?? (submitCount > 0 ? notSaved(errors) : undefined);
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <KeyboardAvoidingView

@@ -1,5 +1,5 @@
 import { instantAt, isDay, LIMITS, type WallTime, wallTime } from "@concrete/domain";
-import type { CSSProperties, ReactElement, SyntheticEvent } from "react";
+import { type CSSProperties, type ReactElement, type SyntheticEvent, useState } from "react";
 import { View } from "react-native";
 
 import { colors, space } from "../../theme";
@@ -32,8 +32,15 @@ export function WallTimeInput({
   invalid,
 }: WallTimeInputProps): ReactElement {
   const shown = value && (withTime ? instantAt(value.day, value.clockMs, "UTC").slice(0, 16) : value.day);
-  const read = ({ currentTarget }: SyntheticEvent<HTMLInputElement>): void =>
-    currentTarget.validity.badInput ? onUnfinished() : onChange(readInput(currentTarget.value));
+  const [unfinishedText, setUnfinishedText] = useState<string>();
+  const read = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void => {
+    // As the focus leaves, Chromium fills in a half-typed part by itself: a month of 0 becomes January.
+    const isGuess = unfinishedText !== undefined && input.value !== "" && document.activeElement !== input;
+    const isUnfinished = input.validity.badInput || isGuess;
+    setUnfinishedText(isUnfinished ? input.value : undefined);
+    if (isUnfinished) onUnfinished();
+    else onChange(readInput(input.value));
+  };
   // A browser calls a half-typed date empty, so going between the two is not a change to it.
   const readIfEmpty = (event: SyntheticEvent<HTMLInputElement>): void => {
     if (event.currentTarget.value === "") read(event);
@@ -47,7 +54,7 @@ export function WallTimeInput({
         aria-invalid={invalid}
         min={limit(LIMITS.firstDay, "00:00")}
         max={limit(LIMITS.lastDay, "23:59")}
-        value={shown ?? ""}
+        value={shown ?? unfinishedText ?? ""}
         onChange={read}
         onKeyUp={readIfEmpty}
         onBlur={(event) => {

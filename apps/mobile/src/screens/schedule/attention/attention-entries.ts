@@ -52,11 +52,6 @@ function timing(job: PlannedJob, today: Day): string {
   return `${job.firstDay < today ? "was due to start" : "starts"} ${nearDay(job.firstDay, today)}`;
 }
 
-/** "Ana is", "Ana and Ben are" */
-function peopleAre(userIds: string[], nameOf: NameOf): string {
-  return `${listOf(userIds.map(nameOf))} ${userIds.length === 1 ? "is" : "are"}`;
-}
-
 function troubleOf(
   { kind, job, clash, absentIds = [], delivery }: AttentionItem,
   today: Day,
@@ -75,7 +70,7 @@ function troubleOf(
     case "clash":
       return {
         detail: clash
-          ? `${peopleAre(clash.userIds, nameOf)} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
+          ? `${listOf(clash.userIds.map(nameOf))} ${clash.userIds.length === 1 ? "is" : "are"} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
           : "Its crew is on another job at the same time",
         fix: "changeCrew",
         personId: clash?.userIds[0],
@@ -88,7 +83,7 @@ function troubleOf(
       return { detail: `Nobody on it is active, ${timing(job, today)}`, fix: "changeCrew" };
     case "short_crew":
       return {
-        detail: `${peopleAre(absentIds, nameOf)} deactivated. ${capitalise(timing(job, today))}`,
+        detail: `${listOf(absentIds.map(nameOf))} will not be there. ${capitalise(timing(job, today))}`,
         fix: "changeCrew",
         personId: absentIds[0],
         absentIds,
