@@ -24,6 +24,7 @@ import { addItem, findItem, removeItem, saveChanges } from "../../common/job-row
 import type { Writer } from "../../common/job-writer.js";
 import { type JobWrite, JobWrites } from "../../common/job-writes.js";
 import { admitEvidence } from "../../common/late-evidence.js";
+import { readMemberName } from "../../common/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
 import { PhotoFiles } from "./photo-files.js";
@@ -120,7 +121,8 @@ export class PhotosService {
       const { qaStages } = write.caller.company;
       const missingStages = bitsToStages(job.missingStageBits & companyStageBits(qaStages));
       if (missingStages.length === 0) refuse(409, "This job has every photo that is needed so far.");
-      const text = `${write.caller.name} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
+      const sender = await readMemberName(write.tx, write.caller);
+const text = `${sender} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
       return { id: jobId, missingStages, alertedUserIds: await alertPeople(write, job, "task", text) };
     });
   }
