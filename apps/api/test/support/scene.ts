@@ -66,14 +66,14 @@ export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in
     parts: [slab(3)],
     booked: [1],
   });
+  const author = status === "draft" ? owner : assigned;
   for (const stage of ["before", "finish"]) {
-    const author = status === "draft" ? owner : assigned;
     await author.post(
       `/jobs/${id}/photos`,
       await photoForm({ stage, takenAt: api.clock.now().toISOString() }),
     );
   }
-  await owner.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
+  await author.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
   const codeHash = await (resetCodeHash ??= hashPassword(RESET_CODE));
   await api.db
     .insert(resetCodes)

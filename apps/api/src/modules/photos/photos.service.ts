@@ -122,7 +122,7 @@ export class PhotosService {
       const missingStages = bitsToStages(job.missingStageBits & companyStageBits(qaStages));
       if (missingStages.length === 0) refuse(409, "This job has every photo that is needed so far.");
       const sender = await readMemberName(write.tx, write.caller);
-const text = `${sender} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
+      const text = `${sender} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
       return { id: jobId, missingStages, alertedUserIds: await alertPeople(write, job, "task", text) };
     });
   }
