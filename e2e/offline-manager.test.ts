@@ -93,10 +93,12 @@ test("a ticked task fetches its own sheet again, and only those others that chan
   const { page, fetched, hasFetched } = await openWatched(crew);
   await hasFetched(...paths);
   fetched.length = 0;
+  const asked = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
 
   await owner.post(`${measured}/measurements`, SLAB);
   await button(page, /J-0001/).click();
   await page.getByRole("checkbox", { name: /Set out/ }).click();
   await hasFetched(ticked, measured);
-  expect(fetched).not.toContain(untouched);
+  expect(asked).not.toContain(untouched);
 });
