@@ -7,7 +7,7 @@ import { expect, it } from "vitest";
 
 import { Account } from "../scripts/sample/client.js";
 import { command, emptyStores, serve } from "./processes.js";
-import { fillCompany, records } from "./records.js";
+import { addLargePhotos, fillCompany, records } from "./records.js";
 import { IS_ROOT } from "./small-disk.js";
 
 const refusal = (words) => ({ code: 1, output: expect.stringContaining(words) });
@@ -56,8 +56,7 @@ it.each(["embedded", "servers"] as const)(
     const owner = await Account.register((await serve(from)).url);
     const job = await owner.addJob();
     const add = async () => (await owner.addPhoto(job.id, "before")).id;
-    const ids = [];
-    for (let n = 0; n < 30; n += 1) ids.push(await add());
+    const ids = await addLargePhotos(owner, job.id, 12);
 
     let isDone = false;
     const archive = join(from.DATA_DIR, "backup.tar.gz");

@@ -5,6 +5,7 @@ import { describe, expect, it } from "vitest";
 
 import { Account } from "../scripts/sample/client.js";
 import { command, emptyStores, serve } from "./processes.js";
+import { addLargePhotos } from "./records.js";
 import { IS_ROOT, smallDisk } from "./small-disk.js";
 
 describe.runIf(IS_ROOT)("a full disk", () => {
@@ -72,13 +73,12 @@ describe.runIf(IS_ROOT)("a full disk", () => {
     const disk = smallDisk(1);
     const env = await emptyStores("embedded");
     const owner = await Account.register((await serve(env)).url);
-    await owner.addJob({ photos: ["before", "boxing", "pour", "finish"] });
-    disk.leaveFree(0);
+    await addLargePhotos(owner, (await owner.addJob()).id, 3);
     expect(await command(env, "backup", join(disk.path, "backup.tar.gz"))).toEqual({
       code: 1,
       output: expect.stringContaining("no space left"),
     });
-    expect(await readdir(disk.path)).toEqual(["filler"]);
+    expect(await readdir(disk.path)).toEqual([]);
     expect((await owner.addJob()).ref).toBe("J-0002");
   });
 });

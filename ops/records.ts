@@ -1,4 +1,5 @@
-import { createHash } from "node:crypto";
+import { createHash, randomBytes } from "node:crypto";
+import sharp from "sharp";
 import { expect } from "vitest";
 
 import { Account } from "../scripts/sample/client.js";
@@ -32,6 +33,15 @@ export async function fillCompany(url) {
   });
   await owner.addJob({ ...job, quotedPrice: "100", tasks: [{ title: "Box up", assigneeId: crew.id }] });
   return owner;
+}
+
+/** Photos of a real size, which take a backup some time to copy. Answers with their ids. */
+export async function addLargePhotos(owner, jobId, count) {
+  const raw = { width: 1600, height: 1200, channels: 3 } as const;
+  const noise = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw }).jpeg().toBuffer();
+  const ids = [];
+  while (ids.length < count) ids.push((await owner.addPhoto(jobId, "before", undefined, noise)).id);
+  return ids;
 }
 
 /** Every job sheet, both report files and a hash of each picture. */
