@@ -62,9 +62,14 @@ it.each(["embedded", "servers"] as const)(
     const archive = join(from.DATA_DIR, "backup.tar.gz");
     const backingUp = command(from, "backup", archive).finally(() => (isDone = true));
     const churn = async () => {
-      while (!isDone) await owner.delete(`/jobs/${job.id}/photos/${await add()}`);
+      // Each is deleted only once the next is there, so at every moment some photo is about to go.
+      for (let doomed = await add(); !isDone; ) {
+        const next = await add();
+        await owner.delete(`/jobs/${job.id}/photos/${doomed}`);
+        doomed = next;
+      }
     };
-    await Promise.all([churn(), churn(), churn(), churn()]);
+    await Promise.all([churn(), churn()]);
     expect(await backingUp).toEqual({ code: 0, output: expect.stringContaining("Wrote") });
 
     const { url } = await serve(to);
