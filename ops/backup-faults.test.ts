@@ -63,7 +63,7 @@ it.each(["embedded", "servers"] as const)(
     const backingUp = command(from, "backup", archive).finally(() => (isDone = true));
     const churn = async () => {
       // Each is deleted only once the next is there, so at every moment some photo is about to go.
-      for (let doomed = await add(); !isDone; ) {
+      for (let doomed = await add(); !isDone;) {
         const next = await add();
         await owner.delete(`/jobs/${job.id}/photos/${doomed}`);
         doomed = next;

@@ -38,7 +38,9 @@ export async function fillCompany(url) {
 /** Photos of a real size, which take a backup some time to copy. Answers with their ids. */
 export async function addLargePhotos(owner, jobId, count) {
   const raw = { width: 1600, height: 1200, channels: 3 } as const;
-  const noise = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw }).jpeg().toBuffer();
+  const noise = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .jpeg()
+    .toBuffer();
   const ids = [];
   while (ids.length < count) ids.push((await owner.addPhoto(jobId, "before", undefined, noise)).id);
   return ids;
