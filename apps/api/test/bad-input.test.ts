@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 import type { Answer } from "./support/client.js";
 import { call, pathIn, ROUTES, type Fields, type Route } from "./support/routes.js";
 import { gatherCast, setScene, type Scene } from "./support/scene.js";
@@ -156,6 +156,8 @@ async function* laterReads({ owner }: Scene): AsyncGenerator<Trial> {
 it.each(Object.entries(ROUTES))(
   "%s answers bad input in the error shape, never with 500",
   async (name, route) => {
+    // Wrong codes use up this address's allowance, which the next route's cast needs to join. A restart clears it.
+    if (name === "POST /auth/reset") onTestFinished(() => api.restart());
     const scene = await setScene(api, await gatherCast(api), route.jobStatus);
     const faults: string[] = [];
     for (const trials of [badFields(name, route, scene), badRequests(name, scene), laterReads(scene)]) {
