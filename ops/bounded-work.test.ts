@@ -9,6 +9,7 @@ import { copyJob } from "../apps/api/test/support/copy-job.js";
 import { PASSWORD, TestApi } from "../apps/api/test/support/test-api.js";
 import { emptyStores, serve } from "./processes.js";
 
+const MOST_GROWTH_MB = 300;
 const SLOW = { timeout: 240_000 };
 
 /** A server process with `count` jobs that all have its owner on them, on the same days. */
@@ -46,6 +47,7 @@ async function expectBounded(pid, work) {
   const before = await peakMb(pid);
   await work();
   const growth = (await peakMb(pid)) - before;
+  expect(growth).toBeLessThan(MOST_GROWTH_MB);
 }
 
 const picture = (width, height, channels = 3) =>
