@@ -5,10 +5,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ConfirmHost } from "./src/components/confirm";
-import { CrashBoundary } from "./src/components/CrashBoundary";
-import { DoubleTapGuard } from "./src/components/DoubleTapGuard";
-import { ToastHost } from "./src/components/toast";
+import { ConfirmHost } from "./src/components/dialogs/confirm";
+import { CrashBoundary } from "./src/components/feedback/CrashBoundary";
+import { DoubleTapGuard } from "./src/components/buttons/DoubleTapGuard";
+import { ToastHost } from "./src/components/feedback/toast";
 import { SessionGate } from "./src/navigation/SessionGate";
 import { colors } from "./src/theme";
 import { paperTheme } from "./src/theme/library-themes";

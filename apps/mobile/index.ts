@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { App } from "./App";
-import { startApp } from "./src/offline/start";
+import { startApp } from "./src/session/start";
 
 void startApp();
 registerRootComponent(App);

@@ -12,7 +12,7 @@ function project(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/support/ui-mocks.ts", "<rootDir>/test/support/device-resets.ts"],
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$": path.join(lucide, "$1.js"),
-      "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/components/PaperIcon.tsx",
+      "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/components/display/PaperIcon.tsx",
     },
     // d3 ships only ES modules, in .mjs files that the preset does not transform.
     transform: { "\\.mjs$": "babel-jest" },

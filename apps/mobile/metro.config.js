@@ -7,7 +7,7 @@ const PAPER_ICONS = "@react-native-vector-icons/material-design-icons";
 
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   moduleName === PAPER_ICONS
-    ? { type: "sourceFile", filePath: require.resolve("./src/components/PaperIcon.tsx") }
+    ? { type: "sourceFile", filePath: require.resolve("./src/components/display/PaperIcon.tsx") }
     : context.resolveRequest(context, moduleName, platform);
 
 module.exports = config;

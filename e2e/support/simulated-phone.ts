@@ -7,16 +7,16 @@ import initSqlJs from "sql.js";
 
 import {
   type Change,
-  createCourier,
+  createTransport,
   isNewPhoto,
   photoFileOf,
   type Upload,
 } from "../../apps/mobile/src/api/changes.js";
-import { type RawAnswer, rawAnswer } from "../../apps/mobile/src/api/http.js";
-import { type OutboxItem, sendableItems } from "../../apps/mobile/src/offline/outbox-item.js";
-import { createOutbox, type Outbox } from "../../apps/mobile/src/offline/outbox.js";
-import { createSender, type Sender } from "../../apps/mobile/src/offline/sender.js";
-import { createSqlStore, type SqlDatabase } from "../../apps/mobile/src/storage/sql-store.js";
+import { type RawResponse, rawResponse } from "../../apps/mobile/src/api/http.js";
+import { type OutboxItem, sendableItems } from "../../apps/mobile/src/offline/outbox/outbox-item.js";
+import { createOutbox, type Outbox } from "../../apps/mobile/src/offline/outbox/outbox.js";
+import { createSender, type Sender } from "../../apps/mobile/src/offline/outbox/sender.js";
+import { createSqlStore, type SqlDatabase } from "../../apps/mobile/src/platform/storage/sql-store.js";
 import { openMemoryDatabase } from "../../apps/mobile/test/support/device/sqlite.js";
 import { type Account, PASSWORD } from "../../scripts/sample/client.js";
 import { sitePicture } from "../../scripts/sample/picture.js";
@@ -167,13 +167,13 @@ export class SimulatedPhone {
     void life.sender.reconnected().then(() => (life.isWaking = false));
   }
 
-  private async upload({ url, headers, fields, file }: Upload): Promise<RawAnswer> {
+  private async upload({ url, headers, fields, file }: Upload): Promise<RawResponse> {
     const bytes = this.files.get(file);
     if (!bytes) throw new Error("The photo's file is gone.");
     const body = new FormData();
     for (const [name, value] of Object.entries(fields)) body.set(name, value);
     body.set("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
-    return rawAnswer(await fetch(url, { method: "POST", headers, body }));
+    return rawResponse(await fetch(url, { method: "POST", headers, body }));
   }
 
   private async boot(): Promise<void> {
@@ -189,7 +189,7 @@ export class SimulatedPhone {
       newId: randomUUID,
     });
     const connection = { serverUrl: this.account.url, token: this.token };
-    const courier = createCourier(connection, (upload) => this.upload(upload));
+    const courier = createTransport(connection, (upload) => this.upload(upload));
     const sender = createSender({
       outbox,
       deliver: (item, onProgress) => {

@@ -4,11 +4,11 @@ import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { AddressInfo } from "node:net";
 import { AppModule } from "./app.module.js";
 import type { Clock } from "./common/clock.js";
-import { refreshOutdatedFigures } from "./common/company-figures.js";
+import { refreshOutdatedFigures } from "./modules/jobs/core/company-figures.js";
 import { createAdapter } from "./http/create-adapter.js";
-import { readBodies } from "./http/read-bodies.js";
+import { configureBodyParsers } from "./http/configure-body-parsers.js";
 import { serveWebApp } from "./http/serve-web-app.js";
-import { shapeReplies } from "./http/shape-replies.js";
+import { configureResponses } from "./http/configure-responses.js";
 import { openStores, type Stores } from "./infra/stores.js";
 import { snapshotBeforeMigration } from "./operator/snapshots.js";
 import { BadSetting, readSettings, type Environment, type Settings } from "./settings.js";
@@ -34,8 +34,8 @@ async function createApp(settings: Settings, stores: Stores, clock: Clock): Prom
     createAdapter(settings),
     { logger: ["error", "warn"], bodyParser: false, abortOnError: false },
   );
-  await shapeReplies(app);
-  await readBodies(app);
+  await configureResponses(app);
+  await configureBodyParsers(app);
   await serveWebApp(app, settings.webDir);
   return app.init();
 }

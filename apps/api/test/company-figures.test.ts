@@ -4,7 +4,7 @@ import { eq, sql } from "drizzle-orm";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 
-import { refreshJobFigures } from "../src/common/job-figures.js";
+import { refreshJobFigures } from "../src/modules/jobs/core/stored-figures.js";
 import { PhotoStore } from "../src/infra/storage/photo-store.js";
 import { backUp } from "../src/operator/backup.js";
 import { restore } from "../src/operator/restore.js";

@@ -3,9 +3,9 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { Share } from "react-native";
 
 import { App } from "../App";
-import { networkStore, signedInAccount } from "../src/offline/state";
-import { restoreSession, setServerUrl } from "../src/offline/session";
-import { saveChange } from "../src/offline/writes";
+import { networkStore, signedInAccount } from "../src/session/state";
+import { restoreSession, setServerUrl } from "../src/session/session";
+import { saveChange } from "../src/session/writes";
 import { AlertsScreen } from "../src/screens/alerts/AlertsScreen";
 import { SettingsScreen } from "../src/screens/settings/SettingsScreen";
 import { TeamScreen } from "../src/screens/team/TeamScreen";

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { Checkbox } from "react-native-paper";
 
 import { ActionButton, DateTimeField, FormPage, showFailure, TextField } from "../src/components";
-import { IconDrawing } from "../src/components/IconDrawing";
+import { IconDrawing } from "../src/components/display/IconDrawing";
 import { useAppNavigation } from "../src/navigation/routes";
 import { answerDialogsWith, renderScreen, settle } from "./support/render";
 

@@ -1,9 +1,9 @@
 import type { JobSheet, MaterialOrder } from "@concrete/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { MeasurementFormScreen } from "../src/screens/jobs/MeasurementFormScreen";
-import { OrderFormScreen } from "../src/screens/jobs/OrderFormScreen";
-import { PhotoFormScreen } from "../src/screens/jobs/PhotoFormScreen";
+import { MeasurementFormScreen } from "../src/screens/measurements/MeasurementFormScreen";
+import { OrderFormScreen } from "../src/screens/materials/OrderFormScreen";
+import { PhotoFormScreen } from "../src/screens/photos/PhotoFormScreen";
 import { picker } from "./support/device/picker";
 import { renderScreen } from "./support/render";
 import { Refusal } from "./support/stand-in";

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { DoubleTapGuard } from "../src/components/DoubleTapGuard";
+import { DoubleTapGuard } from "../src/components/buttons/DoubleTapGuard";
 import { ReportsScreen } from "../src/screens/reports/ReportsScreen";
 import { ScheduleScreen } from "../src/screens/schedule/ScheduleScreen";
 import { BUSY, NOW } from "./reports/sample";

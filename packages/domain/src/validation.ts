@@ -19,34 +19,40 @@ import { decimalsError, readEmail, readMoney } from "./typed-input.js";
 import { SIGN_OFF_STAGES } from "./vocabulary.js";
 import { dayOf, epochMs, findZone, type When } from "./zone.js";
 
-type Verdict = string | null | undefined | false;
+type SendResult = string | null | undefined | false;
 type Maybe<T> = T | null | undefined;
 
-function collect(verdicts: Record<string, Verdict>): Problem[] {
+function collect(verdicts: Record<string, SendResult>): Problem[] {
   return Object.entries(verdicts).flatMap(([field, message]) => (message ? [{ field, message }] : []));
 }
 
-function optionalText(name: string, text: Maybe<string>, most: number = LIMITS.textLength): Verdict {
+function optionalText(name: string, text: Maybe<string>, most: number = LIMITS.textLength): SendResult {
   return (text ?? "").trim().length > most && `${name} can have at most ${showCount(most, "character")}.`;
 }
 
-function neededText(name: string, text: string | undefined): Verdict {
+function neededText(name: string, text: string | undefined): SendResult {
   return text?.trim() === "" ? `${name} is needed.` : optionalText(name, text);
 }
 
-function size(name: string, value: number | undefined, most: number, unit: string): Verdict {
+function size(name: string, value: number | undefined, most: number, unit: string): SendResult {
   if (value === undefined) return null;
   if (!(value > 0 && value <= most)) return `${name} must be more than 0 and at most ${most}${unit}.`;
   return decimalsError(value, 3);
 }
 
-function within(name: string, value: Maybe<number>, least: number, most: number, decimals?: number): Verdict {
+function within(
+  name: string,
+  value: Maybe<number>,
+  least: number,
+  most: number,
+  decimals?: number,
+): SendResult {
   if (value === null || value === undefined) return null;
   if (!(value >= least && value <= most)) return `${name} must be from ${least} to ${most}.`;
   return decimals !== undefined && decimalsError(value, decimals);
 }
 
-function dateError(name: string, when: Maybe<When>, zone = "UTC"): Verdict {
+function dateError(name: string, when: Maybe<When>, zone = "UTC"): SendResult {
   if (when === null || when === undefined) return null;
   if (Number.isNaN(epochMs(when))) return `${name} is not a date and time.`;
   const day = dayOf(when, zone);
@@ -61,7 +67,7 @@ export function placeProblems({ lat, lng }: Partial<Place>): Problem[] {
   });
 }
 
-function spanError(startAt: Maybe<When>, endAt: Maybe<When>, zone: string): Verdict {
+function spanError(startAt: Maybe<When>, endAt: Maybe<When>, zone: string): SendResult {
   if (!endAt) return null;
   if (!startAt) return startAt === null && "Give a start as well as an end.";
   if (epochMs(endAt) < epochMs(startAt)) return "The end cannot be before the start.";

@@ -3,7 +3,7 @@ import type { Day, Instant, Money, Page } from "./records.js";
 import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
 
 /** Enough of a job to name it in a row. */
-export interface JobLabel {
+export interface JobSummary {
   id: string;
   ref: string;
   status: JobStatus;
@@ -13,7 +13,7 @@ export interface JobLabel {
   place: string;
 }
 
-export interface PlannedJob extends JobLabel {
+export interface PlannedJob extends JobSummary {
   startAt: Instant;
   endAt: Instant;
   firstDay: Day;
@@ -74,7 +74,7 @@ export interface Forecast {
 }
 
 /** One job's part of a forecast week. */
-export interface WeekShare extends JobLabel {
+export interface WeekShare extends JobSummary {
   daysInWeek: number;
   daysInAll: number;
   quotedPrice: Money;
@@ -180,7 +180,7 @@ export interface Totals {
   spoilM3: number;
 }
 
-export interface ReportJob extends JobLabel {
+export interface ReportJob extends JobSummary {
   reportDay: Day;
   quotedPrice: Money;
   measuredM3: number;

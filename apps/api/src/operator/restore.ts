@@ -9,7 +9,7 @@ import {
 import { isOneOf } from "@concrete/domain";
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { refreshOutdatedFigures } from "../common/company-figures.js";
+import { refreshOutdatedFigures } from "../modules/jobs/core/company-figures.js";
 import type { PhotoStore } from "../infra/storage/photo-store.js";
 import { type Entry, readArchive } from "./archive-file.js";
 import {

@@ -15,8 +15,8 @@ import {
   type Connection,
   headersFor,
   NetworkError,
-  type RawAnswer,
-  readAnswer,
+  type RawResponse,
+  parseResponse,
   request,
   withQuery,
 } from "./http";
@@ -41,7 +41,7 @@ export type JobChange = { entity: "job"; jobId: string } & (
   | Edit<JobFields>
 );
 
-export type PartChange = { jobId: string; id: string } & (
+export type ItemChange = { jobId: string; id: string } & (
   | ({ entity: "task" } & ({ op: "create"; fields: Omit<TaskFields, "done"> } | Edit<TaskFields>))
   | ({ entity: "measurement" } & ({ op: "create"; fields: MeasurementFields } | Edit<MeasurementFields>))
   | ({ entity: "material" } & ({ op: "create"; fields: OrderFields } | Edit<OrderFields>))
@@ -58,7 +58,7 @@ export interface SignOffChange {
   fields: SignOffFields;
 }
 
-export type Change = JobChange | PartChange | SignOffChange;
+export type Change = JobChange | ItemChange | SignOffChange;
 export type NewPhoto = Extract<Change, { entity: "photo"; op: "create" }>;
 
 export interface SavedChange {
@@ -69,7 +69,7 @@ export interface SavedChange {
 }
 
 /** The record as the server now has it, or null after a delete. */
-export type Receipt = { id: string; editedBy?: string | null } | null;
+export type SavedRecord = { id: string; editedBy?: string | null } | null;
 
 export interface Upload {
   url: string;
@@ -80,7 +80,7 @@ export interface Upload {
   onProgress(fraction: number): void;
 }
 
-export type Uploader = (upload: Upload) => Promise<RawAnswer>;
+export type Uploader = (upload: Upload) => Promise<RawResponse>;
 
 export const PART_LISTS = {
   task: "tasks",
@@ -138,14 +138,14 @@ function formFields({ id, fields }: NewPhoto, savedAt: Instant): Record<string, 
   return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
 }
 
-export type Courier = (item: SavedChange, onProgress: Upload["onProgress"]) => Promise<Receipt>;
+export type Transport = (item: SavedChange, onProgress: Upload["onProgress"]) => Promise<SavedRecord>;
 
 /** Sends changes as one user. Only an answer that names the record counts, as a Wi-Fi portal also says 200. */
-export function createCourier(connection: Connection, upload: Uploader): Courier {
+export function createTransport(connection: Connection, upload: Uploader): Transport {
   return async (item, onProgress) => {
     const { id: key, change } = item;
     const answer = isNewPhoto(change)
-      ? readAnswer(
+      ? parseResponse(
           await upload({
             url: connection.serverUrl + listPath(change),
             headers: headersFor(connection, key),
@@ -154,9 +154,9 @@ export function createCourier(connection: Connection, upload: Uploader): Courier
             onProgress,
           }),
         )
-      : await request<Receipt>(connection, { ...callFor(item), idempotencyKey: key });
+      : await request<SavedRecord>(connection, { ...callFor(item), idempotencyKey: key });
     const isOurs = change.op === "delete" ? answer === null : answer?.id === recordId(change);
     if (!isOurs) throw new NetworkError();
-    return answer as Receipt;
+    return answer as SavedRecord;
   };
 }

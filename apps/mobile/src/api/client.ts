@@ -7,8 +7,8 @@ import {
   type Connection,
   exchange,
   isRecord,
-  rawAnswer,
-  readAnswer,
+  rawResponse,
+  parseResponse,
   request,
   requireSuccess,
   withQuery,
@@ -51,7 +51,10 @@ export async function getIfChanged(path: string, held: Tagged | undefined): Prom
   return currentHost().run((connection) =>
     exchange(connection, { method: "GET", path, heldTag: held?.etag }, async (response) => {
       if (held && response.status === 304) return held;
-      return { ...readAnswer(await rawAnswer(response)), etag: response.headers.get("ETag") ?? undefined };
+      return {
+        ...parseResponse(await rawResponse(response)),
+        etag: response.headers.get("ETag") ?? undefined,
+      };
     }),
   );
 }
@@ -76,7 +79,7 @@ export async function getWhole<T extends { id: string }>(path: string): Promise<
 export async function getBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
   return currentHost().run((connection) =>
     exchange(connection, { method: "GET", path }, async (response) => {
-      if (!response.ok) requireSuccess(await rawAnswer(response));
+      if (!response.ok) requireSuccess(await rawResponse(response));
       return new Uint8Array(await response.arrayBuffer());
     }),
   );

@@ -1,4 +1,4 @@
-import { type Connection, exchange, NetworkError, rawAnswer, requireSuccess } from "./http";
+import { type Connection, exchange, NetworkError, rawResponse, requireSuccess } from "./http";
 
 export interface DownloadOptions {
   /** Cancels the download, which then rejects. */
@@ -26,7 +26,7 @@ export async function downloadFile(
   let saveFailure: Error | undefined;
 
   async function readFile(response: Response, restartDeadline: () => void): Promise<void> {
-    if (!response.ok) requireSuccess(await rawAnswer(response));
+    if (!response.ok) requireSuccess(await rawResponse(response));
     const size = Number(response.headers.get("X-File-Size"));
     if (!size || !response.body) throw new NetworkError();
     const reader = response.body.getReader();

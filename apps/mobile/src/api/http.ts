@@ -22,7 +22,7 @@ export interface Call {
   signal?: AbortSignal;
 }
 
-export interface RawAnswer {
+export interface RawResponse {
   status: number;
   text: string;
 }
@@ -77,14 +77,14 @@ function isErrorBody(body: unknown): body is ErrorBody {
 }
 
 /** Throws unless the status is a success. Only an error in our own shape counts as the server's word. */
-export function requireSuccess({ status, text }: RawAnswer): void {
+export function requireSuccess({ status, text }: RawResponse): void {
   if (status >= 200 && status < 300) return;
   const body = parseJson(text);
   throw isErrorBody(body) ? new ApiError(body) : new NetworkError();
 }
 
 /** The answer's JSON, or null for a 204. */
-export function readAnswer(answer: RawAnswer): Record<string, unknown> | null {
+export function parseResponse(answer: RawResponse): Record<string, unknown> | null {
   requireSuccess(answer);
   if (answer.status === 204) return null;
   const body = parseJson(answer.text);
@@ -154,12 +154,12 @@ export async function exchange<T>(
   }
 }
 
-export async function rawAnswer(response: Response): Promise<RawAnswer> {
+export async function rawResponse(response: Response): Promise<RawResponse> {
   return { status: response.status, text: await response.text() };
 }
 
 export function request<T>(connection: Connection, call: Call): Promise<T> {
-  return exchange(connection, call, async (response) => readAnswer(await rawAnswer(response)) as T);
+  return exchange(connection, call, async (response) => parseResponse(await rawResponse(response)) as T);
 }
 
 /** Leaves out empty values and sorts the rest, so that one query is always one cache key. */

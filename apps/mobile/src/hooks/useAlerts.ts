@@ -2,8 +2,8 @@ import type { Alert, AlertPage } from "@concrete/domain";
 import { useMemo } from "react";
 
 import { ALERTS_PATH, type HeldAlerts, type ReadMark } from "../api/alerts";
-import type { ReadCache } from "../offline/read-cache";
-import { withMark } from "../offline/read-marks";
+import type { ReadCache } from "../offline/cache/read-cache";
+import { withMark } from "../session/read-marks";
 import { type Paged, usePaged } from "./useCached";
 import { useWorkspace } from "./useSession";
 

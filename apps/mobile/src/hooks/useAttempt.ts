@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { errorMessage } from "../api/http";
 import { UnconfirmedError } from "../api/unconfirmed";
-import { newId } from "../services/ids";
+import { newId } from "../platform/ids";
 
 export interface AttemptFailure {
   /** Why the last try failed. */

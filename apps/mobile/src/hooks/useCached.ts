@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 
 import { get } from "../api/client";
 import { errorMessage, withQuery } from "../api/http";
-import { signedInAccount } from "../offline/state";
+import { signedInAccount } from "../session/state";
 import { afterFrame } from "./after-frame";
 import { useScreenFocus, useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";

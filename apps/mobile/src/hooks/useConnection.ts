@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
-import type { OutboxItem } from "../offline/outbox-item";
-import { networkStore } from "../offline/state";
+import type { OutboxItem } from "../offline/outbox/outbox-item";
+import { networkStore } from "../session/state";
 import { useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";
 

@@ -9,13 +9,13 @@ import {
   overlaySheet,
   type ShownJob,
   type ShownSheet,
-} from "../offline/overlay";
+} from "../offline/outbox/overlay";
 import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
 import { useUnsentItems } from "./useConnection";
 import { useStoreInView } from "./useInView";
 import { useSession, useWorkspace } from "./useSession";
 
-export type { Shown, ShownJob, ShownPhoto, ShownSheet, SyncMark } from "../offline/overlay";
+export type { Shown, ShownJob, ShownPhoto, ShownSheet, SyncMark } from "../offline/outbox/overlay";
 
 export interface JobList extends LoadStatus {
   /** Every open job and the closed ones fetched so far; undefined until there is something to show. */

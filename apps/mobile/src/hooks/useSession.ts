@@ -2,7 +2,7 @@ import { type Company, type Day, dayOf, type Profile } from "@concrete/domain";
 import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
-import { type Account, type SessionState, sessionStore, type Workspace } from "../offline/state";
+import { type Account, type SessionState, sessionStore, type Workspace } from "../session/state";
 
 const DAY_CHECK_MS = 30_000;
 

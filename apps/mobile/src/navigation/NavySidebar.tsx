@@ -4,10 +4,10 @@ import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText, CountBadge, Icon, Tappable } from "../components";
-import { Wordmark } from "../components/Wordmark";
+import { Wordmark } from "../components/display/Wordmark";
 import { useLayout } from "../hooks/useLayout";
 import { useSession } from "../hooks/useSession";
-import { isEqualData } from "../offline/equal-parts";
+import { isEqualData } from "../offline/cache/structural-sharing";
 import { colors, radii, space } from "../theme";
 import { type TabItem, useTabItems } from "./useTabItems";
 

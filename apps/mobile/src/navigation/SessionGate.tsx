@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Spinner } from "../components/LoadState";
+import { Spinner } from "../components/feedback/LoadState";
 import { useSessionStatus } from "../hooks/useSession";
 import { AuthScreen } from "../screens/auth/AuthScreen";
 import { RootStack } from "./RootStack";

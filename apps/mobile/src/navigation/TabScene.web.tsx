@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { concealed } from "../components/concealed";
+import { concealed } from "../components/layout/concealed";
 
 /** A browser would otherwise let the keyboard reach the tabs that lie behind the open one. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {

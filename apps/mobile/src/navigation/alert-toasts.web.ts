@@ -1,5 +1,5 @@
 import { toast } from "../components";
-import { pushService } from "../services/push";
+import { pushService } from "../platform/push";
 
 /** A browser may not allow notifications, so an arriving alert also shows in the page. */
 export function watchAlertToasts(): () => void {

@@ -2,7 +2,7 @@ import type { Day, Instant, ReportJobsFilter } from "@concrete/domain";
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 
-import type { RecoveredPhoto } from "../services/interrupted-pick";
+import type { RecoveredPhoto } from "../platform/interrupted-pick";
 
 export type JobSection = "tasks" | "measurements" | "photos" | "materials" | "signOff";
 

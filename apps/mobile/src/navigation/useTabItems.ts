@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useMemo } from "react";
 
 import type { IconName } from "../components";
-import type { TappableProps } from "../components/Tappable";
+import type { TappableProps } from "../components/buttons/Tappable";
 import { useAlerts } from "../hooks/useAlerts";
 import { TAB_LOOKS, type TabName } from "./tab-list";
 

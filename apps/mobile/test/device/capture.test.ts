@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
-import { currentPlace } from "../../src/services/location";
-import { type PhotoOrigin, type PickedPhoto, pickPhoto, placeOfPhoto } from "../../src/services/picker";
+import { currentPlace } from "../../src/platform/location";
+import { type PhotoOrigin, type PickedPhoto, pickPhoto, placeOfPhoto } from "../../src/platform/picker";
 import { AT, deferred } from "../offline/fixtures";
 import { gps, ON_SITE } from "../support/device/location";
 import { picker } from "../support/device/picker";

@@ -1,4 +1,4 @@
-import { defaultServerUrl } from "../../src/services/default-server";
+import { defaultServerUrl } from "../../src/platform/default-server";
 
 jest.mock("expo-constants", () => ({ expoConfig: { hostUri: "192.168.1.20:8081" } }));
 

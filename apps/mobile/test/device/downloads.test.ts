@@ -1,8 +1,8 @@
 import { shareAsync } from "expo-sharing";
 
 import type { DownloadOptions } from "../../src/api/download";
-import { CSV } from "../../src/services/file-types";
-import { shareDownload } from "../../src/services/sharing";
+import { CSV } from "../../src/platform/file-types";
+import { shareDownload } from "../../src/platform/sharing";
 import { enterAs, runApp, server, settle } from "../offline/running-app";
 import { cutShort, fileResponse, inPieces } from "../support/device/fetch";
 import { disk } from "../support/device/file-system";

@@ -1,9 +1,9 @@
 import { Platform } from "react-native";
 
 import { request } from "../../src/api/http";
-import { setServerUrl, signIn } from "../../src/offline/session";
-import { networkStore } from "../../src/offline/state";
-import { saveChange } from "../../src/offline/writes";
+import { setServerUrl, signIn } from "../../src/session/session";
+import { networkStore } from "../../src/session/state";
+import { saveChange } from "../../src/session/writes";
 import { AT, newMeasurement, SERVER } from "../offline/fixtures";
 import { enterAs, runApp, server, settle, unsent, writesSeen } from "../offline/running-app";
 import { cutShort, serveOnNetwork } from "../support/device/fetch";

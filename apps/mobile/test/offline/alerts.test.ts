@@ -1,9 +1,9 @@
 import type { Alert, MaterialOrder } from "@concrete/domain";
 
-import { signOut } from "../../src/offline/session";
-import { ROUND_MS, startApp } from "../../src/offline/start";
-import { requireAccount } from "../../src/offline/state";
-import { pushService } from "../../src/services/push";
+import { signOut } from "../../src/session/session";
+import { POLL_INTERVAL_MS, startApp } from "../../src/session/start";
+import { requireAccount } from "../../src/session/state";
+import { pushService } from "../../src/platform/push";
 import { setOnline } from "../support/device/netinfo";
 import {
   getDevicePushTokenAsync,
@@ -65,12 +65,12 @@ test("a reminder is set 24 hours ahead, follows a move, and is withdrawn with it
 
   serveJob("reminded", order({ deliveryAt: "2027-03-19T20:00:00.000Z" }));
   serveAlerts(alert("moved"));
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(reminderTimes()).toEqual([FRIDAY_7AM]);
 
   serveJob("reminded", order({ deliveryAt: FRIDAY_7AM, status: "cancelled" }));
   serveAlerts(alert("cancelled"), alert("moved"));
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(reminderTimes()).toEqual([]);
 });
 
@@ -78,12 +78,12 @@ test("the server's reminder is not raised on top of the device's own", async () 
   serveJob("twice", order({ deliveryAt: FRIDAY_7AM }));
   await enterAs("twice");
   jest.setSystemTime(new Date(THURSDAY_7AM));
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   serveAlerts(
     alert("known", { reminderForOrderId: "order", sentAt: THURSDAY_7AM }),
     alert("unknown", { reminderForOrderId: "another", sentAt: THURSDAY_7AM }),
   );
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(shown.map(({ identifier }) => identifier)).toEqual(["unknown"]);
 });
 
@@ -109,7 +109,7 @@ test("with notifications refused, the list of alerts still fills", async () => {
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await enterAs("refused");
   serveAlerts(alert("a"));
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(requireAccount().workspace.cache.peek("/alerts")).toMatchObject({ items: [{ id: "a" }] });
   expect(server.calls.map(({ route }) => route)).not.toContain("PATCH /me");
 });

@@ -1,5 +1,5 @@
 import { ApiError } from "../../src/api/http";
-import { saveChange, submitChange } from "../../src/offline/writes";
+import { saveChange, submitChange } from "../../src/session/writes";
 import { setOnline } from "../support/device/netinfo";
 import { editLength, newMeasurement, newSignOff } from "./fixtures";
 import { enterAs, runApp, server, settle, unsent, writesSeen } from "./running-app";

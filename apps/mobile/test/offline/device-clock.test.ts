@@ -1,6 +1,6 @@
 import { toInstant } from "@concrete/domain";
 
-import { type ClockReading, createDeviceClock, inServerTime } from "../../src/offline/device-clock";
+import { type ClockReading, createDeviceClock, inServerTime } from "../../src/session/device-clock";
 import { AT, newPhoto } from "./fixtures";
 
 const HOUR_MS = 3_600_000;

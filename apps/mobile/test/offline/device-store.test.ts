@@ -1,9 +1,9 @@
 /* eslint-disable import/no-duplicates -- The linter resolves both platforms' files to the web one. */
 import "fake-indexeddb/auto";
 
-import type { OutboxItem } from "../../src/offline/outbox-item";
-import { openDeviceStore as openSqlite } from "../../src/storage/device-store";
-import { openDeviceStore as openIndexedDb } from "../../src/storage/device-store.web";
+import type { OutboxItem } from "../../src/offline/outbox/outbox-item";
+import { openDeviceStore as openSqlite } from "../../src/platform/storage/device-store";
+import { openDeviceStore as openIndexedDb } from "../../src/platform/storage/device-store.web";
 import { AT, newMeasurement } from "./fixtures";
 
 function item(id: string, attempts = 0): OutboxItem {

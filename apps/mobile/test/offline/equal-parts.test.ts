@@ -1,4 +1,4 @@
-import { isEqualData, reuseEqualParts } from "../../src/offline/equal-parts";
+import { isEqualData, reuseEqualParts } from "../../src/offline/cache/structural-sharing";
 
 const list = (...items: object[]): { items: object[] } => ({ items });
 

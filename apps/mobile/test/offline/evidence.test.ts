@@ -2,10 +2,10 @@ import { getItemAsync } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 
 import { jobPath } from "../../src/api/jobs";
-import { signOut } from "../../src/offline/session";
-import { ROUND_MS, startApp } from "../../src/offline/start";
-import { requireAccount, sessionStore } from "../../src/offline/state";
-import { retryItem, saveChange, savePhoto, shareUnsentPhoto, submitChange } from "../../src/offline/writes";
+import { signOut } from "../../src/session/session";
+import { POLL_INTERVAL_MS, startApp } from "../../src/session/start";
+import { requireAccount, sessionStore } from "../../src/session/state";
+import { retryItem, saveChange, savePhoto, shareUnsentPhoto, submitChange } from "../../src/session/writes";
 import { disk, upload } from "../support/device/file-system";
 import { PICKED_URI, pictureIn, putPicture } from "../support/device/images";
 import { setOnline } from "../support/device/netinfo";
@@ -62,7 +62,7 @@ test("after days offline two photos arrive, and the one that keeps failing is fl
   setOnline(false);
   for (const id of ["a", "b", "c"]) await takePhoto(id);
   jest.setSystemTime(Date.now() + 3 * DAY_MS);
-  await settle(10 * ROUND_MS);
+  await settle(10 * POLL_INTERVAL_MS);
   expect(unsent().map(({ attempts }) => attempts)).toEqual([0, 0, 0]);
 
   server.replies.set("POST /jobs/job/photos", ({ body }: SeenCall) =>
@@ -95,7 +95,7 @@ test("unsent edits outlast a sign-out, and go only as the user who made them", a
 
   setOnline(true);
   await enterAs("second");
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect([unsent(), writesSeen()]).toEqual([[], []]);
   await signOut();
 
@@ -162,7 +162,7 @@ test("a 401 signs out, clears the cache, and keeps the item unflagged", async ()
   const { cache, outbox } = requireAccount().workspace;
   server.replies.set("POST /jobs/job/measurements", { statusCode: 401, message: "Sign in again." });
   await saveChange(newMeasurement("m1"));
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(sessionStore.getState().status).toBe("signedOut");
   expect(cache.store.getState().entries).toEqual({});
   expect(outbox.store.getState().items).toMatchObject([{ attempts: 0, flag: null }]);
@@ -175,7 +175,7 @@ test("a new role clears the cache", async () => {
   server.replies.set("GET /jobs/job", sheet({ quotedPrice: "900.00" }));
   await cache.refresh(jobPath("job"));
   server.replies.set("GET /me", signedInAs("demoted", "crew").user);
-  await settle(ROUND_MS);
+  await settle(POLL_INTERVAL_MS);
   expect(requireAccount().user.role).toBe("crew");
   expect(cache.peek(jobPath("job"))).toBeUndefined();
 });

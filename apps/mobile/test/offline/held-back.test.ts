@@ -1,8 +1,8 @@
-import { overlaySheet } from "../../src/offline/overlay";
-import { signOut } from "../../src/offline/session";
-import { startApp } from "../../src/offline/start";
-import { sessionStore } from "../../src/offline/state";
-import { saveChange, submitChange } from "../../src/offline/writes";
+import { overlaySheet } from "../../src/offline/outbox/overlay";
+import { signOut } from "../../src/session/session";
+import { startApp } from "../../src/session/start";
+import { sessionStore } from "../../src/session/state";
+import { saveChange, submitChange } from "../../src/session/writes";
 import { setOnline } from "../support/device/netinfo";
 import { editLength, newMeasurement, newSignOff, sheet } from "./fixtures";
 import { enterAs, runApp, server, settle, unsent, writesSeen } from "./running-app";

@@ -2,8 +2,8 @@ import { type Job, OPEN_JOB_PARTS } from "@concrete/domain";
 
 import { OPEN_JOBS_PATH, type OpenJobs } from "../../src/api/jobs";
 import { prefetch } from "../../src/hooks/useCached";
-import { fileReceipt } from "../../src/offline/receipts";
-import { requireAccount } from "../../src/offline/state";
+import { cacheSavedRecord } from "../../src/offline/cache/saved-records";
+import { requireAccount } from "../../src/session/state";
 import { sheet } from "./fixtures";
 import { enterAs, runApp, server, settle } from "./running-app";
 
@@ -32,7 +32,7 @@ test("a refresh sends the tags that it holds, and replaces only the parts that c
 });
 
 test("a job made here and then deleted by someone else does not linger", async () => {
-  await fileReceipt(
+  await cacheSavedRecord(
     cache(),
     { entity: "job", op: "create", jobId: "13", fields: { ...job("13"), quotedPrice: "0.00" } },
     job("13"),

@@ -1,8 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { SIGN_OUT_RETRY_MS } from "../../src/offline/pending-sign-outs";
-import { restoreSession, signOut } from "../../src/offline/session";
-import { signedInAccount } from "../../src/offline/state";
+import { SIGN_OUT_RETRY_MS } from "../../src/session/pending-sign-outs";
+import { restoreSession, signOut } from "../../src/session/session";
+import { signedInAccount } from "../../src/session/state";
 import { signInToStandIn } from "../support/render";
 import { Refusal } from "../support/stand-in";
 

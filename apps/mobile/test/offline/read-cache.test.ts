@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { ApiError, NetworkError } from "../../src/api/http";
-import { type CacheStorage, createReadCache, type ReadCache } from "../../src/offline/read-cache";
-import { openDeviceStore } from "../../src/storage/device-store";
+import { type CacheStorage, createReadCache, type ReadCache } from "../../src/offline/cache/read-cache";
+import { openDeviceStore } from "../../src/platform/storage/device-store";
 import { deferred } from "./fixtures";
 
 const read = jest.fn<Promise<unknown>, [string]>();

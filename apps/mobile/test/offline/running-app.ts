@@ -2,11 +2,11 @@
 import type { Role } from "@concrete/domain";
 import { createHash } from "node:crypto";
 
-import type { OutboxItem } from "../../src/offline/outbox-item";
-import { openSession, setServerUrl, signOut } from "../../src/offline/session";
-import { startApp } from "../../src/offline/start";
-import { requireAccount, signedInAccount } from "../../src/offline/state";
-import { openDeviceStore } from "../../src/storage/device-store";
+import type { OutboxItem } from "../../src/offline/outbox/outbox-item";
+import { openSession, setServerUrl, signOut } from "../../src/session/session";
+import { startApp } from "../../src/session/start";
+import { requireAccount, signedInAccount } from "../../src/session/state";
+import { openDeviceStore } from "../../src/platform/storage/device-store";
 import { type SentRequest, serveOnNetwork } from "../support/device/fetch";
 import { setOnline } from "../support/device/netinfo";
 import { scheduled, shown } from "../support/device/notifications";

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { type Change, type Courier, createCourier, recordId } from "../../src/api/changes";
+import { type Change, type Transport, createTransport, recordId } from "../../src/api/changes";
 import { ApiError, NetworkError } from "../../src/api/http";
-import { createOutbox, type Outbox } from "../../src/offline/outbox";
-import type { OutboxStorage } from "../../src/offline/outbox-item";
-import { createSender, type Sender } from "../../src/offline/sender";
-import { openDeviceStore } from "../../src/storage/device-store";
+import { createOutbox, type Outbox } from "../../src/offline/outbox/outbox";
+import type { OutboxStorage } from "../../src/offline/outbox/outbox-item";
+import { createSender, type Sender } from "../../src/offline/outbox/sender";
+import { openDeviceStore } from "../../src/platform/storage/device-store";
 import { AT, editLength, newMeasurement, newPhoto, newSignOff, SERVER } from "./fixtures";
 
 const REFUSAL = new ApiError({ statusCode: 409, message: "No." });
@@ -26,7 +26,7 @@ async function rig(
   const storage = (await openDeviceStore()).outboxOf(randomUUID());
   const outbox = createOutbox({ storage, removeFile: async () => undefined, newId: randomUUID });
   const tried: string[] = [];
-  const deliver: Courier = async ({ change }) => {
+  const deliver: Transport = async ({ change }) => {
     tried.push(recordId(change));
     const error = fail(change);
     if (error) throw error;
@@ -123,7 +123,7 @@ test.each([
   [204, ""],
   [401, "<html>Log in to use this Wi-Fi</html>"],
 ])("an answer of %i %s is not the server's", async (status, text) => {
-  const deliver = createCourier({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
+  const deliver = createTransport({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
   await expect(deliver({ id: "key", change: newPhoto("p"), savedAt: AT }, jest.fn())).rejects.toBeInstanceOf(
     NetworkError,
   );

@@ -2,11 +2,11 @@ import { type ErrorEvent, init } from "@sentry/react-native";
 import { renderHook } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
-import { readServerUrl } from "../../src/offline/server-address";
-import { startCrashReports, withoutUserContent } from "../../src/services/crash-reports";
-import { newId as newWebId } from "../../src/services/ids.web";
-import { openInMaps } from "../../src/services/maps";
-import { usePhotoSource } from "../../src/services/photo-source";
+import { readServerUrl } from "../../src/session/server-address";
+import { startCrashReports, withoutUserContent } from "../../src/platform/crash-reports";
+import { newId as newWebId } from "../../src/platform/ids.web";
+import { openInMaps } from "../../src/platform/maps";
+import { usePhotoSource } from "../../src/platform/photo-source";
 import { SERVER } from "./fixtures";
 import { enterAs, runApp } from "./running-app";
 

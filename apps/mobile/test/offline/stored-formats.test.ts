@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type * as Sqlite from "expo-sqlite";
 
-import { signOut } from "../../src/offline/session";
+import { signOut } from "../../src/session/session";
 import { upload } from "../support/device/file-system";
 import { pictureIn, putPicture } from "../support/device/images";
 import { DATABASE, PHOTO_URI } from "./outbox-format-1";

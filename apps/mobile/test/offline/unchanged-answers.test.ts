@@ -1,4 +1,4 @@
-import { requireAccount } from "../../src/offline/state";
+import { requireAccount } from "../../src/session/state";
 import { enterAs, runApp, server, settle } from "./running-app";
 
 const PATH = "/forecast";

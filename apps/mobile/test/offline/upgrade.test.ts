@@ -1,8 +1,8 @@
 /** The rows that release 0.1.0 stored, in a phone's SQLite. Never edit the file: every later version must open it. */
 import type * as Sqlite from "expo-sqlite";
 
-import { startApp } from "../../src/offline/start";
-import { requireAccount } from "../../src/offline/state";
+import { startApp } from "../../src/session/start";
+import { requireAccount } from "../../src/session/state";
 import released from "./device-0.1.0.json";
 import { AT, newMeasurement } from "./fixtures";
 import { enterAs, runApp, server, settle, unsent, writesSeen } from "./running-app";

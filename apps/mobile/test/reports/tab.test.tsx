@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { networkStore } from "../../src/offline/state";
+import { networkStore } from "../../src/session/state";
 import { ReportJobsScreen } from "../../src/screens/reports/ReportJobsScreen";
 import { ReportsScreen } from "../../src/screens/reports/ReportsScreen";
 import { disk } from "../support/device/file-system";

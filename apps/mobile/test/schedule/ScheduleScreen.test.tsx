@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { networkStore } from "../../src/offline/state";
+import { networkStore } from "../../src/session/state";
 import { ScheduleScreen } from "../../src/screens/schedule/ScheduleScreen";
 import { type Rendered, renderScreen, type Setting, settle } from "../support/render";
 import { type Answers, Refusal } from "../support/stand-in";

@@ -8,10 +8,10 @@ import type * as React from "react";
 import type * as ReactNative from "react-native";
 
 import type * as Root from "../../App";
-import type * as Session from "../../src/offline/session";
-import type * as Start from "../../src/offline/start";
-import type * as State from "../../src/offline/state";
-import type * as DeviceStore from "../../src/storage/device-store";
+import type * as Session from "../../src/session/session";
+import type * as Start from "../../src/session/start";
+import type * as State from "../../src/session/state";
+import type * as DeviceStore from "../../src/platform/storage/device-store";
 import { AT } from "../offline/fixtures";
 import { serveOnNetwork } from "./device/fetch";
 import { setOnline } from "./device/netinfo";
@@ -36,7 +36,7 @@ async function launch(now: number): Promise<void> {
   jest.useFakeTimers({ now });
   (require("react-native") as typeof ReactNative).Dimensions.set({ window: WINDOW, screen: WINDOW });
   const { createElement } = require("react") as typeof React;
-  await (require("../../src/offline/start") as typeof Start).startApp();
+  await (require("../../src/session/start") as typeof Start).startApp();
   ui().render(createElement((require("../../App") as typeof Root).App));
   await pass();
 }
@@ -112,13 +112,15 @@ export function runPhone(): void {
   process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
   beforeAll(() => void require("../../App"), FIRST_LOAD_MS);
   // SQLite is compiled on real timers.
-  beforeAll(() => (require("../../src/storage/device-store") as typeof DeviceStore).openDeviceStore());
+  beforeAll(() =>
+    (require("../../src/platform/storage/device-store") as typeof DeviceStore).openDeviceStore(),
+  );
   beforeEach(() => launch(Date.parse(AT)));
   afterEach(async () => {
     ui().cleanup();
     setOnline(true);
-    const isSignedIn = (require("../../src/offline/state") as typeof State).signedInAccount();
-    if (isSignedIn) await (require("../../src/offline/session") as typeof Session).signOut();
+    const isSignedIn = (require("../../src/session/state") as typeof State).signedInAccount();
+    if (isSignedIn) await (require("../../src/session/session") as typeof Session).signOut();
     await pass();
     jest.useRealTimers();
   });

@@ -10,11 +10,11 @@ import type { ReactElement } from "react";
 import { Alert, Dimensions } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
-import { ToastHost } from "../../src/components/toast";
+import { ToastHost } from "../../src/components/feedback/toast";
 import { afterFrame } from "../../src/hooks/after-frame";
 import type { RootRoutes } from "../../src/navigation/routes";
-import { openSession, setServerUrl, signOut } from "../../src/offline/session";
-import { networkStore, signedInAccount } from "../../src/offline/state";
+import { openSession, setServerUrl, signOut } from "../../src/session/session";
+import { networkStore, signedInAccount } from "../../src/session/state";
 import { paperTheme } from "../../src/theme/library-themes";
 import { type Answers, SERVER_URL, serveStandIn, signedInAs, type StandIn } from "./stand-in";
 

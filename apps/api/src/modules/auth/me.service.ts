@@ -9,7 +9,7 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, eq, ne } from "drizzle-orm";
-import { toProfile } from "../../common/account-records.js";
+import { toProfile } from "../../common/account-mappers.js";
 import type { Caller, SignedCaller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { refuseField, requireValid } from "../../common/errors.js";

@@ -3,7 +3,7 @@ import { DAY_MS, type SignedIn } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { JwtService } from "@nestjs/jwt";
 import { and, eq, gt, sql } from "drizzle-orm";
-import { toCompany, toProfile } from "../../common/account-records.js";
+import { toCompany, toProfile } from "../../common/account-mappers.js";
 import type { SignedCaller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { onlyRow } from "../../common/only-row.js";

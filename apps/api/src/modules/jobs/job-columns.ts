@@ -2,9 +2,9 @@
 import type { JobRow } from "@concrete/database";
 import { dayOf, endOfDay, jobProblems, moneyToCents, readMoney } from "@concrete/domain";
 import { requireValid } from "../../common/errors.js";
-import { newCrewProblems } from "../../common/job-access.js";
-import { toDate } from "../../common/job-times.js";
-import type { JobWrite } from "../../common/job-writes.js";
+import { newCrewProblems } from "./core/access.js";
+import { toDate } from "./core/job-times.js";
+import type { WriteContext } from "./core/job-transaction.service.js";
 import type { JobChangesDto } from "./dto/job.dto.js";
 
 export type JobColumns = Pick<JobRow, Exclude<keyof JobChangesDto, "quotedPrice"> | "priceCents">;
@@ -37,7 +37,7 @@ function sentColumns({ quotedPrice, startAt, endAt, ...plain }: JobChangesDto): 
 
 /** Lays the sent fields over a job, and checks the whole result: two valid edits can make an invalid job. */
 export async function mergeJob<Current extends JobColumns>(
-  { tx, company }: JobWrite,
+  { tx, company }: WriteContext,
   current: Current,
   sent: JobChangesDto,
 ): Promise<Current> {

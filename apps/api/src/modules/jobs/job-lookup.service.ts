@@ -11,7 +11,7 @@ import {
 import { Injectable } from "@nestjs/common";
 import { and, arrayContains, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
-import { findVisibleJob, visibleTo } from "../../common/job-access.js";
+import { findVisibleJob, visibleTo } from "./core/access.js";
 import {
   JOB_RECORD_COLUMNS,
   toJobRecord,
@@ -20,16 +20,16 @@ import {
   toPhotoRecord,
   toSignOffRecord,
   toTaskRecord,
-} from "../../common/job-records.js";
-import { jobReader } from "../../common/job-reader.js";
-import { listItems } from "../../common/job-rows.js";
+} from "./core/mappers.js";
+import { selectJobs } from "./core/select-jobs.js";
+import { listItems } from "./core/items.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { JobListQuery, OpenJobsQuery } from "./dto/job.dto.js";
 import { matchesSearch } from "./job-search.js";
 import { openJobsUpdate } from "./open-jobs-update.js";
 
-const readRecords = jobReader(JOB_RECORD_COLUMNS);
+const readRecords = selectJobs(JOB_RECORD_COLUMNS);
 /** Listed, because an index cannot find "not closed". */
 const UNCLOSED_STATUSES = JOB_STATUSES.filter((status) => !isClosed(status));
 

@@ -12,15 +12,15 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { refuse, requireValid } from "../../common/errors.js";
-import { alertPeople, jobTitle } from "../../common/job-alerts.js";
-import { alertNewCrew } from "../../common/job-news.js";
-import { toJobRecord, toSignOffRecord } from "../../common/job-records.js";
-import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { alertPeople, jobTitle } from "./core/alerts.js";
+import { alertNewCrew } from "./core/job-news.js";
+import { toJobRecord, toSignOffRecord } from "./core/mappers.js";
+import { insertedRow, listItems, saveChanges } from "./core/items.js";
+import type { WriteRequest } from "./core/write-request.js";
+import { type WriteContext, JobTransactionService } from "./core/job-transaction.service.js";
 import type { SignOffDto } from "./dto/sign-off.dto.js";
 
-function moveStatus(write: JobWrite, job: JobRow, command: JobCommand): Promise<JobRow> {
+function moveStatus(write: WriteContext, job: JobRow, command: JobCommand): Promise<JobRow> {
   const refusal = commandRefusal(command, job.status);
   if (refusal) refuse(409, refusal);
   const cancelledAsDraft = command === "cancel" && job.status === "draft";
@@ -30,9 +30,9 @@ function moveStatus(write: JobWrite, job: JobRow, command: JobCommand): Promise<
 /** The commands that move a job from one status to the next. */
 @Injectable()
 export class JobStatusService {
-  constructor(private readonly writes: JobWrites) {}
+  constructor(private readonly writes: JobTransactionService) {}
 
-  schedule(writer: Writer, id: string): Promise<Job> {
+  schedule(writer: WriteRequest, id: string): Promise<Job> {
     return this.command(writer, id, "schedule", async (write, job) => {
       const scheduled = await moveStatus(write, job, "schedule");
       requireValid(schedulingProblems(scheduled), 409);
@@ -41,11 +41,11 @@ export class JobStatusService {
     });
   }
 
-  start(writer: Writer, id: string): Promise<Job> {
+  start(writer: WriteRequest, id: string): Promise<Job> {
     return this.command(writer, id, "start", (write, job) => moveStatus(write, job, "start"));
   }
 
-  cancel(writer: Writer, id: string): Promise<Job> {
+  cancel(writer: WriteRequest, id: string): Promise<Job> {
     return this.command(writer, id, "cancel", async (write, job) => {
       const cancelled = await moveStatus(write, job, "cancel");
       await alertPeople(write, cancelled, "assignment", `${jobTitle(job)} is cancelled.`);
@@ -54,7 +54,7 @@ export class JobStatusService {
   }
 
   signOff(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     { checklist = {}, signedAt, ...sent }: SignOffDto,
   ): Promise<SignOff> {
@@ -76,10 +76,10 @@ export class JobStatusService {
 
   /** Succeeds and changes nothing when the job already has the command's status: two workers may both tap Start. */
   private command(
-    writer: Writer,
+    writer: WriteRequest,
     id: string,
     command: JobCommand,
-    move: (write: JobWrite, job: JobRow) => Promise<JobRow>,
+    move: (write: WriteContext, job: JobRow) => Promise<JobRow>,
   ): Promise<Job> {
     return this.writes.toJob(writer, id, async (write, job) => {
       const isDone = job.status === JOB_COMMANDS[command].to;

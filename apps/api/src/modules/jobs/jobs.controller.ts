@@ -2,9 +2,9 @@ import type { Job, JobSheet, OpenJobsUpdate, Page, Patched, SignOff, Suggestions
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
-import { DeleteQuery } from "../../common/edit-conflicts.js";
+import { DeleteQuery } from "./core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "./core/write-request.js";
 import { JobListQuery, JobPatchDto, NewJobDto, OpenJobsQuery } from "./dto/job.dto.js";
 import { SignOffDto } from "./dto/sign-off.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
@@ -47,14 +47,14 @@ export class JobsController {
 
   @Post("jobs")
   @Allow("manager")
-  create(@CurrentWriter() writer: Writer, @Body() dto: NewJobDto): Promise<Job> {
+  create(@CurrentWriteRequest() writer: WriteRequest, @Body() dto: NewJobDto): Promise<Job> {
     return this.jobs.create(writer, dto);
   }
 
   @Patch("jobs/:id")
   @Allow("manager")
   update(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam() id: string,
     @Body() dto: JobPatchDto,
   ): Promise<Patched<Job>> {
@@ -64,34 +64,42 @@ export class JobsController {
   @Delete("jobs/:id")
   @Allow("manager")
   @HttpCode(204)
-  remove(@CurrentWriter() writer: Writer, @IdParam() id: string, @Query() seen: DeleteQuery): Promise<void> {
+  remove(
+    @CurrentWriteRequest() writer: WriteRequest,
+    @IdParam() id: string,
+    @Query() seen: DeleteQuery,
+  ): Promise<void> {
     return this.jobs.remove(writer, id, seen);
   }
 
   @Post("jobs/:id/schedule")
   @Allow("manager")
   @HttpCode(200)
-  schedule(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+  schedule(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
     return this.status.schedule(writer, id);
   }
 
   @Post("jobs/:id/start")
   @Allow("member")
   @HttpCode(200)
-  start(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+  start(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
     return this.status.start(writer, id);
   }
 
   @Post("jobs/:id/cancel")
   @Allow("manager")
   @HttpCode(200)
-  cancel(@CurrentWriter() writer: Writer, @IdParam() id: string): Promise<Job> {
+  cancel(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
     return this.status.cancel(writer, id);
   }
 
   @Post("jobs/:id/sign-off")
   @Allow("member")
-  signOff(@CurrentWriter() writer: Writer, @IdParam() id: string, @Body() dto: SignOffDto): Promise<SignOff> {
+  signOff(
+    @CurrentWriteRequest() writer: WriteRequest,
+    @IdParam() id: string,
+    @Body() dto: SignOffDto,
+  ): Promise<SignOff> {
     return this.status.signOff(writer, id, dto);
   }
 }

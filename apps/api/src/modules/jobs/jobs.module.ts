@@ -1,5 +1,5 @@
 import { Module } from "@nestjs/common";
-import { JobWritesModule } from "../../common/job-writes.module.js";
+import { JobCoreModule } from "./core/job-core.module.js";
 import { PhotosModule } from "../photos/photos.module.js";
 import { JobLookupService } from "./job-lookup.service.js";
 import { JobStatusService } from "./job-status.service.js";
@@ -10,7 +10,7 @@ import { SheetTagsService } from "./sheet-tags.service.js";
 import { SuggestionsService } from "./suggestions.service.js";
 
 @Module({
-  imports: [JobWritesModule, PhotosModule],
+  imports: [JobCoreModule, PhotosModule],
   controllers: [JobsController, SheetTagsController],
   providers: [JobsService, JobLookupService, JobStatusService, SheetTagsService, SuggestionsService],
 })

@@ -11,22 +11,22 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "./core/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
-import { findVisibleJob, requireEditable } from "../../common/job-access.js";
-import { refreshJobFigures } from "../../common/job-figures.js";
-import { toJobRecord } from "../../common/job-records.js";
-import { replanJob } from "../../common/job-replan.js";
-import { insertedRow, listItems, saveChanges } from "../../common/job-rows.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { findVisibleJob, requireEditable } from "./core/access.js";
+import { refreshJobFigures } from "./core/stored-figures.js";
+import { toJobRecord } from "./core/mappers.js";
+import { replanJob } from "./core/replan.js";
+import { insertedRow, listItems, saveChanges } from "./core/items.js";
+import type { WriteRequest } from "./core/write-request.js";
+import { type WriteContext, JobTransactionService } from "./core/job-transaction.service.js";
 import { PhotoFiles } from "../photos/photo-files.js";
 import type { JobPatchDto, NewJobDto } from "./dto/job.dto.js";
 import { BLANK_JOB, mergeJob } from "./job-columns.js";
 
 const NO_CHILDREN = { signedAt: null, measurements: [], orders: [], photoStages: [] };
 
-async function takeJobNumber({ tx, company }: JobWrite): Promise<number> {
+async function takeJobNumber({ tx, company }: WriteContext): Promise<number> {
   const counters = await tx
     .insert(jobCounters)
     .values({ companyId: company.id, lastNumber: 1 })
@@ -39,7 +39,7 @@ async function takeJobNumber({ tx, company }: JobWrite): Promise<number> {
 }
 
 async function editJob(
-  write: JobWrite,
+  write: WriteContext,
   job: JobRow,
   { changes, leaveOrderIds }: JobPatchDto,
 ): Promise<JobRow> {
@@ -63,11 +63,11 @@ async function editJob(
 @Injectable()
 export class JobsService {
   constructor(
-    private readonly writes: JobWrites,
+    private readonly writes: JobTransactionService,
     private readonly files: PhotoFiles,
   ) {}
 
-  create(writer: Writer, { id, ...sent }: NewJobDto): Promise<Job> {
+  create(writer: WriteRequest, { id, ...sent }: NewJobDto): Promise<Job> {
     return this.writes.toJobs(writer, { jobIds: [] }, async (write) => {
       const { tx, caller, company, now } = write;
       const columns = {
@@ -92,7 +92,7 @@ export class JobsService {
     });
   }
 
-  update(writer: Writer, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
+  update(writer: WriteRequest, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
     return this.writes.toJob(writer, id, async (write, job) => {
       const saved = await editJob(write, job, patch);
       const edit = { before: job, after: saved, seenAt: patch.updatedAt };
@@ -103,7 +103,7 @@ export class JobsService {
     });
   }
 
-  async remove(writer: Writer, id: string, seen: DeleteQuery): Promise<void> {
+  async remove(writer: WriteRequest, id: string, seen: DeleteQuery): Promise<void> {
     const storagePaths = await this.writes.toEditableJob(writer, id, async (write, job) => {
       const { tx } = write;
       if (job.status !== "draft") {

@@ -3,7 +3,7 @@ import { CLOSED_STATUSES, endOfDay } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, arrayContains, lte, notInArray, or, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
-import { visibleTo } from "../../common/job-access.js";
+import { visibleTo } from "./core/access.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { SheetTagsQuery } from "./dto/sheet-tags.dto.js";
 

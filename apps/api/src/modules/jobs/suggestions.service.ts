@@ -4,7 +4,7 @@ import { Injectable } from "@nestjs/common";
 import { and, desc, lt, max, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { isAmong } from "../../common/is-among.js";
-import { visibleTo } from "../../common/job-access.js";
+import { visibleTo } from "./core/access.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 
 const SUPPLIERS_FROM_JOBS = 1000;

@@ -10,7 +10,7 @@ import { Interval } from "@nestjs/schedule";
 import { and, eq, gt, inArray, isNull, lte, sql } from "drizzle-orm";
 import { Clock } from "../../common/clock.js";
 import { describeFault } from "../../common/describe-fault.js";
-import { editsOf } from "../../common/job-rows.js";
+import { editsOf } from "../jobs/core/items.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { orderText } from "./order-text.js";
 

@@ -1,9 +1,9 @@
 import type { MaterialOrder, Patched } from "@concrete/domain";
 import { Body, Controller, Delete, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
-import { DeleteQuery } from "../../common/edit-conflicts.js";
+import { DeleteQuery } from "../jobs/core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { NewOrderDto, OrderPatchDto } from "./dto/order.dto.js";
 import { MaterialsService } from "./materials.service.js";
 
@@ -14,7 +14,7 @@ export class MaterialsController {
 
   @Post()
   create(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @Body() dto: NewOrderDto,
   ): Promise<MaterialOrder> {
@@ -23,7 +23,7 @@ export class MaterialsController {
 
   @Patch(":id")
   update(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Body() dto: OrderPatchDto,
@@ -34,7 +34,7 @@ export class MaterialsController {
   @Delete(":id")
   @HttpCode(204)
   remove(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Query() seen: DeleteQuery,

@@ -1,11 +1,11 @@
 import { Module } from "@nestjs/common";
-import { JobWritesModule } from "../../common/job-writes.module.js";
+import { JobCoreModule } from "../jobs/core/job-core.module.js";
 import { DeliveryReminders } from "./delivery-reminders.js";
 import { MaterialsController } from "./materials.controller.js";
 import { MaterialsService } from "./materials.service.js";
 
 @Module({
-  imports: [JobWritesModule],
+  imports: [JobCoreModule],
   controllers: [MaterialsController],
   providers: [MaterialsService, DeliveryReminders],
 })

@@ -8,27 +8,27 @@ import {
   type Patched,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
 import { requireValid } from "../../common/errors.js";
-import { requireEditable } from "../../common/job-access.js";
-import { alertPeople } from "../../common/job-alerts.js";
-import { toOrderRecord } from "../../common/job-records.js";
-import { addItem, changedFields, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
-import { toDate } from "../../common/job-times.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { requireEditable } from "../jobs/core/access.js";
+import { alertPeople } from "../jobs/core/alerts.js";
+import { toOrderRecord } from "../jobs/core/mappers.js";
+import { addItem, changedFields, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
+import { toDate } from "../jobs/core/job-times.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import type { NewOrderDto, OrderPatchDto } from "./dto/order.dto.js";
 import { orderText } from "./order-text.js";
 
-async function alertCrew(write: JobWrite, job: JobRow, order: OrderRow, news: string): Promise<void> {
+async function alertCrew(write: WriteContext, job: JobRow, order: OrderRow, news: string): Promise<void> {
   await alertPeople(write, job, "material", orderText(news, order, job, write.company.timeZone, write.now));
 }
 
 @Injectable()
 export class MaterialsService {
-  constructor(private readonly writes: JobWrites) {}
+  constructor(private readonly writes: JobTransactionService) {}
 
-  create(writer: Writer, jobId: string, dto: NewOrderDto): Promise<MaterialOrder> {
+  create(writer: WriteRequest, jobId: string, dto: NewOrderDto): Promise<MaterialOrder> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       requireValid(orderProblems(dto, write.now));
       const order = await addItem(write, materialOrders, jobId, {
@@ -43,7 +43,7 @@ export class MaterialsService {
   }
 
   update(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: OrderPatchDto,
@@ -71,7 +71,7 @@ export class MaterialsService {
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+  remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       const order = await findItem(write.tx, materialOrders, jobId, id);
       await requireNoUnseenEdit(write, order, seen.updatedAt);

@@ -1,9 +1,9 @@
 import type { Measurement, Patched } from "@concrete/domain";
 import { Body, Controller, Delete, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
-import { DeleteQuery } from "../../common/edit-conflicts.js";
+import { DeleteQuery } from "../jobs/core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { NewMeasurementDto, MeasurementPatchDto } from "./dto/measurement.dto.js";
 import { MeasurementsService } from "./measurements.service.js";
 
@@ -14,7 +14,7 @@ export class MeasurementsController {
 
   @Post()
   create(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @Body() dto: NewMeasurementDto,
   ): Promise<Measurement> {
@@ -23,7 +23,7 @@ export class MeasurementsController {
 
   @Patch(":id")
   update(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Body() dto: MeasurementPatchDto,
@@ -34,7 +34,7 @@ export class MeasurementsController {
   @Delete(":id")
   @HttpCode(204)
   remove(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Query() seen: DeleteQuery,

@@ -1,10 +1,10 @@
 import { Module } from "@nestjs/common";
-import { JobWritesModule } from "../../common/job-writes.module.js";
+import { JobCoreModule } from "../jobs/core/job-core.module.js";
 import { MeasurementsController } from "./measurements.controller.js";
 import { MeasurementsService } from "./measurements.service.js";
 
 @Module({
-  imports: [JobWritesModule],
+  imports: [JobCoreModule],
   controllers: [MeasurementsController],
   providers: [MeasurementsService],
 })

@@ -8,12 +8,12 @@ import {
   type Shape,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
 import { requireValid } from "../../common/errors.js";
-import { toMeasurementRecord } from "../../common/job-records.js";
-import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
-import type { Writer } from "../../common/job-writer.js";
-import { JobWrites } from "../../common/job-writes.js";
+import { toMeasurementRecord } from "../jobs/core/mappers.js";
+import { addItem, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import type { MeasurementPatchDto, NewMeasurementDto } from "./dto/measurement.dto.js";
 
 /** The bulking when none is sent. */
@@ -23,9 +23,9 @@ function impliedBulking(shape: Shape, current: number | null): number | null {
 
 @Injectable()
 export class MeasurementsService {
-  constructor(private readonly writes: JobWrites) {}
+  constructor(private readonly writes: JobTransactionService) {}
 
-  create(writer: Writer, jobId: string, { savedAt, ...dto }: NewMeasurementDto): Promise<Measurement> {
+  create(writer: WriteRequest, jobId: string, { savedAt, ...dto }: NewMeasurementDto): Promise<Measurement> {
     return this.writes.addEvidence(
       writer,
       jobId,
@@ -46,7 +46,7 @@ export class MeasurementsService {
   }
 
   update(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: MeasurementPatchDto,
@@ -62,7 +62,7 @@ export class MeasurementsService {
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+  remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
       const part = await findItem(write.tx, measurements, jobId, id);
       await requireNoUnseenEdit(write, part, seen.updatedAt);

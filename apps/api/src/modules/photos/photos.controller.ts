@@ -13,9 +13,9 @@ import {
 } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
-import { DeleteQuery } from "../../common/edit-conflicts.js";
+import { DeleteQuery } from "../jobs/core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { PhotoFileQuery, PhotoPatchDto } from "./dto/photo.dto.js";
 import { type MultipartRequest, withPhotoUpload } from "./photo-upload.js";
 import { PhotosService } from "./photos.service.js";
@@ -27,7 +27,7 @@ export class PhotosController {
   @Post("photos")
   @Allow("member")
   create(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @Req() request: MultipartRequest,
   ): Promise<Photo> {
@@ -48,7 +48,7 @@ export class PhotosController {
   @Patch("photos/:id")
   @Allow("member")
   update(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Body() dto: PhotoPatchDto,
@@ -60,7 +60,7 @@ export class PhotosController {
   @Allow("member")
   @HttpCode(204)
   remove(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Query() seen: DeleteQuery,
@@ -72,7 +72,7 @@ export class PhotosController {
   @Allow("manager")
   @HttpCode(200)
   askForMissing(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
   ): Promise<PhotoRequestResult> {
     return this.photos.askForMissing(writer, jobId);

@@ -1,11 +1,11 @@
 import { Module } from "@nestjs/common";
-import { JobWritesModule } from "../../common/job-writes.module.js";
+import { JobCoreModule } from "../jobs/core/job-core.module.js";
 import { PhotoFiles } from "./photo-files.js";
 import { PhotosController } from "./photos.controller.js";
 import { PhotosService } from "./photos.service.js";
 
 @Module({
-  imports: [JobWritesModule],
+  imports: [JobCoreModule],
   controllers: [PhotosController],
   providers: [PhotosService, PhotoFiles],
   exports: [PhotoFiles],

@@ -14,24 +14,24 @@ import pLimit from "p-limit";
 import { bodyHash } from "../../common/body-hash.js";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
 import { Refusal, refuse, requireValid } from "../../common/errors.js";
-import { companyJobsFor, findJob, findVisibleJob } from "../../common/job-access.js";
-import { alertPeople, jobTitle } from "../../common/job-alerts.js";
-import { toPhotoRecord } from "../../common/job-records.js";
-import { findFirstAnswer } from "../../common/job-repeats.js";
-import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
-import { admitEvidence } from "../../common/late-evidence.js";
-import { readMemberName } from "../../common/view-reads.js";
+import { companyJobsFor, findJob, findVisibleJob } from "../jobs/core/access.js";
+import { alertPeople, jobTitle } from "../jobs/core/alerts.js";
+import { toPhotoRecord } from "../jobs/core/mappers.js";
+import { findSavedResponse } from "../jobs/core/idempotency.js";
+import { addItem, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import { admitEvidence } from "../jobs/core/late-evidence.js";
+import { readMemberName } from "../jobs/core/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
 import { PhotoFiles } from "./photo-files.js";
 import type { PhotoUpload } from "./photo-upload.js";
 import { preparePicture } from "./picture.js";
 
-function requireAuthor({ caller }: JobWrite, photo: PhotoRow, action: "change" | "delete"): void {
+function requireAuthor({ caller }: WriteContext, photo: PhotoRow, action: "change" | "delete"): void {
   if (!isAuthorOrManager(caller, photo)) {
     refuse(403, `Only the person who took this photo, or a manager, can ${action} it.`);
   }
@@ -44,17 +44,17 @@ export class PhotosService {
 
   constructor(
     private readonly database: DatabaseService,
-    private readonly writes: JobWrites,
+    private readonly writes: JobTransactionService,
     private readonly files: PhotoFiles,
     private readonly clock: Clock,
   ) {}
 
   /** The files are whole in the store before the row commits, and no transaction waits for them. */
-  async create(sender: Writer, jobId: string, { fields, file }: PhotoUpload): Promise<Photo> {
+  async create(sender: WriteRequest, jobId: string, { fields, file }: PhotoUpload): Promise<Photo> {
     const writer = { ...sender, bodyHash: bodyHash({ ...fields, file: file.digest() }) };
     const { db } = this.database;
     // These checks only spare the image work. The write decides again, under its lock.
-    const first = await findFirstAnswer<Photo>(db, writer);
+    const first = await findSavedResponse<Photo>(db, writer);
     if (first) return first.value;
     const job = await findJob(db, companyJobsFor(writer.caller), jobId);
     const now = this.clock.now();
@@ -87,7 +87,7 @@ export class PhotosService {
   }
 
   update(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: PhotoPatchDto,
@@ -103,7 +103,7 @@ export class PhotosService {
     });
   }
 
-  async remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+  async remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     const storagePath = await this.writes.toEditableJob(writer, jobId, async (write) => {
       const photo = await findItem(write.tx, photos, jobId, id);
       requireAuthor(write, photo, "delete");
@@ -115,7 +115,7 @@ export class PhotosService {
   }
 
   /** An alert and not a task, because a task would hold up sign-off. */
-  askForMissing(writer: Writer, jobId: string): Promise<PhotoRequestResult> {
+  askForMissing(writer: WriteRequest, jobId: string): Promise<PhotoRequestResult> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       if (job.status === "draft") refuse(409, "Schedule this job first. Its crew cannot see a draft.");
       const { qaStages } = write.caller.company;
@@ -128,7 +128,7 @@ export class PhotosService {
   }
 
   private record(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     { savedAt, ...fields }: NewPhotoDto,
     storagePath: string,

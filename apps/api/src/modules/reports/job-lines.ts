@@ -6,7 +6,7 @@ import { type JobRow, jobs, type Queryable } from "@concrete/database";
 import type { Company, Day, ReportFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
-import { jobReader } from "../../common/job-reader.js";
+import { selectJobs } from "../jobs/core/select-jobs.js";
 import { matchingJobs } from "./report-filter.js";
 
 const ROWS_PER_PAGE = 250;
@@ -21,8 +21,8 @@ const LINE_COLUMNS = [
 
 export type JobLine = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;
 
-const readRows = jobReader(LINE_COLUMNS);
-const readPlaces = jobReader(["number", "reportDay"]);
+const readRows = selectJobs(LINE_COLUMNS);
+const readPlaces = selectJobs(["number", "reportDay"]);
 
 /**
  * The numbers of the file's jobs, by report day and then by number. They are found by number, which never

@@ -16,20 +16,20 @@ import {
 } from "@concrete/domain";
 import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
-import { jobReader } from "../../common/job-reader.js";
+import { selectJobs } from "../jobs/core/select-jobs.js";
 import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
-import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
+import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
 import { matchingJobs } from "./report-filter.js";
 
 const REPORT_JOB_COLUMNS = [
-  ...LABEL_COLUMNS,
+  ...SUMMARY_COLUMNS,
   ...(["reportDay", "priceCents", "unmeasured", "missingStageBits"] as const),
   ...(["measuredLitres", "bookedLitres", "spoilLitres", "overrunLitres"] as const),
 ];
 
 type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
 
-const readRows = jobReader(REPORT_JOB_COLUMNS);
+const readRows = selectJobs(REPORT_JOB_COLUMNS);
 
 type MissingPhotos = (job: Pick<JobRow, "status" | "missingStageBits">) => QaStage[];
 

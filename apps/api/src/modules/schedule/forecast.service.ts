@@ -19,14 +19,14 @@ import { Injectable, type StreamableFile } from "@nestjs/common";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { type CsvColumns, csvDownload, csvVolume } from "../../common/csv-download.js";
-import { jobReader } from "../../common/job-reader.js";
-import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
+import { selectJobs } from "../jobs/core/select-jobs.js";
+import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
 
 const BOOKED_COLUMNS = ["firstDay", "lastDay", "priceCents", "needLitres", "unmeasured"] as const;
-const readBookings = jobReader(["status", ...BOOKED_COLUMNS]);
-const readLabelledBookings = jobReader([...LABEL_COLUMNS, ...BOOKED_COLUMNS]);
+const readBookings = selectJobs(["status", ...BOOKED_COLUMNS]);
+const readLabelledBookings = selectJobs([...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
 
 function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row is Row & DaySpan {
   return row.firstDay !== null && row.lastDay !== null;

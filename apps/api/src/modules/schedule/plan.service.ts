@@ -2,16 +2,16 @@ import type { PlanResult } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 
 import { requireValid } from "../../common/errors.js";
-import { newCrewProblems } from "../../common/job-access.js";
-import { replanJob } from "../../common/job-replan.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
+import { newCrewProblems } from "../jobs/core/access.js";
+import { replanJob } from "../jobs/core/replan.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import { type PlanDto, readChanges } from "./dto/plan.dto.js";
 import { type JobPlan, planJob } from "./job-plan.js";
 import { clashesAfter } from "./plan-clashes.js";
 
 async function savePlans(
-  write: JobWrite,
+  write: WriteContext,
   plans: readonly JobPlan[],
   leaveOrderIds: readonly string[],
 ): Promise<Pick<PlanResult, "deliveries" | "alertedUserIds">> {
@@ -32,10 +32,10 @@ async function savePlans(
 
 @Injectable()
 export class PlanService {
-  constructor(private readonly writes: JobWrites) {}
+  constructor(private readonly writes: JobTransactionService) {}
 
   /** All or nothing. A dry run makes the same writes and rolls them back, so its preview is exact. */
-  apply(writer: Writer, request: PlanDto): Promise<PlanResult> {
+  apply(writer: WriteRequest, request: PlanDto): Promise<PlanResult> {
     const changes = readChanges(request);
     const jobIds = changes.map((change) => change.jobId);
     return this.writes.toJobs(writer, { jobIds, dryRun: request.dryRun }, async (write, locked) => {

@@ -11,8 +11,8 @@ import {
 } from "@concrete/domain";
 import { and, eq, gte, inArray, lte, type SQL } from "drizzle-orm";
 
-import { jobReader } from "../../common/job-reader.js";
-import { LABEL_COLUMNS, labelled } from "../../common/view-reads.js";
+import { selectJobs } from "../jobs/core/select-jobs.js";
+import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
 
@@ -29,8 +29,8 @@ export function onSchedule(
   );
 }
 
-const readPlans = jobReader([
-  ...LABEL_COLUMNS,
+const readPlans = selectJobs([
+  ...SUMMARY_COLUMNS,
   ...(["startAt", "endAt", "firstDay", "lastDay", "assigneeIds"] as const),
   ...(["needLitres", "bookedLitres", "toOrderLitres", "unmeasured"] as const),
 ]);

@@ -3,7 +3,7 @@ import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
 
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { PlanDto } from "./dto/plan.dto.js";
 import { AvailabilityQuery, WeekQuery } from "./dto/schedule.dto.js";
 import { PlanService } from "./plan.service.js";
@@ -29,7 +29,7 @@ export class ScheduleController {
 
   @Post("schedule/changes")
   @HttpCode(200)
-  change(@CurrentWriter() writer: Writer, @Body() body: PlanDto): Promise<PlanResult> {
+  change(@CurrentWriteRequest() writer: WriteRequest, @Body() body: PlanDto): Promise<PlanResult> {
     return this.plans.apply(writer, body);
   }
 

@@ -1,6 +1,6 @@
 import { Module } from "@nestjs/common";
 
-import { JobWritesModule } from "../../common/job-writes.module.js";
+import { JobCoreModule } from "../jobs/core/job-core.module.js";
 import { ForecastController } from "./forecast.controller.js";
 import { ForecastService } from "./forecast.service.js";
 import { PlanService } from "./plan.service.js";
@@ -8,7 +8,7 @@ import { ScheduleController } from "./schedule.controller.js";
 import { ScheduleService } from "./schedule.service.js";
 
 @Module({
-  imports: [JobWritesModule],
+  imports: [JobCoreModule],
   controllers: [ScheduleController, ForecastController],
   providers: [ScheduleService, ForecastService, PlanService],
 })

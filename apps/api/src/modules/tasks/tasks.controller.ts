@@ -1,9 +1,9 @@
 import type { Task, Patched } from "@concrete/domain";
 import { Body, Controller, Delete, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
-import { DeleteQuery } from "../../common/edit-conflicts.js";
+import { DeleteQuery } from "../jobs/core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
-import { CurrentWriter, type Writer } from "../../common/job-writer.js";
+import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
 import { TasksService } from "./tasks.service.js";
 
@@ -14,7 +14,7 @@ export class TasksController {
 
   @Post()
   create(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @Body() dto: NewTaskDto,
   ): Promise<Task> {
@@ -23,7 +23,7 @@ export class TasksController {
 
   @Patch(":id")
   update(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Body() dto: TaskPatchDto,
@@ -34,7 +34,7 @@ export class TasksController {
   @Delete(":id")
   @HttpCode(204)
   remove(
-    @CurrentWriter() writer: Writer,
+    @CurrentWriteRequest() writer: WriteRequest,
     @IdParam("jobId") jobId: string,
     @IdParam() id: string,
     @Query() seen: DeleteQuery,

@@ -1,18 +1,23 @@
 import { type JobRow, type TaskRow, tasks } from "@concrete/database";
 import { isAuthorOrManager, type Patched, type Task, taskHolder, taskProblems } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../../common/edit-conflicts.js";
+import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
-import { activeAmong, alertPeople, jobTitle, taskText } from "../../common/job-alerts.js";
-import { toTaskRecord } from "../../common/job-records.js";
-import { addItem, findItem, removeItem, saveChanges } from "../../common/job-rows.js";
-import { toDate } from "../../common/job-times.js";
-import type { Writer } from "../../common/job-writer.js";
-import { type JobWrite, JobWrites } from "../../common/job-writes.js";
-import { readMemberName } from "../../common/view-reads.js";
+import { activeAmong, alertPeople, jobTitle, taskText } from "../jobs/core/alerts.js";
+import { toTaskRecord } from "../jobs/core/mappers.js";
+import { addItem, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
+import { toDate } from "../jobs/core/job-times.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import { readMemberName } from "../jobs/core/view-reads.js";
 import type { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
 
-async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow, news = "Your task"): Promise<void> {
+async function alertAssignee(
+  write: WriteContext,
+  job: JobRow,
+  task: TaskRow,
+  news = "Your task",
+): Promise<void> {
   if (task.done) return;
   await alertPeople(write, job, "task", `${news} on ${jobTitle(job)}: ${taskText(write, task)}`, [
     task.assigneeId,
@@ -21,7 +26,7 @@ async function alertAssignee(write: JobWrite, job: JobRow, task: TaskRow, news =
 
 /** Crew may edit any task, so a rewording must not be a way to be rid of one unseen. */
 async function alertRewording(
-  write: JobWrite,
+  write: WriteContext,
   job: JobRow,
   before: TaskRow,
   { title }: TaskRow,
@@ -32,13 +37,13 @@ async function alertRewording(
   await alertPeople(write, job, "task", text, [before.createdBy]);
 }
 
-async function requireActive({ tx }: JobWrite, assigneeId: string): Promise<void> {
+async function requireActive({ tx }: WriteContext, assigneeId: string): Promise<void> {
   if ((await activeAmong(tx, [assigneeId])).length > 0) return;
   requireValid([{ field: "assigneeId", message: "That person is deactivated. Choose someone else." }]);
 }
 
 async function editTask(
-  write: JobWrite,
+  write: WriteContext,
   job: JobRow,
   task: TaskRow,
   changes: TaskPatchDto["changes"],
@@ -64,9 +69,9 @@ async function editTask(
 
 @Injectable()
 export class TasksService {
-  constructor(private readonly writes: JobWrites) {}
+  constructor(private readonly writes: JobTransactionService) {}
 
-  create(writer: Writer, jobId: string, dto: NewTaskDto): Promise<Task> {
+  create(writer: WriteRequest, jobId: string, dto: NewTaskDto): Promise<Task> {
     return this.writes.toEditableJob(writer, jobId, async (write, job) => {
       requireValid(taskProblems(dto, job.assigneeIds));
       await requireActive(write, dto.assigneeId);
@@ -79,7 +84,7 @@ export class TasksService {
   }
 
   update(
-    writer: Writer,
+    writer: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: TaskPatchDto,
@@ -92,7 +97,7 @@ export class TasksService {
     });
   }
 
-  remove(writer: Writer, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+  remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
     return this.writes.toEditableJob(writer, jobId, async (write) => {
       const task = await findItem(write.tx, tasks, jobId, id);
       if (!isAuthorOrManager(write.caller, task)) {

@@ -2,7 +2,7 @@ import { companies, users, type UserRow } from "@concrete/database";
 import { numberNamesakes, type ListedMember, type Member, type Page, type Patched } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
-import { toMember } from "../../common/account-records.js";
+import { toMember } from "../../common/account-mappers.js";
 import type { Caller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
 import { isId } from "../../common/fields.js";

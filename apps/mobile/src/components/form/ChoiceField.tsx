@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
-import { type Choice, ChoiceSheet } from "../ChoiceSheet";
+import { type Choice, ChoiceSheet } from "../dialogs/ChoiceSheet";
 import { FieldButton } from "./FieldButton";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors } from "../../theme";
-import { AppText } from "../AppText";
-import { Icon } from "../Icon";
-import type { IconName } from "../icon-set";
-import { Tappable } from "../Tappable";
-import { boxStyles } from "../TextBox";
+import { AppText } from "../display/AppText";
+import { Icon } from "../display/Icon";
+import type { IconName } from "../display/icon-set";
+import { Tappable } from "../buttons/Tappable";
+import { boxStyles } from "./TextBox";
 
 interface FieldButtonProps {
   label: string;

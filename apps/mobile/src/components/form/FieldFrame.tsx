@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { Control, FieldPath, FieldValues, UseControllerProps } from "react-hook-form";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { AppText } from "../AppText";
+import { AppText } from "../display/AppText";
 
 /** What every react-hook-form field takes. */
 export interface FieldProps<Values extends FieldValues> {

@@ -5,8 +5,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 
 import { useLayout } from "../../hooks/useLayout";
 import { colors } from "../../theme";
-import { Notice } from "../Notice";
-import { Page, pageStyles } from "../Page";
+import { Notice } from "../feedback/Notice";
+import { Page, pageStyles } from "../layout/Page";
 import type { FieldProps } from "./FieldFrame";
 import { useLeaveGuard } from "./useLeaveGuard";
 

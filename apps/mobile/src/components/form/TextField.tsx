@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet, type TextInputProps } from "react-native";
 
-import { AppText } from "../AppText";
-import { IconAction } from "../IconAction";
-import { TextBox } from "../TextBox";
+import { AppText } from "../display/AppText";
+import { IconAction } from "../buttons/IconAction";
+import { TextBox } from "./TextBox";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
 interface TextFieldProps<Values extends FieldValues>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 
-import { TickRow } from "../TickRow";
+import { TickRow } from "./TickRow";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
 export function TickField<Values extends FieldValues>({

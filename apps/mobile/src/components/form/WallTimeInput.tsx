@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useToday } from "../../hooks/useSession";
-import { IconAction } from "../IconAction";
-import { SystemPicker } from "../SystemPicker";
+import { IconAction } from "../buttons/IconAction";
+import { SystemPicker } from "./SystemPicker";
 import { FieldButton } from "./FieldButton";
 
 export interface WallTimeInputProps {

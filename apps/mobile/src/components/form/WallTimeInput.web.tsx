@@ -3,7 +3,7 @@ import { type CSSProperties, type ReactElement, type SyntheticEvent, useState } 
 import { View } from "react-native";
 
 import { colors, space } from "../../theme";
-import { boxStyles } from "../TextBox";
+import { boxStyles } from "./TextBox";
 import type { WallTimeInputProps } from "./WallTimeInput";
 
 const INPUT_STYLE: CSSProperties = {

@@ -1,7 +1,7 @@
 import type { Problem } from "@concrete/domain";
 import type { FieldErrors, FieldPath, FieldValues, Resolver, UseFormReturn } from "react-hook-form";
 
-import { errorText } from "../error-text";
+import { errorText } from "../feedback/error-text";
 
 /** What a field holds while its date is half typed. Like an empty one it is falsy, but it cannot be saved. */
 export const UNFINISHED_DATE = NaN;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 
-import { confirm } from "../confirm";
+import { confirm } from "../dialogs/confirm";
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Wordmark } from "../../components/Wordmark";
+import { Wordmark } from "../../components/display/Wordmark";
 import { colors, radii, space } from "../../theme";
 
 /** The navy ground and white card that the signed-out forms sit in. */

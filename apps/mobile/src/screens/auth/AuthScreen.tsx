@@ -15,7 +15,7 @@ import {
   TextField,
   toast,
 } from "../../components";
-import { zoneChoices } from "../../components/time-zones";
+import { zoneChoices } from "../../components/form/time-zones";
 import { useSessionStatus } from "../../hooks/useSession";
 import { type AuthMode, authProblems, type AuthValues, submitAuth } from "./auth-values";
 import { AuthFrame } from "./AuthFrame";

@@ -7,8 +7,8 @@ import {
 } from "@concrete/domain";
 
 import { hasStatus } from "../../api/http";
-import { readServerUrl } from "../../offline/server-address";
-import { joinCompany, registerCompany, resetPassword, setServerUrl, signIn } from "../../offline/session";
+import { readServerUrl } from "../../session/server-address";
+import { joinCompany, registerCompany, resetPassword, setServerUrl, signIn } from "../../session/session";
 
 export type AuthMode = "signIn" | "create" | "join" | "reset";
 

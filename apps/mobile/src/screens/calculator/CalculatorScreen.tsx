@@ -14,12 +14,12 @@ import {
 } from "../../components";
 import { useOpenJobs } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
-import { submitChange } from "../../offline/writes";
-import { newId } from "../../services/ids";
+import { submitChange } from "../../session/writes";
+import { newId } from "../../platform/ids";
 import { announceSaved } from "../jobs/feedback";
-import { DimensionInputs } from "../jobs/forms/DimensionInputs";
-import { LiveVolume } from "../jobs/forms/LiveVolume";
-import { readMeasurement, type TypedMeasurement, typedMeasurement } from "../jobs/forms/measurement-values";
+import { DimensionInputs } from "../measurements/DimensionInputs";
+import { LiveVolume } from "../measurements/LiveVolume";
+import { readMeasurement, type TypedMeasurement, typedMeasurement } from "../measurements/measurement-values";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { layout } from "../jobs/layout";
 import { jobLine } from "../jobs/wording";

@@ -1,8 +1,8 @@
-import type { PartChange } from "../../api/changes";
+import type { ItemChange } from "../../api/changes";
 import { confirm, errorText, toast } from "../../components";
-import { errorFeedback, successFeedback } from "../../services/haptics";
-import { describeHolder, ENTITY_NAMES } from "../../offline/describe";
-import { type SaveOutcome, submitChange } from "../../offline/writes";
+import { errorFeedback, successFeedback } from "../../platform/haptics";
+import { describeHolder, ENTITY_NAMES } from "../../offline/outbox/describe";
+import { type SaveOutcome, submitChange } from "../../session/writes";
 
 export function announceSaved(words: string, outcome: SaveOutcome): void {
   if (typeof outcome === "object") {
@@ -28,7 +28,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
 }
 
 export async function confirmAndDelete(
-  entity: PartChange["entity"],
+  entity: ItemChange["entity"],
   { id, jobId }: { id: string; jobId: string },
   name: string,
 ): Promise<boolean> {

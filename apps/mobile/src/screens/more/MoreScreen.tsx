@@ -6,7 +6,7 @@ import { useAlerts } from "../../hooks/useAlerts";
 import { useConnection } from "../../hooks/useConnection";
 import { useSession, useWorkspace } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
-import { describeKeptWork } from "../../offline/kept-work";
+import { describeKeptWork } from "../../session/kept-work";
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();

@@ -5,7 +5,7 @@ import {
   dayOfMonth,
   type DayRange,
   type Grouping,
-  type JobLabel,
+  type JobSummary,
   type JobStatus,
   type Money,
   moneyToCents,
@@ -51,7 +51,7 @@ export function nameStart(from: Day, grouping: Grouping): string {
   return `${grouping === "week" ? `${dayOfMonth(from)} ` : ""}${monthName(from)}\n${from.slice(0, 4)}`;
 }
 
-export function nameJob(job: Pick<JobLabel, "ref" | "jobType">): string {
+export function nameJob(job: Pick<JobSummary, "ref" | "jobType">): string {
   return `${job.ref} ${job.jobType}`;
 }
 

@@ -4,7 +4,7 @@ import { memo, type ReactElement, useState } from "react";
 import { AppText, errorText, Group, toast } from "../../components";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
-import { submitChange } from "../../offline/writes";
+import { submitChange } from "../../session/writes";
 import { announceSaved } from "../jobs/feedback";
 import { Capped } from "./Capped";
 import { JobLine } from "./JobLine";

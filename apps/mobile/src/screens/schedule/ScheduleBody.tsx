@@ -6,7 +6,7 @@ import { InViewFirst, LoadState, Page, Panel } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useToday } from "../../hooks/useSession";
-import { isEqualData } from "../../offline/equal-parts";
+import { isEqualData } from "../../offline/cache/structural-sharing";
 import { space } from "../../theme";
 import { AttentionGroup } from "./attention/AttentionGroup";
 import { ConcretePanel } from "./concrete/ConcretePanel";

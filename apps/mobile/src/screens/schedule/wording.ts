@@ -4,7 +4,7 @@ import {
   type Day,
   dayOfMonth,
   daysBetween,
-  type JobLabel,
+  type JobSummary,
   monthName,
   showDay,
   weekdayName,
@@ -12,7 +12,7 @@ import {
 
 export type NameOf = (userId: string) => string;
 
-export function jobTitle(job: Pick<JobLabel, "ref" | "jobType">): string {
+export function jobTitle(job: Pick<JobSummary, "ref" | "jobType">): string {
   return `${job.ref} ${job.jobType}`;
 }
 

@@ -12,10 +12,10 @@ import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { AppText, AttemptNotice, ChoiceSheet, ListRow, Panel, TickRow, toast } from "../../components";
-import { showZone, zoneChoices } from "../../components/time-zones";
+import { showZone, zoneChoices } from "../../components/form/time-zones";
 import { type Attempt, useAttempt } from "../../hooks/useAttempt";
 import { useSession } from "../../hooks/useSession";
-import { updateCompany } from "../../offline/session";
+import { updateCompany } from "../../session/session";
 import { TextSetting } from "./TextSetting";
 
 const MONTHS = MONTH_NAMES.map((label, index) => ({ label, value: index + 1 }));

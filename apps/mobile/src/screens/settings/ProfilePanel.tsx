@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { ListRow, Panel } from "../../components";
 import { useSession } from "../../hooks/useSession";
-import { updateProfile } from "../../offline/session";
+import { updateProfile } from "../../session/session";
 import { PasswordSheet } from "./PasswordSheet";
 import { RecoveryCodeRow } from "./RecoveryCodeRow";
 import { TextSetting } from "./TextSetting";

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton, AppText, confirm, ConnectionStrip, Page } from "../../components";
 import { useConnection } from "../../hooks/useConnection";
 import { useSession } from "../../hooks/useSession";
-import { signOut } from "../../offline/session";
+import { signOut } from "../../session/session";
 import { CompanyPanel, QaStagesPanel } from "./CompanyPanels";
 import { ProfilePanel } from "./ProfilePanel";
 

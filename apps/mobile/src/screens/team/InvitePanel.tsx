@@ -13,7 +13,7 @@ import {
   Panel,
   toast,
 } from "../../components";
-import { shareText } from "../../components/share-text";
+import { shareText } from "../../platform/share-text";
 import { useAttempt } from "../../hooks/useAttempt";
 import type { Cached } from "../../hooks/useCached";
 import { useSession } from "../../hooks/useSession";

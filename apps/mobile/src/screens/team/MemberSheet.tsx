@@ -12,8 +12,8 @@ import {
   Sheet,
   toast,
 } from "../../components";
-import type { Question } from "../../components/confirm";
-import { shareText } from "../../components/share-text";
+import type { Question } from "../../components/dialogs/confirm";
+import { shareText } from "../../platform/share-text";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useOpenJobs } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";

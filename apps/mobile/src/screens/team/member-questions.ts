@@ -1,7 +1,7 @@
 /** What a manager is asked before changing a member's access. */
 import { type Job, jobPlace, type Member, showCount } from "@concrete/domain";
 
-import type { Question } from "../../components/confirm";
+import type { Question } from "../../components/dialogs/confirm";
 
 const MOST_JOBS_NAMED = 6;
 const CODES_END = "Invite and reset codes that they made stop working.";

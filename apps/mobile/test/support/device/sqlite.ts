@@ -1,7 +1,7 @@
 /** Stands in for expo-sqlite with a real SQLite, compiled to JavaScript. */
 import type { Database, SqlJsStatic } from "sql.js";
 
-import type { SqlDatabase } from "../../../src/storage/sql-store";
+import type { SqlDatabase } from "../../../src/platform/storage/sql-store";
 
 function asExpoDatabase(db: Database): SqlDatabase {
   return {

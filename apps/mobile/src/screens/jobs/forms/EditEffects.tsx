@@ -18,7 +18,7 @@ import { ChoiceField, Notice, Panel } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
-import { changedFields } from "../../../offline/writes";
+import { changedFields } from "../../../session/writes";
 import { MovedDeliveries } from "../../schedule/changes/MovedDeliveries";
 import { useShowWhen } from "../wording";
 import { isPinInDoubt, readTimes, type TypedJob } from "./job-values";

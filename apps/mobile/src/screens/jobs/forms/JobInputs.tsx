@@ -6,7 +6,7 @@ import { Platform, View } from "react-native";
 import { SUGGESTIONS_PATH } from "../../../api/jobs";
 import { ActionButton, DateTimeField, TextField, toast } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
-import { currentPlace } from "../../../services/location";
+import { currentPlace } from "../../../platform/location";
 import { layout } from "../layout";
 import { CrewField } from "./CrewField";
 import { CrewEffects, DateEffects, type EditedJob, PinQuestion } from "./EditEffects";

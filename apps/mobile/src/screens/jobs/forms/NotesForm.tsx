@@ -2,7 +2,7 @@ import { type Job, jobProblems } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 
 import { ActionButton, FormPage, TextField } from "../../../components";
-import { changedFields, submitChange } from "../../../offline/writes";
+import { changedFields, submitChange } from "../../../session/writes";
 import { announceSaved } from "../feedback";
 import { useRecordForm } from "./useRecordForm";
 import { useLeave } from "../useLeave";

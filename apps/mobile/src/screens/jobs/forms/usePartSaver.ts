@@ -1,8 +1,8 @@
 import type { Instant } from "@concrete/domain";
 import { useState } from "react";
 
-import { changedFields, type PlainChange, submitChange } from "../../../offline/writes";
-import { newId } from "../../../services/ids";
+import { changedFields, type PlainChange, submitChange } from "../../../session/writes";
+import { newId } from "../../../platform/ids";
 import { announceSaved } from "../feedback";
 import { useLeave } from "../useLeave";
 

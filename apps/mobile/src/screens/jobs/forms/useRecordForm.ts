@@ -1,7 +1,7 @@
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 
 import { resolverOf, showFailure } from "../../../components";
-import { errorFeedback } from "../../../services/haptics";
+import { errorFeedback } from "../../../platform/haptics";
 import type { FormReading } from "./draft-reader";
 
 export interface RecordForm<Typed extends FieldValues, Fields> {

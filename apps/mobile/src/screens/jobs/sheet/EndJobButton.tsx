@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { ActionButton, confirm } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
-import { submitChange } from "../../../offline/writes";
+import { submitChange } from "../../../session/writes";
 import { announceSaved, attempt } from "../feedback";
 import { useShowWhen } from "../wording";
 

@@ -11,15 +11,15 @@ import { useSession } from "../../../hooks/useSession";
 import type { JobSection, ScreenProps } from "../../../navigation/routes";
 import { JobLoadState } from "../JobLoadState";
 import { StaleNotice } from "../StaleNotice";
-import { HeldNotice, KeptWorkNotice } from "../unsent/UnsentNotices";
+import { HeldNotice, KeptWorkNotice } from "../../unsent/UnsentNotices";
 import { EditNotices } from "./EditNotices";
 import { EndJobButton } from "./EndJobButton";
 import { JobSummary } from "./JobSummary";
-import { MaterialsSection } from "./MaterialsSection";
-import { MeasurementsSection } from "./MeasurementsSection";
-import { PhotosSection } from "./PhotosSection";
-import { SignOffSection } from "./SignOffSection";
-import { TasksSection } from "./TasksSection";
+import { MaterialsSection } from "../../materials/MaterialsSection";
+import { MeasurementsSection } from "../../measurements/MeasurementsSection";
+import { PhotosSection } from "../../photos/PhotosSection";
+import { SignOffSection } from "../../sign-off/SignOffSection";
+import { TasksSection } from "../../tasks/TasksSection";
 
 const SECTIONS: Record<JobSection, ComponentType<{ job: ShownSheet }>> = {
   tasks: TasksSection,

@@ -7,7 +7,7 @@ import type { ShownJob } from "../../../hooks/useJobs";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { useAppNavigation } from "../../../navigation/routes";
-import { openInMaps } from "../../../services/maps";
+import { openInMaps } from "../../../platform/maps";
 import { attempt } from "../feedback";
 import { layout } from "../layout";
 import { SyncBadge } from "../SyncBadge";

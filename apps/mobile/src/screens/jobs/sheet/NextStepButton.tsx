@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { ActionButton, AppText, useDoubleTapGuard } from "../../../components";
 import { useSession } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
-import { submitChange } from "../../../offline/writes";
+import { submitChange } from "../../../session/writes";
 import { announceSaved, attempt } from "../feedback";
 
 /** The one action that takes the job forward. */

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { jobsCsvPath, summaryCsvPath } from "../../../api/reports";
 import { ActionButton, afterSheetCloses, errorText, Icon, ListRow, Notice, Sheet } from "../../../components";
 import { useOnline } from "../../../hooks/useConnection";
-import { CSV } from "../../../services/file-types";
-import { shareDownload } from "../../../services/sharing";
+import { CSV } from "../../../platform/file-types";
+import { shareDownload } from "../../../platform/sharing";
 import { space } from "../../../theme";
 
 interface ShareProps {

@@ -1,4 +1,4 @@
-import { type JobLabel, showCount } from "@concrete/domain";
+import { type JobSummary, showCount } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
@@ -7,7 +7,7 @@ import { ActionButton, toast } from "../../../components";
 import { type AttemptFailure, useAttempt } from "../../../hooks/useAttempt";
 import { useOnline } from "../../../hooks/useConnection";
 import { useTeam } from "../../../hooks/useTeam";
-import { errorFeedback, successFeedback } from "../../../services/haptics";
+import { errorFeedback, successFeedback } from "../../../platform/haptics";
 
 const MOST_NAMED = 3;
 
@@ -21,7 +21,7 @@ export function AskForPhotos({
   job,
   style,
 }: {
-  job: Pick<JobLabel, "id" | "ref">;
+  job: Pick<JobSummary, "id" | "ref">;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const online = useOnline();

@@ -6,7 +6,7 @@ import { AppText, Sheet, Tappable } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { colors } from "../../../theme";
 import { LateBadge } from "../../jobs/LateBadge";
-import { PhotoImage } from "../../jobs/PhotoImage";
+import { PhotoImage } from "../../photos/PhotoImage";
 
 /** A thumbnail with who took it and when. It opens the whole picture. */
 export function PhotoCard({

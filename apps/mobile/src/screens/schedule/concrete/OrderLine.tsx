@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { jobPath } from "../../../api/jobs";
 import { useUnsentItems } from "../../../hooks/useConnection";
 import { useSession, useWorkspace } from "../../../hooks/useSession";
-import { overlaySheet } from "../../../offline/overlay";
+import { overlaySheet } from "../../../offline/outbox/overlay";
 import { Flag } from "../Flag";
 import { JobLine } from "../JobLine";
 import type { JobActions } from "../useJobActions";

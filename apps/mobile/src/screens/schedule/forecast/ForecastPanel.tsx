@@ -16,8 +16,8 @@ import { ActionButton, AppText, errorText, Panel, toast } from "../../../compone
 import { useOnline } from "../../../hooks/useConnection";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
-import { CSV } from "../../../services/file-types";
-import { shareDownload } from "../../../services/sharing";
+import { CSV } from "../../../platform/file-types";
+import { shareDownload } from "../../../platform/sharing";
 import { colors, space } from "../../../theme";
 import { dotted, weekDates } from "../wording";
 import { ForecastWeekButton, type WeekShape } from "./ForecastWeekButton";

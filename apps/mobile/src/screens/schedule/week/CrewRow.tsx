@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, Tappable } from "../../../components";
-import { isEqualData } from "../../../offline/equal-parts";
+import { isEqualData } from "../../../offline/cache/structural-sharing";
 import { colors, tones } from "../../../theme";
 import { jobTitle } from "../wording";
 import { type GridMetrics, spanShare } from "./grid-metrics";

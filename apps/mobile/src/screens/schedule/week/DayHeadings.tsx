@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
-import { isEqualData } from "../../../offline/equal-parts";
+import { isEqualData } from "../../../offline/cache/structural-sharing";
 import { colors, radii } from "../../../theme";
 import { type GridMetrics, spanShare } from "./grid-metrics";
 

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, STATUS_ICONS, tints } from "../../../components";
-import { isEqualData } from "../../../offline/equal-parts";
+import { isEqualData } from "../../../offline/cache/structural-sharing";
 import { statusTones, tones } from "../../../theme";
 import { Flag } from "../Flag";
 import { dotted, jobTitle } from "../wording";

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS, tints } from "../../../components";
-import { concealed } from "../../../components/concealed";
+import { concealed } from "../../../components/layout/concealed";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space, statusTones, type Tone, tones } from "../../../theme";
 import { GridRows, type GridRowsProps } from "./GridRows";

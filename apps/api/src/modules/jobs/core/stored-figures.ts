@@ -1,0 +1,122 @@
+/** Keeps the derived columns of the jobs table in step with each job's children. */
+import { isDeepStrictEqual } from "node:util";
+import {
+  type JobRow,
+  jobs,
+  materialOrders,
+  measurements,
+  photos,
+  signOffs,
+  tasks,
+  type Tx,
+} from "@concrete/database";
+import {
+  type Company,
+  type Dimensions,
+  type Instant,
+  jobDays,
+  jobFigures,
+  type Measurement,
+  type OrderAmount,
+  type PhotoFields,
+  type TaskFields,
+} from "@concrete/domain";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { isAmong } from "../../../common/is-among.js";
+import { selectJobs } from "./select-jobs.js";
+import type { ItemTable } from "./items.js";
+
+export type FigureSettings = Pick<Company, "id" | "timeZone">;
+
+/** Some columns of a job's children as one JSON array, so that one query reads all of its facts. */
+function childrenOf<Item>(
+  table: ItemTable & Record<keyof Item, PgColumn>,
+  names: (keyof Item & string)[],
+): SQL<Item[]> {
+  const pairs = names.map((name) => sql`${sql.raw(`'${name}'`)}, ${table[name]}`);
+  const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  return sql<
+    Item[]
+  >`(select coalesce(json_agg(${item}), '[]') from ${table} where ${table.jobId} = ${jobs.id})`;
+}
+
+const FACTS = {
+  job: jobs,
+  signedAt: signOffs.signedAt,
+  signedBy: signOffs.signedBy,
+  measurements: childrenOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
+    "shape",
+    "lengthM",
+    "widthM",
+    "depthM",
+    "wastePct",
+    "bulking",
+    "uncounted",
+  ]),
+  orders: childrenOf<OrderAmount>(materialOrders, ["isConcrete", "unit", "status", "quantity"]),
+  photos: childrenOf<Pick<PhotoFields, "stage">>(photos, ["stage"]),
+  tasks: childrenOf<Pick<TaskFields, "assigneeId" | "done">>(tasks, ["assigneeId", "done"]),
+};
+
+type Derived = Pick<JobRow, "id"> & Partial<JobRow>;
+
+function namesIn(derived: Derived): (keyof JobRow)[] {
+  return Object.keys(derived) as (keyof JobRow)[];
+}
+
+/** Writes any number of rows in one statement. `among` saves it from scanning the whole table. */
+async function storeDerived(tx: Tx, among: SQL, rows: Derived[]): Promise<void> {
+  if (!rows[0]) return;
+  const names = namesIn(rows[0]);
+  const records = rows.map((row) => Object.fromEntries(names.map((name) => [jobs[name].name, row[name]])));
+  const columns = names
+    .filter((name) => name !== "id")
+    .map((name): [string, SQL] => [name, sql`fresh.${sql.identifier(jobs[name].name)}`]);
+  await tx
+    .update(jobs)
+    .set(Object.fromEntries(columns))
+    .from(sql`json_populate_recordset(null::${jobs}, ${JSON.stringify(records)}::text::json) as fresh`)
+    .where(and(among, eq(jobs.id, sql`fresh.id`)));
+}
+
+function unlessStored(derived: Derived, job: Partial<JobRow>): Derived[] {
+  return namesIn(derived).every((name) => isDeepStrictEqual(derived[name], job[name])) ? [] : [derived];
+}
+
+export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promise<void> {
+  const rows = await tx.select(FACTS).from(jobs).leftJoin(signOffs, eq(signOffs.jobId, jobs.id)).where(which);
+  const stale = rows.flatMap((facts) => {
+    const { job, signedBy, signedAt, orders } = facts;
+    const photoStages = facts.photos.map((photo) => photo.stage);
+    const waiting = facts.tasks.filter((task) => !task.done).map((task) => task.assigneeId);
+    const figures = jobFigures(
+      { signedAt, measurements: facts.measurements, orders, photoStages, ...job },
+      zone,
+    );
+    const openTaskAssigneeIds = [...new Set(waiting)].sort();
+    return unlessStored({ id: job.id, signedBy, openTaskAssigneeIds, ...figures }, job);
+  });
+  await storeDerived(tx, which, stale);
+}
+
+const readDays = selectJobs([
+  ...(["id", "startAt", "endAt", "createdAt"] as const),
+  ...(["startDay", "endDay", "firstDay", "lastDay", "reportDay"] as const),
+]);
+
+/** The days alone, which need no child but the sign-off. */
+export async function refreshJobDays(tx: Tx, zone: string, which: SQL): Promise<void> {
+  const [signed] = await tx
+    .select({
+      at: sql<Record<string, Instant> | null>`json_object_agg(${signOffs.jobId}, ${signOffs.signedAt})`,
+    })
+    .from(signOffs)
+    .where(isAmong(signOffs.jobId, tx.select({ id: jobs.id }).from(jobs).where(which)));
+  const stale = (await readDays(tx, { where: which })).flatMap((job) => {
+    const { id, startAt, endAt, createdAt } = job;
+    const days = jobDays({ startAt, endAt, createdAt, signedAt: signed?.at?.[id] ?? null }, zone);
+    return unlessStored({ id, ...days }, job);
+  });
+  await storeDerived(tx, which, stale);
+}

@@ -1,0 +1,126 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLayout } from "../../hooks/useLayout";
+import { colors, radii, space, tones } from "../../theme";
+import { AppText } from "../display/AppText";
+import { Icon } from "../display/Icon";
+import type { IconName } from "../display/icon-set";
+import { IconAction } from "../buttons/IconAction";
+import { SheetModal } from "./SheetModal";
+
+export interface SheetProps {
+  /** Leave it out to show the sheet for as long as it is mounted. */
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  onClose: () => void;
+  /** Stays in view while the body scrolls. */
+  footer?: ReactNode;
+  /** False when the body is a list that scrolls itself; the body then has no padding. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet on a phone and a centred dialog on a tablet. */
+export function Sheet({
+  visible = true,
+  title,
+  subtitle,
+  icon,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement | null {
+  const { isTablet } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <SheetModal title={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, { paddingTop: top + 32 }, isTablet && styles.centred]}>
+          <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+            <View style={styles.header}>
+              {icon && (
+                <View style={styles.disc}>
+                  <Icon name={icon} size={22} />
+                </View>
+              )}
+              <View style={styles.words}>
+                <AppText variant="sheetTitle" heading={2} numberOfLines={3}>
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText variant="supporting" numberOfLines={4}>
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </View>
+              <IconAction icon="x" label="Close" onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.ownScroll}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+    </SheetModal>
+  );
+}
+
+const { gutter, gap } = space.phone;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: "flex-end" },
+  centred: { justifyContent: "center", alignItems: "center", paddingBottom: 32 },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: "hidden",
+  },
+  dialog: { width: 520, borderRadius: radii.sheet },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap,
+    paddingLeft: gutter,
+    paddingRight: 6,
+    paddingTop: 14,
+    paddingBottom: 8,
+  },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: tones.info.fill,
+  },
+  words: { flex: 1, gap: 2 },
+  body: { gap, paddingHorizontal: gutter, paddingBottom: gutter },
+  ownScroll: { flexShrink: 1 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: gutter,
+    paddingVertical: gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

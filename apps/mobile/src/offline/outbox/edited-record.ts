@@ -1,0 +1,37 @@
+/** Finds the record that an edit or a delete is about, as the user sees it. */
+import type { Instant, JobSheet } from "@concrete/domain";
+
+import { type Change, PART_LISTS, recordId } from "../../api/changes";
+import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../../api/jobs";
+import type { RecordFields } from "./outbox-item";
+import { emptySheet, overlaySheet } from "./overlay";
+import type { Workspace } from "../../session/state";
+
+/** What it takes to make each kind of record again, or for a photo, to name it. */
+const KEPT_FIELDS = {
+  job: [
+    ...["jobType", "client", "clientRef", "address", "suburb", "lat", "lng"],
+    ...["startAt", "endAt", "quotedPrice", "notes", "assigneeIds"],
+  ],
+  task: ["title", "assigneeId", "dueAt", "done"],
+  measurement: ["label", "shape", "lengthM", "widthM", "depthM", "wastePct", "bulking"],
+  material: ["supplier", "material", "quantity", "unit", "isConcrete", "deliveryAt", "status"],
+  photo: ["stage", "caption"],
+};
+
+export function editedRecord(
+  { cache, outbox, owner }: Workspace,
+  change: Change,
+): { fields: RecordFields; updatedAt: Instant } | undefined {
+  if (change.op !== "update" && change.op !== "delete") return undefined;
+  const { entity, jobId } = change;
+  const listed = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
+  const served = cache.peek<JobSheet>(jobPath(jobId)) ?? (listed && emptySheet(listed));
+  const unsent = outbox.store.getState().items.filter((item) => item.change.jobId === jobId);
+  const sheet = overlaySheet(served, unsent, owner);
+  const record =
+    entity === "job" ? sheet : sheet?.[PART_LISTS[entity]].find(({ id }) => id === recordId(change));
+  if (!record) return undefined;
+  const fields = Object.entries(record).filter(([field]) => KEPT_FIELDS[entity].includes(field));
+  return { fields: Object.fromEntries(fields), updatedAt: record.updatedAt };
+}

@@ -1,0 +1,112 @@
+/** Keeps saved changes on disk until the server has them. It knows nothing of React or the device. */
+import { toInstant } from "@concrete/domain";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { type Change, isNewPhoto, photoFileOf, type SavedRecord } from "../../api/changes";
+import type { ClockReading } from "../../session/device-clock";
+import {
+  type Flag,
+  needsRecordOf,
+  OUTBOX_FORMAT,
+  type OutboxItem,
+  type OutboxStorage,
+  type RecordFields,
+} from "./outbox-item";
+
+export interface OutboxState {
+  items: OutboxItem[];
+  /** The item on its way. Progress runs from 0 to 1, and moves only for photos. */
+  sending: { id: string; progress: number } | null;
+}
+
+export interface OutboxDependencies {
+  storage: OutboxStorage;
+  removeFile(path: string): Promise<void>;
+  newId(): string;
+  readClock?: () => ClockReading | null;
+}
+
+export type SendResult =
+  { outcome: "sent"; receipt: SavedRecord } | { outcome: "queued" } | { outcome: "refused"; flag: Flag };
+
+export interface Outbox {
+  store: StoreApi<OutboxState>;
+  /** Reads the disk again, which a second browser tab shares. */
+  load(): Promise<void>;
+  /** Resolves once the item is on disk. */
+  add(change: Change, jobName: string, record?: RecordFields): Promise<OutboxItem>;
+  amend(
+    id: string,
+    state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change" | "format">>,
+  ): Promise<void>;
+  /** Forgets an item that need not be sent any more. */
+  settle(id: string): Promise<void>;
+  /** Forgets an item, and the later ones that are about a record that it would have made. */
+  discard(id: string): Promise<void>;
+}
+
+export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDependencies): Outbox {
+  const store = createStore<OutboxState>(() => ({ items: [], sending: null }));
+  const items = (): OutboxItem[] => store.getState().items;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  /** One disk step at a time, so that memory and disk keep the same order. */
+  function inTurn<T>(step: () => Promise<T>): Promise<T> {
+    const turn = lastTurn.then(step);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** The row goes first: a stray file costs space, while a row without its file could never be sent. */
+  async function forget({ id, change }: OutboxItem): Promise<void> {
+    await storage.remove(id);
+    store.setState({ items: items().filter((item) => item.id !== id) });
+    if (isNewPhoto(change)) await removeFile(photoFileOf(change.id)).catch(() => undefined);
+  }
+
+  function withItem(id: string, step: (item: OutboxItem) => Promise<void>): Promise<void> {
+    return inTurn(async () => {
+      const item = items().find((held) => held.id === id);
+      if (item) await step(item);
+    });
+  }
+
+  return {
+    store,
+    load: () =>
+      inTurn(async () => {
+        const stored = await storage.list();
+        if (JSON.stringify(stored) !== JSON.stringify(items())) store.setState({ items: stored });
+      }),
+    add: (change, jobName, record) =>
+      inTurn(async () => {
+        const item: OutboxItem = {
+          id: newId(),
+          format: OUTBOX_FORMAT,
+          change,
+          jobName,
+          record,
+          savedAt: toInstant(Date.now()),
+          clock: readClock?.(),
+          attempts: 0,
+          flag: null,
+        };
+        await storage.append(item);
+        store.setState({ items: [...items(), item] });
+        return item;
+      }),
+    amend: (id, state) =>
+      withItem(id, async (item) => {
+        const amended = { ...item, ...state };
+        await storage.replace(amended);
+        store.setState({ items: items().map((held) => (held.id === id ? amended : held)) });
+      }),
+    settle: (id) => withItem(id, forget),
+    discard: (id) =>
+      withItem(id, async (item) => {
+        const later = items().slice(items().indexOf(item) + 1);
+        const orphans = later.filter(({ change }) => needsRecordOf(change, item.change));
+        for (const gone of [...orphans, item]) await forget(gone);
+      }),
+  };
+}

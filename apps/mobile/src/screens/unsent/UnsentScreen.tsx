@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from "react";
+import { FlatList } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { EmptyState, pageStyles } from "../../components";
+import { useUnsentItems } from "../../hooks/useConnection";
+import { useLayout } from "../../hooks/useLayout";
+import { usePaced } from "../../hooks/usePaced";
+import { useWorkspace } from "../../hooks/useSession";
+import { useTeam } from "../../hooks/useTeam";
+import { holdersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
+import { MOUNTED_SCREENS } from "../jobs/layout";
+import { UnsentCard } from "./UnsentCard";
+import { UnsentHeader } from "./UnsentHeader";
+
+const SHORTEST_CARD = 120;
+/** Redrawing the list for each item that leaves would take longer than sending it. */
+const REDRAW_MS = 500;
+
+const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }): ReactElement {
+  const { height, gutter, gap } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const { nameOf } = useTeam();
+  const holders = holdersOf(items);
+  const isShared = useWorkspace().keptForOthers.length > 0;
+  return (
+    <FlatList
+      data={items}
+      initialNumToRender={Math.ceil(height / SHORTEST_CARD)}
+      windowSize={MOUNTED_SCREENS}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={[
+        pageStyles.column,
+        { flexGrow: 1, padding: gutter, paddingBottom: gutter + bottom, gap },
+      ]}
+      ListHeaderComponent={<UnsentHeader hasItems={items.length > 0} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="circle-check"
+          title={isShared ? "Your own work is sent" : "Everything is sent"}
+          message="What you save without signal waits here."
+        />
+      }
+      renderItem={({ item }) => <UnsentCard item={item} holder={holders.get(item)} nameOf={nameOf} />}
+    />
+  );
+});
+
+export function UnsentScreen(): ReactElement {
+  return <UnsentList items={usePaced(useUnsentItems(), REDRAW_MS)} />;
+}

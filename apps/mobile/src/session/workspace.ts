@@ -1,0 +1,86 @@
+/** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
+import { ALERTS_PATH, syncAlerts } from "../api/alerts";
+import { createTransport, isEvidence } from "../api/changes";
+import { getIfChanged, getWhole } from "../api/client";
+import { ApiError, type Connection, request } from "../api/http";
+import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { TEAM_PATH } from "../api/team";
+import { reportCrash } from "../platform/crash-reports";
+import { newId } from "../platform/ids";
+import { uploadFile } from "../platform/upload";
+import { openDeviceStore } from "../platform/storage/device-store";
+import { removeKeptFile } from "../platform/storage/files";
+import { dropOutdatedResponses } from "../offline/cache/cache-versions";
+import { createDeviceClock, type DeviceClock, inServerTime } from "./device-clock";
+import { pathsAhead } from "./fetch-ahead";
+import { readKeptWork } from "./kept-work";
+import { createOutbox } from "../offline/outbox/outbox";
+import { resendLateEvidence } from "../offline/outbox/outbox-upgrade";
+import { createReadCache, type ReadCache } from "../offline/cache/read-cache";
+import { cacheSavedRecord } from "../offline/cache/saved-records";
+import { createSender, type SenderDependencies } from "../offline/outbox/sender";
+import { networkStore, signedInAccount, type Workspace } from "./state";
+
+const CLOCK_SETTING = "clock";
+
+/** Compares the clocks first, unless that was just done, or the item carries no time. */
+function deliverInServerTime(connection: Connection, clock: DeviceClock): SenderDependencies["deliver"] {
+  const courier = createTransport(connection, uploadFile);
+  return async (item, onProgress) => {
+    if (!clock.isFresh() && (isEvidence(item.change) || item.change.entity === "signOff"))
+      await request(connection, { method: "GET", path: "/health" }).catch((error: unknown) => {
+        if (!(error instanceof ApiError)) throw error;
+      });
+    return courier(inServerTime(item, clock.last()), onProgress);
+  };
+}
+
+export async function openWorkspace(
+  server: Connection,
+  userId: string,
+  onUnauthorised: () => void,
+): Promise<Workspace> {
+  const device = await openDeviceStore();
+  const owner = userId;
+  const clock = createDeviceClock(await device.readSetting(CLOCK_SETTING), (reading) => {
+    device.writeSetting(CLOCK_SETTING, reading).catch(reportCrash);
+  });
+  const connection = { ...server, onClockOffset: clock.hear };
+  const outbox = createOutbox({
+    storage: device.outboxOf(owner),
+    removeFile: removeKeptFile,
+    newId,
+    readClock: clock.last,
+  });
+  const cache: ReadCache = createReadCache({
+    storage: device.cacheOf(owner),
+    read(path) {
+      if (path === OPEN_JOBS_PATH) return getOpenJobs(cache.peek(path));
+      if (path === ALERTS_PATH) return syncAlerts(cache.peek(path));
+      return path === TEAM_PATH ? getWhole(path) : getIfChanged(path, cache.peek(path));
+    },
+    keptPaths: () => {
+      const unsent = outbox.store.getState().items.map(({ change }) => jobPath(change.jobId));
+      const account = signedInAccount();
+      const ahead = account ? pathsAhead(account) : [];
+      return [OPEN_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...ahead, ...unsent];
+    },
+    onFault: reportCrash,
+  });
+  const sender = createSender({
+    outbox,
+    deliver: deliverInServerTime(connection, clock),
+    isOnline: () => networkStore.getState().online,
+    async onSent(item, receipt) {
+      await cacheSavedRecord(cache, item.change, receipt);
+    },
+    onAnswered: () => cache.invalidate(),
+    onUnauthorised,
+    onFault: reportCrash,
+  });
+  const cacheLoaded = dropOutdatedResponses(device, owner).then(() => cache.load());
+  await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);
+  await resendLateEvidence(outbox);
+  const keptForOthers = (await readKeptWork()).filter((work) => work.userId !== userId);
+  return { owner, connection, cache, outbox, sender, keptForOthers };
+}
