@@ -21,7 +21,6 @@ export { Group, GroupHeader } from "./layout/Group";
 export { Icon } from "./display/Icon";
 export type { IconName } from "./display/icon-set";
 export { IconAction } from "./buttons/IconAction";
-export { InViewFirst } from "./layout/InViewFirst";
 export { ListRow } from "./layout/ListRow";
 export { LoadState } from "./feedback/LoadState";
 export { Notice } from "./feedback/Notice";

@@ -4,7 +4,6 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import { get } from "../api/client";
 import { errorMessage, withQuery } from "../api/http";
 import { signedInAccount } from "../session/state";
-import { afterFrame } from "./after-frame";
 import { useScreenFocus, useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";
 
@@ -62,21 +61,9 @@ export function useCached<T>(path: string | null): Cached<T> {
 
   useEffect(() => (path ? cache.watch(path) : undefined), [cache, path]);
   useEffect(() => {
-    if (!path) return undefined;
-    let callOff: (() => void) | undefined;
-    // An answer that is held is painted first: starting a call would hold that frame up.
-    const update = (): void => {
-      callOff?.();
-      if (cache.peek(path) === undefined) void cache.refresh(path);
-      else callOff = afterFrame(() => void cache.refresh(path));
-    };
-    if (isInView()) update();
-    const stop = onReturn(update);
-    return () => {
-      callOff?.();
-      stop();
-    };
-  }, [cache, path, revision, isInView, onReturn]);
+    if (isInView()) void refresh();
+    return onReturn(() => void refresh());
+  }, [refresh, revision, isInView, onReturn]);
 
   return {
     data: entry?.data as T | undefined,

@@ -1,13 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { concealed } from "../components/layout/concealed";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 /** A browser would otherwise let the keyboard reach the tabs that lie behind the open one. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.scene, !useIsFocused() && concealed]}>{children}</View>;
+  return <View style={[styles.scene, !useIsFocused() && styles.hidden]}>{children}</View>;
 }
 
-// The navigator turns pointer events off and on above this. Inheriting that would restyle the whole tab.
-const styles = StyleSheet.create({ scene: { flex: 1, pointerEvents: "auto" } });
+const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { visibility: "hidden" } as ViewStyle });

@@ -13,7 +13,6 @@ import { ScheduleScreen } from "../screens/schedule/ScheduleScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { TeamScreen } from "../screens/team/TeamScreen";
 import { BottomBar } from "./BottomBar";
-import { DrawnAhead } from "./DrawnAhead";
 import { NavySidebar } from "./NavySidebar";
 import type { TabRoutes } from "./routes";
 import { TabScene } from "./TabScene";
@@ -34,7 +33,6 @@ const SCREENS: Record<TabName, ComponentType> = {
 
 /** These also open as stack screens, so they leave the header to whichever navigator shows them. */
 const WITHOUT_OWN_HEADER: TabName[] = ["AlertsTab", "TeamTab", "SettingsTab"];
-const DRAWN_AHEAD: TabName[] = ["Schedule", "Reports"];
 
 export function Tabs(): ReactElement {
   const { isTablet } = useLayout();
@@ -42,14 +40,9 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => (isTablet ? <NavySidebar {...props} /> : <BottomBar {...props} />)}
-      screenLayout={({ route, children }) => (
-        <TabScene>
-          {DRAWN_AHEAD.includes(route.name) ? <DrawnAhead>{children}</DrawnAhead> : children}
-        </TabScene>
-      )}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route }) => ({
         tabBarPosition: isTablet ? "left" : "bottom",
-        lazy: !DRAWN_AHEAD.includes(route.name),
         title: TAB_LOOKS[route.name].label,
         headerShown: WITHOUT_OWN_HEADER.includes(route.name),
         header: () => <TabHeader title={TAB_LOOKS[route.name].label} />,

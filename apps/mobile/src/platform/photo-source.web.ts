@@ -26,11 +26,9 @@ export function usePhotoSource(
         : await keptBlob(photoFileOf(id));
       if (isCurrent) setLoaded({ path, source: { uri: URL.createObjectURL(blob) } });
     };
-    // Starting a sheet's worth of requests would hold up its first frame.
-    const timer = setTimeout(() => void read().catch(() => isCurrent && onError?.()));
+    read().catch(() => isCurrent && onError?.());
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
   }, [id, isLoaded, onError, path, storagePath]);
 

@@ -11,7 +11,6 @@ import { Alert, Dimensions } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { ToastHost } from "../../src/components/feedback/toast";
-import { afterFrame } from "../../src/hooks/after-frame";
 import type { RootRoutes } from "../../src/navigation/routes";
 import { openSession, setServerUrl, signOut } from "../../src/session/session";
 import { networkStore, signedInAccount } from "../../src/session/state";
@@ -69,9 +68,9 @@ export async function signInToStandIn({
   return standIn;
 }
 
-/** Lets the first loads land, and then those that they start, each after a frame. */
+/** Lets the first loads land, and then those that they start. */
 export async function settle(): Promise<void> {
-  for (let frame = 0; frame < 2; frame += 1) await act(() => new Promise<void>(afterFrame));
+  for (let turn = 0; turn < 4; turn += 1) await act(() => new Promise<void>((done) => setTimeout(done)));
 }
 
 function Blank(): null {

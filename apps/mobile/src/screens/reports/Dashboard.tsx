@@ -1,8 +1,7 @@
 import type { Report } from "@concrete/domain";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { Fragment, memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { InViewFirst } from "../../components";
 import { useLayout } from "../../hooks/useLayout";
 import { useAppNavigation } from "../../navigation/routes";
 import type { CardProps } from "./cards/card-props";
@@ -17,7 +16,6 @@ import type { ReportFilters } from "./useReport";
 import { CardWidth } from "./useWidth";
 
 const NARROWEST_CARD = 280;
-const SHORTEST_CARD = 180;
 
 /** The tiles, then the cards in as many columns as fit. */
 export const Dashboard = memo(function Dashboard({
@@ -57,9 +55,7 @@ export const Dashboard = memo(function Dashboard({
   const stack = (...cards: ReactNode[]): ReactElement => (
     <View style={[columns > 1 && styles.column, { gap }]}>
       {cards.map((content, index) => (
-        <InViewFirst key={index} leastHeight={SHORTEST_CARD}>
-          {content}
-        </InViewFirst>
+        <Fragment key={index}>{content}</Fragment>
       ))}
     </View>
   );

@@ -2,12 +2,11 @@ import { type Day, mondayOf } from "@concrete/domain";
 import { memo, type ReactElement, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { InViewFirst, LoadState, Page, Panel } from "../../components";
+import { LoadState, Page, Panel } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useToday } from "../../hooks/useSession";
 import { isEqualData } from "../../offline/cache/structural-sharing";
-import { space } from "../../theme";
 import { AttentionGroup } from "./attention/AttentionGroup";
 import { ConcretePanel } from "./concrete/ConcretePanel";
 import { DraftsGroup } from "./DraftsGroup";
@@ -69,10 +68,10 @@ export const ScheduleBody = memo(function ScheduleBody({
     </Panel>
   );
   const followUps = (
-    <InViewFirst subject={week.data?.weekStart} leastHeight={space.target} style={{ gap }}>
+    <>
       {week.data && <ConcretePanel week={week.data} actions={actions} />}
       <DraftsGroup drafts={data.drafts} nameOf={nameOf} />
-    </InViewFirst>
+    </>
   );
 
   return (

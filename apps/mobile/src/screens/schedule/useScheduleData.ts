@@ -11,7 +11,6 @@ import { useCallback, useEffect, useMemo } from "react";
 import { OPEN_JOBS_PATH } from "../../api/jobs";
 import { ATTENTION_PATH, forecastPath, weekPath } from "../../api/schedule";
 import { TEAM_PATH } from "../../api/team";
-import { afterFrame } from "../../hooks/after-frame";
 import { type Answer, answerOf, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
 import { type ShownJob, useOpenJobs } from "../../hooks/useJobs";
@@ -43,8 +42,8 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const { isInView } = useScreenFocus();
 
   useEffect(() => {
-    if (!week.fetchedAt || !isInView()) return undefined;
-    return afterFrame(() => [7, -7].forEach((days) => prefetch(weekPath(addDays(weekStart, days)))));
+    if (week.fetchedAt && isInView())
+      for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
   }, [weekStart, week.fetchedAt, isInView]);
 
   const { cache } = useWorkspace();

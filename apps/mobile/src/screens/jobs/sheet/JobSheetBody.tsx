@@ -3,7 +3,7 @@ import { type ComponentType, type ReactElement, useEffect, useRef } from "react"
 import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { InViewFirst, Page } from "../../../components";
+import { Page } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
 import { type ShownSheet, useJobSheet } from "../../../hooks/useJobs";
 import { useLayout } from "../../../hooks/useLayout";
@@ -28,14 +28,6 @@ const SECTIONS: Record<JobSection, ComponentType<{ job: ShownSheet }>> = {
   materials: MaterialsSection,
   signOff: SignOffSection,
 };
-
-const SECTION_FRAME = 56;
-const SHORTEST_ROW = 52;
-
-/** The lists that can push the sections after them out of view. */
-function leastHeight({ tasks, measurements }: ShownSheet, name: string): number {
-  return SECTION_FRAME + SHORTEST_ROW * ({ tasks, measurements }[name]?.length ?? 0);
-}
 
 /** Looking at a job reads its alerts, which clears its dot in the list. */
 function useReadAlerts(jobId: string): void {
@@ -77,13 +69,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       <JobSummary job={job} />
       {Object.entries(SECTIONS).map(([name, Section]) => (
         <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
-          {section ? (
-            <Section job={job} />
-          ) : (
-            <InViewFirst leastHeight={leastHeight(job, name)}>
-              <Section job={job} />
-            </InViewFirst>
-          )}
+          <Section job={job} />
         </View>
       ))}
       {isManager && <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />}

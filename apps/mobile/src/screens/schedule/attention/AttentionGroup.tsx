@@ -1,7 +1,7 @@
 import { type Attention, ATTENTION_KINDS, type AttentionKind } from "@concrete/domain";
 import { memo, type ReactElement, useMemo } from "react";
 
-import { AppText, Group, type IconName, InViewFirst, Notice } from "../../../components";
+import { AppText, Group, type IconName, Notice } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import type { Tone } from "../../../theme";
 import { Capped } from "../Capped";
@@ -13,7 +13,6 @@ import type { NameOf } from "../wording";
 import { attentionEntries, type AttentionEntry, attentionSummary, type Fix } from "./attention-entries";
 
 const FIRST_OF_EACH_KIND = 4;
-const SHORTEST_LINE = 64;
 
 const KINDS: Record<AttentionKind, { label: string; icon: IconName; tone: Tone; many: string }> = {
   overdue: { label: "Overdue", icon: "alarm-clock", tone: "error", many: "overdue" },
@@ -112,11 +111,9 @@ export const AttentionGroup = memo(function AttentionGroup({
         const ofKind = entries.filter((entry) => entry.kind === kind);
         if (ofKind.length === 0) return null;
         return (
-          <InViewFirst key={kind} leastHeight={Math.min(ofKind.length, FIRST_OF_EACH_KIND) * SHORTEST_LINE}>
-            <Capped items={ofKind} first={FIRST_OF_EACH_KIND} what={KINDS[kind].many}>
-              {(entry) => <EntryLine key={entry.key} entry={entry} actions={actions} />}
-            </Capped>
-          </InViewFirst>
+          <Capped key={kind} items={ofKind} first={FIRST_OF_EACH_KIND} what={KINDS[kind].many}>
+            {(entry) => <EntryLine key={entry.key} entry={entry} actions={actions} />}
+          </Capped>
         );
       })}
     </Group>

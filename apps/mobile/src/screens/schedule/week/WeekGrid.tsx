@@ -1,14 +1,18 @@
-import { type Day, LIVE_STATUSES, STATUS_LABELS } from "@concrete/domain";
-import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type Day, LIVE_STATUSES, STATUS_LABELS, type WeekView } from "@concrete/domain";
+import { Fragment, memo, type ReactElement, useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText, Icon, type IconName, InViewFirst, STATUS_ICONS, tints } from "../../../components";
-import { concealed } from "../../../components/layout/concealed";
+import { AppText, Icon, type IconName, STATUS_ICONS, tints } from "../../../components";
+import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space, statusTones, type Tone, tones } from "../../../theme";
-import { GridRows, type GridRowsProps } from "./GridRows";
-import { useWeeksAround } from "./useWeeksAround";
-import { openingDay } from "./week-layout";
+import { CrewRow } from "./CrewRow";
+import { DayHeadings } from "./DayHeadings";
+import { gridMetrics } from "./grid-metrics";
+import { type LaidOutRow, layOutWeek, type WeekCell } from "./week-layout";
+
+/** A long grid repeats its days this often, so that they are never a screen away. */
+const ROWS_PER_HEADING = 10;
 
 const LEGEND: { label: string; icon: IconName; tone: Tone }[] = [
   ...LIVE_STATUSES.map((status) => ({
@@ -24,8 +28,12 @@ export interface DaySelection {
   personId?: string;
 }
 
-interface WeekGridProps extends Pick<GridRowsProps, "week" | "width" | "onPressDay" | "onPressCell"> {
+interface WeekGridProps {
+  week: WeekView;
+  width: number;
   selection: DaySelection;
+  onPressDay: (day: Day) => void;
+  onPressCell: (row: LaidOutRow, cell: WeekCell) => void;
 }
 
 const Legend = memo(function Legend(): ReactElement {
@@ -43,36 +51,39 @@ const Legend = memo(function Legend(): ReactElement {
   );
 });
 
-/** The top rows of the weeks on either side are drawn out of sight, so that a change of week only reveals them. */
-export function WeekGrid({ week, selection, ...shared }: WeekGridProps): ReactElement {
+export function WeekGrid({ week, width, selection, onPressDay, onPressCell }: WeekGridProps): ReactElement {
   const today = useToday();
-  const weeks = useWeeksAround(week);
+  const { isTablet } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const rows = useMemo(() => layOutWeek(week, today), [week, today]);
+  const metrics = useMemo(
+    () => gridMetrics(week, width, isTablet, fontScale),
+    [week, width, isTablet, fontScale],
+  );
+  const shared = { metrics, today, selectedDay: selection.day };
   return (
     <View>
-      {weeks.map((each) => {
-        const isAside = each !== week;
-        const chosen = isAside ? { day: openingDay(each.weekStart, today) } : selection;
-        return (
-          <View
-            key={each.weekStart}
-            collapsable={false}
-            aria-hidden={isAside}
-            style={isAside && [styles.aside, concealed]}
-          >
-            <GridRows {...shared} {...chosen} week={each} part="top" drawnAhead={isAside} />
-          </View>
-        );
-      })}
-      <GridRows {...shared} {...selection} week={week} part="rest" />
-      <InViewFirst leastHeight={0}>
-        <Legend />
-      </InViewFirst>
+      {rows.map((row, index) => (
+        <Fragment key={row.userId}>
+          {index % ROWS_PER_HEADING === 0 && (
+            <View style={index > 0 && styles.divided}>
+              <DayHeadings {...shared} days={week.days} onPressDay={onPressDay} />
+            </View>
+          )}
+          <CrewRow
+            {...shared}
+            row={row}
+            selected={row.userId === selection.personId}
+            onPressCell={onPressCell}
+          />
+        </Fragment>
+      ))}
+      <Legend />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  aside: { height: 0, overflow: "hidden" },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   legend: {
     flexDirection: "row",
