@@ -5,6 +5,7 @@ export * from "./device-times.js";
 export * from "./edit-text.js";
 export * from "./format.js";
 export * from "./job-figures.js";
+export * from "./job-items.js";
 export * from "./job-ref.js";
 export * from "./limits.js";
 export * from "./qa.js";
