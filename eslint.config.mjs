@@ -1,12 +1,37 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
+import imports from "eslint-plugin-import";
 import typescript from "typescript-eslint";
 
-/** @param {string} files @param {string[]} group @param {string} message */
-const forbidImports = (files, group, message) => ({
+/** @param {string} files @param {string} regex @param {string} message */
+const forbidImports = (files, regex, message) => ({
   files: [files],
-  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+  rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
 });
+
+/** Each layer may import those after it, and none before it. */
+const SERVER_LAYERS = ["{http,operator}", "modules", "common", "infra"];
+const APP_LAYERS = ["{screens,navigation}", "components", "hooks", "session", "platform", "offline", "api"];
+
+/** @param {string} root @param {string[]} layers */
+const layerZones = (root, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}/**`,
+    from: layers.slice(0, index + 1).map((above) => `${root}/${above}/**`),
+    message: `Imports run one way: ${layers.join(" → ")}.`,
+  }));
+
+const ZONES = [
+  ...layerZones("apps/api/src", SERVER_LAYERS),
+  ...layerZones("apps/mobile/src", APP_LAYERS),
+  {
+    target: "apps/api/src/modules/jobs/core",
+    from: "apps/api/src/modules",
+    except: ["jobs/core"],
+    message: "Features import the job core, not the reverse.",
+  },
+  { target: "packages", from: "apps", message: "The apps import the packages, not the reverse." },
+];
 
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.turbo/", "data/"]),
@@ -35,19 +60,28 @@ export default defineConfig(
     },
   },
   { files: ["apps/mobile/test/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["{apps,packages}/*/src/**/*.{ts,tsx}"],
+    plugins: { import: imports },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/extensions": [".ts", ".tsx"],
+      // Looking for circles inside libraries would take minutes.
+      "import/ignore": ["node_modules", "/dist/"],
+    },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }],
+    },
+  },
   forbidImports(
     "packages/domain/src/**",
-    ["@concrete/*", "node:*", "react*"],
+    "^(@concrete/|node:|@?react|expo)",
     "The domain imports no platform.",
   ),
   forbidImports(
-    "apps/api/src/{common,infra}/**",
-    ["**/modules/**"],
-    "Imports run from modules to common to infra.",
-  ),
-  forbidImports(
     "apps/mobile/src/{api,offline}/**",
-    ["**/screens/**", "**/components/**"],
-    "Screens import data, not the reverse.",
+    "^(@?react|expo|zustand$)",
+    "The offline stores and the API client are free of React and of the device.",
   ),
 );
