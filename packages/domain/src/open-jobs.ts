@@ -4,10 +4,10 @@
  */
 import type { Job } from "./records.js";
 
-export const OPEN_JOB_PARTS = 16;
+export const JOB_BUCKETS = 16;
 
 /** GET /jobs/open?held=TAG.TAG… */
-export interface OpenJobsUpdate {
+export interface UnclosedJobsUpdate {
   /** One for each part. It changes when anything in that part does. */
   tags: string[];
   /** Every job of the parts whose tag is not the one held, newest first. */
@@ -15,16 +15,16 @@ export interface OpenJobsUpdate {
 }
 
 /** The last hex digit, which is random in every kind of UUID. */
-export function openJobPart(job: Pick<Job, "id">): number {
-  return Number.parseInt(job.id.slice(-1), OPEN_JOB_PARTS);
+export function jobBucket(job: Pick<Job, "id">): number {
+  return Number.parseInt(job.id.slice(-1), JOB_BUCKETS);
 }
 
 /** `held` is the whole list whose tags were sent. Answers with the whole list now, newest first. */
-export function applyOpenJobsUpdate(
-  held: OpenJobsUpdate | null,
-  { tags, items }: OpenJobsUpdate,
-): OpenJobsUpdate {
-  const kept = held?.items.filter((job) => held.tags[openJobPart(job)] === tags[openJobPart(job)]) ?? [];
+export function applyUnclosedJobsUpdate(
+  held: UnclosedJobsUpdate | null,
+  { tags, items }: UnclosedJobsUpdate,
+): UnclosedJobsUpdate {
+  const kept = held?.items.filter((job) => held.tags[jobBucket(job)] === tags[jobBucket(job)]) ?? [];
   const numberOf = (job: Job): number => Number(job.ref.replace(/\D/g, ""));
   return { tags, items: [...kept, ...items].sort((a, b) => numberOf(b) - numberOf(a)) };
 }

@@ -1,4 +1,4 @@
-import { applyOpenJobsUpdate, type Job, type OpenJobsUpdate, type Page } from "@concrete/domain";
+import { applyUnclosedJobsUpdate, type Job, type UnclosedJobsUpdate, type Page } from "@concrete/domain";
 import { expect, it } from "vitest";
 import type { Client } from "../support/client.js";
 import { useTestApi } from "../support/test-api.js";
@@ -9,10 +9,10 @@ const firm = useFirm(api);
 
 /** A device's list. Each refresh must leave it equal to the whole list, and answers with what was sent. */
 function listHeldBy(client: Client) {
-  let held: OpenJobsUpdate | null = null;
+  let held: UnclosedJobsUpdate | null = null;
   return async () => {
-    const update = await client.get<OpenJobsUpdate>(`/jobs/open?held=${held?.tags.join(".") ?? ""}`);
-    held = applyOpenJobsUpdate(held, update);
+    const update = await client.get<UnclosedJobsUpdate>(`/jobs/open?held=${held?.tags.join(".") ?? ""}`);
+    held = applyUnclosedJobsUpdate(held, update);
     expect(held.items).toEqual((await client.get<Page<Job>>("/jobs?status=open&limit=200")).items);
     return update.items;
   };

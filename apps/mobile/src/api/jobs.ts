@@ -1,8 +1,8 @@
 import {
-  applyOpenJobsUpdate,
+  applyUnclosedJobsUpdate,
   type Day,
   type Job,
-  type OpenJobsUpdate,
+  type UnclosedJobsUpdate,
   type PhotoRequestResult,
 } from "@concrete/domain";
 
@@ -12,7 +12,7 @@ import { withQuery } from "./http";
 export type PhotoSize = "thumb" | "full";
 
 /** A copy saved before the list came in parts has no tags. */
-export type OpenJobs = { items: Job[] } & Partial<OpenJobsUpdate>;
+export type OpenJobs = { items: Job[] } & Partial<UnclosedJobsUpdate>;
 
 /** Drafts, scheduled jobs and jobs in progress. The cache holds this list whole, under this name. */
 export const OPEN_JOBS_PATH = "/jobs?status=open";
@@ -23,8 +23,8 @@ const CLOSED_PAGE_SIZE = 50;
 /** Asks only for the parts of the list that differ from those held. */
 export async function getOpenJobs(held: OpenJobs | undefined): Promise<OpenJobs> {
   const tagged = held?.tags ? { items: held.items, tags: held.tags } : null;
-  const update = await get<OpenJobsUpdate>(withQuery("/jobs/open", { held: tagged?.tags.join(".") }));
-  return applyOpenJobsUpdate(tagged, update);
+  const update = await get<UnclosedJobsUpdate>(withQuery("/jobs/open", { held: tagged?.tags.join(".") }));
+  return applyUnclosedJobsUpdate(tagged, update);
 }
 
 /** By job id. A tag changes whenever anything on that job's sheet does. */

@@ -1,4 +1,4 @@
-import { type Job, OPEN_JOB_PARTS } from "@concrete/domain";
+import { type Job, JOB_BUCKETS } from "@concrete/domain";
 
 import { OPEN_JOBS_PATH, type OpenJobs } from "../../src/api/jobs";
 import { prefetch } from "../../src/hooks/useCached";
@@ -7,7 +7,7 @@ import { requireAccount } from "../../src/session/state";
 import { sheet } from "./fixtures";
 import { enterAs, runApp, server, settle } from "./running-app";
 
-const TAGS = Array.from({ length: OPEN_JOB_PARTS }, (_, part) => `t${part}`);
+const TAGS = Array.from({ length: JOB_BUCKETS }, (_, part) => `t${part}`);
 const job = (id: string, notes = ""): Job => sheet({ id, ref: `J-${id}`, notes });
 const cache = () => requireAccount().workspace.cache;
 

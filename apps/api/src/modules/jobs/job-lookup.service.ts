@@ -5,7 +5,7 @@ import {
   type Job,
   JOB_STATUSES,
   type JobSheet,
-  type OpenJobsUpdate,
+  type UnclosedJobsUpdate,
   type Page,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
@@ -69,7 +69,7 @@ export class JobLookupService {
     );
   }
 
-  async open(caller: Caller, { held = "" }: OpenJobsQuery): Promise<OpenJobsUpdate> {
+  async open(caller: Caller, { held = "" }: OpenJobsQuery): Promise<UnclosedJobsUpdate> {
     const where = and(visibleTo(caller), hasStatus("open"));
     const rows = await readRecords(this.database.db, { where, orderBy: [desc(jobs.number)] });
     return openJobsUpdate(

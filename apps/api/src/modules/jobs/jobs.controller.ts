@@ -1,4 +1,12 @@
-import type { Job, JobSheet, OpenJobsUpdate, Page, Patched, SignOff, Suggestions } from "@concrete/domain";
+import type {
+  Job,
+  JobSheet,
+  UnclosedJobsUpdate,
+  Page,
+  Patched,
+  SignOff,
+  Suggestions,
+} from "@concrete/domain";
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
@@ -29,7 +37,7 @@ export class JobsController {
 
   @Get("jobs/open")
   @Allow("member")
-  open(@CurrentCaller() caller: Caller, @Query() query: OpenJobsQuery): Promise<OpenJobsUpdate> {
+  open(@CurrentCaller() caller: Caller, @Query() query: OpenJobsQuery): Promise<UnclosedJobsUpdate> {
     return this.lookup.open(caller, query);
   }
 

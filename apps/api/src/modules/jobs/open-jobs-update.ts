@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { type Job, OPEN_JOB_PARTS, openJobPart, type OpenJobsUpdate } from "@concrete/domain";
+import { type Job, JOB_BUCKETS, jobBucket, type UnclosedJobsUpdate } from "@concrete/domain";
 
 const TAG_LENGTH = 12;
 
@@ -8,9 +8,9 @@ function tagOf(part: Job[]): string {
 }
 
 /** A held tag that is missing or garbled matches nothing, so its part is sent. */
-export function openJobsUpdate(openJobs: Job[], heldTags: string[]): OpenJobsUpdate {
-  const parts = Array.from({ length: OPEN_JOB_PARTS }, (): Job[] => []);
-  for (const job of openJobs) parts[openJobPart(job)]?.push(job);
+export function openJobsUpdate(openJobs: Job[], heldTags: string[]): UnclosedJobsUpdate {
+  const parts = Array.from({ length: JOB_BUCKETS }, (): Job[] => []);
+  for (const job of openJobs) parts[jobBucket(job)]?.push(job);
   const tags = parts.map(tagOf);
-  return { tags, items: openJobs.filter((job) => tags[openJobPart(job)] !== heldTags[openJobPart(job)]) };
+  return { tags, items: openJobs.filter((job) => tags[jobBucket(job)] !== heldTags[jobBucket(job)]) };
 }

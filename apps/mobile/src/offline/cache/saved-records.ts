@@ -1,5 +1,5 @@
 /** Writes what the server answered to a change into the cache, ahead of the next refresh. */
-import { isClosed, type Job, type JobSheet, openJobPart, type Page, type SignOff } from "@concrete/domain";
+import { isClosed, type Job, type JobSheet, jobBucket, type Page, type SignOff } from "@concrete/domain";
 
 import { type Change, PART_LISTS, type SavedRecord, recordId } from "../../api/changes";
 import { closedJobsPath, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../../api/jobs";
@@ -27,7 +27,7 @@ function sheetAfter(sheet: JobSheet | undefined, change: Change, receipt: SavedR
 /** The job's part of the open list loses its tag, as it is no longer what the server sent under that tag. */
 function placeInLists(cache: ReadCache, jobId: string, job: Job | null): Promise<void>[] {
   const [open, closed] = job && isClosed(job.status) ? [null, job] : [job, null];
-  const part = openJobPart({ id: jobId });
+  const part = jobBucket({ id: jobId });
   return [
     cache.edit<Page<Job>>(
       closedJobsPath(),
