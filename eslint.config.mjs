@@ -62,10 +62,9 @@ export default defineConfig(
   { files: ["apps/mobile/test/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     files: ["{apps,packages}/*/src/**/*.{ts,tsx}"],
-    plugins: { import: imports },
+    extends: [imports.flatConfigs.typescript],
     settings: {
       "import/resolver": { typescript: true },
-      "import/extensions": [".ts", ".tsx"],
       // Looking for circles inside libraries would take minutes.
       "import/ignore": ["node_modules", "/dist/"],
     },
