@@ -15,7 +15,7 @@ const app = realApp();
 const JOB_COUNT = 10_000;
 const OPEN_COUNT = 300;
 const CLOSED_PAGE = 50;
-const MOST_ROWS = 80;
+const MAX_ROWS = 80;
 const BATCH = 500;
 
 /** The API would take minutes to enter this many, so one real job is copied in the database. */
@@ -76,7 +76,7 @@ test("with 10,000 jobs, the list fetches the open ones and a page of closed ones
     await page.waitForTimeout(200);
     mounted.push(await rows.count());
   }
-  expect(Math.max(...mounted)).toBeLessThan(MOST_ROWS);
+  expect(Math.max(...mounted)).toBeLessThan(MAX_ROWS);
   expect(fetched.size).toBe(OPEN_COUNT + CLOSED_PAGE);
 
   await button(page, "Show older jobs").dispatchEvent("click");

@@ -1,10 +1,10 @@
 /** Two phones save over 1,000 items through every kind of bad signal. Set SIMULATION_SEED to try another run. */
 import { randomUUID } from "node:crypto";
 
-import type { Job, JobSheet, Page } from "@concrete/domain";
+import { type Job, JOB_ITEM_LISTS, type JobSheet, type Page } from "@concrete/domain";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
-import { type Change, PART_LISTS } from "../apps/mobile/src/api/changes.js";
+import type { Change } from "../apps/mobile/src/api/changes.js";
 import { Account } from "../scripts/sample/client.js";
 import { type ScratchServer, startScratchServer } from "../scripts/sample/server.js";
 import {
@@ -116,8 +116,8 @@ function underBadSignal(phone: SimulatedPhone, seed: number, day: Day): (work: C
 }
 
 function recordsOf(sheet: JobSheet): { id: string }[] {
-  const parts = Object.values(PART_LISTS).flatMap((list): { id: string }[] => sheet[list]);
-  return [sheet, ...parts, ...(sheet.signOff ? [sheet.signOff] : [])];
+  const items = JOB_ITEM_LISTS.flatMap((list): { id: string }[] => sheet[list]);
+  return [sheet, ...items, ...(sheet.signOff ? [sheet.signOff] : [])];
 }
 
 /** The worker saves evidence, and the job is taken away with any part of it still unsent. */

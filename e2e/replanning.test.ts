@@ -107,7 +107,7 @@ test("an end at midnight is shown as the day before, and is saved as it was", as
 test.each([
   ["Remove the pin", null],
   ["Keep the pin", -33.77],
-])("a new address on a pinned job is not saved without an answer: %s", async (answer, lat) => {
+])("a new address on a pinned job is not saved without a response: %s", async (answer, lat) => {
   const { manager, job, stored } = await crewedJob(app, { ...THURSDAY, lat: -33.77, lng: 151.08 });
   const page = await openEditor(manager, job);
   await fill(page, { "Site address": "8 Church St" });

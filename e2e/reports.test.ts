@@ -147,7 +147,7 @@ test("a job with a gap opens on its photos by stage, with who and when", async (
   expect(await seriousViolations(page)).toEqual([]);
 });
 
-test("a late answer for an earlier range does not replace the current one", async () => {
+test("a late response for an earlier range does not replace the current one", async () => {
   const page = await openReports();
   const isFebruary = (url) => url.pathname === "/reports" && url.searchParams.get("from") === "2027-02-01";
   const held = new Promise<{ continue(): Promise<void> }>((resolve) => void page.route(isFebruary, resolve));

@@ -171,7 +171,7 @@ test("overdue jobs get a move or a new end, in the company's days while the phon
   expect(await owner.get(`/jobs/${waiting.id}`)).toMatchObject(days(19, 22));
 });
 
-test("a rained-out day whose answer is lost moves once when it is tried again", async () => {
+test("a rained-out day whose response is lost moves once when it is tried again", async () => {
   const [owner, ana] = await company("Ana");
   const job = await owner.addJob({ ...days(15, 17), assigneeIds: [ana.id], status: "in_progress" });
   const page = await openSchedule(owner);

@@ -46,7 +46,7 @@ export const unreliableFetch: typeof fetch = (url, init) => {
   return phone ? phone.carry(() => realFetch(url, init)) : realFetch(url, init);
 };
 
-/** The first half of an answer, which then breaks off with an error, or ends as if it were whole. */
+/** The first half of a response, which then breaks off with an error, or ends as if it were whole. */
 function halfOf(body: ArrayBuffer, status: number, breaksOff: boolean): Response {
   const stream = new ReadableStream<Uint8Array>({
     start: (controller) => controller.enqueue(new Uint8Array(body, 0, body.byteLength >> 1)),
@@ -147,9 +147,9 @@ export class SimulatedPhone {
     if (fault === "lost request") throw new TypeError("Network request failed");
     if (fault === "portal") return new Response("<html>Welcome to Cafe Wi-Fi</html>");
     if (fault === "503") return Response.json({ statusCode: 503, message: "Busy." }, { status: 503 });
-    const answering = call();
+    const responding = call();
     if (fault === "crash") void this.restart();
-    const response = await answering;
+    const response = await responding;
     if (fault === null && this.online) return response;
     const body = await response.arrayBuffer();
     if (fault === "lost signal") this.online = false;
@@ -189,21 +189,22 @@ export class SimulatedPhone {
       newId: randomUUID,
     });
     const connection = { serverUrl: this.account.url, token: this.token };
-    const courier = createTransport(connection, (upload) => this.upload(upload));
+    const transport = createTransport(connection, (upload) => this.upload(upload));
     const sender = createSender({
       outbox,
       deliver: (item, onProgress) => {
         this.log.push(`${item.change.op} ${item.change.entity}`);
-        return courier(item, onProgress);
+        return transport(item, onProgress);
       },
       isOnline: () => this.online,
-      onSent: async (_item, receipt) => void (receipt?.editedBy && this.editedBy.push(receipt.editedBy)),
-      onAnswered: () => undefined,
+      onSent: async (_item, savedRecord) =>
+        void (savedRecord?.editedBy && this.editedBy.push(savedRecord.editedBy)),
+      onServerResponded: () => undefined,
       onUnauthorised: () => {
         this.log.push("401");
         this.signedIn = false;
       },
-      onFault: (error) => {
+      onError: (error) => {
         throw error;
       },
       retryDelayMs: () => 1,

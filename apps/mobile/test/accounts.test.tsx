@@ -29,7 +29,7 @@ function press(name: string | RegExp): void {
 }
 
 test("a refused sign-in says why and keeps the email; the next one opens Jobs", async () => {
-  const { answers } = serveStandIn("manager", {
+  const { responses } = serveStandIn("manager", {
     "POST /auth/login": new Refusal(401, "Wrong email or password."),
   });
   await restoreSession();
@@ -41,7 +41,7 @@ test("a refused sign-in says why and keeps the email; the next one opens Jobs", 
   await screen.findByText("Wrong email or password.");
   expect(screen.getByLabelText("Email")).toHaveDisplayValue("manager@example.com");
 
-  answers["POST /auth/login"] = signedInAs("manager");
+  responses["POST /auth/login"] = signedInAs("manager");
   press("Sign in");
   expect(await screen.findByText("No jobs yet", {}, { timeout: 20_000 })).toBeOnTheScreen();
 });
@@ -55,15 +55,15 @@ test.each<[Setting["role"], Setting["size"], string[]]>([
   ],
   ["crew", "phone", ["Jobs", "Calculator", "Alerts, 1 unread", "Settings"]],
 ])("a %s on a %s gets their own tabs", async (role, size, names) => {
-  await signInToStandIn({ role, size, answers: { "GET /alerts": ONE_UNREAD } });
+  await signInToStandIn({ role, size, responses: { "GET /alerts": ONE_UNREAD } });
   render(<App />);
   await screen.findByRole("tab", { name: /1 unread/ }, { timeout: 20_000 });
   expect(screen.getAllByRole("tab")).toEqual(names.map((name) => screen.getByRole("tab", { name })));
 });
 
 test("an alert opens its job and is marked read", async () => {
-  const answers = { "GET /alerts": ONE_UNREAD, "POST /alerts/alert/read": null };
-  const { currentRoute, callsTo } = await renderScreen(<AlertsScreen />, { role: "crew", answers });
+  const responses = { "GET /alerts": ONE_UNREAD, "POST /alerts/alert/read": null };
+  const { currentRoute, callsTo } = await renderScreen(<AlertsScreen />, { role: "crew", responses });
   fireEvent.press(await screen.findByText(ALERT.text));
   await settle();
   expect(currentRoute()).toMatchObject({ name: "JobSheet", params: { jobId: "job" } });
@@ -72,8 +72,8 @@ test("an alert opens its job and is marked read", async () => {
 
 test("an invite code goes to the share sheet with the server's address", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-  const answers = { "POST /invites": { code: "ABCD2345", expiresAt: "2027-03-23T21:15:00.000Z" } };
-  await renderScreen(<TeamScreen />, { answers });
+  const responses = { "POST /invites": { code: "ABCD2345", expiresAt: "2027-03-23T21:15:00.000Z" } };
+  await renderScreen(<TeamScreen />, { responses });
   press("Create invite code");
   await screen.findByText("ABCD-2345");
   await settle();
@@ -83,8 +83,8 @@ test("an invite code goes to the share sheet with the server's address", async (
 });
 
 test("default waste is checked before it is sent, and read as people type it", async () => {
-  const answers = { "PATCH /me": { ...profileOf("crew"), defaultWastePct: 7.5 } };
-  const { callsTo } = await renderScreen(<SettingsScreen />, { role: "crew", answers });
+  const responses = { "PATCH /me": { ...profileOf("crew"), defaultWastePct: 7.5 } };
+  const { callsTo } = await renderScreen(<SettingsScreen />, { role: "crew", responses });
   expect(screen.queryByText("Time zone")).toBeNull();
   press(/Default waste/);
   fireEvent.changeText(screen.getByDisplayValue("10"), "31");

@@ -53,7 +53,7 @@ async function press(name: string | RegExp): Promise<void> {
 
 test("a refused camera leads to the gallery", async () => {
   picker.cameraAllowed = false;
-  await renderScreen(<PhotoFormScreen jobId="job" />, { role: "crew", answers: SHEET });
+  await renderScreen(<PhotoFormScreen jobId="job" />, { role: "crew", responses: SHEET });
   await press("Take photo");
   await screen.findByText("The camera is not allowed");
   await press("From gallery");
@@ -62,7 +62,7 @@ test("a refused camera leads to the gallery", async () => {
 
 test("a new order cannot be for a time that has passed", async () => {
   const { callsTo } = await renderScreen(<OrderFormScreen jobId="job" quantity={1.4} deliveryAt={PAST} />, {
-    answers: { ...SHEET, "GET /suggestions": { clients: [], suppliers: ["Hills Readymix"] } },
+    responses: { ...SHEET, "GET /suggestions": { clients: [], suppliers: ["Hills Readymix"] } },
   });
   await press("Save order");
   await screen.findByText("That delivery time is already in the past.");
@@ -72,7 +72,7 @@ test("a new order cannot be for a time that has passed", async () => {
 test("a past order can be marked delivered, and only its status is sent", async () => {
   const route = "PATCH /jobs/job/materials/order";
   const { callsTo, currentRoute } = await renderScreen(<OrderFormScreen jobId="job" orderId="order" />, {
-    answers: { ...SHEET, [route]: { ...ORDER, status: "delivered", editedBy: null } },
+    responses: { ...SHEET, [route]: { ...ORDER, status: "delivered", editedBy: null } },
   });
   await press("Status: Ordered");
   await press("Delivered");
@@ -86,7 +86,7 @@ test("a past order can be marked delivered, and only its status is sent", async 
 test("a refused save gives the server's reason and keeps what was typed", async () => {
   const { currentRoute } = await renderScreen(<MeasurementFormScreen jobId="job" />, {
     role: "crew",
-    answers: { ...SHEET, "POST /jobs/job/measurements": new Refusal(409, "This job is completed.") },
+    responses: { ...SHEET, "POST /jobs/job/measurements": new Refusal(409, "This job is completed.") },
   });
   for (const [label, text] of Object.entries({
     Label: "North bay",

@@ -28,7 +28,7 @@ async function press(name: string | RegExp): Promise<void> {
 
 test("the share sheet opens only once the sheet that asked for it has gone", async () => {
   jest.mocked(shareAsync).mockImplementationOnce(async () => void presentations.push("share"));
-  await renderScreen(<ReportsScreen />, { answers: { ...BUSY, "GET /reports/jobs.csv": "\uFEFFRef\r\n" } });
+  await renderScreen(<ReportsScreen />, { responses: { ...BUSY, "GET /reports/jobs.csv": "\uFEFFRef\r\n" } });
   await press("Share");
   await press(/^Jobs CSV/);
   await waitFor(() => expect(presentations).toContain("share"), PATIENTLY);
@@ -36,7 +36,7 @@ test("the share sheet opens only once the sheet that asked for it has gone", asy
 });
 
 test("a choice that opens another sheet waits for its own to go", async () => {
-  await renderScreen(<ReportsScreen />, { answers: BUSY });
+  await renderScreen(<ReportsScreen />, { responses: BUSY });
   await press("Range: This month");
   await press(/^Custom range/);
   expect(await find("Show report")).toBeOnTheScreen();
@@ -44,13 +44,13 @@ test("a choice that opens another sheet waits for its own to go", async () => {
 });
 
 test("each of the Schedule tab's sheets waits for the one before", async () => {
-  const answers = {
+  const responses = {
     "GET /attention": { today: TODAY, items: [] },
     "GET /forecast": forecastOf(3),
     "GET /team": { items: [{ id: "ana", name: "Ana", role: "crew", active: true }], nextCursor: null },
     "GET /schedule": weekWith([job(1, 18, 18), job(2, 18, 18)]),
   };
-  await renderScreen(<ScheduleScreen />, { answers, size: "tablet" });
+  await renderScreen(<ScheduleScreen />, { responses, size: "tablet" });
   await press(/^Ana, Thu 18 Mar/);
   await press(/^J-0001 Footpath/);
   await press(/^Move/);
@@ -63,7 +63,7 @@ test("a sheet covers the spot of the touch that opened it, and soon uncovers it"
     <DoubleTapGuard>
       <ReportsScreen />
     </DoubleTapGuard>,
-    { answers: BUSY },
+    { responses: BUSY },
   );
   const patches = () => screen.queryAllByTestId("double-tap-patch", { includeHiddenElements: true });
   const button = await find("Share");

@@ -30,24 +30,24 @@ export const ME_PATH = "/me";
 export const RECOVERY_CODE_PATH = "/me/recovery-code";
 export const COMPANY_PATH = "/company";
 
-function enter(serverUrl: string, path: string, body: Credentials): Promise<SignedIn> {
+function postAuth(serverUrl: string, path: string, body: Credentials): Promise<SignedIn> {
   return request({ serverUrl, token: null }, { method: "POST", path, body });
 }
 
 export function postLogin(serverUrl: string, body: Credentials): Promise<SignedIn> {
-  return enter(serverUrl, "/auth/login", body);
+  return postAuth(serverUrl, "/auth/login", body);
 }
 
 export function postRegistration(serverUrl: string, body: Registration): Promise<SignedIn> {
-  return enter(serverUrl, "/auth/register", body);
+  return postAuth(serverUrl, "/auth/register", body);
 }
 
 export function postJoining(serverUrl: string, body: Joining): Promise<SignedIn> {
-  return enter(serverUrl, "/invites/redeem", body);
+  return postAuth(serverUrl, "/invites/redeem", body);
 }
 
 export function postReset(serverUrl: string, body: Reset): Promise<SignedIn> {
-  return enter(serverUrl, "/auth/reset", body);
+  return postAuth(serverUrl, "/auth/reset", body);
 }
 
 export async function postLogout(connection: Connection): Promise<void> {

@@ -1,13 +1,14 @@
-/** Every write to a job or what it holds, as data that can wait in the Outbox, and how each is sent. */
-import type {
-  Instant,
-  JobCommand,
-  JobFields,
-  MeasurementFields,
-  OrderFields,
-  PhotoFields,
-  SignOffFields,
-  TaskFields,
+/** Every write to a job or its items, as data that can wait in the Outbox, and how each is sent. */
+import {
+  type Instant,
+  JOB_ITEM_KINDS,
+  type JobCommand,
+  type JobFields,
+  type MeasurementFields,
+  type OrderFields,
+  type PhotoFields,
+  type SignOffFields,
+  type TaskFields,
 } from "@concrete/domain";
 
 import {
@@ -82,13 +83,6 @@ export interface Upload {
 
 export type Uploader = (upload: Upload) => Promise<RawResponse>;
 
-export const PART_LISTS = {
-  task: "tasks",
-  measurement: "measurements",
-  material: "materials",
-  photo: "photos",
-} as const;
-
 export function recordId(change: Change): string {
   return change.entity === "job" ? change.jobId : change.id;
 }
@@ -98,8 +92,8 @@ export function isNewPhoto(change: Change): change is NewPhoto {
 }
 
 /** The server takes these even after the job has closed, if they were saved before it did. */
-export function isEvidence(change: Change): boolean {
-  return isNewPhoto(change) || (change.entity === "measurement" && change.op === "create");
+export function isEvidence({ entity, op }: Change): boolean {
+  return op === "create" && entity !== "job" && entity !== "signOff" && JOB_ITEM_KINDS[entity].isEvidence;
 }
 
 /** Where a new photo waits. It is relative, because iOS moves an app's folder on every update. */
@@ -109,7 +103,7 @@ export function photoFileOf(photoId: string): string {
 
 function listPath(change: Change): string {
   if (change.entity === "job") return "/jobs";
-  return `${jobPath(change.jobId)}/${change.entity === "signOff" ? "sign-off" : PART_LISTS[change.entity]}`;
+  return `${jobPath(change.jobId)}/${change.entity === "signOff" ? "sign-off" : JOB_ITEM_KINDS[change.entity].list}`;
 }
 
 function callFor({ change, savedAt }: SavedChange): Call {
@@ -140,11 +134,11 @@ function formFields({ id, fields }: NewPhoto, savedAt: Instant): Record<string, 
 
 export type Transport = (item: SavedChange, onProgress: Upload["onProgress"]) => Promise<SavedRecord>;
 
-/** Sends changes as one user. Only an answer that names the record counts, as a Wi-Fi portal also says 200. */
+/** Sends changes as one user. Only a response that names the record counts, as a Wi-Fi portal also says 200. */
 export function createTransport(connection: Connection, upload: Uploader): Transport {
   return async (item, onProgress) => {
     const { id: key, change } = item;
-    const answer = isNewPhoto(change)
+    const response = isNewPhoto(change)
       ? parseResponse(
           await upload({
             url: connection.serverUrl + listPath(change),
@@ -155,8 +149,8 @@ export function createTransport(connection: Connection, upload: Uploader): Trans
           }),
         )
       : await request<SavedRecord>(connection, { ...callFor(item), idempotencyKey: key });
-    const isOurs = change.op === "delete" ? answer === null : answer?.id === recordId(change);
+    const isOurs = change.op === "delete" ? response === null : response?.id === recordId(change);
     if (!isOurs) throw new NetworkError();
-    return answer as SavedRecord;
+    return response as SavedRecord;
   };
 }

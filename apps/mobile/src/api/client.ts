@@ -1,4 +1,4 @@
-/** Calls as the signed-in user. The session plugs itself in here, so that imports run one way. */
+/** Calls as the signed-in user. The session registers itself here, so that imports run one way. */
 import { LIMITS, type Page } from "@concrete/domain";
 
 import { downloadFile, type DownloadOptions, type SaveChunk } from "./download";
@@ -23,7 +23,7 @@ export interface ClientHost {
 
 let host: ClientHost | null = null;
 
-export function plugClientInto(next: ClientHost): void {
+export function setClientHost(next: ClientHost): void {
   host = next;
 }
 
@@ -32,25 +32,25 @@ function currentHost(): ClientHost {
   return host;
 }
 
-/** A call that changes nothing, or that is repeated until it is answered. */
-export async function ask<T>(call: Call): Promise<T> {
+/** A call that changes nothing, or that is repeated until it gets a response. */
+export async function callApi<T>(call: Call): Promise<T> {
   return currentHost().run((connection) => request<T>(connection, call));
 }
 
 export function get<T>(path: string): Promise<T> {
-  return ask<T>({ method: "GET", path });
+  return callApi<T>({ method: "GET", path });
 }
 
-/** An answer with its ETag, which it keeps for as long as it is exactly what the server sent. */
+/** A response with its ETag, which it keeps for as long as it is exactly what the server sent. */
 export interface Tagged {
   etag?: string;
 }
 
-/** Gives `held` itself, and downloads nothing, if the server's answer is still the same. */
-export async function getIfChanged(path: string, held: Tagged | undefined): Promise<Tagged> {
+/** Gives `cached` itself, and downloads nothing, if the server's response is still the same. */
+export async function getIfChanged(path: string, cached: Tagged | undefined): Promise<Tagged> {
   return currentHost().run((connection) =>
-    exchange(connection, { method: "GET", path, heldTag: held?.etag }, async (response) => {
-      if (held && response.status === 304) return held;
+    exchange(connection, { method: "GET", path, cachedEtag: cached?.etag }, async (response) => {
+      if (cached && response.status === 304) return cached;
       return {
         ...parseResponse(await rawResponse(response)),
         etag: response.headers.get("ETag") ?? undefined,
@@ -59,12 +59,12 @@ export async function getIfChanged(path: string, held: Tagged | undefined): Prom
   );
 }
 
-export function untagged<T>(answer: T): T {
-  return isRecord(answer) && answer.etag ? { ...answer, etag: undefined } : answer;
+export function untagged<T>(response: T): T {
+  return isRecord(response) && response.etag ? { ...response, etag: undefined } : response;
 }
 
 /** Follows a list's cursors to its end. */
-export async function getWhole<T extends { id: string }>(path: string): Promise<Page<T>> {
+export async function getAllPages<T extends { id: string }>(path: string): Promise<Page<T>> {
   const items = new Map<string, T>();
   let cursor: string | null = null;
   do {
@@ -92,7 +92,7 @@ export function download(path: string, save: SaveChunk, options?: DownloadOption
 /** A change that needs a connection. Screens refresh even if it fails, as only its reply may be lost. */
 export async function write<T>(call: Call): Promise<T> {
   try {
-    return await requireReply(ask<T>(call));
+    return await requireReply(callApi<T>(call));
   } finally {
     host?.afterWrite();
   }

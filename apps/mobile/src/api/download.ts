@@ -14,7 +14,7 @@ const STALL_MS = 60_000;
 
 /**
  * Hands a file to `save` as it arrives, and rejects unless it is ours and whole. Only the size that our
- * server states shows both: a Wi-Fi portal also answers 200, and Android may end a cut body as if it were
+ * server states shows both: a Wi-Fi portal also responds with 200, and Android may end a cut body as if it were
  * complete (expo/expo#50213). The system's own downloader would hide that header, and a refusal's message.
  */
 export async function downloadFile(

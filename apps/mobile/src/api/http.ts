@@ -6,7 +6,7 @@ import { startDeadline } from "./deadline";
 export interface Connection {
   serverUrl: string;
   token: string | null;
-  /** Hears, with each successful answer, how far this device's clock is ahead of the server's. Good to a second or two. */
+  /** Is told, with each successful response, how far this device's clock is ahead of the server's. Good to a second or two. */
   onClockOffset?: (aheadMs: number) => void;
 }
 
@@ -15,8 +15,8 @@ export interface Call {
   path: string;
   body?: unknown;
   idempotencyKey?: string;
-  /** The ETag of an answer that need not be sent again. */
-  heldTag?: string;
+  /** The ETag of a response that need not be sent again. */
+  cachedEtag?: string;
   timeoutMs?: number;
   /** Ends the call at once. */
   signal?: AbortSignal;
@@ -27,7 +27,7 @@ export interface RawResponse {
   text: string;
 }
 
-/** Our server answered, and said no. */
+/** Our server responded, and said no. */
 export class ApiError extends Error {
   readonly status: number;
   readonly problems: Problem[];
@@ -40,7 +40,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came, or it came from something else, such as a Wi-Fi portal. */
+/** No response came, or it came from something else, such as a Wi-Fi portal. */
 export class NetworkError extends Error {
   constructor(message = "Can't reach the server. Check your connection and try again.") {
     super(message);
@@ -48,7 +48,7 @@ export class NetworkError extends Error {
   }
 }
 
-const ANSWER_TIMEOUT_MS = 30_000;
+const RESPONSE_TIMEOUT_MS = 30_000;
 /** How Android and iOS word their refusal of plain HTTP. */
 const CLEARTEXT_REFUSAL = /CLEARTEXT communication|App Transport Security/;
 
@@ -83,11 +83,11 @@ export function requireSuccess({ status, text }: RawResponse): void {
   throw isErrorBody(body) ? new ApiError(body) : new NetworkError();
 }
 
-/** The answer's JSON, or null for a 204. */
-export function parseResponse(answer: RawResponse): Record<string, unknown> | null {
-  requireSuccess(answer);
-  if (answer.status === 204) return null;
-  const body = parseJson(answer.text);
+/** The response's JSON, or null for a 204. */
+export function parseResponse(response: RawResponse): Record<string, unknown> | null {
+  requireSuccess(response);
+  if (response.status === 204) return null;
+  const body = parseJson(response.text);
   if (!isRecord(body)) throw new NetworkError();
   return body;
 }
@@ -114,7 +114,7 @@ function send(connection: Connection, call: Call, signal: AbortSignal): Promise<
     method: call.method,
     headers: {
       ...headersFor(connection, call.idempotencyKey),
-      ...(call.heldTag && { "If-None-Match": call.heldTag }),
+      ...(call.cachedEtag && { "If-None-Match": call.cachedEtag }),
       ...(hasBody && { "Content-Type": "application/json" }),
     },
     body: hasBody ? JSON.stringify(call.body) : undefined,
@@ -122,31 +122,31 @@ function send(connection: Connection, call: Call, signal: AbortSignal): Promise<
   });
 }
 
-/** Null where the date may be old: a cache may have kept the answer, or the app was suspended mid-call. */
+/** Null where the date may be old: a cache may have kept the response, or the app was suspended mid-call. */
 function clockOffset({ headers }: Response, sentMs: number): number | null {
   const nowMs = Date.now();
-  const isFresh = !headers.get("Cache-Control")?.includes("max-age") && nowMs - sentMs <= ANSWER_TIMEOUT_MS;
+  const isFresh = !headers.get("Cache-Control")?.includes("max-age") && nowMs - sentMs <= RESPONSE_TIMEOUT_MS;
   const serverMs = Date.parse(headers.get("Date") ?? "");
   return isFresh && serverMs ? nowMs - serverMs : null;
 }
 
 /**
- * Makes the call and reads its answer, both within the time limit. `read` throws if the answer is not ours,
- * and may restart the limit as a long answer arrives.
+ * Makes the call and reads its response, both within the time limit. `read` throws if the response is not ours,
+ * and may restart the limit as a long response arrives.
  */
 export async function exchange<T>(
   connection: Connection,
   call: Call,
   read: (response: Response, restartDeadline: () => void) => Promise<T>,
 ): Promise<T> {
-  const deadline = startDeadline(call.timeoutMs ?? ANSWER_TIMEOUT_MS, call.signal);
+  const deadline = startDeadline(call.timeoutMs ?? RESPONSE_TIMEOUT_MS, call.signal);
   const sentMs = Date.now();
   try {
     const response = await deadline.race(send(connection, call, deadline.signal));
     const aheadMs = clockOffset(response, sentMs);
-    const answer = await deadline.race(read(response, deadline.restart));
+    const result = await deadline.race(read(response, deadline.restart));
     if (aheadMs !== null) connection.onClockOffset?.(aheadMs);
-    return answer;
+    return result;
   } catch (error) {
     throw asCallError(error);
   } finally {

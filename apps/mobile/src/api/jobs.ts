@@ -11,18 +11,18 @@ import { withQuery } from "./http";
 
 export type PhotoSize = "thumb" | "full";
 
-/** A copy saved before the list came in parts has no tags. */
-export type OpenJobs = { items: Job[] } & Partial<UnclosedJobsUpdate>;
+/** A copy saved before the list came in buckets has no tags. */
+export type UnclosedJobs = { items: Job[] } & Partial<UnclosedJobsUpdate>;
 
-/** Drafts, scheduled jobs and jobs in progress. The cache holds this list whole, under this name. */
-export const OPEN_JOBS_PATH = "/jobs?status=open";
+/** Drafts, scheduled jobs and jobs in progress. The cache keeps the whole list under this key. */
+export const UNCLOSED_JOBS_PATH = "/jobs?status=open";
 export const SUGGESTIONS_PATH = "/suggestions";
 
 const CLOSED_PAGE_SIZE = 50;
 
-/** Asks only for the parts of the list that differ from those held. */
-export async function getOpenJobs(held: OpenJobs | undefined): Promise<OpenJobs> {
-  const tagged = held?.tags ? { items: held.items, tags: held.tags } : null;
+/** Fetches only the buckets of the list that differ from the cached ones. */
+export async function getUnclosedJobs(cached: UnclosedJobs | undefined): Promise<UnclosedJobs> {
+  const tagged = cached?.tags ? { items: cached.items, tags: cached.tags } : null;
   const update = await get<UnclosedJobsUpdate>(withQuery("/jobs/open", { held: tagged?.tags.join(".") }));
   return applyUnclosedJobsUpdate(tagged, update);
 }

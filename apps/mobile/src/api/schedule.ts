@@ -1,6 +1,6 @@
 import type { Day, PlanRequest, PlanResult } from "@concrete/domain";
 
-import { ask, write } from "./client";
+import { callApi, write } from "./client";
 import { withQuery } from "./http";
 
 type Plan = Omit<PlanRequest, "dryRun">;
@@ -29,7 +29,7 @@ export function forecastCsvPath(from?: Day): string {
 }
 
 export function previewPlan(plan: Plan): Promise<PlanResult> {
-  return ask({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true } });
+  return callApi({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true } });
 }
 
 export function applyPlan(plan: Plan, idempotencyKey: string): Promise<PlanResult> {

@@ -4,7 +4,6 @@ export { AttemptNotice } from "./feedback/AttemptNotice";
 export { ButtonRow } from "./buttons/ButtonRow";
 export { type Choice, ChoiceSheet } from "./dialogs/ChoiceSheet";
 export { confirm } from "./dialogs/confirm";
-export { ConnectionStrip } from "./feedback/ConnectionStrip";
 export { CountBadge } from "./display/CountBadge";
 export { DayPickerSheet } from "./dialogs/DayPickerSheet";
 export { useDoubleTapGuard } from "./buttons/DoubleTapGuard";

@@ -1,13 +1,13 @@
 import type { Alert, AlertPage } from "@concrete/domain";
 import { useMemo } from "react";
 
-import { ALERTS_PATH, type HeldAlerts, type ReadMark } from "../api/alerts";
+import { ALERTS_PATH, type CachedAlerts, type ReadMark } from "../api/alerts";
 import type { ReadCache } from "../offline/cache/read-cache";
-import { withMark } from "../session/read-marks";
+import { withMark } from "../offline/cache/read-marks";
 import { type Paged, usePaged } from "./useCached";
 import { useWorkspace } from "./useSession";
 
-/** None rejects: with no connection, the server hears later. */
+/** None rejects: with no connection, the server is told later. */
 interface Marking {
   markRead: (alertId: string) => Promise<void>;
   markJobRead: (jobId: string) => Promise<void>;
@@ -21,10 +21,10 @@ export interface Alerts extends Paged<Alert, AlertPage>, Marking {
 
 const NO_JOBS: string[] = [];
 
-function markingIn(cache: ReadCache): Marking {
+function createMarking(cache: ReadCache): Marking {
   let lastJobMark = "";
   async function save(mark: ReadMark): Promise<void> {
-    await cache.edit<HeldAlerts>(ALERTS_PATH, (page) => page && withMark(page, mark));
+    await cache.edit<CachedAlerts>(ALERTS_PATH, (page) => page && withMark(page, mark));
     await cache.refresh(ALERTS_PATH);
   }
   const newestId = (): string | undefined => cache.peek<AlertPage>(ALERTS_PATH)?.items[0]?.id;
@@ -32,7 +32,7 @@ function markingIn(cache: ReadCache): Marking {
     markRead: (id) => save({ id }),
     async markJobRead(jobId) {
       const throughId = newestId();
-      // An open job sheet asks whenever its job shows as unread, so a mark that did not take is not repeated.
+      // A job sheet on screen calls this whenever its job shows as unread, so a mark that did not take is not repeated.
       if (!throughId || lastJobMark === throughId + jobId) return;
       lastJobMark = throughId + jobId;
       await save({ throughId, jobId });
@@ -47,7 +47,7 @@ function markingIn(cache: ReadCache): Marking {
 export function useAlerts(): Alerts {
   const { cache } = useWorkspace();
   const alerts = usePaged<Alert, AlertPage>(ALERTS_PATH);
-  const marking = useMemo(() => markingIn(cache), [cache]);
+  const marking = useMemo(() => createMarking(cache), [cache]);
   return {
     ...alerts,
     ...marking,

@@ -12,7 +12,7 @@ export interface AttemptFailure {
 }
 
 interface RunOptions {
-  /** What is asked for, if it can differ between tries. */
+  /** The request, if it can differ between tries. */
   request?: unknown;
   onFailure?: (outcome: AttemptFailure) => void;
 }
@@ -28,21 +28,22 @@ const NO_FAILURE: AttemptFailure = { failure: null, unconfirmed: false };
 /** The state of an action that needs the server. */
 export function useAttempt(): Attempt {
   const [state, setState] = useState({ busy: false, ...NO_FAILURE });
-  const unanswered = useRef<{ asked: string; key: string } | null>(null);
+  const unconfirmedRequest = useRef<{ requestJson: string; key: string } | null>(null);
 
   const run: Attempt["run"] = async (action, { request = null, onFailure } = {}) => {
-    const asked = JSON.stringify(request);
-    const earlier = unanswered.current?.asked === asked ? unanswered.current : null;
+    const requestJson = JSON.stringify(request);
+    const earlier =
+      unconfirmedRequest.current?.requestJson === requestJson ? unconfirmedRequest.current : null;
     const key = earlier?.key ?? newId();
     setState({ busy: true, ...NO_FAILURE });
     try {
       await action(key);
-      unanswered.current = null;
+      unconfirmedRequest.current = null;
       setState({ busy: false, ...NO_FAILURE });
     } catch (error) {
       // A refusal of this try says nothing about an earlier one.
       const unconfirmed = earlier !== null || error instanceof UnconfirmedError;
-      if (unconfirmed) unanswered.current = { asked, key };
+      if (unconfirmed) unconfirmedRequest.current = { requestJson, key };
       const outcome = { failure: errorMessage(error), unconfirmed };
       setState({ busy: false, ...outcome });
       onFailure?.(outcome);

@@ -18,18 +18,18 @@ export interface LoadStatus {
 }
 
 export interface Cached<T> extends LoadStatus {
-  /** The same object for as long as the answers are equal. */
+  /** The same object for as long as the responses are equal. */
   data: T | undefined;
-  /** Differs for each answer. */
-  ticket: number | undefined;
+  /** Differs for each response. */
+  requestId: number | undefined;
   /** There is no such thing, or not for this user, so trying again will not help. */
   denied: boolean;
 }
 
 /** What the body of a screen draws. It stays equal while a refresh only comes and goes. */
-export type Answer<T> = Pick<Cached<T>, "data" | "error" | "refresh">;
+export type LoadResult<T> = Pick<Cached<T>, "data" | "error" | "refresh">;
 
-export function answerOf<T>({ data, error, refresh }: Cached<T>): Answer<T> {
+export function toLoadResult<T>({ data, error, refresh }: Cached<T>): LoadResult<T> {
   return { data, error, refresh };
 }
 
@@ -67,7 +67,7 @@ export function useCached<T>(path: string | null): Cached<T> {
 
   return {
     data: entry?.data as T | undefined,
-    ticket: entry?.ticket,
+    requestId: entry?.requestId,
     denied: entry?.denied ?? false,
     fetchedAt: entry?.fetchedAt,
     loading: entry?.loading ?? path !== null,
@@ -89,9 +89,9 @@ async function extend<T>(
   path: string,
   first: Page<T>,
   count: number,
-  held: LaterPages<T> | null,
+  previous: LaterPages<T> | null,
 ): Promise<LaterPages<T>> {
-  const pages = held?.first === first ? [...held.pages] : [];
+  const pages = previous?.first === first ? [...previous.pages] : [];
   try {
     let cursor = (pages.at(-1) ?? first).nextCursor;
     while (cursor && pages.length < count) {
@@ -110,17 +110,17 @@ export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
   path: string | null,
 ): Paged<T, P> {
   const cached = useCached<P>(path);
-  const { data, ticket } = cached;
+  const { data, requestId } = cached;
   // An equal first page says nothing of the later ones, so each fetch of it counts as a new one.
-  const first = useMemo(() => data && { ...data, ticket }, [data, ticket]);
+  const first = useMemo(() => data && { ...data, requestId }, [data, requestId]);
   const [wanted, setWanted] = useState({ path, count: 0 });
   const [fetched, setFetched] = useState<LaterPages<T> | null>(null);
   const later = fetched?.path === path ? fetched : null;
   const count = wanted.path === path ? wanted.count : 0;
-  const heldCount = later?.pages.length ?? 0;
+  const fetchedCount = later?.pages.length ?? 0;
   const hasMore = Boolean((later?.pages.at(-1) ?? first)?.nextCursor);
   const isOutdated = later !== null && later.first !== first;
-  const loadingMore = isOutdated || (hasMore && heldCount < count && !later?.error);
+  const loadingMore = isOutdated || (hasMore && fetchedCount < count && !later?.error);
 
   useEffect(() => {
     if (!path || !first || !loadingMore) return undefined;
@@ -139,9 +139,9 @@ export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
 
   const loadMore = useCallback(() => {
     if (!hasMore || loadingMore) return;
-    setFetched((held) => (held?.error ? { ...held, error: null } : held));
-    setWanted({ path, count: heldCount + 1 });
-  }, [hasMore, loadingMore, path, heldCount]);
+    setFetched((previous) => (previous?.error ? { ...previous, error: null } : previous));
+    setWanted({ path, count: fetchedCount + 1 });
+  }, [hasMore, loadingMore, path, fetchedCount]);
 
   return { ...cached, error: cached.error ?? later?.error ?? null, items, hasMore, loadingMore, loadMore };
 }

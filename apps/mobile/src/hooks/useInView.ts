@@ -22,7 +22,7 @@ export function useScreenFocus(): ScreenFocus {
 }
 
 /** Follows a store while the screen is in view, and catches up as it returns. */
-export function useStoreInView<State, Part>(store: StoreApi<State>, select: (state: State) => Part): Part {
+export function useStoreInView<State, Slice>(store: StoreApi<State>, select: (state: State) => Slice): Slice {
   const { isInView, onReturn } = useScreenFocus();
   const subscribe = useCallback(
     (onChange: () => void) => {

@@ -2,9 +2,9 @@ import { isClosed, type Job, jobSearchText, type JobSheet, searchMatcher } from 
 import { useCallback, useMemo } from "react";
 
 import { isNewPhoto } from "../api/changes";
-import { closedJobsPath, jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
+import { closedJobsPath, jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs } from "../api/jobs";
 import {
-  openTaskAssignees,
+  overlayTaskAssignees,
   overlayJobs,
   overlaySheet,
   type ShownJob,
@@ -18,7 +18,7 @@ import { useSession, useWorkspace } from "./useSession";
 export type { Shown, ShownJob, ShownPhoto, ShownSheet, SyncMark } from "../offline/outbox/overlay";
 
 export interface JobList extends LoadStatus {
-  /** Every open job and the closed ones fetched so far; undefined until there is something to show. */
+  /** Every unclosed job and the closed ones fetched so far; undefined until there is something to show. */
   data: ShownJob[] | undefined;
   hasMore: boolean;
   loadingMore: boolean;
@@ -35,45 +35,45 @@ function searchTextOf(job: Job): string {
 }
 
 /** Drafts, scheduled jobs and jobs in progress as the server has them, with the Outbox laid over. */
-export function useOpenJobs(): Cached<ShownJob[]> {
+export function useUnclosedJobs(): Cached<ShownJob[]> {
   const { user } = useSession();
   const items = useUnsentItems();
-  const open = useCached<OpenJobs>(OPEN_JOBS_PATH);
+  const unclosed = useCached<UnclosedJobs>(UNCLOSED_JOBS_PATH);
   const data = useMemo(
-    () => open.data && overlayJobs(open.data.items, items, user.id),
-    [open.data, items, user.id],
+    () => unclosed.data && overlayJobs(unclosed.data.items, items, user.id),
+    [unclosed.data, items, user.id],
   );
-  return { ...open, data };
+  return { ...unclosed, data };
 }
 
-/** Open jobs are searched on the device. Closed ones are searched by the server, or in the cached page offline. */
+/** Unclosed jobs are searched on the device. Closed ones are searched by the server, or in the cached page offline. */
 export function useJobList(query = ""): JobList {
   const { user } = useSession();
   const search = query.trim();
   const items = useUnsentItems();
-  const open = useCached<OpenJobs>(OPEN_JOBS_PATH);
+  const unclosed = useCached<UnclosedJobs>(UNCLOSED_JOBS_PATH);
   const recent = usePaged<Job>(closedJobsPath());
   const found = usePaged<Job>(search ? closedJobsPath(search) : null);
   const closed = found.data ? found : recent;
 
   const data = useMemo(() => {
-    const jobs = overlayJobs([...(open.data?.items ?? []), ...closed.items], items, user.id);
-    if (!open.data && jobs.length === 0) return undefined;
+    const jobs = overlayJobs([...(unclosed.data?.items ?? []), ...closed.items], items, user.id);
+    if (!unclosed.data && jobs.length === 0) return undefined;
     const isFound = searchMatcher(search);
     return search ? jobs.filter((job) => isFound(searchTextOf(job))) : jobs;
-  }, [open.data, closed.items, items, user.id, search]);
+  }, [unclosed.data, closed.items, items, user.id, search]);
 
-  const { refresh: refreshOpen } = open;
+  const { refresh: refreshUnclosed } = unclosed;
   const { refresh: refreshClosed } = search ? found : recent;
   const refresh = useCallback(async () => {
-    await Promise.all([refreshOpen(), refreshClosed()]);
-  }, [refreshOpen, refreshClosed]);
+    await Promise.all([refreshUnclosed(), refreshClosed()]);
+  }, [refreshUnclosed, refreshClosed]);
 
   return {
     data,
-    fetchedAt: open.fetchedAt,
-    loading: open.loading || recent.loading || found.loading,
-    error: open.error ?? found.error ?? recent.error,
+    fetchedAt: unclosed.fetchedAt,
+    loading: unclosed.loading || recent.loading || found.loading,
+    error: unclosed.error ?? found.error ?? recent.error,
     refresh,
     hasMore: closed.hasMore,
     loadingMore: closed.loadingMore,
@@ -81,7 +81,7 @@ export function useJobList(query = ""): JobList {
   };
 }
 
-/** Tells whether an open job has a task that this user has still to do, sent or not. */
+/** Tells whether an unclosed job has a task that this user has still to do, sent or not. */
 export function useIsMine(): (job: Job) => boolean {
   const userId = useSession().user.id;
   const { cache } = useWorkspace();
@@ -89,19 +89,19 @@ export function useIsMine(): (job: Job) => boolean {
   return useCallback(
     (job) =>
       !isClosed(job.status) &&
-      openTaskAssignees(job, cache.peek(jobPath(job.id)), items, userId).includes(userId),
+      overlayTaskAssignees(job, cache.peek(jobPath(job.id)), items, userId).includes(userId),
     [cache, items, userId],
   );
 }
 
-/** A job with all that it holds, with the Outbox laid over it. */
+/** A job with all its items, with the Outbox laid over it. */
 export function useJobSheet(jobId: string | null | undefined): Cached<ShownSheet> {
   const { user } = useSession();
   const { outbox } = useWorkspace();
   const allItems = useUnsentItems();
   const items = useMemo(() => allItems.filter(({ change }) => change.jobId === jobId), [allItems, jobId]);
-  const isOnlyHere = items.some(({ change }) => change.entity === "job" && change.op === "create");
-  const served = useCached<JobSheet>(jobId && !isOnlyHere ? jobPath(jobId) : null);
+  const isUnsentJob = items.some(({ change }) => change.entity === "job" && change.op === "create");
+  const served = useCached<JobSheet>(jobId && !isUnsentJob ? jobPath(jobId) : null);
   const sending = useStoreInView(outbox.store, (state) =>
     items.some(({ id }) => id === state.sending?.id) ? state.sending : null,
   );

@@ -6,7 +6,7 @@ const PROBE = { method: "GET", path: "/health", timeoutMs: 15_000 } as const;
 const NEXT_PROBE_MS = { online: 60_000, offline: 5000 };
 
 /**
- * "Online" means that our own server answers. Netinfo only says whether there is a network: its
+ * "Online" means that our own server responds. Netinfo only says whether there is a network: its
  * `isInternetReachable` is Android's view of the internet, which is wrong for a server on the yard's Wi-Fi.
  */
 export function watchNetwork(serverUrl: string, onChange: (online: boolean) => void): () => void {

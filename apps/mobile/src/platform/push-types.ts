@@ -6,10 +6,10 @@ export type PushAlert = Pick<Alert, "id" | "jobId" | "kind" | "text" | "sentAt">
 export interface PushService {
   /** Asks for permission. Null when it is refused, or the device has no token to give. */
   register(): Promise<string | null>;
-  /** Hears each alert that is shown while the app is open, until the returned function is called. */
+  /** Calls the handler for each alert that is shown while the app is open, until the returned function is called. */
   onReceive(handler: (alert: PushAlert) => void): () => void;
   schedule(alert: PushAlert): Promise<void>;
-  /** Hears a tap on a notification. */
+  /** Calls the handler for a tap on a notification. */
   onOpen(handler: (jobId: string | null) => void): () => void;
   /** The alerts that are scheduled and not yet shown. */
   pendingIds(): Promise<string[]>;

@@ -1,4 +1,4 @@
-/** The work that an open app repeats: hear alerts, learn of a new role, fetch sheets ahead, keep reminders. */
+/** The work that an open app repeats: poll for alerts, learn of a new role, fetch sheets ahead, keep reminders. */
 import { type AlertPage, type JobSheet, toInstant } from "@concrete/domain";
 
 import { ALERTS_PATH } from "../api/alerts";
@@ -6,10 +6,10 @@ import { jobPath } from "../api/jobs";
 import { reportCrash } from "../platform/crash-reports";
 import { pushService } from "../platform/push";
 import { openDeviceStore } from "../platform/storage/device-store";
-import { alertsToRaise, type Heard, NO_SEEN_ALERTS, unseenAlerts, withReminders } from "./announcer";
-import { createFetchAhead, ownJobIds } from "./fetch-ahead";
+import { alertsToRaise, type SeenAlerts, NO_SEEN_ALERTS, unseenAlerts, withReminders } from "./seen-alerts";
+import { createPrefetcher, ownJobIds } from "./prefetch";
 import { overlaySheet } from "../offline/outbox/overlay";
-import { keepReminders, remindersFor } from "./reminders";
+import { syncReminders, remindersFor } from "./reminders";
 import { refreshIdentity } from "./session";
 import { networkStore, requireAccount, signedInAccount, type Workspace } from "./state";
 
@@ -24,53 +24,54 @@ function oneAtATime(work: () => Promise<void>): () => Promise<void> {
       }));
 }
 
-/** Gives the function that makes one round. It never rejects. */
+/** Gives the function that polls once. It never rejects. */
 export async function createPoller(workspace: Workspace, userId: string): Promise<() => Promise<void>> {
   const { cache, outbox } = workspace;
   const device = await openDeviceStore();
+  // The key is stored on devices, so it keeps this name.
   const setting = `heard ${workspace.owner}`;
-  let heard = (await device.readSetting<Heard>(setting)) ?? NO_SEEN_ALERTS;
+  let seen = (await device.readSetting<SeenAlerts>(setting)) ?? NO_SEEN_ALERTS;
 
   const isCurrent = (): boolean => signedInAccount()?.workspace === workspace;
-  const canAsk = (): boolean => isCurrent() && networkStore.getState().online;
-  const fetchAhead = createFetchAhead(cache, canAsk);
+  const canFetch = (): boolean => isCurrent() && networkStore.getState().online;
+  const prefetch = createPrefetcher(cache, canFetch);
 
-  async function remember(next: Heard): Promise<void> {
-    if (JSON.stringify(next) === JSON.stringify(heard)) return;
-    heard = next;
+  async function remember(next: SeenAlerts): Promise<void> {
+    if (JSON.stringify(next) === JSON.stringify(seen)) return;
+    seen = next;
     await device.writeSetting(setting, next);
   }
 
-  const hearAlerts = oneAtATime(async () => {
+  const pollAlerts = oneAtATime(async () => {
     await cache.refresh(ALERTS_PATH);
     const alerts = cache.peek<AlertPage>(ALERTS_PATH)?.items;
     if (!alerts || !isCurrent()) return;
-    const unheard = unseenAlerts(alerts, heard);
-    await remember({ ...heard, alertIds: alerts.map(({ id }) => id) });
-    if (unheard.length > 0) cache.invalidate();
-    for (const alert of alertsToRaise(unheard, heard)) {
+    const unseen = unseenAlerts(alerts, seen);
+    await remember({ ...seen, alertIds: alerts.map(({ id }) => id) });
+    if (unseen.length > 0) cache.invalidate();
+    for (const alert of alertsToRaise(unseen, seen)) {
       await pushService.schedule({ ...alert, sentAt: toInstant(Date.now()) });
     }
   });
 
-  async function remind(): Promise<void> {
+  async function scheduleReminders(): Promise<void> {
     const { items } = outbox.store.getState();
     const sheets = ownJobIds(cache, userId).flatMap((jobId) => {
       const unsent = items.filter(({ change, flag }) => change.jobId === jobId && !flag);
       return overlaySheet(cache.peek<JobSheet>(jobPath(jobId)), unsent, userId) ?? [];
     });
     const reminders = remindersFor(sheets, requireAccount().company.timeZone, Date.now());
-    await keepReminders(pushService, reminders);
-    await remember(withReminders(heard, reminders, Date.now()));
+    await syncReminders(pushService, reminders);
+    await remember(withReminders(seen, reminders, Date.now()));
   }
 
-  const prepareForSite = oneAtATime(async () => {
-    if (canAsk()) await fetchAhead(requireAccount());
-    if (isCurrent()) await remind();
+  const prefetchAndRemind = oneAtATime(async () => {
+    if (canFetch()) await prefetch(requireAccount());
+    if (isCurrent()) await scheduleReminders();
   });
 
   return async () => {
-    if (canAsk()) await Promise.all([hearAlerts(), refreshIdentity().catch(() => undefined)]);
-    await prepareForSite();
+    if (canFetch()) await Promise.all([pollAlerts(), refreshIdentity().catch(() => undefined)]);
+    await prefetchAndRemind();
   };
 }

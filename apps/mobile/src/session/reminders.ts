@@ -20,7 +20,7 @@ export interface Reminder extends PushAlert {
 
 const ID_PREFIX = "reminder ";
 /** iOS keeps at most 64 scheduled notifications. */
-const MOST_REMINDERS = 50;
+const MAX_REMINDERS = 50;
 
 /** One for each awaited delivery that is more than 24 hours away, soonest first. */
 export function remindersFor(sheets: readonly JobSheet[], zone: string, nowMs: number): Reminder[] {
@@ -40,11 +40,11 @@ export function remindersFor(sheets: readonly JobSheet[], zone: string, nowMs: n
     )
     .filter(({ sentAt }) => epochMs(sentAt) > nowMs)
     .sort((a, b) => a.sentAt.localeCompare(b.sentAt))
-    .slice(0, MOST_REMINDERS);
+    .slice(0, MAX_REMINDERS);
 }
 
 /** Makes the device's scheduled reminders exactly these. */
-export async function keepReminders(push: PushService, wanted: readonly Reminder[]): Promise<void> {
+export async function syncReminders(push: PushService, wanted: readonly Reminder[]): Promise<void> {
   const pending = (await push.pendingIds()).filter((id) => id.startsWith(ID_PREFIX));
   for (const id of pending) if (!wanted.some((reminder) => reminder.id === id)) await push.withdraw(id);
   for (const reminder of wanted) if (!pending.includes(reminder.id)) await push.schedule(reminder);

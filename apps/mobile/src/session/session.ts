@@ -16,7 +16,7 @@ import {
   type Registration,
   type Reset,
 } from "../api/accounts";
-import { type ClientHost, get, plugClientInto } from "../api/client";
+import { type ClientHost, get, setClientHost } from "../api/client";
 import { hasStatus, NetworkError } from "../api/http";
 import { reportCrash } from "../platform/crash-reports";
 import { defaultServerUrl } from "../platform/default-server";
@@ -67,9 +67,9 @@ const host: ClientHost = {
   async run(call) {
     const { workspace } = requireAccount();
     try {
-      const answer = await call(workspace.connection);
+      const result = await call(workspace.connection);
       if (!networkStore.getState().online) recheckNetwork();
-      return answer;
+      return result;
     } catch (error) {
       if (hasStatus(error, 401)) onRejectedToken(workspace);
       if (error instanceof NetworkError && networkStore.getState().online) recheckNetwork();
@@ -79,13 +79,13 @@ const host: ClientHost = {
   afterWrite: () => signedInAccount()?.workspace.cache.invalidate(),
 };
 
-async function enterWorkspace({ token, user, company }: SignedIn): Promise<void> {
+async function activateWorkspace({ token, user, company }: SignedIn): Promise<void> {
   const { serverUrl } = sessionStore.getState();
   const workspace: Workspace = await openWorkspace({ serverUrl, token }, user.id, () =>
     onRejectedToken(workspace),
   );
   signedInAccount()?.workspace.sender.stop();
-  plugClientInto(host);
+  setClientHost(host);
   sessionStore.setState({ status: "signedIn", account: { user, company, workspace }, signOutNotice: null });
 }
 
@@ -94,7 +94,7 @@ export async function openSession({ token, ...identity }: SignedIn): Promise<voi
   await (await openDeviceStore()).writeSetting(SERVER_SETTING, sessionStore.getState().serverUrl);
   await writeToken(token);
   await storeIdentity(identity);
-  await enterWorkspace({ token, ...identity });
+  await activateWorkspace({ token, ...identity });
 }
 
 /** Picks up the last sign-in without asking the server, so that the app opens with no signal. */
@@ -107,7 +107,7 @@ export async function restoreSession(): Promise<void> {
   ]);
   sendPendingSignOuts();
   sessionStore.setState({ serverUrl: serverUrl ?? defaultServerUrl() });
-  if (identity && token) await enterWorkspace({ token, ...identity });
+  if (identity && token) await activateWorkspace({ token, ...identity });
   else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
 }
 
@@ -122,7 +122,7 @@ export function setServerUrl(text: string): void {
   sessionStore.setState({ serverUrl: checkedServerUrl(text) });
 }
 
-async function enterBy<Body>(
+async function authenticate<Body>(
   post: (serverUrl: string, body: Body) => Promise<SignedIn>,
   body: Body,
 ): Promise<void> {
@@ -133,32 +133,32 @@ async function enterBy<Body>(
 }
 
 export function signIn(credentials: Credentials): Promise<void> {
-  return enterBy(postLogin, credentials);
+  return authenticate(postLogin, credentials);
 }
 
 export function registerCompany(registration: Registration): Promise<void> {
-  return enterBy(postRegistration, registration);
+  return authenticate(postRegistration, registration);
 }
 
 export function joinCompany(joining: Joining): Promise<void> {
-  return enterBy(postJoining, joining);
+  return authenticate(postJoining, joining);
 }
 
 export function resetPassword(reset: Reset): Promise<void> {
-  return enterBy(postReset, reset);
+  return authenticate(postReset, reset);
 }
 
-/** Works offline too: the server hears of it once it is in reach. */
+/** Works offline too: the server is told once it is in reach. */
 export async function signOut(): Promise<void> {
   const { workspace } = requireAccount();
   await queueSignOut(workspace.connection);
   await closeSession(workspace, null);
 }
 
-async function adopt(workspace: Workspace, news: Partial<Identity>): Promise<void> {
+async function updateIdentity(workspace: Workspace, changed: Partial<Identity>): Promise<void> {
   if (!isCurrent(workspace)) return;
   const { user, company } = requireAccount();
-  const identity = { user, company, ...news };
+  const identity = { user, company, ...changed };
   if (JSON.stringify(identity) === JSON.stringify({ user, company })) return;
   sessionStore.setState({ account: { ...identity, workspace } });
   const stored = storeIdentity(identity);
@@ -167,7 +167,7 @@ async function adopt(workspace: Workspace, news: Partial<Identity>): Promise<voi
   await stored;
 }
 
-/** Learns of a new role or company settings. An answer that a write overtook is ignored. */
+/** Learns of a new role or company settings. A response that a write overtook is ignored. */
 export async function refreshIdentity(): Promise<void> {
   const { workspace } = requireAccount();
   const { revision } = workspace.cache.store.getState();
@@ -175,15 +175,16 @@ export async function refreshIdentity(): Promise<void> {
     get<Identity["user"]>(ME_PATH),
     get<Identity["company"]>(COMPANY_PATH),
   ]);
-  if (workspace.cache.store.getState().revision === revision) await adopt(workspace, { user, company });
+  if (workspace.cache.store.getState().revision === revision)
+    await updateIdentity(workspace, { user, company });
 }
 
 export async function updateProfile(changes: ProfileChanges): Promise<void> {
   const { workspace } = requireAccount();
-  await adopt(workspace, { user: await patchProfile(changes) });
+  await updateIdentity(workspace, { user: await patchProfile(changes) });
 }
 
 export async function updateCompany(changes: CompanyChanges): Promise<void> {
   const { workspace } = requireAccount();
-  await adopt(workspace, { company: await patchCompany(changes) });
+  await updateIdentity(workspace, { company: await patchCompany(changes) });
 }

@@ -9,7 +9,7 @@ import { createPoller } from "./polling";
 import { restoreSession, updateProfile } from "./session";
 import { type Account, networkStore, sessionStore, signedInAccount, type Workspace } from "./state";
 
-/** With the time that a poll takes, an open app hears an alert within 30 seconds. */
+/** With the time that a poll takes, an open app shows an alert within 30 seconds. */
 export const POLL_INTERVAL_MS = 15_000;
 
 async function registerForPush({ user, workspace }: Account): Promise<void> {
@@ -21,12 +21,12 @@ async function registerForPush({ user, workspace }: Account): Promise<void> {
 
 function runInBackground(account: Account): () => void {
   const { connection, cache, sender } = account.workspace;
-  const rounds = createPoller(account.workspace, account.user.id);
-  const makeRound = (): void => void rounds.then((round) => round()).catch(reportCrash);
+  const poller = createPoller(account.workspace, account.user.id);
+  const pollNow = (): void => void poller.then((poll) => poll()).catch(reportCrash);
 
   function resume(): void {
     sender.reconnected().catch(reportCrash);
-    makeRound();
+    pollNow();
   }
 
   function catchUp(): void {
@@ -43,7 +43,7 @@ function runInBackground(account: Account): () => void {
   const foreground = AppState.addEventListener("change", (state) => state === "active" && catchUp());
   const timer = setInterval(() => {
     void sender.send();
-    makeRound();
+    pollNow();
   }, POLL_INTERVAL_MS);
   registerForPush(account).catch(reportCrash);
   resume();

@@ -1,9 +1,9 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
 import { ALERTS_PATH, syncAlerts } from "../api/alerts";
 import { createTransport, isEvidence } from "../api/changes";
-import { getIfChanged, getWhole } from "../api/client";
+import { getIfChanged, getAllPages } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
-import { closedJobsPath, getOpenJobs, jobPath, OPEN_JOBS_PATH } from "../api/jobs";
+import { closedJobsPath, getUnclosedJobs, jobPath, UNCLOSED_JOBS_PATH } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../platform/crash-reports";
 import { newId } from "../platform/ids";
@@ -11,8 +11,8 @@ import { uploadFile } from "../platform/upload";
 import { openDeviceStore } from "../platform/storage/device-store";
 import { removeKeptFile } from "../platform/storage/files";
 import { dropOutdatedResponses } from "../offline/cache/cache-versions";
-import { createDeviceClock, type DeviceClock, inServerTime } from "./device-clock";
-import { pathsAhead } from "./fetch-ahead";
+import { createDeviceClock, type DeviceClock, inServerTime } from "../offline/outbox/device-clock";
+import { prefetchPaths } from "./prefetch";
 import { readKeptWork } from "./kept-work";
 import { createOutbox } from "../offline/outbox/outbox";
 import { resendLateEvidence } from "../offline/outbox/outbox-upgrade";
@@ -25,13 +25,13 @@ const CLOCK_SETTING = "clock";
 
 /** Compares the clocks first, unless that was just done, or the item carries no time. */
 function deliverInServerTime(connection: Connection, clock: DeviceClock): SenderDependencies["deliver"] {
-  const courier = createTransport(connection, uploadFile);
+  const transport = createTransport(connection, uploadFile);
   return async (item, onProgress) => {
     if (!clock.isFresh() && (isEvidence(item.change) || item.change.entity === "signOff"))
       await request(connection, { method: "GET", path: "/health" }).catch((error: unknown) => {
         if (!(error instanceof ApiError)) throw error;
       });
-    return courier(inServerTime(item, clock.last()), onProgress);
+    return transport(inServerTime(item, clock.last()), onProgress);
   };
 }
 
@@ -45,7 +45,7 @@ export async function openWorkspace(
   const clock = createDeviceClock(await device.readSetting(CLOCK_SETTING), (reading) => {
     device.writeSetting(CLOCK_SETTING, reading).catch(reportCrash);
   });
-  const connection = { ...server, onClockOffset: clock.hear };
+  const connection = { ...server, onClockOffset: clock.recordOffset };
   const outbox = createOutbox({
     storage: device.outboxOf(owner),
     removeFile: removeKeptFile,
@@ -55,28 +55,28 @@ export async function openWorkspace(
   const cache: ReadCache = createReadCache({
     storage: device.cacheOf(owner),
     read(path) {
-      if (path === OPEN_JOBS_PATH) return getOpenJobs(cache.peek(path));
+      if (path === UNCLOSED_JOBS_PATH) return getUnclosedJobs(cache.peek(path));
       if (path === ALERTS_PATH) return syncAlerts(cache.peek(path));
-      return path === TEAM_PATH ? getWhole(path) : getIfChanged(path, cache.peek(path));
+      return path === TEAM_PATH ? getAllPages(path) : getIfChanged(path, cache.peek(path));
     },
     keptPaths: () => {
       const unsent = outbox.store.getState().items.map(({ change }) => jobPath(change.jobId));
       const account = signedInAccount();
-      const ahead = account ? pathsAhead(account) : [];
-      return [OPEN_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...ahead, ...unsent];
+      const ahead = account ? prefetchPaths(account) : [];
+      return [UNCLOSED_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...ahead, ...unsent];
     },
-    onFault: reportCrash,
+    onError: reportCrash,
   });
   const sender = createSender({
     outbox,
     deliver: deliverInServerTime(connection, clock),
     isOnline: () => networkStore.getState().online,
-    async onSent(item, receipt) {
-      await cacheSavedRecord(cache, item.change, receipt);
+    async onSent(item, savedRecord) {
+      await cacheSavedRecord(cache, item.change, savedRecord);
     },
-    onAnswered: () => cache.invalidate(),
+    onServerResponded: () => cache.invalidate(),
     onUnauthorised,
-    onFault: reportCrash,
+    onError: reportCrash,
   });
   const cacheLoaded = dropOutdatedResponses(device, owner).then(() => cache.load());
   await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);

@@ -1,9 +1,9 @@
-/** The Outbox's one door: every write to a job or what it holds goes through here. */
+/** Every write to a job or its items enters the Outbox here. */
 import { type Job, jobPlace } from "@concrete/domain";
 
 import { type Change, isNewPhoto, type NewPhoto, photoFileOf, recordId } from "../api/changes";
 import { ApiError } from "../api/http";
-import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../api/jobs";
+import { jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs } from "../api/jobs";
 import { shareKeptPhoto } from "../platform/sharing";
 import { shrinkPhoto } from "../platform/shrink";
 import { keepFile } from "../platform/storage/files";
@@ -15,24 +15,24 @@ import {
   refusedCreate,
 } from "../offline/outbox/corrections";
 import { editedRecord } from "../offline/outbox/edited-record";
-import { holdersOf, type OutboxItem } from "../offline/outbox/outbox-item";
+import { blockersOf, type OutboxItem } from "../offline/outbox/outbox-item";
 import { requireAccount, type Workspace } from "./state";
 
 export type { Change } from "../api/changes";
 /** Any change but a new photo, which comes with a file and goes through `savePhoto`. */
 export type PlainChange = Exclude<Change, NewPhoto>;
 
-/** "queued" waits only for the server. An item that is held back waits for the user to deal with another. */
-export type SaveOutcome = "sent" | "queued" | { heldBy: OutboxItem };
+/** "queued" waits only for the server. A blocked item waits for the user to deal with another. */
+export type SaveOutcome = "sent" | "queued" | { blockedBy: OutboxItem };
 
-const VERDICT_WAIT_MS = 5000;
+const SEND_WAIT_MS = 5000;
 
 function jobName({ cache, outbox }: Workspace, change: Change): string {
   const { jobId } = change;
   if (change.entity === "job" && change.op === "create") return jobPlace(change.fields);
   const job =
     cache.peek<Job>(jobPath(jobId)) ??
-    cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
+    cache.peek<UnclosedJobs>(UNCLOSED_JOBS_PATH)?.items.find(({ id }) => id === jobId);
   if (job) return `${job.ref} · ${jobPlace(job)}`;
   return outbox.store.getState().items.find((item) => item.change.jobId === jobId)?.jobName ?? "Job";
 }
@@ -44,7 +44,7 @@ interface Saved {
 }
 
 /** Gives null if the change leaves nothing to send. */
-async function store(workspace: Workspace, change: Change): Promise<Saved | null> {
+async function storeChange(workspace: Workspace, change: Change): Promise<Saved | null> {
   const { outbox } = workspace;
   const refused = refusedCreate(outbox, recordId(change));
   if (refused && change.op === "delete") {
@@ -64,7 +64,7 @@ async function store(workspace: Workspace, change: Change): Promise<Saved | null
 }
 
 async function enqueue(workspace: Workspace, change: Change): Promise<void> {
-  if (await store(workspace, change)) void workspace.sender.send();
+  if (await storeChange(workspace, change)) void workspace.sender.send();
 }
 
 /** Resolves once the change is on disk. If the server refuses it later, it stays in the Outbox, flagged. */
@@ -78,17 +78,17 @@ export async function saveChange(change: PlainChange): Promise<void> {
  */
 export async function submitChange(change: PlainChange): Promise<SaveOutcome> {
   const { workspace } = requireAccount();
-  const saved = await store(workspace, change);
+  const saved = await storeChange(workspace, change);
   if (!saved) return "sent";
-  const verdict = await workspace.sender.verdict(saved.id, VERDICT_WAIT_MS);
-  if (verdict.outcome === "sent") return "sent";
-  if (verdict.outcome === "queued") {
-    const holders = holdersOf(workspace.outbox.store.getState().items);
-    const [, heldBy] = [...holders].find(([{ id }]) => id === saved.id) ?? [];
-    return heldBy ? { heldBy } : "queued";
+  const result = await workspace.sender.sendAndWait(saved.id, SEND_WAIT_MS);
+  if (result.outcome === "sent") return "sent";
+  if (result.outcome === "queued") {
+    const blockers = blockersOf(workspace.outbox.store.getState().items);
+    const [, blockedBy] = [...blockers].find(([{ id }]) => id === saved.id) ?? [];
+    return blockedBy ? { blockedBy } : "queued";
   }
   await saved.undo();
-  const { status = 400, message, problems } = verdict.flag;
+  const { status = 400, message, problems } = result.flag;
   throw new ApiError({ statusCode: status, message, problems });
 }
 

@@ -61,11 +61,11 @@ test("a refused or slow location gives no coordinates", async () => {
 });
 
 test("the time spent reading the permission prompt is not counted against the fix", async () => {
-  const answer = deferred<boolean>();
-  gps.allowed = answer.promise;
+  const response = deferred<boolean>();
+  gps.allowed = response.promise;
   const place = currentPlace();
   await jest.advanceTimersByTimeAsync(20_000);
-  answer.resolve(true);
+  response.resolve(true);
   expect(await place).toEqual(HERE);
 });
 

@@ -27,7 +27,7 @@ test("a reply that is cut mid-body does not freeze the Outbox", async () => {
   expect(unsent()).toEqual([]);
 });
 
-test("on Wi-Fi with no internet, the app is online while our server answers", async () => {
+test("on Wi-Fi with no internet, the app is online while our server responds", async () => {
   await enterAs("yard");
   setOnline(true, { hasInternet: false });
   await saveChange(newMeasurement("in the yard"));
@@ -64,7 +64,7 @@ test("a phone's refusal of plain HTTP is named", async () => {
   );
 });
 
-test("only a fresh answer from our server tells how far this clock is off", async () => {
+test("only a fresh response from our server tells how far this clock is off", async () => {
   const onClockOffset = jest.fn();
   const headers = { Date: new Date(Date.parse(AT) - 3_600_000).toUTCString() };
   const replies = {

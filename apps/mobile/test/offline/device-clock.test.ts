@@ -1,6 +1,6 @@
 import { toInstant } from "@concrete/domain";
 
-import { type ClockReading, createDeviceClock, inServerTime } from "../../src/session/device-clock";
+import { type ClockReading, createDeviceClock, inServerTime } from "../../src/offline/outbox/device-clock";
 import { AT, newPhoto } from "./fixtures";
 
 const HOUR_MS = 3_600_000;
@@ -44,10 +44,10 @@ test("a gallery picture from when the clock was right keeps its time", () => {
   expect(stamps(0, -YEARS_MS, -YEARS_MS, lastWeek)).toEqual([AT, lastWeek]);
 });
 
-test("a slow answer is not a wrong clock, and a reset makes the reading stale", () => {
+test("a slow response is not a wrong clock, and a reset makes the reading stale", () => {
   jest.useFakeTimers({ now: SAVED_MS });
   const clock = createDeviceClock(null, jest.fn());
-  clock.hear(25_000);
+  clock.recordOffset(25_000);
   expect([clock.last()?.aheadMs, clock.isFresh()]).toEqual([0, true]);
   jest.setSystemTime(SAVED_MS - HOUR_MS);
   expect(clock.isFresh()).toBe(false);

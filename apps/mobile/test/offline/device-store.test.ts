@@ -28,12 +28,12 @@ describe.each([
 
   test("clears one owner's cache, and nothing else", async () => {
     const store = await open();
-    const answer = { path: "/jobs", json: "{}", fetchedAt: AT };
+    const response = { path: "/jobs", json: "{}", fetchedAt: AT };
     await store.outboxOf("cal").append(item("kept"));
-    for (const owner of ["cal", "cal 2"]) await store.cacheOf(owner).put(answer);
+    for (const owner of ["cal", "cal 2"]) await store.cacheOf(owner).put(response);
     await store.cacheOf("cal").clear();
     expect(await store.cacheOf("cal").list()).toEqual([]);
-    expect(await store.cacheOf("cal 2").list()).toMatchObject([answer]);
+    expect(await store.cacheOf("cal 2").list()).toMatchObject([response]);
     expect(await store.outboxOf("cal").list()).toHaveLength(1);
   });
 

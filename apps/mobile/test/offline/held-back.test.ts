@@ -55,7 +55,7 @@ test("a correction that was already waiting goes when the edit before it is refu
 
 test("a sign-off behind a refused edit names what holds it, and the job does not look completed", async () => {
   await saveOffline("held", editLength("m", 9));
-  expect(await submitChange(newSignOff())).toMatchObject({ heldBy: { flag: { message: "Too long." } } });
+  expect(await submitChange(newSignOff())).toMatchObject({ blockedBy: { flag: { message: "Too long." } } });
   expect(overlaySheet(sheet(), unsent(), "held")).toMatchObject({
     status: "in_progress",
     signOff: null,

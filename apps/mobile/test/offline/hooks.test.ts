@@ -3,7 +3,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { useAlerts } from "../../src/hooks/useAlerts";
 import { useCached, usePaged } from "../../src/hooks/useCached";
 import { useIsMine, useJobList, useJobSheet } from "../../src/hooks/useJobs";
-import { usePaced } from "../../src/hooks/usePaced";
+import { useThrottled } from "../../src/hooks/useThrottled";
 import { requireAccount } from "../../src/session/state";
 import { saveChange, savePhoto } from "../../src/session/writes";
 import { upload } from "../support/device/file-system";
@@ -12,7 +12,6 @@ import { setOnline } from "../support/device/netinfo";
 import { alert, deferred, editLength, newMeasurement, newPhoto, newSignOff, sheet } from "./fixtures";
 import { enterAs, runApp, server, settle, unsent } from "./running-app";
 
-const FRAME_MS = 20;
 const mounted: (() => void)[] = [];
 
 runApp();
@@ -27,7 +26,7 @@ async function mount<T>(hook: () => T): Promise<{ current: T }> {
 async function step(work?: () => unknown): Promise<void> {
   await act(async () => {
     await work?.();
-    await settle(FRAME_MS);
+    await settle();
   });
 }
 
@@ -39,16 +38,14 @@ function hookTest(name: string, body: () => Promise<void>): void {
   });
 }
 
-hookTest("a screen asks at once for what is not cached, and after its first frame for what is", async () => {
+hookTest("a screen shows what is cached at once, and fetches it again", async () => {
   server.replies.set("GET /forecast/jobs", { weeks: [] });
-  const asked = () => server.calls.filter(({ route }) => route === "GET /forecast/jobs").length;
-  for (const afterTheFrame of [1, 2]) {
-    mounted.push(renderHook(() => useCached("/forecast/jobs")).unmount);
-    await act(() => settle());
-    expect(asked()).toBe(1);
-    await step();
-    expect(asked()).toBe(afterTheFrame);
-  }
+  await mount(() => useCached("/forecast/jobs"));
+
+  server.replies.set("GET /forecast/jobs", { weeks: ["new"] });
+  const shown: unknown[] = [];
+  await mount(() => shown.push(useCached<{ weeks: string[] }>("/forecast/jobs").data?.weeks));
+  expect([shown[0], shown.at(-1)]).toEqual([[], ["new"]]);
 });
 
 hookTest("a refresh never hides queued work, and a sent record never drops off the sheet", async () => {
@@ -134,13 +131,13 @@ hookTest("Mine counts tasks that are still in the Outbox", async () => {
   const unseen = sheet({ id: "unseen" });
   const { current: job } = await mount(() => useJobSheet("job").data);
   const isMine = await mount(useIsMine);
-  const answers = (): boolean[] => [isMine.current(sheet()), isMine.current(unseen)];
+  const responses = (): boolean[] => [isMine.current(sheet()), isMine.current(unseen)];
   await step(() => setOnline(false));
-  expect([job?.tasks, answers()]).toEqual([[], [false, false]]);
+  expect([job?.tasks, responses()]).toEqual([[], [false, false]]);
 
   await step(() => saveChange({ ...task, op: "create", fields }));
   await step(() => saveChange({ ...task, jobId: "unseen", id: "u", op: "create", fields }));
-  expect(answers()).toEqual([true, true]);
+  expect(responses()).toEqual([true, true]);
   await step(() => saveChange({ ...task, op: "update", changes: { done: true } }));
   expect(isMine.current(sheet({ openTaskAssigneeIds: [me] }))).toBe(false);
 });
@@ -167,7 +164,7 @@ hookTest("later pages survive a failure, and are fetched again with the first", 
   expect(list.current.items).toEqual([{ id: "a" }, { id: "c" }]);
 });
 
-hookTest("a late answer for an earlier range is never shown for the current one", async () => {
+hookTest("a late response for an earlier range is never shown for the current one", async () => {
   const march = deferred<object>();
   server.replies.set("GET /march", () => march.promise).set("GET /april", { month: 4 });
   const { result, rerender, unmount } = renderHook((path: string) => useCached(path), {
@@ -182,11 +179,11 @@ hookTest("a late answer for an earlier range is never shown for the current one"
 });
 
 hookTest("a paced value follows at once, then skips to the latest after each pause", async () => {
-  const { result, rerender, unmount } = renderHook((value: number) => usePaced(value, 500), {
+  const { result, rerender, unmount } = renderHook((value: number) => useThrottled(value, 500), {
     initialProps: 0,
   });
   mounted.push(unmount);
-  const shown = [];
+  const shown: unknown[] = [];
   for (const value of [1, 2, 3, 4]) {
     rerender(value);
     await step(() => settle(200));

@@ -10,7 +10,7 @@ const LOGOUT = "POST /auth/logout";
 
 async function signOutOffline() {
   const standIn = await signInToStandIn({
-    answers: { [LOGOUT]: () => Promise.reject(new Error("No signal")) },
+    responses: { [LOGOUT]: () => Promise.reject(new Error("No signal")) },
   });
   jest.useFakeTimers();
   await signOut();
@@ -21,19 +21,19 @@ async function signOutOffline() {
 afterEach(() => jest.useRealTimers());
 
 test("a sign-out made offline is sent until the server has it, and then no more", async () => {
-  const { answers, callsTo } = await signOutOffline();
-  for (const answer of [new Refusal(503, "Try again shortly."), null, null]) {
-    answers[LOGOUT] = answer;
+  const { responses, callsTo } = await signOutOffline();
+  for (const response of [new Refusal(503, "Try again shortly."), null, null]) {
+    responses[LOGOUT] = response;
     await jest.advanceTimersByTimeAsync(SIGN_OUT_RETRY_MS);
   }
   expect(callsTo(LOGOUT)).toHaveLength(3);
 });
 
 test("the next launch sends it, and stays signed out", async () => {
-  const { answers, callsTo } = await signOutOffline();
+  const { responses, callsTo } = await signOutOffline();
   await jest.advanceTimersByTimeAsync(1);
   jest.clearAllTimers();
-  answers[LOGOUT] = null;
+  responses[LOGOUT] = null;
   await restoreSession();
   await waitFor(() => expect(callsTo(LOGOUT)).toHaveLength(2));
   expect(signedInAccount()).toBeNull();

@@ -11,7 +11,7 @@ let cache: ReadCache;
 
 function open(): ReadCache {
   const bounds = { entries: 3, size: 100 };
-  return createReadCache({ storage, read, bounds, keptPaths: () => ["/kept"], onFault: jest.fn() });
+  return createReadCache({ storage, read, bounds, keptPaths: () => ["/kept"], onError: jest.fn() });
 }
 
 async function storedPaths(): Promise<string[]> {
@@ -35,7 +35,7 @@ test.each<[string, () => Promise<void>, unknown]>([
   ],
   ["a write's receipt", () => cache.edit("/a", () => "receipt"), "receipt"],
   ["a sign-out", () => cache.clear(), undefined],
-])("a late answer never undoes %s", async (_name, overtake, expected) => {
+])("a late response never undoes %s", async (_name, overtake, expected) => {
   const slow = deferred<string>();
   read.mockReturnValueOnce(slow.promise);
   const late = cache.refresh("/a");
@@ -52,7 +52,7 @@ test("screens that ask together share one call", async () => {
   expect(read).toHaveBeenCalledTimes(1);
 });
 
-test("a failed load keeps the older answer, unless the record is no longer ours to see", async () => {
+test("a failed load keeps the older response, unless the record is no longer ours to see", async () => {
   await cache.refresh("/a");
   read.mockRejectedValueOnce(new NetworkError("No signal."));
   await cache.refresh("/a");
@@ -67,7 +67,7 @@ test("a failed load keeps the older answer, unless the record is no longer ours 
   expect([cache.peek("/a"), await storedPaths()]).toEqual([undefined, []]);
 });
 
-test("the oldest answers go first, but not those that are kept or on screen", async () => {
+test("the oldest responses go first, but not those that are kept or on screen", async () => {
   cache.watch("/watched");
   for (const path of ["/kept", "/watched", "/1", "/2", "/3"]) await cache.refresh(path);
   expect(await storedPaths()).toEqual(["/3", "/kept", "/watched"]);

@@ -17,7 +17,7 @@ export interface SeenCall {
   route: string;
   token: string | undefined;
   body: Record<string, unknown>;
-  /** Of its answer, once there is one. */
+  /** Of its response, once there is one. */
   status?: number;
 }
 
@@ -44,8 +44,8 @@ async function scriptedServer(url: string, init: SentRequest): Promise<Response>
   if (body instanceof Response) return body;
   const text = JSON.stringify(body);
   const etag = `"${createHash("sha1").update(text).digest("hex")}"`;
-  const isHeld = init.headers["If-None-Match"] === etag;
-  call.status = "statusCode" in body ? Number(body.statusCode) : isHeld ? 304 : 200;
+  const isCached = init.headers["If-None-Match"] === etag;
+  call.status = "statusCode" in body ? Number(body.statusCode) : isCached ? 304 : 200;
   return new Response(call.status === 304 ? null : text, { status: call.status, headers: { etag } });
 }
 

@@ -34,9 +34,9 @@ async function rig(
   };
   const listeners = {
     onSent: jest.fn(),
-    onAnswered: jest.fn(),
+    onServerResponded: jest.fn(),
     onUnauthorised: jest.fn(),
-    onFault: jest.fn(),
+    onError: jest.fn(),
   };
   const sender = createSender({ outbox, deliver, isOnline, ...listeners });
   for (const change of changes) await outbox.add(change, "Job");
@@ -122,7 +122,7 @@ test.each([
   [200, '{"id":"someone else"}'],
   [204, ""],
   [401, "<html>Log in to use this Wi-Fi</html>"],
-])("an answer of %i %s is not the server's", async (status, text) => {
+])("a response of %i %s is not the server's", async (status, text) => {
   const deliver = createTransport({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
   await expect(deliver({ id: "key", change: newPhoto("p"), savedAt: AT }, jest.fn())).rejects.toBeInstanceOf(
     NetworkError,

@@ -6,7 +6,7 @@ import { readServerUrl } from "../../src/session/server-address";
 import { startCrashReports, withoutUserContent } from "../../src/platform/crash-reports";
 import { newId as newWebId } from "../../src/platform/ids.web";
 import { openInMaps } from "../../src/platform/maps";
-import { usePhotoSource } from "../../src/platform/photo-source";
+import { usePhotoSource } from "../../src/hooks/usePhotoSource";
 import { SERVER } from "./fixtures";
 import { enterAs, runApp } from "./running-app";
 

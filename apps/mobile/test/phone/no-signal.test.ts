@@ -31,7 +31,7 @@ test("a refused photo can be shared from Unsent, and sent again", async () => {
     keptPhotos()[0],
     expect.objectContaining({ mimeType: "image/jpeg" }),
   );
-  server.answers[PHOTOS] = accepted;
+  server.responses[PHOTOS] = accepted;
   await tap("Retry");
   await pass(1000);
   expect([shows("Everything is sent"), keptPhotos()]).toEqual([true, []]);

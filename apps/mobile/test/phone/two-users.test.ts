@@ -26,7 +26,7 @@ runPhone();
 
 async function raiseAlerts(server: StandIn, ...ids: string[]): Promise<void> {
   const items = ids.map((id) => alert(id));
-  server.answers["GET /alerts"] = {
+  server.responses["GET /alerts"] = {
     items,
     nextCursor: null,
     unreadCount: items.length,
@@ -69,7 +69,7 @@ test("a user whom the server signs out leaves nothing in the tray", async () => 
   const server = await signIn("crew", JOB);
   await raiseAlerts(server, "unread");
   expect(tray.size).toBe(1);
-  server.answers["GET /alerts"] = new Refusal(401, "Sign in again.");
+  server.responses["GET /alerts"] = new Refusal(401, "Sign in again.");
   await pass(30_000);
   expect([shows(/You were signed out/), tray.size]).toEqual([true, 0]);
 });

@@ -10,7 +10,7 @@ import {
   type Totals,
 } from "@concrete/domain";
 
-import type { Answers, SeenCall } from "../support/stand-in";
+import type { Responses, SeenCall } from "../support/stand-in";
 
 /** 8:15 am on Wednesday 17 March in Sydney. */
 export const NOW = Date.parse("2027-03-16T21:15:00Z");
@@ -74,7 +74,7 @@ export function pageOf(
 export function busyReport({ query: { from = "", to = "", groupBy } }: SeenCall): Report {
   const range = { from, to };
   const grouping = (groupBy as Grouping | undefined) ?? defaultGrouping(range);
-  const held = { completed: { count: 3, value: "6000.50" }, in_progress: { count: 1, value: "2999.50" } };
+  const cached = { completed: { count: 3, value: "6000.50" }, in_progress: { count: 1, value: "2999.50" } };
   return {
     ...range,
     today: "2027-03-17",
@@ -85,7 +85,7 @@ export function busyReport({ query: { from = "", to = "", groupBy } }: SeenCall)
       status,
       count: 0,
       value: "0.00",
-      ...(status === "completed" || status === "in_progress" ? held[status] : {}),
+      ...(status === "completed" || status === "in_progress" ? cached[status] : {}),
     })),
     periods: periodsOf(range, grouping).map((period, n) => ({
       ...period,
@@ -109,7 +109,7 @@ export function emptyReport(call: SeenCall): Report {
   };
 }
 
-export const BUSY: Answers = {
+export const BUSY: Responses = {
   "GET /reports": busyReport,
   "GET /reports/jobs": pageOf([FIXABLE]),
   "GET /suggestions": { clients: ["Ōtaki / Kāpiti Council"], suppliers: [] },

@@ -6,7 +6,7 @@ import { ReportJobsScreen } from "../../src/screens/reports/ReportJobsScreen";
 import { ReportsScreen } from "../../src/screens/reports/ReportsScreen";
 import { disk } from "../support/device/file-system";
 import { type Rendered, renderScreen, settle } from "../support/render";
-import { type Answers, Refusal } from "../support/stand-in";
+import { type Responses, Refusal } from "../support/stand-in";
 import { BUSY, busyReport, emptyReport, FIXABLE, NOW, pageOf } from "./sample";
 
 const MARCH = { from: "2027-03-01", to: "2027-03-31" };
@@ -18,8 +18,8 @@ beforeEach(() => {
   jest.mocked(shareAsync).mockClear();
 });
 
-function openTab(answers?: Answers): Promise<Rendered> {
-  return renderScreen(<ReportsScreen />, { answers: { ...BUSY, ...answers } });
+function openTab(responses?: Responses): Promise<Rendered> {
+  return renderScreen(<ReportsScreen />, { responses: { ...BUSY, ...responses } });
 }
 
 async function press(name: string | RegExp): Promise<void> {
@@ -74,11 +74,11 @@ test("a year by week is read out one period at a time", async () => {
 
 test("Ask for photos names who was told, and a refusal can be tried again", async () => {
   const route = "POST /jobs/job/photo-request";
-  const { answers, callsTo } = await openTab({ [route]: new Refusal(409, "This job is not in progress.") });
+  const { responses, callsTo } = await openTab({ [route]: new Refusal(409, "This job is not in progress.") });
   await press("Ask for photos: J-0007");
   await sees("Nobody was asked. This job is not in progress.");
 
-  answers[route] = { id: "job", missingStages: ["boxing", "finish"], alertedUserIds: ["crew"] };
+  responses[route] = { id: "job", missingStages: ["boxing", "finish"], alertedUserIds: ["crew"] };
   await press("Ask for photos: J-0007");
   await sees("Asked Crew A for J-0007 photos: boxing, finish.");
   expect(callsTo(route)).toHaveLength(2);
@@ -124,9 +124,9 @@ test("an empty company gets a dash for coverage and a way to start", async () =>
 });
 
 test("a failed load offers Retry; offline keeps the figures and turns Share off", async () => {
-  const { answers } = await openTab({ "GET /reports": new Refusal(500, "The server had a problem.") });
+  const { responses } = await openTab({ "GET /reports": new Refusal(500, "The server had a problem.") });
   await sees("Could not load the report");
-  answers["GET /reports"] = busyReport;
+  responses["GET /reports"] = busyReport;
   await press("Retry");
   await sees("Completed per week");
 
@@ -141,7 +141,7 @@ test("2,000 jobs behind a figure show their total, and only the first rows are d
   const { currentRoute } = await renderScreen(
     <ReportJobsScreen title="Quoted value" figure="value" filter={MARCH} />,
     {
-      answers: { "GET /reports/jobs": pageOf(jobs, { count: 2000, value: "5999000.00" }, "next") },
+      responses: { "GET /reports/jobs": pageOf(jobs, { count: 2000, value: "5999000.00" }, "next") },
     },
   );
   expect(

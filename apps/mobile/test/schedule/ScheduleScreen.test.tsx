@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 import { networkStore } from "../../src/session/state";
 import { ScheduleScreen } from "../../src/screens/schedule/ScheduleScreen";
 import { type Rendered, renderScreen, type Setting, settle } from "../support/render";
-import { type Answers, Refusal } from "../support/stand-in";
+import { type Responses, Refusal } from "../support/stand-in";
 import {
   at,
   forecastOf,
@@ -41,10 +41,10 @@ const DELIVERY = {
 
 beforeEach(() => void jest.spyOn(Date, "now").mockReturnValue(Date.parse(NOW)));
 
-function show(answers: Answers = {}, size?: Setting["size"]): Promise<Rendered> {
+function show(responses: Responses = {}, size?: Setting["size"]): Promise<Rendered> {
   return renderScreen(<ScheduleScreen />, {
     size,
-    answers: {
+    responses: {
       "GET /team": {
         items: Object.entries(NAMES).map(([id, name]) => ({ id, name, role: "crew", active: true })),
         nextCursor: null,
@@ -57,7 +57,7 @@ function show(answers: Answers = {}, size?: Setting["size"]): Promise<Rendered> 
       "GET /schedule": ({ query }) =>
         weekWith(query.week === MONDAY ? [OVERDUE, SHORT, TO_SATURDAY, STARTED] : [], query.week),
       [CHANGES]: resultWith([job(2, 19, 19)], { deliveries: [DELIVERY] }),
-      ...answers,
+      ...responses,
     },
   });
 }
@@ -101,13 +101,13 @@ test("a failed load is shown as a failure, and Retry recovers", async () => {
   const down = new Refusal(503, "The server is busy.");
   const app = await show({ "GET /attention": down, "GET /forecast": down, "GET /schedule": down });
   expect(await screen.findByText("Could not load the schedule")).toBeOnTheScreen();
-  app.answers["GET /forecast"] = forecastOf(3);
+  app.responses["GET /forecast"] = forecastOf(3);
   await tap("Retry");
   expect(await screen.findByText("$12,000")).toBeOnTheScreen();
   expect(screen.getByText("Could not load what needs attention")).toBeOnTheScreen();
 });
 
-test("a late answer for another week does not replace the one on screen", async () => {
+test("a late response for another week does not replace the one on screen", async () => {
   let release = (): void => undefined;
   const late = new Promise<void>((resolve) => (release = resolve));
   await show({

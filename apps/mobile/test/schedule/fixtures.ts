@@ -1,4 +1,4 @@
-/** A small company's week, as the server would answer it on Wednesday 17 March 2027 in Sydney. */
+/** A small company's week, as the server would send it on Wednesday 17 March 2027 in Sydney. */
 import {
   addDays,
   type AttentionItem,

@@ -15,7 +15,14 @@ import type * as DeviceStore from "../../src/platform/storage/device-store";
 import { AT } from "../offline/fixtures";
 import { serveOnNetwork } from "./device/fetch";
 import { setOnline } from "./device/netinfo";
-import { type Answers, type SeenCall, SERVER_URL, serveStandIn, signedInAs, type StandIn } from "./stand-in";
+import {
+  type Responses,
+  type SeenCall,
+  SERVER_URL,
+  serveStandIn,
+  signedInAs,
+  type StandIn,
+} from "./stand-in";
 
 /** With no cache, every screen must first be compiled. */
 const FIRST_LOAD_MS = 300_000;
@@ -60,12 +67,12 @@ export function accepted({ body }: SeenCall): object {
 }
 
 /** Gives the phone a connection to a server that has this job. */
-export async function connect(role: Role, job: JobSheet, answers: Answers = {}): Promise<StandIn> {
+export async function connect(role: Role, job: JobSheet, responses: Responses = {}): Promise<StandIn> {
   const server = serveStandIn(role, {
     "POST /auth/login": signedInAs(role),
     "GET /jobs/open": { tags: [], items: [job] },
     [`GET /jobs/${job.id}`]: job,
-    ...answers,
+    ...responses,
   });
   await ui().act(async () => setOnline(true));
   await pass(1000);
@@ -89,8 +96,8 @@ export function shows(text: string | RegExp): boolean {
   return ui().screen.queryAllByText(text).length > 0;
 }
 
-export async function signIn(role: Role, job: JobSheet, answers?: Answers): Promise<StandIn> {
-  const server = await connect(role, job, answers);
+export async function signIn(role: Role, job: JobSheet, responses?: Responses): Promise<StandIn> {
+  const server = await connect(role, job, responses);
   await type("Email", `${role}@example.com`);
   await type("Password", "a long password");
   await tap("Sign in");

@@ -15,7 +15,7 @@ import type { RootRoutes } from "../../src/navigation/routes";
 import { openSession, setServerUrl, signOut } from "../../src/session/session";
 import { networkStore, signedInAccount } from "../../src/session/state";
 import { paperTheme } from "../../src/theme/library-themes";
-import { type Answers, SERVER_URL, serveStandIn, signedInAs, type StandIn } from "./stand-in";
+import { type Responses, SERVER_URL, serveStandIn, signedInAs, type StandIn } from "./stand-in";
 
 const Stack = createNativeStackNavigator();
 const ROUTES: (keyof RootRoutes)[] = [
@@ -38,7 +38,7 @@ const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, heigh
 
 export interface Setting {
   role?: Role;
-  answers?: Answers;
+  responses?: Responses;
   size?: keyof typeof SIZES;
 }
 
@@ -56,12 +56,12 @@ afterEach(async () => {
 /** Starts the stand-in and signs in to it, on a device of the given size. */
 export async function signInToStandIn({
   role = "manager",
-  answers,
+  responses,
   size = "phone",
 }: Setting = {}): Promise<StandIn> {
   const window = { ...SIZES[size], scale: 2, fontScale: 1 };
   Dimensions.set({ window, screen: window });
-  const standIn = serveStandIn(role, answers);
+  const standIn = serveStandIn(role, responses);
   networkStore.setState({ online: true });
   setServerUrl(SERVER_URL);
   await openSession(signedInAs(role));

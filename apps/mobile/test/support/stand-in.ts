@@ -1,4 +1,4 @@
-/** The stand-in for the server: a fixed token, a user with a role, and answers that a test supplies. */
+/** The stand-in for the server: a fixed token, a user with a role, and responses that a test supplies. */
 import type { AlertPage, Company, ErrorBody, Problem, Profile, Role, SignedIn } from "@concrete/domain";
 
 import { fileResponse, serveOnNetwork } from "./device/fetch";
@@ -52,27 +52,30 @@ export class Refusal {
 }
 
 /** An object is sent as JSON, a string as a file, a Response as it is, and null as 204. A function that throws is a lost connection. */
-type Answer = object | string | null;
+type ScriptedResponse = object | string | null;
 /** Keyed like "GET /team". */
-export type Answers = Record<string, Answer | ((call: SeenCall) => Answer | Promise<Answer>)>;
+export type Responses = Record<
+  string,
+  ScriptedResponse | ((call: SeenCall) => ScriptedResponse | Promise<ScriptedResponse>)
+>;
 
 export interface StandIn {
   /** A test may change these while it runs. */
-  answers: Answers;
+  responses: Responses;
   callsTo: (route: string) => SeenCall[];
 }
 
-function responseTo(answer: Answer): Response {
-  if (answer === null) return new Response(null, { status: 204 });
-  if (answer instanceof Refusal)
-    return new Response(JSON.stringify(answer.body), { status: answer.body.statusCode });
-  if (answer instanceof Response) return answer;
-  return typeof answer === "string" ? fileResponse(answer) : new Response(JSON.stringify(answer));
+function responseTo(response: ScriptedResponse): Response {
+  if (response === null) return new Response(null, { status: 204 });
+  if (response instanceof Refusal)
+    return new Response(JSON.stringify(response.body), { status: response.body.statusCode });
+  if (response instanceof Response) return response;
+  return typeof response === "string" ? fileResponse(response) : new Response(JSON.stringify(response));
 }
 
-export function serveStandIn(role: Role, given: Answers = {}): StandIn {
+export function serveStandIn(role: Role, given: Responses = {}): StandIn {
   const calls: SeenCall[] = [];
-  const answers: Answers = {
+  const responses: Responses = {
     "GET /health": { status: "ok" },
     "GET /me": profileOf(role),
     "GET /company": COMPANY,
@@ -93,11 +96,13 @@ export function serveStandIn(role: Role, given: Answers = {}): StandIn {
       body: body && JSON.parse(body),
     };
     calls.push(call);
-    const answer = answers[`${method} ${path}`];
-    if (answer === undefined) return responseTo(new Refusal(404, `The stand-in has no ${method} ${path}.`));
+    const response = responses[`${method} ${path}`];
+    if (response === undefined) return responseTo(new Refusal(404, `The stand-in has no ${method} ${path}.`));
     return responseTo(
-      typeof answer === "function" ? await (answer as (call: SeenCall) => Answer)(call) : answer,
+      typeof response === "function"
+        ? await (response as (call: SeenCall) => ScriptedResponse)(call)
+        : response,
     );
   });
-  return { answers, callsTo: (route) => calls.filter(({ method, path }) => `${method} ${path}` === route) };
+  return { responses, callsTo: (route) => calls.filter(({ method, path }) => `${method} ${path}` === route) };
 }

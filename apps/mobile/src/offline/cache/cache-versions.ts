@@ -1,10 +1,10 @@
-/** Drops cached answers whose shape this app might misread. */
-import type { DeviceStore } from "../../platform/storage/device-store-types";
+/** Drops cached responses whose shape this app might misread. */
+import type { DeviceStore } from "../device-store";
 
 type Versions = Record<"records" | "views", number>;
 
 /**
- * Raise one when a screen starts to rely on a field that an earlier release's answers lack. Records (jobs, the team
+ * Raise one when a screen starts to rely on a field that an earlier release's responses lack. Records (jobs, the team
  * and alerts) have their own, so that a change to Schedule or Reports never costs a worker their job sheets on site.
  */
 export const CACHE_VERSIONS: Versions = { records: 1, views: 2 };
@@ -15,12 +15,12 @@ const RECORD_PATH = /^\/(jobs|team|alerts)\b/;
 
 export async function dropOutdatedResponses(device: DeviceStore, owner: string): Promise<void> {
   const setting = `cache versions ${owner}`;
-  const held = (await device.readSetting<Versions>(setting)) ?? FIRST_VERSIONS;
-  if (held.records === CACHE_VERSIONS.records && held.views === CACHE_VERSIONS.views) return;
+  const stored = (await device.readSetting<Versions>(setting)) ?? FIRST_VERSIONS;
+  if (stored.records === CACHE_VERSIONS.records && stored.views === CACHE_VERSIONS.views) return;
   const storage = device.cacheOf(owner);
   for (const { path } of await storage.list()) {
     const kind = RECORD_PATH.test(path) ? "records" : "views";
-    if (held[kind] !== CACHE_VERSIONS[kind]) await storage.remove(path);
+    if (stored[kind] !== CACHE_VERSIONS[kind]) await storage.remove(path);
   }
   await device.writeSetting(setting, CACHE_VERSIONS);
 }

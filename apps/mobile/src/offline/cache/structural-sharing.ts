@@ -1,4 +1,4 @@
-/** Lets a new answer reuse the objects of the last one, so that screens redraw only what changed. */
+/** Lets a new response reuse the objects of the last one, so that screens redraw only what changed. */
 import { isRecord } from "../../api/http";
 
 function idOf(value: unknown): unknown {
@@ -6,36 +6,36 @@ function idOf(value: unknown): unknown {
 }
 
 /** Records are paired by id, since one more at the top moves all the rest. */
-function reuseInList(held: unknown[], next: unknown[]): unknown[] {
-  const byId = new Map(held.map((item) => [idOf(item), item]));
+function shareInList(cached: unknown[], next: unknown[]): unknown[] {
+  const byId = new Map(cached.map((item) => [idOf(item), item]));
   const list = next.map((item, index) => {
     const id = idOf(item);
-    return reuseEqualParts(id === undefined ? held[index] : byId.get(id), item);
+    return shareEqualValues(id === undefined ? cached[index] : byId.get(id), item);
   });
-  return list.length === held.length && list.every((item, index) => item === held[index]) ? held : list;
+  return list.length === cached.length && list.every((item, index) => item === cached[index]) ? cached : list;
 }
 
-function reuseInRecord(held: Record<string, unknown>, next: Record<string, unknown>): object {
+function shareInRecord(cached: Record<string, unknown>, next: Record<string, unknown>): object {
   const names = Object.keys(next);
   const record: Record<string, unknown> = {};
-  let isEqual = names.length === Object.keys(held).length;
+  let isEqual = names.length === Object.keys(cached).length;
   for (const name of names) {
-    record[name] = reuseEqualParts(held[name], next[name]);
-    isEqual &&= record[name] === held[name] && name in held;
+    record[name] = shareEqualValues(cached[name], next[name]);
+    isEqual &&= record[name] === cached[name] && name in cached;
   }
-  return isEqual ? held : record;
+  return isEqual ? cached : record;
 }
 
-/** A value equal to `next` that is `held` itself if they are equal, and otherwise shares its equal parts. */
-export function reuseEqualParts<T>(held: unknown, next: T): T {
-  if (held === next || !isRecord(held) || !isRecord(next)) return next;
-  if (Array.isArray(held) !== Array.isArray(next)) return next;
+/** A value equal to `next` that is `cached` itself if they are equal, and otherwise shares its equal branches. */
+export function shareEqualValues<T>(cached: unknown, next: T): T {
+  if (cached === next || !isRecord(cached) || !isRecord(next)) return next;
+  if (Array.isArray(cached) !== Array.isArray(next)) return next;
   return (
-    Array.isArray(held) && Array.isArray(next) ? reuseInList(held, next) : reuseInRecord(held, next)
+    Array.isArray(cached) && Array.isArray(next) ? shareInList(cached, next) : shareInRecord(cached, next)
   ) as T;
 }
 
 /** Compares plain data in depth, and functions by identity. */
 export function isEqualData(a: unknown, b: unknown): boolean {
-  return reuseEqualParts(a, b) === a;
+  return shareEqualValues(a, b) === a;
 }

@@ -43,7 +43,7 @@ export async function correctCreate(
     waiting.map(({ change }) => change),
   );
   await outbox.amend(refused.id, { change: withChanges(before, edits) });
-  for (const { id } of waiting) await outbox.settle(id);
+  for (const { id } of waiting) await outbox.remove(id);
   await outbox.amend(refused.id, { attempts: 0, flag: null });
   return before;
 }
@@ -87,7 +87,7 @@ export async function dropReplaced(outbox: Outbox): Promise<void> {
     const left = items
       .slice(index + 1)
       .reduce<Change | null>((rest, newer) => rest && remainderOf(rest, newer.change), change);
-    if (!left) await outbox.settle(id);
+    if (!left) await outbox.remove(id);
     else if (left !== change) await outbox.amend(id, { change: left });
   }
 }

@@ -57,7 +57,7 @@ export function describeEdits({ change }: OutboxItem, context: FieldContext): st
 }
 
 /** Names the flagged item that another waits for. */
-export function describeHolder(holder: OutboxItem): string {
-  const fate = holder.flag?.kind === "refused" ? "a refused item" : "an item that could not be sent";
-  return `Held back by ${fate}: ${describeChange(holder)}.`;
+export function describeBlocker(blocker: OutboxItem): string {
+  const fate = blocker.flag?.kind === "refused" ? "a refused item" : "an item that could not be sent";
+  return `Held back by ${fate}: ${describeChange(blocker)}.`;
 }

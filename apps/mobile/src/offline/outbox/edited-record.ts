@@ -1,11 +1,12 @@
 /** Finds the record that an edit or a delete is about, as the user sees it. */
-import type { Instant, JobSheet } from "@concrete/domain";
+import { type Instant, JOB_ITEM_KINDS, type JobSheet } from "@concrete/domain";
 
-import { type Change, PART_LISTS, recordId } from "../../api/changes";
-import { jobPath, OPEN_JOBS_PATH, type OpenJobs } from "../../api/jobs";
+import { type Change, recordId } from "../../api/changes";
+import { jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs } from "../../api/jobs";
+import type { ReadCache } from "../cache/read-cache";
+import type { Outbox } from "./outbox";
 import type { RecordFields } from "./outbox-item";
 import { emptySheet, overlaySheet } from "./overlay";
-import type { Workspace } from "../../session/state";
 
 /** What it takes to make each kind of record again, or for a photo, to name it. */
 const KEPT_FIELDS = {
@@ -20,17 +21,17 @@ const KEPT_FIELDS = {
 };
 
 export function editedRecord(
-  { cache, outbox, owner }: Workspace,
+  { cache, outbox, owner }: { cache: ReadCache; outbox: Outbox; owner: string },
   change: Change,
 ): { fields: RecordFields; updatedAt: Instant } | undefined {
   if (change.op !== "update" && change.op !== "delete") return undefined;
   const { entity, jobId } = change;
-  const listed = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items.find(({ id }) => id === jobId);
+  const listed = cache.peek<UnclosedJobs>(UNCLOSED_JOBS_PATH)?.items.find(({ id }) => id === jobId);
   const served = cache.peek<JobSheet>(jobPath(jobId)) ?? (listed && emptySheet(listed));
   const unsent = outbox.store.getState().items.filter((item) => item.change.jobId === jobId);
   const sheet = overlaySheet(served, unsent, owner);
   const record =
-    entity === "job" ? sheet : sheet?.[PART_LISTS[entity]].find(({ id }) => id === recordId(change));
+    entity === "job" ? sheet : sheet?.[JOB_ITEM_KINDS[entity].list].find(({ id }) => id === recordId(change));
   if (!record) return undefined;
   const fields = Object.entries(record).filter(([field]) => KEPT_FIELDS[entity].includes(field));
   return { fields: Object.fromEntries(fields), updatedAt: record.updatedAt };

@@ -1,8 +1,8 @@
-/** What the Outbox holds, and which items have to wait for which. */
+/** The Outbox's items, and which items have to wait for which. */
 import type { Problem } from "@concrete/domain";
 
 import { type Change, recordId, type SavedChange } from "../../api/changes";
-import type { ClockReading } from "../../session/device-clock";
+import type { ClockReading } from "./device-clock";
 
 export const OUTBOX_FORMAT = 2;
 
@@ -55,7 +55,7 @@ function sharesField(a: object, b: object): boolean {
   return Object.keys(a).some((field) => field in b);
 }
 
-/** True when `earlier` makes the record that `later` is about, or the job that holds it. */
+/** True when `earlier` makes the record that `later` is about, or its job. */
 export function needsRecordOf(later: Change, earlier: Change): boolean {
   return earlier.op === "create" && [later.jobId, recordId(later)].includes(recordId(earlier));
 }
@@ -79,20 +79,20 @@ function dependsOn(later: Change, { change: earlier, flag }: OutboxItem): boolea
   return isSameRecord && later.op === "update" && sharesField(later.changes, earlier.changes);
 }
 
-/** For each item that has to wait, the flagged one that holds it back, directly or through others. */
-export function holdersOf(items: readonly OutboxItem[]): Map<OutboxItem, OutboxItem> {
-  const holders = new Map<OutboxItem, OutboxItem>();
+/** For each item that has to wait, the flagged one that blocks it, directly or through others. */
+export function blockersOf(items: readonly OutboxItem[]): Map<OutboxItem, OutboxItem> {
+  const blockers = new Map<OutboxItem, OutboxItem>();
   const stuck: OutboxItem[] = [];
   for (const item of items) {
     const awaited = item.flag ? undefined : stuck.find((earlier) => dependsOn(item.change, earlier));
-    if (awaited) holders.set(item, holders.get(awaited) ?? awaited);
+    if (awaited) blockers.set(item, blockers.get(awaited) ?? awaited);
     if (awaited || item.flag) stuck.push(item);
   }
-  return holders;
+  return blockers;
 }
 
 /** The items that can go, in order: those that are not flagged and do not wait on one that is. */
 export function sendableItems(items: readonly OutboxItem[]): OutboxItem[] {
-  const holders = holdersOf(items);
-  return items.filter((item) => !item.flag && !holders.has(item));
+  const blockers = blockersOf(items);
+  return items.filter((item) => !item.flag && !blockers.has(item));
 }

@@ -3,7 +3,7 @@ import { toInstant } from "@concrete/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Change, isNewPhoto, photoFileOf, type SavedRecord } from "../../api/changes";
-import type { ClockReading } from "../../session/device-clock";
+import type { ClockReading } from "./device-clock";
 import {
   type Flag,
   needsRecordOf,
@@ -27,7 +27,7 @@ export interface OutboxDependencies {
 }
 
 export type SendResult =
-  { outcome: "sent"; receipt: SavedRecord } | { outcome: "queued" } | { outcome: "refused"; flag: Flag };
+  { outcome: "sent"; savedRecord: SavedRecord } | { outcome: "queued" } | { outcome: "refused"; flag: Flag };
 
 export interface Outbox {
   store: StoreApi<OutboxState>;
@@ -40,7 +40,7 @@ export interface Outbox {
     state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change" | "format">>,
   ): Promise<void>;
   /** Forgets an item that need not be sent any more. */
-  settle(id: string): Promise<void>;
+  remove(id: string): Promise<void>;
   /** Forgets an item, and the later ones that are about a record that it would have made. */
   discard(id: string): Promise<void>;
 }
@@ -48,25 +48,25 @@ export interface Outbox {
 export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDependencies): Outbox {
   const store = createStore<OutboxState>(() => ({ items: [], sending: null }));
   const items = (): OutboxItem[] => store.getState().items;
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  let lastStep: Promise<unknown> = Promise.resolve();
 
   /** One disk step at a time, so that memory and disk keep the same order. */
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const turn = lastTurn.then(step);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
+  function runSerially<T>(step: () => Promise<T>): Promise<T> {
+    const result = lastStep.then(step);
+    lastStep = result.catch(() => undefined);
+    return result;
   }
 
   /** The row goes first: a stray file costs space, while a row without its file could never be sent. */
-  async function forget({ id, change }: OutboxItem): Promise<void> {
+  async function removeItem({ id, change }: OutboxItem): Promise<void> {
     await storage.remove(id);
     store.setState({ items: items().filter((item) => item.id !== id) });
     if (isNewPhoto(change)) await removeFile(photoFileOf(change.id)).catch(() => undefined);
   }
 
   function withItem(id: string, step: (item: OutboxItem) => Promise<void>): Promise<void> {
-    return inTurn(async () => {
-      const item = items().find((held) => held.id === id);
+    return runSerially(async () => {
+      const item = items().find((other) => other.id === id);
       if (item) await step(item);
     });
   }
@@ -74,12 +74,12 @@ export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDe
   return {
     store,
     load: () =>
-      inTurn(async () => {
+      runSerially(async () => {
         const stored = await storage.list();
         if (JSON.stringify(stored) !== JSON.stringify(items())) store.setState({ items: stored });
       }),
     add: (change, jobName, record) =>
-      inTurn(async () => {
+      runSerially(async () => {
         const item: OutboxItem = {
           id: newId(),
           format: OUTBOX_FORMAT,
@@ -99,14 +99,14 @@ export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDe
       withItem(id, async (item) => {
         const amended = { ...item, ...state };
         await storage.replace(amended);
-        store.setState({ items: items().map((held) => (held.id === id ? amended : held)) });
+        store.setState({ items: items().map((other) => (other.id === id ? amended : other)) });
       }),
-    settle: (id) => withItem(id, forget),
+    remove: (id) => withItem(id, removeItem),
     discard: (id) =>
       withItem(id, async (item) => {
         const later = items().slice(items().indexOf(item) + 1);
         const orphans = later.filter(({ change }) => needsRecordOf(change, item.change));
-        for (const gone of [...orphans, item]) await forget(gone);
+        for (const gone of [...orphans, item]) await removeItem(gone);
       }),
   };
 }

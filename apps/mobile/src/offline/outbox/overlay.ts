@@ -4,6 +4,7 @@ import {
   type Instant,
   type Job,
   JOB_COMMANDS,
+  JOB_ITEM_KINDS,
   type JobCommand,
   type JobSheet,
   type MaterialOrder,
@@ -12,11 +13,12 @@ import {
   type Photo,
   type SignOff,
   type Task,
+  undoneTaskAssignees,
 } from "@concrete/domain";
 
-import { type JobChange, PART_LISTS, type ItemChange } from "../../api/changes";
-import { describeHolder } from "./describe";
-import { holdersOf, type OutboxItem } from "./outbox-item";
+import { type ItemChange, type JobChange } from "../../api/changes";
+import { describeBlocker } from "./describe";
+import { blockersOf, type OutboxItem } from "./outbox-item";
 
 export interface SyncMark {
   /** Absent when the server has everything about this record. */
@@ -26,7 +28,7 @@ export interface SyncMark {
 }
 
 export type Shown<T> = T & SyncMark;
-/** A job's mark covers everything that it holds. */
+/** A job's mark covers all its items. */
 export type ShownJob = Shown<Job>;
 export type ShownPhoto = Shown<Photo> & { /** From 0 to 1, while uploading. */ progress?: number };
 
@@ -41,7 +43,7 @@ export interface ShownSheet extends ShownJob {
 /** Stands in for the ref until the server gives one. */
 export const UNSENT_REF = "New job";
 
-type Part = Shown<{ id: string }>;
+type ShownRecord = Shown<{ id: string }>;
 
 function marked<T extends SyncMark>(record: T, { flag }: OutboxItem): T {
   if (flag) return { ...record, sync: "flagged", syncMessage: flag.message };
@@ -53,14 +55,14 @@ function takesEffect({ change, flag }: OutboxItem): boolean {
   return flag?.kind !== "refused" || (change.op === "create" && change.entity !== "signOff");
 }
 
-/** An item that is held back shows like the one that holds it, but a job never looks signed off meanwhile. */
-function withHeldFlagged(items: readonly OutboxItem[]): OutboxItem[] {
-  const holders = holdersOf(items);
+/** A blocked item shows like its blocker, but a job never looks signed off meanwhile. */
+function withBlockedFlagged(items: readonly OutboxItem[]): OutboxItem[] {
+  const blockers = blockersOf(items);
   return items.map((item) => {
-    const holder = holders.get(item);
-    if (!holder?.flag) return item;
-    const kind = item.change.entity === "signOff" ? "refused" : holder.flag.kind;
-    return { ...item, flag: { kind, message: describeHolder(holder), problems: [] } };
+    const blocker = blockers.get(item);
+    if (!blocker?.flag) return item;
+    const kind = item.change.entity === "signOff" ? "refused" : blocker.flag.kind;
+    return { ...item, flag: { kind, message: describeBlocker(blocker), problems: [] } };
   });
 }
 
@@ -116,7 +118,7 @@ function overlayJob(job: ShownJob | undefined, item: OutboxItem, userId: string)
 
 export function overlayJobs(jobs: readonly Job[], items: readonly OutboxItem[], userId: string): ShownJob[] {
   const byId = new Map<string, ShownJob>(jobs.map((job) => [job.id, job]));
-  for (const item of withHeldFlagged(items)) {
+  for (const item of withBlockedFlagged(items)) {
     const { jobId } = item.change;
     const job = overlayJob(byId.get(jobId), item, userId);
     if (job) byId.set(jobId, job);
@@ -132,26 +134,31 @@ function serverFields(change: ItemChange, item: OutboxItem): object {
   return { storagePath: "", receivedAt: item.savedAt, uploadState: item.flag ? "failed" : "queued" };
 }
 
-function overlayParts(parts: Part[], change: ItemChange, item: OutboxItem, userId: string): Part[] {
+function overlayRecords(
+  records: ShownRecord[],
+  change: ItemChange,
+  item: OutboxItem,
+  userId: string,
+): ShownRecord[] {
   const { id, jobId } = change;
-  const edited = (changes: object): Part[] =>
-    parts.map((part) => (part.id === id ? marked({ ...part, ...changes }, item) : part));
+  const edited = (changes: object): ShownRecord[] =>
+    records.map((record) => (record.id === id ? marked({ ...record, ...changes }, item) : record));
   if (!takesEffect(item)) return edited({});
   switch (change.op) {
     case "create": {
-      if (parts.some((part) => part.id === id)) return edited({});
-      const part: Part = {
+      if (records.some((record) => record.id === id)) return edited({});
+      const record: ShownRecord = {
         ...serverFields(change, item),
         ...change.fields,
         ...stamps(item, userId),
         ...{ id, jobId },
       };
-      return [...parts, marked(part, item)];
+      return [...records, marked(record, item)];
     }
     case "update":
       return edited(change.changes);
     case "delete":
-      return parts.filter((part) => part.id !== id);
+      return records.filter((record) => record.id !== id);
   }
 }
 
@@ -159,8 +166,8 @@ function overlayContents(sheet: ShownSheet, item: OutboxItem, userId: string): S
   const { change } = item;
   if (change.entity === "job") return sheet;
   if (change.entity !== "signOff") {
-    const list = PART_LISTS[change.entity];
-    return { ...sheet, [list]: overlayParts(sheet[list], change, item, userId) };
+    const { list } = JOB_ITEM_KINDS[change.entity];
+    return { ...sheet, [list]: overlayRecords(sheet[list], change, item, userId) };
   }
   if (sheet.signOff || sheet.status !== "completed") return sheet;
   const { id, jobId, fields } = change;
@@ -175,19 +182,21 @@ export function overlaySheet(
   userId: string,
 ): ShownSheet | undefined {
   let sheet: ShownSheet | undefined = served;
-  for (const item of withHeldFlagged(items)) {
+  for (const item of withBlockedFlagged(items)) {
     const job = overlayJob(sheet, item, userId);
     sheet = job && overlayContents(emptySheet(job), item, userId);
   }
   if (!sheet || items.length === 0) return sheet;
   return {
     ...sheet,
-    measurements: sheet.measurements.map((part) => (part.sync ? { ...part, ...measure(part) } : part)),
+    measurements: sheet.measurements.map((record) =>
+      record.sync ? { ...record, ...measure(record) } : record,
+    ),
   };
 }
 
 /** Who has a task still to do on a job, counting unsent ones. Without the job's sheet, only new tasks are known. */
-export function openTaskAssignees(
+export function overlayTaskAssignees(
   job: Job,
   served: JobSheet | undefined,
   items: readonly OutboxItem[],
@@ -196,6 +205,6 @@ export function openTaskAssignees(
   const unsent = items.filter(({ change }) => change.entity === "task" && change.jobId === job.id);
   if (unsent.length === 0) return job.openTaskAssigneeIds;
   const tasks = overlaySheet(served ?? emptySheet(job), unsent, userId)?.tasks ?? [];
-  const open = tasks.filter(({ done }) => !done).map(({ assigneeId }) => assigneeId);
-  return served ? open : [...job.openTaskAssigneeIds, ...open];
+  const assignees = undoneTaskAssignees(tasks);
+  return served ? assignees : [...job.openTaskAssigneeIds, ...assignees];
 }

@@ -12,12 +12,12 @@ export interface SenderDependencies {
   deliver(item: OutboxItem, onProgress: (fraction: number) => void): Promise<SavedRecord>;
   isOnline(): boolean;
   /** Runs before the item leaves the Outbox, so that its record never drops off the screen. */
-  onSent(item: OutboxItem, receipt: SavedRecord): Promise<void>;
+  onSent(item: OutboxItem, savedRecord: SavedRecord): Promise<void>;
   /** Runs once after a run of items, if the server took or refused any of them. */
-  onAnswered(): void;
+  onServerResponded(): void;
   onUnauthorised(): void;
   /** Told of a disk failure. The item stays, and the next `send` tries it again. */
-  onFault(error: unknown): void;
+  onError(error: unknown): void;
   retryDelayMs?(attempts: number): number;
 }
 
@@ -28,7 +28,7 @@ export interface Sender {
   reconnected(): Promise<void>;
   retry(id: string): Promise<void>;
   /** Sends, and tells what became of this item: "queued" if it has to wait, or takes longer than `waitMs`. */
-  verdict(id: string, waitMs: number): Promise<SendResult>;
+  sendAndWait(id: string, waitMs: number): Promise<SendResult>;
   stop(): void;
 }
 
@@ -46,14 +46,14 @@ function flagFor(error: unknown, attempts: number): Flag | null {
   return attempts > MAX_RETRIES ? { kind: "unsent", message: errorMessage(error), problems: [] } : null;
 }
 
-export function createSender(parts: SenderDependencies): Sender {
-  const { outbox, retryDelayMs = doublingDelay } = parts;
-  const listeners = new Map<string, (verdict: SendResult) => void>();
+export function createSender(dependencies: SenderDependencies): Sender {
+  const { outbox, retryDelayMs = doublingDelay } = dependencies;
+  const listeners = new Map<string, (result: SendResult) => void>();
   let running: Promise<void> | null = null;
-  let askedAgain = false;
+  let isRerunRequested = false;
   let backOff: ReturnType<typeof setTimeout> | null = null;
   let stopped = false;
-  let wasAnswered = false;
+  let hasResponded = false;
 
   function endBackOff(): void {
     if (backOff) clearTimeout(backOff);
@@ -69,16 +69,16 @@ export function createSender(parts: SenderDependencies): Sender {
     if (stopped) return;
     if (hasStatus(error, 401)) {
       stop();
-      return parts.onUnauthorised();
+      return dependencies.onUnauthorised();
     }
-    if (!(error instanceof ApiError) && !parts.isOnline()) return;
+    if (!(error instanceof ApiError) && !dependencies.isOnline()) return;
     const attempts = item.attempts + 1;
     const flag = flagFor(error, attempts);
     await outbox.amend(item.id, { attempts, flag });
     if (flag?.kind === "refused") {
       await dropReplaced(outbox);
       listeners.get(item.id)?.({ outcome: "refused", flag });
-      wasAnswered = true;
+      hasResponded = true;
     } else if (!flag && !stopped) {
       backOff = setTimeout(() => void sendNow(), retryDelayMs(attempts));
     }
@@ -87,25 +87,25 @@ export function createSender(parts: SenderDependencies): Sender {
   async function attempt(item: OutboxItem): Promise<void> {
     const showProgress = (progress: number): void =>
       outbox.store.setState({ sending: { id: item.id, progress } });
-    let receipt: SavedRecord;
+    let savedRecord: SavedRecord;
     showProgress(0);
     try {
-      receipt = await parts.deliver(item, showProgress);
+      savedRecord = await dependencies.deliver(item, showProgress);
     } catch (error) {
       // A delete whose record is already gone has what it wanted.
       const isGone = error instanceof ApiError && isRecordGone(item.change, error);
       if (item.change.op !== "delete" || !isGone) return recordFailure(item, error);
-      receipt = null;
+      savedRecord = null;
     }
     if (stopped) return;
-    await parts.onSent(item, receipt);
-    await outbox.settle(item.id);
-    wasAnswered = true;
-    listeners.get(item.id)?.({ outcome: "sent", receipt });
+    await dependencies.onSent(item, savedRecord);
+    await outbox.remove(item.id);
+    hasResponded = true;
+    listeners.get(item.id)?.({ outcome: "sent", savedRecord });
   }
 
   function nextItem(): OutboxItem | undefined {
-    return stopped || backOff || !parts.isOnline()
+    return stopped || backOff || !dependencies.isOnline()
       ? undefined
       : sendableItems(outbox.store.getState().items)[0];
   }
@@ -113,23 +113,23 @@ export function createSender(parts: SenderDependencies): Sender {
   async function drain(): Promise<void> {
     try {
       do {
-        askedAgain = false;
+        isRerunRequested = false;
         await outbox.load();
         await dropReplaced(outbox);
         for (let item = nextItem(); item; item = nextItem()) await attempt(item);
-      } while (askedAgain);
+      } while (isRerunRequested);
     } catch (error) {
-      parts.onFault(error);
+      dependencies.onError(error);
     } finally {
       running = null;
       if (outbox.store.getState().sending) outbox.store.setState({ sending: null });
-      if (wasAnswered && !stopped) parts.onAnswered();
-      wasAnswered = false;
+      if (hasResponded && !stopped) dependencies.onServerResponded();
+      hasResponded = false;
     }
   }
 
   function send(): Promise<void> {
-    askedAgain = true;
+    isRerunRequested = true;
     running ??= drain();
     return running;
   }
@@ -139,7 +139,7 @@ export function createSender(parts: SenderDependencies): Sender {
     return send();
   }
 
-  async function rearm(ids: string[]): Promise<void> {
+  async function resetAndSend(ids: string[]): Promise<void> {
     for (const id of ids) await outbox.amend(id, { attempts: 0, flag: null });
     await sendNow();
   }
@@ -147,21 +147,21 @@ export function createSender(parts: SenderDependencies): Sender {
   return {
     send,
     stop,
-    retry: (id) => rearm([id]),
+    retry: (id) => resetAndSend([id]),
     reconnected: () => {
       const failed = outbox.store.getState().items.filter((item) => item.attempts > 0);
-      return rearm(failed.filter((item) => item.flag?.kind !== "refused").map((item) => item.id));
+      return resetAndSend(failed.filter((item) => item.flag?.kind !== "refused").map((item) => item.id));
     },
-    verdict: (id, waitMs) =>
+    sendAndWait: (id, waitMs) =>
       new Promise((resolve) => {
-        const answer = (verdict: SendResult): void => {
+        const finish = (result: SendResult): void => {
           clearTimeout(timer);
           listeners.delete(id);
-          resolve(verdict);
+          resolve(result);
         };
-        const timer = setTimeout(() => answer({ outcome: "queued" }), waitMs);
-        listeners.set(id, answer);
-        void send().then(() => answer({ outcome: "queued" }));
+        const timer = setTimeout(() => finish({ outcome: "queued" }), waitMs);
+        listeners.set(id, finish);
+        void send().then(() => finish({ outcome: "queued" }));
       }),
   };
 }

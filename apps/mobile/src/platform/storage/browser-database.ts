@@ -26,9 +26,9 @@ async function dropAddresses(db: IDBPDatabase<Schema>): Promise<IDBPDatabase<Sch
   }
   const answers = transaction.objectStore("answers");
   for (const key of await answers.getAllKeys()) {
-    const answer = ADDRESS.test(key[0]) && (await answers.get(key));
-    if (!answer) continue;
-    await answers.put({ ...answer, owner: answer.owner.replace(ADDRESS, "") });
+    const response = ADDRESS.test(key[0]) && (await answers.get(key));
+    if (!response) continue;
+    await answers.put({ ...response, owner: response.owner.replace(ADDRESS, "") });
     await answers.delete(key);
   }
   await transaction.done;

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import type { DeviceStore } from "./device-store-types";
+import type { DeviceStore } from "../../offline/device-store";
 import { createSqlStore } from "./sql-store";
 
 let opening: Promise<DeviceStore> | undefined;

@@ -1,5 +1,5 @@
 import { browserDatabase, FLUSHED } from "./browser-database";
-import type { DeviceStore } from "./device-store-types";
+import type { DeviceStore } from "../../offline/device-store";
 
 export async function openDeviceStore(): Promise<DeviceStore> {
   const db = await browserDatabase();
@@ -27,8 +27,8 @@ export async function openDeviceStore(): Promise<DeviceStore> {
     }),
     cacheOf: (owner) => ({
       list: () => db.getAllFromIndex("answers", "owner", owner),
-      async put(answer) {
-        await db.put("answers", { ...answer, owner });
+      async put(response) {
+        await db.put("answers", { ...response, owner });
       },
       remove: (path) => db.delete("answers", [owner, path]),
       // An array sorts after every string, so this range is all of the owner's paths.

@@ -1,7 +1,7 @@
 /** The device store on SQLite. */
 import type { OutboxItem } from "../../offline/outbox/outbox-item";
 import type { StoredResponse } from "../../offline/cache/read-cache";
-import type { DeviceStore } from "./device-store-types";
+import type { DeviceStore } from "../../offline/device-store";
 
 /** The part of expo-sqlite's database that is used. */
 export interface SqlDatabase {

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   ActionButton,
   AppText,
-  ConnectionStrip,
   EmptyState,
   Icon,
   type IconName,
@@ -22,6 +21,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { colors, radii, space } from "../../theme";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 const KIND_ICONS: Record<AlertKind, IconName> = {
   material: "truck",

@@ -58,7 +58,7 @@ export function AuthScreen(): ReactElement {
   const [phoneZone] = useState(() => findZone(getCalendars()[0]?.timeZone ?? "") ?? "UTC");
   const zones = useMemo(() => zoneChoices(phoneZone), [phoneZone]);
   const [showsServer, setShowsServer] = useState(serverUrl === "");
-  const [unansweredMode, setUnansweredMode] = useState<AuthMode | null>(null);
+  const [unconfirmedMode, setUnconfirmedMode] = useState<AuthMode | null>(null);
   const form = useForm<AuthValues>({
     resolver: resolverOf(authProblems),
     defaultValues: {
@@ -82,14 +82,14 @@ export function AuthScreen(): ReactElement {
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await submitAuth(values, unansweredMode === mode);
+      await submitAuth(values, unconfirmedMode === mode);
       if (mode === "reset" && readResetCode(values.code).value?.kind === "recovery") {
         toast("Your recovery code is used up. Make a new one in Settings.");
       }
     } catch (error) {
       if (error instanceof NetworkError) {
         setShowsServer(true);
-        setUnansweredMode(mode);
+        setUnconfirmedMode(mode);
       }
       showFailure(form, error);
     }

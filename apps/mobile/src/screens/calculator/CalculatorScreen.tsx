@@ -2,30 +2,22 @@ import { capitalise, isClosed, type Job } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { KeyboardAvoidingView } from "react-native";
 
-import {
-  ActionButton,
-  ButtonRow,
-  ChoiceSheet,
-  ConnectionStrip,
-  Notice,
-  Page,
-  TabHeader,
-  TextField,
-} from "../../components";
-import { useOpenJobs } from "../../hooks/useJobs";
+import { ActionButton, ButtonRow, ChoiceSheet, Notice, Page, TabHeader, TextField } from "../../components";
+import { useUnclosedJobs } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
 import { submitChange } from "../../session/writes";
 import { newId } from "../../platform/ids";
-import { announceSaved } from "../jobs/feedback";
+import { showSavedToast } from "../jobs/feedback";
 import { DimensionInputs } from "../measurements/DimensionInputs";
 import { LiveVolume } from "../measurements/LiveVolume";
 import { readMeasurement, type TypedMeasurement, typedMeasurement } from "../measurements/measurement-values";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { layout } from "../jobs/layout";
 import { jobLine } from "../jobs/wording";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 function Calculator({ wastePct }: { wastePct: number }): ReactElement {
-  const jobs = useOpenJobs();
+  const jobs = useUnclosedJobs();
   const [choosing, setChoosing] = useState(false);
   const { form, busy, saving } = useRecordForm(
     typedMeasurement(undefined, wastePct),
@@ -41,7 +33,7 @@ function Calculator({ wastePct }: { wastePct: number }): ReactElement {
         id: newId(),
         fields,
       });
-      announceSaved(`Saved to ${job.ref}`, outcome);
+      showSavedToast(`Saved to ${job.ref}`, outcome);
     })();
   const failure = form.formState.errors.root?.message;
   const choices = (jobs.data ?? [])

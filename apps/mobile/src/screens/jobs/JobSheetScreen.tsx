@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ConnectionStrip } from "../../components";
 import type { ScreenProps } from "../../navigation/routes";
 import { layout } from "./layout";
 import { JobSheetBody } from "./sheet/JobSheetBody";
 import { useLeave } from "./useLeave";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 export function JobSheetScreen({ jobId, section }: ScreenProps<"JobSheet">): ReactElement {
   const leave = useLeave();

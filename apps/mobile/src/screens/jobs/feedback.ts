@@ -1,13 +1,15 @@
 import type { ItemChange } from "../../api/changes";
 import { confirm, errorText, toast } from "../../components";
 import { errorFeedback, successFeedback } from "../../platform/haptics";
-import { describeHolder, ENTITY_NAMES } from "../../offline/outbox/describe";
+import { describeBlocker, ENTITY_NAMES } from "../../offline/outbox/describe";
 import { type SaveOutcome, submitChange } from "../../session/writes";
 
-export function announceSaved(words: string, outcome: SaveOutcome): void {
+export function showSavedToast(words: string, outcome: SaveOutcome): void {
   if (typeof outcome === "object") {
     errorFeedback();
-    return toast(`Kept on this device, but not sent. ${describeHolder(outcome.heldBy)} See Unsent items.`);
+    return toast(
+      `Kept on this device, but not sent. ${describeBlocker(outcome.blockedBy)} See Unsent items.`,
+    );
   }
   successFeedback();
   toast(

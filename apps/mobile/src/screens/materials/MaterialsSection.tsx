@@ -19,10 +19,10 @@ import { useSession } from "../../hooks/useSession";
 import { type ScreenProps, useAppNavigation } from "../../navigation/routes";
 import { submitChange } from "../../session/writes";
 import type { Tone } from "../../theme";
-import { announceSaved, attempt, confirmAndDelete } from "../jobs/feedback";
+import { showSavedToast, attempt, confirmAndDelete } from "../jobs/feedback";
 import { layout } from "../jobs/layout";
 import { useShowWhen } from "../jobs/wording";
-import { PartRow, SheetSection } from "../jobs/sheet/SheetSection";
+import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
 
 const ORDER_TONES: Record<OrderStatus, Tone> = {
   ordered: "neutral",
@@ -34,7 +34,7 @@ const ORDER_TONES: Record<OrderStatus, Tone> = {
 function markCancelled({ id, jobId, updatedAt }: MaterialOrder): Promise<boolean> {
   const changes = { status: "cancelled" } as const;
   return attempt(async () =>
-    announceSaved(
+    showSavedToast(
       "Order cancelled",
       await submitChange({ entity: "material", op: "update", jobId, id, changes, updatedAt }),
     ),
@@ -72,7 +72,7 @@ export const MaterialsSection = memo(function MaterialsSection({ job }: { job: S
       {job.materials.map((order) => {
         const name = `${showQuantity(order.quantity, order.unit)} ${order.material}`;
         return (
-          <PartRow
+          <ItemRow
             key={order.id}
             name={name}
             mark={order}
@@ -98,7 +98,7 @@ export const MaterialsSection = memo(function MaterialsSection({ job }: { job: S
                 />
               )}
             </View>
-          </PartRow>
+          </ItemRow>
         );
       })}
     </SheetSection>

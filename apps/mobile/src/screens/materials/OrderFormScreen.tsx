@@ -21,7 +21,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { wordChoices } from "../jobs/forms/choices";
 import { blankOrder, readOrder, type TypedOrder, typedOrder, usualDelivery } from "./order-values";
 import { SuggestField } from "../jobs/forms/SuggestField";
-import { usePartSaver } from "../jobs/forms/usePartSaver";
+import { useItemSaver } from "../jobs/forms/useItemSaver";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { layout } from "../jobs/layout";
 import { useScreenTitle } from "../jobs/useScreenTitle";
@@ -50,7 +50,7 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
     readOrder(typed, Date.now(), savedDeliveryAt),
   );
   const { control } = form;
-  const save = saving(usePartSaver("material", job.id, saved));
+  const save = saving(useItemSaver("material", job.id, saved));
   const unit = useWatch({ control, name: "unit" });
 
   // The cached suppliers open the form; the server's may name a later one.

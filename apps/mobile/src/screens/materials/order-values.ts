@@ -8,7 +8,7 @@ import {
   type When,
 } from "@concrete/domain";
 
-import { DraftReader, type FormReading, typedNumber } from "../jobs/forms/draft-reader";
+import { FormReader, type FormReading, typedNumber } from "../jobs/forms/form-reader";
 
 export interface TypedOrder extends Omit<OrderFields, "quantity" | "deliveryAt"> {
   quantity: string;
@@ -48,7 +48,7 @@ export function readOrder(
   now: When,
   savedDeliveryAt?: Instant | null,
 ): FormReading<OrderFields> {
-  const reader = new DraftReader();
+  const reader = new FormReader();
   const delivery = typed.deliveryAt
     ? { value: typed.deliveryAt }
     : { error: "A delivery date and time is needed." };

@@ -7,7 +7,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { DimensionInputs } from "./DimensionInputs";
 import { LiveVolume } from "./LiveVolume";
 import { readMeasurement, typedMeasurement } from "./measurement-values";
-import { usePartSaver } from "../jobs/forms/usePartSaver";
+import { useItemSaver } from "../jobs/forms/useItemSaver";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { useScreenTitle } from "../jobs/useScreenTitle";
 import { WithSheet } from "../jobs/WithSheet";
@@ -15,7 +15,7 @@ import { WithSheet } from "../jobs/WithSheet";
 function MeasurementForm({ jobId, saved }: { jobId: string; saved: Measurement | undefined }): ReactElement {
   const { defaultWastePct } = useSession().user;
   const { form, busy, saving } = useRecordForm(typedMeasurement(saved, defaultWastePct), readMeasurement);
-  const save = saving(usePartSaver("measurement", jobId, saved));
+  const save = saving(useItemSaver("measurement", jobId, saved));
   const footer = (
     <>
       <LiveVolume control={form.control} />

@@ -8,7 +8,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { confirmAndDelete } from "../jobs/feedback";
 import { LateBadge } from "../jobs/LateBadge";
 import { layout } from "../jobs/layout";
-import { PartRow, SheetSection } from "../jobs/sheet/SheetSection";
+import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
 
 function sizeLine({ shape, lengthM, widthM, depthM, wastePct, bulking }: Measurement): string {
   const size = `${capitalise(shape)} ${lengthM} × ${widthM} × ${depthM} m`;
@@ -30,29 +30,29 @@ export const MeasurementsSection = memo(function MeasurementsSection({
       empty="Not measured."
       add={canEdit && { label: "Add measurement", onPress: () => open() }}
     >
-      {job.measurements.map((part) => (
-        <PartRow
-          key={part.id}
-          name={part.label}
-          mark={part}
+      {job.measurements.map((measurement) => (
+        <ItemRow
+          key={measurement.id}
+          name={measurement.label}
+          mark={measurement}
           actions={
             canEdit && {
-              onEdit: () => open(part.id),
-              onDelete: () => confirmAndDelete("measurement", part, part.label),
+              onEdit: () => open(measurement.id),
+              onDelete: () => confirmAndDelete("measurement", measurement, measurement.label),
             }
           }
         >
-          <AppText variant="row">{part.label}</AppText>
-          {part.late && (
+          <AppText variant="row">{measurement.label}</AppText>
+          {measurement.late && (
             <View style={layout.wrap}>
-              <LateBadge uncounted={part.uncounted} />
+              <LateBadge uncounted={measurement.uncounted} />
             </View>
           )}
-          <AppText variant="supporting">{sizeLine(part)}</AppText>
+          <AppText variant="supporting">{sizeLine(measurement)}</AppText>
           <AppText>
-            Volume {showM3(part.volumeM3)} · order {showM3(part.orderM3)}
+            Volume {showM3(measurement.volumeM3)} · order {showM3(measurement.orderM3)}
           </AppText>
-        </PartRow>
+        </ItemRow>
       ))}
     </SheetSection>
   );

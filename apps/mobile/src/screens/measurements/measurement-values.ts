@@ -6,7 +6,7 @@ import {
   type Shape,
 } from "@concrete/domain";
 
-import { DraftReader, type FormReading, typedNumber } from "../jobs/forms/draft-reader";
+import { FormReader, type FormReading, typedNumber } from "../jobs/forms/form-reader";
 
 export interface TypedMeasurement {
   label: string;
@@ -30,7 +30,7 @@ export function typedMeasurement(saved: MeasurementFields | undefined, wastePct:
   };
 }
 
-function dimensionsOf(typed: TypedMeasurement, reader: DraftReader): Dimensions {
+function dimensionsOf(typed: TypedMeasurement, reader: FormReader): Dimensions {
   return {
     shape: typed.shape,
     lengthM: reader.number("lengthM", typed.lengthM, 3),
@@ -46,13 +46,13 @@ function dimensionsOf(typed: TypedMeasurement, reader: DraftReader): Dimensions 
 
 /** All that the calculation needs, which is everything but the label. */
 export function readDimensions(typed: TypedMeasurement): FormReading<Dimensions> {
-  const reader = new DraftReader();
+  const reader = new FormReader();
   const size = dimensionsOf(typed, reader);
   return reader.finish(size, measurementProblems(size));
 }
 
 export function readMeasurement(typed: TypedMeasurement): FormReading<MeasurementFields> {
-  const reader = new DraftReader();
+  const reader = new FormReader();
   const fields = { label: typed.label.trim(), ...dimensionsOf(typed, reader) };
   return reader.finish(fields, measurementProblems(fields));
 }

@@ -1,12 +1,13 @@
 import { showCount } from "@concrete/domain";
 import type { ReactElement } from "react";
 
-import { ConnectionStrip, CountBadge, ListRow, Page, Panel, TabHeader } from "../../components";
+import { CountBadge, ListRow, Page, Panel, TabHeader } from "../../components";
 import { useAlerts } from "../../hooks/useAlerts";
 import { useConnection } from "../../hooks/useConnection";
 import { useSession, useWorkspace } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { describeKeptWork } from "../../session/kept-work";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();

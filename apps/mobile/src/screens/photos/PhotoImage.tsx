@@ -7,7 +7,7 @@ import { create } from "zustand";
 import type { PhotoSize } from "../../api/jobs";
 import { ActionButton, AppText, Icon } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
-import { usePhotoSource } from "../../platform/photo-source";
+import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { colors, radii } from "../../theme";
 
 interface PhotoImageProps {

@@ -4,7 +4,7 @@ import type { Control } from "react-hook-form";
 
 import { ChoiceField, TextField } from "../../components";
 import { wordChoices } from "../jobs/forms/choices";
-import type { FormReading } from "../jobs/forms/draft-reader";
+import type { FormReading } from "../jobs/forms/form-reader";
 
 export interface TypedPhoto {
   stage: PhotoStage;

@@ -7,7 +7,7 @@ import { confirmDiscard } from "../../components/form/useLeaveGuard";
 import type { ShownPhoto } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import { changedFields, submitChange } from "../../session/writes";
-import { announceSaved, confirmAndDelete } from "../jobs/feedback";
+import { showSavedToast, confirmAndDelete } from "../jobs/feedback";
 import { PhotoInputs, readPhoto, type TypedPhoto } from "./PhotoInputs";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { PhotoImage } from "./PhotoImage";
@@ -32,7 +32,7 @@ export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): Reac
   const save = saving(async (fields) => {
     const { id, jobId, updatedAt } = opened;
     const changes = changedFields<typeof fields>(opened, fields);
-    announceSaved(
+    showSavedToast(
       "Photo saved",
       await submitChange({ entity: "photo", op: "update", jobId, id, changes, updatedAt }),
     );

@@ -32,7 +32,7 @@ export const Dashboard = memo(function Dashboard({
   const columns = Math.floor((width + gap) / (NARROWEST_CARD * Math.max(1, fontScale) + gap));
   const card: CardProps = {
     report,
-    openJobs: (title, figure, filter) =>
+    showJobs: (title, figure, filter) =>
       navigation.navigate("ReportJobs", { title, figure, filter: { ...filters.scope, ...filter } }),
   };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { ConnectionStrip } from "../../components";
 import type { ScreenProps } from "../../navigation/routes";
 import { JobProof } from "./photos/JobProof";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 export function JobPhotosScreen({ jobId }: ScreenProps<"JobPhotos">): ReactElement {
   return (

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reportJobsPath } from "../../api/reports";
-import { ConnectionStrip } from "../../components";
 import { usePaged } from "../../hooks/useCached";
 import { useLayout } from "../../hooks/useLayout";
 import { type ScreenProps, useAppNavigation } from "../../navigation/routes";
@@ -11,6 +10,7 @@ import { colors } from "../../theme";
 import { JobSheetBody } from "../jobs/sheet/JobSheetBody";
 import { JobsBehind } from "./lists/JobsBehind";
 import { JobProof } from "./photos/JobProof";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 const PAGE_SIZE = 100;
 

@@ -2,16 +2,8 @@ import { dayOf, type Report, showDayAndTime, showDayRange, showTime } from "@con
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import {
-  ActionButton,
-  ConnectionStrip,
-  EmptyState,
-  LoadState,
-  Notice,
-  Page,
-  TabHeader,
-} from "../../components";
-import { type Answer, answerOf } from "../../hooks/useCached";
+import { ActionButton, EmptyState, LoadState, Notice, Page, TabHeader } from "../../components";
+import { type LoadResult, toLoadResult } from "../../hooks/useCached";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
@@ -22,6 +14,7 @@ import { ShareButton } from "./controls/ShareButton";
 import { Dashboard } from "./Dashboard";
 import { type ReportFilters, useReport } from "./useReport";
 import { ALL_CLIENTS } from "./wording";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 /** The room that the header needs to hold both pickers. */
 const PICKERS_IN_HEADER_FROM = 700;
@@ -52,7 +45,7 @@ export function ReportsScreen(): ReactElement {
         <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} />
       </TabHeader>
       <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
-      <Body {...answerOf(view)} filters={filters} withPickers={!inHeader} />
+      <Body {...toLoadResult(view)} filters={filters} withPickers={!inHeader} />
     </View>
   );
 }
@@ -82,7 +75,7 @@ const Pickers = memo(function Pickers({
   );
 });
 
-type FiguresProps = Answer<Report> & { filters: ReportFilters };
+type FiguresProps = LoadResult<Report> & { filters: ReportFilters };
 
 const Body = memo(function Body({
   withPickers,

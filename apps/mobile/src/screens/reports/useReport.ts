@@ -30,7 +30,7 @@ export interface ReportView extends Cached<Report> {
 }
 
 /**
- * The tab's filters and the report that they select. Answers are cached by their filters, so a late
+ * The tab's filters and the report that they select. Responses are cached by their filters, so a late
  * one cannot stand in for another range's. A change of grouping keeps the same figures up meanwhile.
  */
 export function useReport(): ReportView {

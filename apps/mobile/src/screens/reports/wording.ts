@@ -108,6 +108,6 @@ export function showWhole(count: number): string {
 }
 
 /** "7 of 10" */
-export function showPart(part: number, whole: number): string {
+export function showFraction(part: number, whole: number): string {
   return `${showWhole(part)} of ${showWhole(whole)}`;
 }

@@ -5,7 +5,7 @@ import { AppText, errorText, Group, toast } from "../../components";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { submitChange } from "../../session/writes";
-import { announceSaved } from "../jobs/feedback";
+import { showSavedToast } from "../jobs/feedback";
 import { Capped } from "./Capped";
 import { JobLine } from "./JobLine";
 import { dotted, jobTitle, listOf, type NameOf } from "./wording";
@@ -27,7 +27,7 @@ function DraftLine({ draft, nameOf }: { draft: Job; nameOf: NameOf }): ReactElem
     try {
       const outcome = await submitChange({ entity: "job", op: "command", command: "schedule", jobId });
       if (outcome === "queued") toast("Saved. It joins the schedule once it is sent.");
-      else announceSaved(`${draft.ref} is scheduled`, outcome);
+      else showSavedToast(`${draft.ref} is scheduled`, outcome);
     } catch (error) {
       toast(errorText(error));
     }

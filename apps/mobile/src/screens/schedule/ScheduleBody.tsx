@@ -49,7 +49,7 @@ export const ScheduleBody = memo(function ScheduleBody({
   const seeJobs = useCallback((weekStart: Day) => actions.show({ kind: "shares", weekStart }), [actions]);
   const setGridHeight = useCallback((height: number) => setHeight("grid", height), [setHeight]);
 
-  const staleError = [attention, forecast, week].find((part) => part.data && part.error)?.error;
+  const staleError = [attention, forecast, week].find((result) => result.data && result.error)?.error;
   const nothingBooked =
     attention.data?.items.length === 0 && forecast.data?.weeks.every(({ jobCount }) => jobCount === 0);
 

@@ -2,7 +2,7 @@ import { type Day, dayOf, type Instant, mondayOf, showDay, showDayAndTime, showT
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, ConnectionStrip, LoadState, TabHeader } from "../../components";
+import { ActionButton, LoadState, TabHeader } from "../../components";
 import { useSession, useToday } from "../../hooks/useSession";
 import { colors } from "../../theme";
 import { ScheduleBody } from "./ScheduleBody";
@@ -11,6 +11,7 @@ import { useJobActions } from "./useJobActions";
 import { useScheduleData } from "./useScheduleData";
 import type { DaySelection } from "./week/WeekGrid";
 import { dotted } from "./wording";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 function updatedText(fetchedAt: Instant, zone: string, today: Day): string {
   return `updated ${dayOf(fetchedAt, zone) === today ? showTime(fetchedAt, zone) : showDayAndTime(fetchedAt, zone, today)}`;

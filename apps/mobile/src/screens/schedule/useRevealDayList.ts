@@ -4,11 +4,11 @@ import type { ScrollView } from "react-native";
 /** The day's heading and its first job. */
 const LIST_IN_VIEW = 190;
 
-type Part = "page" | "aboveGrid" | "grid";
+type Region = "page" | "aboveGrid" | "grid";
 
 interface Reveal {
   pageRef: RefObject<ScrollView | null>;
-  setHeight: (part: Part, height: number) => void;
+  setHeight: (region: Region, height: number) => void;
   reveal: () => void;
 }
 
@@ -16,12 +16,12 @@ interface Reveal {
 export function useRevealDayList(gap: number): Reveal {
   const pageRef = useRef<ScrollView>(null);
   // Heights, not positions: a browser reports no layout for a view that has only moved.
-  const heights = useRef<Record<Part, number>>({ page: 0, aboveGrid: 0, grid: 0 });
+  const heights = useRef<Record<Region, number>>({ page: 0, aboveGrid: 0, grid: 0 });
   return useMemo(
     () => ({
       pageRef,
-      setHeight: (part, height) => {
-        heights.current[part] = height;
+      setHeight: (region, height) => {
+        heights.current[region] = height;
       },
       reveal: () => {
         const { page, aboveGrid, grid } = heights.current;

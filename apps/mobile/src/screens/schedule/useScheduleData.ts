@@ -8,20 +8,20 @@ import {
 } from "@concrete/domain";
 import { useCallback, useEffect, useMemo } from "react";
 
-import { OPEN_JOBS_PATH } from "../../api/jobs";
+import { UNCLOSED_JOBS_PATH } from "../../api/jobs";
 import { ATTENTION_PATH, forecastPath, weekPath } from "../../api/schedule";
 import { TEAM_PATH } from "../../api/team";
-import { type Answer, answerOf, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
+import { type LoadResult, toLoadResult, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
-import { type ShownJob, useOpenJobs } from "../../hooks/useJobs";
+import { type ShownJob, useUnclosedJobs } from "../../hooks/useJobs";
 import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import type { NameOf } from "./wording";
 
 export interface ScheduleData extends Pick<LoadStatus, "refresh"> {
-  attention: Answer<Attention>;
-  forecast: Answer<Forecast>;
-  week: Answer<WeekView>;
+  attention: LoadResult<Attention>;
+  forecast: LoadResult<Forecast>;
+  week: LoadResult<WeekView>;
   drafts: ShownJob[];
   nameOf: NameOf;
 }
@@ -35,7 +35,7 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const attention = useCached<Attention>(ATTENTION_PATH);
   const forecast = useCached<Forecast>(forecastPath());
   const week = useCached<WeekView>(weekPath(weekStart));
-  const jobs = useOpenJobs();
+  const jobs = useUnclosedJobs();
   const team = useTeam();
   const figures = [attention, forecast, week];
   const drafts = useMemo(() => jobs.data?.filter((job) => job.status === "draft") ?? [], [jobs.data]);
@@ -48,19 +48,19 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
 
   const { cache } = useWorkspace();
   const refresh = useCallback(async () => {
-    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), OPEN_JOBS_PATH, TEAM_PATH];
+    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), UNCLOSED_JOBS_PATH, TEAM_PATH];
     await Promise.all(paths.map((path) => cache.refresh(path)));
   }, [cache, weekStart]);
 
   return {
-    attention: answerOf(attention),
-    forecast: answerOf(forecast),
-    week: answerOf(week),
+    attention: toLoadResult(attention),
+    forecast: toLoadResult(forecast),
+    week: toLoadResult(week),
     drafts,
     nameOf: team.nameOf,
-    fetchedAt: oldest(figures.map((part) => part.fetchedAt)),
-    loading: figures.some((part) => part.loading),
-    error: figures.find((part) => part.error)?.error ?? null,
+    fetchedAt: oldest(figures.map((result) => result.fetchedAt)),
+    loading: figures.some((result) => result.loading),
+    error: figures.find((result) => result.error)?.error ?? null,
     refresh,
   };
 }

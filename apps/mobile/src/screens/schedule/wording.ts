@@ -35,9 +35,9 @@ export function listOf(words: readonly string[], most = 3): string {
   return shown.length < 2 ? shown.join("") : `${shown.slice(0, -1).join(", ")} and ${shown.at(-1)}`;
 }
 
-/** Joins the parts that apply with a middle dot. */
-export function dotted(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+/** Joins the phrases that apply with a middle dot. */
+export function dotted(...phrases: (string | false | undefined)[]): string {
+  return phrases.filter(Boolean).join(" · ");
 }
 
 /** "This week", "Next week", "In 3 weeks", "2 weeks ago". */

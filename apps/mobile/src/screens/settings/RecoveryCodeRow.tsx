@@ -15,7 +15,7 @@ import {
 } from "../../components";
 import { useCached } from "../../hooks/useCached";
 import { useSession, useToday } from "../../hooks/useSession";
-import { CodeTicket } from "../team/CodeTicket";
+import { CodeCard } from "../team/CodeCard";
 
 function RecoveryCodeSheet({ hasOne, onClose }: { hasOne: boolean; onClose: () => void }): ReactElement {
   const [code, setCode] = useState<string | null>(null);
@@ -41,7 +41,7 @@ function RecoveryCodeSheet({ hasOne, onClose }: { hasOne: boolean; onClose: () =
       footer={code ? null : <ActionButton label="Make code" busy={isSubmitting} onPress={make} />}
     >
       {code ? (
-        <CodeTicket
+        <CodeCard
           code={code}
           note="Write it down now, and keep it away from this device. It is not shown again."
         />

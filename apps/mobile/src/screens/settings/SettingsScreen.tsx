@@ -2,12 +2,13 @@ import { showCount } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ActionButton, AppText, confirm, ConnectionStrip, Page } from "../../components";
+import { ActionButton, AppText, confirm, Page } from "../../components";
 import { useConnection } from "../../hooks/useConnection";
 import { useSession } from "../../hooks/useSession";
 import { signOut } from "../../session/session";
 import { CompanyPanel, QaStagesPanel } from "./CompanyPanels";
 import { ProfilePanel } from "./ProfilePanel";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 export function SettingsScreen(): ReactElement {
   const { user, company, serverUrl } = useSession();

@@ -18,7 +18,7 @@ import type { OutboxItem } from "../../offline/outbox/outbox-item";
 import { submitChange } from "../../session/writes";
 import { newId } from "../../platform/ids";
 import { currentPlace } from "../../platform/location";
-import { announceSaved } from "../jobs/feedback";
+import { showSavedToast } from "../jobs/feedback";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { lackingStages } from "../photos/stages";
 import { FlaggedNotice, KeptWorkNotice } from "../unsent/UnsentNotices";
@@ -56,7 +56,7 @@ function SignOffForm({ job }: { job: ShownSheet }): ReactElement {
 
   const sign = saving(async (checklist) => {
     const fields = { checklist, ...(await hereAndNow()) };
-    announceSaved(
+    showSavedToast(
       "Job signed off",
       await submitChange({ entity: "signOff", op: "create", jobId, id, fields }),
     );

@@ -7,7 +7,7 @@ import type { ShownSheet } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import { layout } from "../jobs/layout";
 import { showPlace, useShowWhen } from "../jobs/wording";
-import { PartRow, SheetSection } from "../jobs/sheet/SheetSection";
+import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
 
 export const SignOffSection = memo(function SignOffSection({
   job: { signOff, status },
@@ -26,7 +26,7 @@ export const SignOffSection = memo(function SignOffSection({
       }
     >
       {signOff && (
-        <PartRow name="sign-off" mark={signOff} actions={false}>
+        <ItemRow name="sign-off" mark={signOff} actions={false}>
           <AppText variant="row">Signed off by {nameOf(signOff.signedBy)}</AppText>
           <AppText variant="supporting">
             {showWhen(signOff.signedAt)} · {showPlace(signOff)}
@@ -37,7 +37,7 @@ export const SignOffSection = memo(function SignOffSection({
               <AppText style={layout.fill}>{ticked ? item : `${item} (not ticked)`}</AppText>
             </View>
           ))}
-        </PartRow>
+        </ItemRow>
       )}
     </SheetSection>
   );

@@ -5,7 +5,7 @@ import { ActionButton, ChoiceField, DateTimeField, FormPage, TextField } from ".
 import type { ShownSheet } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import type { ScreenProps } from "../../navigation/routes";
-import { usePartSaver } from "../jobs/forms/usePartSaver";
+import { useItemSaver } from "../jobs/forms/useItemSaver";
 import { useRecordForm } from "../jobs/forms/useRecordForm";
 import { useScreenTitle } from "../jobs/useScreenTitle";
 import { WithSheet } from "../jobs/WithSheet";
@@ -29,7 +29,7 @@ function TaskForm({ job, saved }: { job: ShownSheet; saved: Task | undefined }):
     }),
   );
   const { control } = form;
-  const save = saving(usePartSaver("task", job.id, saved));
+  const save = saving(useItemSaver("task", job.id, saved));
   return (
     <FormPage control={control} footer={<ActionButton label="Save task" busy={busy} onPress={save} />}>
       <TextField control={control} name="title" label="Title" />

@@ -10,7 +10,7 @@ import { saveChange } from "../../session/writes";
 import { tapFeedback } from "../../platform/haptics";
 import { attempt, confirmAndDelete } from "../jobs/feedback";
 import { useShowWhen } from "../jobs/wording";
-import { PartRow, SheetSection } from "../jobs/sheet/SheetSection";
+import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
 
 function tick({ id, jobId, updatedAt }: Task, done: boolean): Promise<boolean> {
   tapFeedback();
@@ -32,7 +32,7 @@ export const TasksSection = memo(function TasksSection({ job }: { job: ShownShee
       add={canEdit && hasCrew && { label: "Add task", onPress: () => open() }}
     >
       {job.tasks.map((task) => (
-        <PartRow
+        <ItemRow
           key={task.id}
           name={task.title}
           mark={task}
@@ -52,7 +52,7 @@ export const TasksSection = memo(function TasksSection({ job }: { job: ShownShee
             disabled={!canEdit}
             onChange={(done) => tick(task, done)}
           />
-        </PartRow>
+        </ItemRow>
       ))}
     </SheetSection>
   );

@@ -18,7 +18,7 @@ import { useAttempt } from "../../hooks/useAttempt";
 import type { Cached } from "../../hooks/useCached";
 import { useSession } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
-import { CodeTicket } from "./CodeTicket";
+import { CodeCard } from "./CodeCard";
 import { useExpiryText } from "./useExpiryText";
 
 export function InvitePanel({ live }: { live: Cached<{ items: LiveInvite[] }> }): ReactElement {
@@ -62,7 +62,7 @@ export function InvitePanel({ live }: { live: Cached<{ items: LiveInvite[] }> })
           A code lets one person join as crew, within {LIMITS.inviteDays} days. They enter it under “Join with
           a code”.
         </AppText>
-        {invite && <CodeTicket code={invite.code} note={expiry(invite)} />}
+        {invite && <CodeCard code={invite.code} note={expiry(invite)} />}
         <AttemptNotice attempt={making} title="That did not work" />
         <ButtonRow>
           <ActionButton

@@ -15,9 +15,9 @@ import {
 import type { Question } from "../../components/dialogs/confirm";
 import { shareText } from "../../platform/share-text";
 import { useAttempt } from "../../hooks/useAttempt";
-import { useOpenJobs } from "../../hooks/useJobs";
+import { useUnclosedJobs } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
-import { CodeTicket } from "./CodeTicket";
+import { CodeCard } from "./CodeCard";
 import {
   deactivateQuestion,
   demoteQuestion,
@@ -34,7 +34,7 @@ function IssuedCode({ member, issued }: { member: Member; issued: ResetCode }): 
   const message = `Choose “Forgot password?” in the app at ${serverUrl}, then enter ${member.email} and the reset code ${showCode(issued.code)}. ${expiry}`;
   return (
     <>
-      <CodeTicket code={issued.code} note={expiry} />
+      <CodeCard code={issued.code} note={expiry} />
       <AppText variant="supporting">
         They enter it with their email under “Forgot password?”. It works once, and is not shown again.
       </AppText>
@@ -46,7 +46,7 @@ function IssuedCode({ member, issued }: { member: Member; issued: ResetCode }): 
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const { user } = useSession();
-  const openJobs = useOpenJobs();
+  const openJobs = useUnclosedJobs();
   const attempt = useAttempt();
   const [issued, setIssued] = useState<ResetCode | null>(null);
   const { busy, run } = attempt;

@@ -2,12 +2,13 @@ import { capitalise, type LiveInvite, type Member } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 
 import { INVITES_PATH } from "../../api/team";
-import { ConnectionStrip, ListRow, LoadState, Page, Panel } from "../../components";
+import { ListRow, LoadState, Page, Panel } from "../../components";
 import { useCached } from "../../hooks/useCached";
 import { useSession } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import { InvitePanel } from "./InvitePanel";
 import { MemberSheet } from "./MemberSheet";
+import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
 export function TeamScreen(): ReactElement {
   const team = useTeam();

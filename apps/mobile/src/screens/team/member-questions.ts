@@ -3,18 +3,18 @@ import { type Job, jobPlace, type Member, showCount } from "@concrete/domain";
 
 import type { Question } from "../../components/dialogs/confirm";
 
-const MOST_JOBS_NAMED = 6;
+const MAX_JOBS_NAMED = 6;
 const CODES_END = "Invite and reset codes that they made stop working.";
 
 function jobsLeftBehind(memberId: string, openJobs: Job[] | undefined): string | false {
   if (!openJobs) return "Their open jobs could not be loaded, so check Schedule afterwards.";
   const theirs = openJobs.filter(({ assigneeIds }) => assigneeIds.includes(memberId));
-  const unnamed = theirs.length - MOST_JOBS_NAMED;
+  const unnamed = theirs.length - MAX_JOBS_NAMED;
   return (
     theirs.length > 0 &&
     [
       `They stay on ${showCount(theirs.length, "open job")}, with their tasks, until you change the crew:`,
-      ...theirs.slice(0, MOST_JOBS_NAMED).map((job) => `${job.ref} ${job.jobType}, ${jobPlace(job)}`),
+      ...theirs.slice(0, MAX_JOBS_NAMED).map((job) => `${job.ref} ${job.jobType}, ${jobPlace(job)}`),
       ...(unnamed > 0 ? [`and ${unnamed} more`] : []),
     ].join("\n")
   );

@@ -5,7 +5,7 @@ import { isNewPhoto } from "../../api/changes";
 import { ActionButton, AppText, confirm, Panel } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { canSaveAsNew } from "../../offline/outbox/corrections";
-import { describeChange, describeEdits, describeHolder } from "../../offline/outbox/describe";
+import { describeChange, describeEdits, describeBlocker } from "../../offline/outbox/describe";
 import { isOvertakenDelete, type OutboxItem } from "../../offline/outbox/outbox-item";
 import { deleteAnyway, discardItem, retryItem, saveAsNew, shareUnsentPhoto } from "../../session/writes";
 import { attempt } from "../jobs/feedback";
@@ -62,11 +62,11 @@ function Actions({ item }: { item: OutboxItem }): ReactElement {
 interface UnsentCardProps {
   item: OutboxItem;
   /** The flagged item that this one waits for. */
-  holder: OutboxItem | undefined;
+  blocker: OutboxItem | undefined;
   nameOf: (userId: string) => string;
 }
 
-export const UnsentCard = memo(function UnsentCard({ item, holder, nameOf }: UnsentCardProps): ReactElement {
+export const UnsentCard = memo(function UnsentCard({ item, blocker, nameOf }: UnsentCardProps): ReactElement {
   const showWhen = useShowWhen();
   const zone = useSession().company.timeZone;
   const { flag } = item;
@@ -81,7 +81,7 @@ export const UnsentCard = memo(function UnsentCard({ item, holder, nameOf }: Uns
             {item.jobName} · saved {showWhen(item.savedAt)}
           </AppText>
         </View>
-        <SyncBadge sync={flag || holder ? "flagged" : "queued"} />
+        <SyncBadge sync={flag || blocker ? "flagged" : "queued"} />
       </View>
       {describeEdits(item, { zone, nameOf }).map((line) => (
         <AppText key={line} selectable>
@@ -93,7 +93,7 @@ export const UnsentCard = memo(function UnsentCard({ item, holder, nameOf }: Uns
           {reason}
         </AppText>
       ))}
-      {holder && <AppText variant="supporting">{describeHolder(holder)}</AppText>}
+      {blocker && <AppText variant="supporting">{describeBlocker(blocker)}</AppText>}
       <View style={layout.wrap}>
         <Actions item={item} />
       </View>

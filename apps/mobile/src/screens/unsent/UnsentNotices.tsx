@@ -4,18 +4,18 @@ import { ActionButton, Notice } from "../../components";
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useWorkspace } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
-import { describeChange, describeHolder } from "../../offline/outbox/describe";
+import { describeChange, describeBlocker } from "../../offline/outbox/describe";
 import { describeKeptWork } from "../../session/kept-work";
-import { holdersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
+import { blockersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
 
-const MOST_LINES = 3;
+const MAX_LINES = 3;
 
 function NotSentNotice({ title, lines }: { title: string; lines: string[] }): ReactElement | null {
   const navigation = useAppNavigation();
   if (lines.length === 0) return null;
-  const more = lines.length > MOST_LINES ? [`And ${lines.length - MOST_LINES} more.`] : [];
+  const more = lines.length > MAX_LINES ? [`And ${lines.length - MAX_LINES} more.`] : [];
   return (
-    <Notice tone="error" title={title} lines={[...lines.slice(0, MOST_LINES), ...more]}>
+    <Notice tone="error" title={title} lines={[...lines.slice(0, MAX_LINES), ...more]}>
       <ActionButton variant="link" label="Open unsent items" onPress={() => navigation.navigate("Unsent")} />
     </Notice>
   );
@@ -30,12 +30,12 @@ export function FlaggedNotice({ title, items }: { title: string; items: OutboxIt
 }
 
 /** Explains changes to the job itself, its sign-off included, which have no row of their own to be marked. */
-export function HeldNotice({ jobId }: { jobId: string }): ReactElement {
+export function BlockedNotice({ jobId }: { jobId: string }): ReactElement {
   const items = useUnsentItems().filter(({ change }) => change.jobId === jobId);
-  const holders = holdersOf(items);
+  const blockers = blockersOf(items);
   const lines = items.flatMap((item) => {
-    const holder = holders.get(item);
-    const reason = holder ? describeHolder(holder) : item.flag?.message;
+    const blocker = blockers.get(item);
+    const reason = blocker ? describeBlocker(blocker) : item.flag?.message;
     return reason && ["job", "signOff"].includes(item.change.entity) ? withReason(item, reason) : [];
   });
   return <NotSentNotice title="The server does not have this yet" lines={lines} />;

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState, pageStyles } from "../../components";
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
-import { usePaced } from "../../hooks/usePaced";
+import { useThrottled } from "../../hooks/useThrottled";
 import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
-import { holdersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
+import { blockersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
 import { MOUNTED_SCREENS } from "../jobs/layout";
 import { UnsentCard } from "./UnsentCard";
 import { UnsentHeader } from "./UnsentHeader";
@@ -21,7 +21,7 @@ const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }):
   const { height, gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { nameOf } = useTeam();
-  const holders = holdersOf(items);
+  const blockers = blockersOf(items);
   const isShared = useWorkspace().keptForOthers.length > 0;
   return (
     <FlatList
@@ -41,11 +41,11 @@ const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }):
           message="What you save without signal waits here."
         />
       }
-      renderItem={({ item }) => <UnsentCard item={item} holder={holders.get(item)} nameOf={nameOf} />}
+      renderItem={({ item }) => <UnsentCard item={item} blocker={blockers.get(item)} nameOf={nameOf} />}
     />
   );
 });
 
 export function UnsentScreen(): ReactElement {
-  return <UnsentList items={usePaced(useUnsentItems(), REDRAW_MS)} />;
+  return <UnsentList items={useThrottled(useUnsentItems(), REDRAW_MS)} />;
 }

@@ -6,7 +6,7 @@ import type { ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
 import { changedFields, type SaveOutcome, submitChange } from "../../../session/writes";
 import { newId } from "../../../platform/ids";
-import { announceSaved } from "../feedback";
+import { showSavedToast } from "../feedback";
 import { EndJobButton } from "../sheet/EndJobButton";
 import { blankJob, readJob, type TypedJob, typedJob } from "./job-values";
 import { JobInputs } from "./JobInputs";
@@ -51,7 +51,7 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
   }
 
   function close(words: string, outcome: SaveOutcome): void {
-    announceSaved(words, outcome);
+    showSavedToast(words, outcome);
     leave();
   }
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { ActionButton, FormPage, TextField } from "../../../components";
 import { changedFields, submitChange } from "../../../session/writes";
-import { announceSaved } from "../feedback";
+import { showSavedToast } from "../feedback";
 import { useRecordForm } from "./useRecordForm";
 import { useLeave } from "../useLeave";
 
@@ -17,7 +17,7 @@ export function NotesForm({ job }: { job: Job }): ReactElement {
   }));
   const save = saving(async (fields) => {
     const changes = changedFields({ notes }, fields);
-    announceSaved(
+    showSavedToast(
       "Notes saved",
       await submitChange({ entity: "job", op: "update", jobId, changes, updatedAt }),
     );

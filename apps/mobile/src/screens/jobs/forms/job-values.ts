@@ -16,7 +16,7 @@ import {
   toInstant,
 } from "@concrete/domain";
 
-import { DraftReader, type FormReading, typedNumber } from "./draft-reader";
+import { FormReader, type FormReading, typedNumber } from "./form-reader";
 
 const DAY_START_MS = 7 * HOUR_MS;
 const MINUTE_MS = 60_000;
@@ -112,7 +112,7 @@ function coordinates({ lat, lng }: TypedJob): string[] {
 
 /** A job that is already on the schedule has to keep a start and a crew. */
 export function readJob(typed: TypedJob, zone: string, opened?: Job): FormReading<JobFields> {
-  const reader = new DraftReader();
+  const reader = new FormReader();
   const pin = isPinInDoubt(typed, opened) ? typed.pin : "keep";
   const [lat = "", lng = ""] = pin === "remove" ? [] : coordinates(typed);
   const fields: JobFields = {

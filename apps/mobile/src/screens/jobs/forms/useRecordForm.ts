@@ -2,7 +2,7 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 
 import { resolverOf, showFailure } from "../../../components";
 import { errorFeedback } from "../../../platform/haptics";
-import type { FormReading } from "./draft-reader";
+import type { FormReading } from "./form-reader";
 
 export interface RecordForm<Typed extends FieldValues, Fields> {
   form: UseFormReturn<Typed>;

@@ -12,7 +12,6 @@ import {
   STATUS_ICONS,
   TabHeader,
   TextBox,
-  ConnectionStrip,
 } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
 import { type ShownJob, useIsMine, useJobList } from "../../../hooks/useJobs";
@@ -25,17 +24,18 @@ import { type ListRow, listRows } from "./job-rows";
 import { JobCard } from "./JobCard";
 import { MineChip } from "./MineChip";
 import { NoJobs } from "./NoJobs";
+import { ConnectionStrip } from "../../unsent/ConnectionStrip";
 
 const TYPING_PAUSE_MS = 250;
 
 /** The text as it stood when typing last paused. */
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
+function useDebounced(text: string): string {
+  const [debounced, setDebounced] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebounced(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  return settled;
+  return debounced;
 }
 
 interface JobListProps {
@@ -51,7 +51,7 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
   const [search, setSearch] = useState("");
   const [mine, setMine] = useState(false);
   const [collapsed, setCollapsed] = useState<JobStatus[]>([]);
-  const query = useSettled(search).trim();
+  const query = useDebounced(search).trim();
   const jobs = useJobList(query);
   const isMine = useIsMine();
   const isManager = user.role === "manager";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { ActionButton, confirm } from "../../../components";
 import type { ShownSheet } from "../../../hooks/useJobs";
 import { submitChange } from "../../../session/writes";
-import { announceSaved, attempt } from "../feedback";
+import { showSavedToast, attempt } from "../feedback";
 import { useShowWhen } from "../wording";
 
 /** Deletes a draft. Any other job can only be cancelled, which keeps its evidence. */
@@ -48,7 +48,7 @@ export function EndJobButton({
     if (!agreed) return;
     await attempt(async () => {
       const write = isDraft ? ({ op: "delete" } as const) : ({ op: "command", command: "cancel" } as const);
-      announceSaved(
+      showSavedToast(
         isDraft ? "Draft deleted" : "Job cancelled",
         await submitChange({ entity: "job", jobId: job.id, ...write }),
       );

@@ -11,7 +11,7 @@ import { useSession } from "../../../hooks/useSession";
 import type { JobSection, ScreenProps } from "../../../navigation/routes";
 import { JobLoadState } from "../JobLoadState";
 import { StaleNotice } from "../StaleNotice";
-import { HeldNotice, KeptWorkNotice } from "../../unsent/UnsentNotices";
+import { BlockedNotice, KeptWorkNotice } from "../../unsent/UnsentNotices";
 import { EditNotices } from "./EditNotices";
 import { EndJobButton } from "./EndJobButton";
 import { JobSummary } from "./JobSummary";
@@ -64,7 +64,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
     <Page ref={page} narrow onRefresh={sheet.refresh} contentContainerStyle={{ paddingBottom: gap + bottom }}>
       <StaleNotice {...sheet} />
       <EditNotices jobId={jobId} />
-      <HeldNotice jobId={jobId} />
+      <BlockedNotice jobId={jobId} />
       <KeptWorkNotice jobId={jobId} />
       <JobSummary job={job} />
       {Object.entries(SECTIONS).map(([name, Section]) => (

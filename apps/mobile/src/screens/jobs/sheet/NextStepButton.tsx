@@ -5,7 +5,7 @@ import { ActionButton, AppText, useDoubleTapGuard } from "../../../components";
 import { useSession } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
 import { submitChange } from "../../../session/writes";
-import { announceSaved, attempt } from "../feedback";
+import { showSavedToast, attempt } from "../feedback";
 
 /** The one action that takes the job forward. */
 export function NextStepButton({ job }: { job: Job }): ReactElement | null {
@@ -15,7 +15,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement | null {
   const jobId = job.id;
   const run = (command: "schedule" | "start", words: string): Promise<boolean> =>
     attempt(async () =>
-      announceSaved(words, await submitChange({ entity: "job", op: "command", jobId, command })),
+      showSavedToast(words, await submitChange({ entity: "job", op: "command", jobId, command })),
     );
 
   switch (step) {

@@ -30,7 +30,7 @@ export function SheetSection({ title, empty, add, children }: SheetSectionProps)
   );
 }
 
-interface PartRowProps {
+interface ItemRowProps {
   /** Names the record in its buttons' labels. */
   name: string;
   mark: SyncMark;
@@ -39,7 +39,7 @@ interface PartRowProps {
   children: ReactNode;
 }
 
-export function PartRow({ name, mark, actions, children }: PartRowProps): ReactElement {
+export function ItemRow({ name, mark, actions, children }: ItemRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -14,7 +14,7 @@ const GROUPING_LABELS: Record<Grouping, string> = { week: "Weeks", month: "Month
 
 export function CompletedCard({
   report,
-  openJobs,
+  showJobs,
   onGroup,
 }: CardProps & { onGroup: (grouping: Grouping) => void }): ReactElement {
   const [measureName, setMeasureName] = useState<MeasureName>("value");
@@ -65,7 +65,7 @@ export function CompletedCard({
         title={title}
         columns={columns}
         tick={measure.abbreviate}
-        onOpen={({ from, to }) => openJobs(measure.title, measureName, { ...COMPLETED, from, to })}
+        onOpen={({ from, to }) => showJobs(measure.title, measureName, { ...COMPLETED, from, to })}
       />
       <ChoiceSheet
         visible={choosing}

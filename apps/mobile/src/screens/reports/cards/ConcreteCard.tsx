@@ -11,7 +11,7 @@ import { FigureRow } from "../lists/FigureRow";
 import { rowStyles } from "../lists/row-styles";
 import { type CardProps, COMPLETED } from "./card-props";
 
-export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
+export function ConcreteCard({ report, showJobs }: CardProps): ReactElement {
   const navigation = useAppNavigation();
   const { totals, overruns, unmeasuredCount } = report;
   const bars = [
@@ -19,13 +19,13 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
       label: "Poured",
       m3: totals.pouredM3,
       color: colors.navy,
-      onPress: () => openJobs("Concrete poured", "poured", COMPLETED),
+      onPress: () => showJobs("Concrete poured", "poured", COMPLETED),
     },
     {
       label: "Booked",
       m3: totals.bookedM3,
       color: colors.lightBlue,
-      onPress: () => openJobs("Concrete booked", "booked", COMPLETED),
+      onPress: () => showJobs("Concrete booked", "booked", COMPLETED),
     },
   ];
   return (
@@ -51,7 +51,7 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
         icon="shovel"
         words="Spoil dug out, not concrete"
         figure={showM3(totals.spoilM3)}
-        onPress={() => openJobs("Spoil", "spoil", COMPLETED)}
+        onPress={() => showJobs("Spoil", "spoil", COMPLETED)}
       />
       {unmeasuredCount > 0 && (
         <NoteRow
@@ -59,7 +59,7 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
           tone="warning"
           words="Not measured, so not in poured"
           figure={showCount(unmeasuredCount, "job")}
-          onPress={() => openJobs("Not measured", "unmeasured", { unmeasured: true })}
+          onPress={() => showJobs("Not measured", "unmeasured", { unmeasured: true })}
         />
       )}
       {overruns.count === 0 ? (
@@ -70,7 +70,7 @@ export function ConcreteCard({ report, openJobs }: CardProps): ReactElement {
         )
       ) : (
         <Tappable
-          onPress={() => openJobs("Concrete overruns", "overrun", { overrun: true })}
+          onPress={() => showJobs("Concrete overruns", "overrun", { overrun: true })}
           style={[rowStyles.row, styles.band]}
         >
           <View style={[styles.spread, styles.fill]}>

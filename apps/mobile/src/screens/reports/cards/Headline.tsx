@@ -15,14 +15,14 @@ interface HeadlineProps {
 /** A card's leading figure with the words that follow it. */
 export function Headline({ figure, words, onPress, onPressWords }: HeadlineProps): ReactElement {
   const after = (
-    <AppText variant="supporting" style={styles.part}>
+    <AppText variant="supporting" style={styles.text}>
       {words}
     </AppText>
   );
   return (
     <View style={[styles.line, styles.raised]}>
       <Tappable aria-label={`${figure} ${words}`} onPress={onPress} style={[styles.line, styles.target]}>
-        <AppText variant="figure" style={styles.part}>
+        <AppText variant="figure" style={styles.text}>
           {figure}
         </AppText>
         {!onPressWords && after}
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   },
   raised: { marginTop: -8 },
   target: { minWidth: space.target, maxWidth: "100%", paddingVertical: 6 },
-  part: { maxWidth: "100%" },
+  text: { maxWidth: "100%" },
 });

@@ -10,13 +10,13 @@ import { space } from "../../../theme";
 import { HOW_COUNTED } from "../counting";
 import { QaRow } from "../lists/QaRow";
 import type { ReportFilters } from "../useReport";
-import { showPart, showWhole } from "../wording";
+import { showFraction, showWhole } from "../wording";
 import type { CardProps } from "./card-props";
 import { Headline } from "./Headline";
 import { StageBar } from "./StageBar";
 
-export function openCoverage(openJobs: CardProps["openJobs"]): void {
-  openJobs("Fully photographed", "qa", { qa: "covered" });
+export function openCoverage(showJobs: CardProps["showJobs"]): void {
+  showJobs("Fully photographed", "qa", { qa: "covered" });
 }
 
 interface PhotoQaCardProps extends CardProps {
@@ -25,21 +25,21 @@ interface PhotoQaCardProps extends CardProps {
   roomy: boolean;
 }
 
-export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps): ReactElement {
+export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps): ReactElement {
   const { jobs, covered, fixable, stages } = report.qa;
   const gaps = jobs - covered;
   return (
     <Panel flush title="Photo QA" explanation={HOW_COUNTED.photos}>
       <View style={styles.coverage}>
         <Headline
-          figure={jobs === 0 ? "–" : showPart(covered, jobs)}
+          figure={jobs === 0 ? "–" : showFraction(covered, jobs)}
           words={jobs === 0 ? "No completed jobs to check" : "fully photographed"}
-          onPress={() => openCoverage(openJobs)}
+          onPress={() => openCoverage(showJobs)}
         />
         {jobs > 0 && (
           <View style={styles.stages}>
             {stages.map((counts) => (
-              <StageBar key={counts.stage} {...counts} openJobs={openJobs} />
+              <StageBar key={counts.stage} {...counts} showJobs={showJobs} />
             ))}
           </View>
         )}
@@ -54,7 +54,7 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
         >
           <FirstJobs
             path={firstJobsPath(scope, "fixable")}
-            onSeeAll={() => openJobs("Still fixable", "qa", { qa: "fixable" })}
+            onSeeAll={() => showJobs("Still fixable", "qa", { qa: "fixable" })}
           />
         </Group>
       )}
@@ -68,7 +68,7 @@ export function PhotoQaCard({ report, openJobs, scope, roomy }: PhotoQaCardProps
         >
           <FirstJobs
             path={firstJobsPath(scope, "gaps")}
-            onSeeAll={() => openJobs("Completed with gaps", "qa", { qa: "gaps" })}
+            onSeeAll={() => showJobs("Completed with gaps", "qa", { qa: "gaps" })}
           />
         </Group>
       )}

@@ -14,10 +14,10 @@ import { Headline } from "./Headline";
 
 const TITLE = "Quoted against completed";
 
-export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
+export function QuotedCard({ report, showJobs }: CardProps): ReactElement {
   const { quotedValue, completedValue } = report.totals;
   const toFinish = showMoney(subtractMoney(quotedValue, completedValue));
-  const openCompleted = (): void => openJobs("Completed value", "value", COMPLETED);
+  const openCompleted = (): void => showJobs("Completed value", "value", COMPLETED);
   const columns = report.periods.map((period): Column => {
     const [value, whole] = [toDollars(period.completedValue), toDollars(period.quotedValue)];
     return {
@@ -37,7 +37,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
           figure={showMoney(completedValue)}
           words={`of ${showMoney(quotedValue)} quoted`}
           onPress={openCompleted}
-          onPressWords={() => openJobs("Quoted value", "value", { status: "live" })}
+          onPressWords={() => showJobs("Quoted value", "value", { status: "live" })}
         />
         <Meter
           part={toDollars(completedValue)}
@@ -57,7 +57,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
           </Tappable>
           <Tappable
             aria-label={`Still to finish: ${toFinish}`}
-            onPress={() => openJobs("Still to finish", "value", { status: "open" })}
+            onPress={() => showJobs("Still to finish", "value", { status: "open" })}
             style={styles.key}
           >
             <View style={styles.swatch} />
@@ -75,7 +75,7 @@ export function QuotedCard({ report, openJobs }: CardProps): ReactElement {
         columns={columns}
         tick={abbreviateDollars}
         plotHeight={102}
-        onOpen={({ from, to }) => openJobs(TITLE, "quoted", { status: "live", from, to })}
+        onOpen={({ from, to }) => showJobs(TITLE, "quoted", { status: "live", from, to })}
       />
     </Panel>
   );

@@ -5,24 +5,24 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Icon, Tappable } from "../../../components";
 import { colors, tones } from "../../../theme";
 import { Meter } from "../charts/Meter";
-import { showPart, showWhole } from "../wording";
+import { showFraction, showWhole } from "../wording";
 import type { CardProps } from "./card-props";
 
 const TRACK = { fill: colors.divider };
 
-type StageBarProps = Report["qa"]["stages"][number] & Pick<CardProps, "openJobs">;
+type StageBarProps = Report["qa"]["stages"][number] & Pick<CardProps, "showJobs">;
 
 /** The jobs that have a stage's photo and those that lack it are two figures, each with its own list. */
-export function StageBar({ stage, required, present, openJobs }: StageBarProps): ReactElement {
+export function StageBar({ stage, required, present, showJobs }: StageBarProps): ReactElement {
   const name = capitalise(stage);
   const missing = required - present;
   const tone = required === 0 ? "neutral" : missing === 0 ? "good" : "warning";
-  const count = required === 0 ? "Not needed" : showPart(present, required);
+  const count = required === 0 ? "Not needed" : showFraction(present, required);
   return (
     <View style={styles.stage}>
       <Tappable
         aria-label={`${name}: ${count}${required === 0 ? "" : " photographed"}`}
-        onPress={() => openJobs(`With a ${stage} photo`, "qa", { stage, photo: "present" })}
+        onPress={() => showJobs(`With a ${stage} photo`, "qa", { stage, photo: "present" })}
         style={styles.bar}
       >
         <View style={styles.words}>
@@ -43,7 +43,7 @@ export function StageBar({ stage, required, present, openJobs }: StageBarProps):
       ) : (
         <Tappable
           aria-label={`${name}: ${showWhole(missing)} missing`}
-          onPress={() => openJobs(`No ${stage} photo`, "qa", { stage, photo: "missing" })}
+          onPress={() => showJobs(`No ${stage} photo`, "qa", { stage, photo: "missing" })}
           style={[styles.count, styles.missing]}
         >
           <Icon name="triangle-alert" size={13} color={tones.warning.text} strokeWidth={2.4} />

@@ -21,7 +21,7 @@ const TIGHT_SHARE = 0.87;
 /** What the padding, gaps and chevron leave over must be this wide for a bar to be worth drawing. */
 const ROOM_FOR_BARS = 120;
 
-export function StatusCard({ report: { byStatus }, openJobs }: CardProps): ReactElement {
+export function StatusCard({ report: { byStatus }, showJobs }: CardProps): ReactElement {
   const [width, onLayout] = useWidth();
   const counts = byStatus.map(({ count }) => count);
   const most = Math.max(...counts);
@@ -37,7 +37,7 @@ export function StatusCard({ report: { byStatus }, openJobs }: CardProps): React
       explanation={HOW_COUNTED.status}
       onLayout={onLayout}
       aside={
-        <Tappable onPress={() => openJobs("All jobs", "count", {})} style={styles.total}>
+        <Tappable onPress={() => showJobs("All jobs", "count", {})} style={styles.total}>
           <AppText variant="caption">{showCount(total, "job")}</AppText>
         </Tappable>
       }
@@ -46,7 +46,7 @@ export function StatusCard({ report: { byStatus }, openJobs }: CardProps): React
         <Tappable
           key={status}
           aria-label={`Jobs with status ${STATUS_LABELS[status]}: ${showWhole(count)}, ${showMoney(value)} in all`}
-          onPress={() => openJobs(`${STATUS_LABELS[status]} jobs`, "count", { status })}
+          onPress={() => showJobs(`${STATUS_LABELS[status]} jobs`, "count", { status })}
           style={rowStyles.row}
         >
           <View style={[styles.figures, isTight && styles.tightFigures]}>

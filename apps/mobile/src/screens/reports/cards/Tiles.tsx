@@ -61,7 +61,7 @@ function footnote(report: Report): string {
   return `Values are ex. tax. ${nameRange(report, report.today)} ${state} yet.`;
 }
 
-export function Tiles({ report, openJobs, width }: CardProps & { width: number }): ReactElement {
+export function Tiles({ report, showJobs, width }: CardProps & { width: number }): ReactElement {
   const { gap } = useLayout();
   const { fontScale } = useWindowDimensions();
   const { totals, previous, qa } = report;
@@ -78,8 +78,8 @@ export function Tiles({ report, openJobs, width }: CardProps & { width: number }
       note: hadJobs ? `${before}: ${show(previous)}` : `None in ${before}`,
       trend: trendOf(report, amount(totals), amount(previous)),
       edge: EDGES[name],
-      onPress: () => openJobs(title, name, COMPLETED),
-      onPressNote: hadJobs ? () => openJobs(title, name, earlier) : undefined,
+      onPress: () => showJobs(title, name, COMPLETED),
+      onPressNote: hadJobs ? () => showJobs(title, name, earlier) : undefined,
     };
   });
   tiles.push({
@@ -88,7 +88,7 @@ export function Tiles({ report, openJobs, width }: CardProps & { width: number }
     note: qa.jobs === 0 ? "No completed jobs" : `${showWhole(qa.covered)} of ${showCount(qa.jobs, "job")}`,
     trend: null,
     edge: tones[qa.jobs > 0 && qa.covered === qa.jobs ? "good" : "warning"].solid,
-    onPress: () => openCoverage(openJobs),
+    onPress: () => openCoverage(showJobs),
   });
   const { tileWidth, fontSize } = fitTiles(
     width,

@@ -9,7 +9,7 @@ import { useOnline } from "../../../hooks/useConnection";
 import { useTeam } from "../../../hooks/useTeam";
 import { errorFeedback, successFeedback } from "../../../platform/haptics";
 
-const MOST_NAMED = 3;
+const MAX_NAMED = 3;
 
 function reportFailure({ failure, unconfirmed }: AttemptFailure): void {
   errorFeedback();
@@ -27,27 +27,27 @@ export function AskForPhotos({
   const online = useOnline();
   const { nameOf } = useTeam();
   const { busy, run } = useAttempt();
-  const [asked, setAsked] = useState(false);
+  const [requested, setRequested] = useState(false);
 
-  const ask = async (idempotencyKey: string): Promise<void> => {
+  const sendRequest = async (idempotencyKey: string): Promise<void> => {
     const { alertedUserIds: told, missingStages } = await askForPhotos(job.id, idempotencyKey);
     if (told.length === 0) throw new Error(`Nobody else is on ${job.ref}'s crew.`);
     const who =
-      told.length > MOST_NAMED ? showCount(told.length, "person", "people") : told.map(nameOf).join(", ");
+      told.length > MAX_NAMED ? showCount(told.length, "person", "people") : told.map(nameOf).join(", ");
     successFeedback();
     toast(`Asked ${who} for ${job.ref} photos: ${missingStages.join(", ")}.`);
-    setAsked(true);
+    setRequested(true);
   };
   const press = (): unknown =>
     online
-      ? run(ask, { request: job.id, onFailure: reportFailure })
+      ? run(sendRequest, { request: job.id, onFailure: reportFailure })
       : toast("Asking for photos needs a connection.");
 
-  const label = asked ? "Ask again" : "Ask for photos";
+  const label = requested ? "Ask again" : "Ask for photos";
   return (
     <ActionButton
       variant="outline"
-      icon={asked ? "check" : undefined}
+      icon={requested ? "check" : undefined}
       label={label}
       aria-label={`${label}: ${job.ref}`}
       busy={busy}

@@ -8,7 +8,7 @@ import { useCached } from "../../../hooks/useCached";
 import { useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { dotted, jobTitle, listOf } from "../wording";
-import { Chips, planStyles, Subheading } from "./parts";
+import { Chips, planStyles, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 

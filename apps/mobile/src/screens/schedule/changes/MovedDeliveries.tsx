@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText, Notice, TickRow } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { listOf } from "../wording";
-import { planStyles, Shift, Subheading } from "./parts";
+import { planStyles, Shift, Subheading } from "./plan-layout";
 
 interface MovedDeliveriesProps {
   deliveries: ShiftedDelivery[];

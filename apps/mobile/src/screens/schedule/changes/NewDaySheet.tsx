@@ -15,7 +15,7 @@ import { StyleSheet, View } from "react-native";
 import { DayPickerSheet, PickerButton } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { jobTitle, shortDay } from "../wording";
-import { Chips, Shift, Subheading } from "./parts";
+import { Chips, Shift, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 

@@ -8,7 +8,7 @@ import { listOf } from "../wording";
 import { MovedDeliveries } from "./MovedDeliveries";
 import type { Plan } from "./usePlan";
 
-const MOST_CLASH_LINES = 8;
+const MAX_CLASH_LINES = 8;
 
 function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
   const today = useToday();
@@ -16,7 +16,7 @@ function Clashes({ clashes }: Pick<PlanResult, "clashes">): ReactElement {
   if (clashes.length === 0) return <Notice tone="good" title="No clashes" />;
   if (clashes.length >= LIMITS.listedClashes) return <Notice tone="error" title="Too many clashes to list" />;
   const newFirst = [...clashes].sort((a, b) => Number(b.isNew) - Number(a.isNew));
-  const lines = newFirst.slice(0, MOST_CLASH_LINES).map(({ userIds, jobs, days, isNew }) => {
+  const lines = newFirst.slice(0, MAX_CLASH_LINES).map(({ userIds, jobs, days, isNew }) => {
     const when = listOf(
       days.map((day) => showDay(day, today)),
       2,

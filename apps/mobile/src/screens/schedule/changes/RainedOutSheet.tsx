@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { ActionButton, AppText, ListRow, TickRow } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import { jobTitle, shortDay } from "../wording";
-import { planStyles, Shift, Subheading } from "./parts";
+import { planStyles, Shift, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 

@@ -24,8 +24,8 @@ export interface Plan {
   save: () => Promise<void>;
 }
 
-interface Answer {
-  asked: string;
+interface PreviewState {
+  requestJson: string;
   attempt: number;
   result?: PlanResult;
   error?: string;
@@ -48,34 +48,34 @@ export function usePlan(
 ): Plan {
   const online = useOnline();
   const { busy: saving, run, ...lastSave } = useAttempt();
-  const [answer, setAnswer] = useState<Answer>();
+  const [latest, setLatest] = useState<PreviewState>();
   const [attempt, setAttempt] = useState(0);
   const [leftOrderIds, setLeftOrderIds] = useState<string[]>([]);
   const [sent, setSent] = useState<string>();
 
-  const asked = JSON.stringify(changes);
+  const requestJson = JSON.stringify(changes);
   const isEmpty = changes.length === 0;
-  const current = answer?.asked === asked && answer.attempt === attempt ? answer : undefined;
+  const current = latest?.requestJson === requestJson && latest.attempt === attempt ? latest : undefined;
   const checking = online && !isEmpty && !current;
 
   useEffect(() => {
     if (!checking) return undefined;
     let isWanted = true;
-    void previewPlan({ changes: JSON.parse(asked) as PlanChange[] })
+    void previewPlan({ changes: JSON.parse(requestJson) as PlanChange[] })
       .then(
         (result) => ({ result }),
         (error: unknown) => ({ error: errorText(error) }),
       )
-      .then((outcome) => isWanted && setAnswer({ asked, attempt, ...outcome }));
+      .then((outcome) => isWanted && setLatest({ requestJson, attempt, ...outcome }));
     return () => {
       isWanted = false;
     };
-  }, [asked, attempt, checking]);
+  }, [requestJson, attempt, checking]);
 
   function save(): Promise<void> {
     const listed = new Set(current?.result?.deliveries.map(({ id }) => id));
     const request = { changes, leaveOrderIds: leftOrderIds.filter((id) => listed.has(id)) };
-    setSent(asked);
+    setSent(requestJson);
     return run(
       async (idempotencyKey) => {
         const result = await applyPlan(request, idempotencyKey);
@@ -88,7 +88,7 @@ export function usePlan(
 
   return {
     online,
-    preview: isEmpty ? undefined : answer?.result,
+    preview: isEmpty ? undefined : latest?.result,
     checking,
     previewError: current?.error,
     checkAgain: () => setAttempt(attempt + 1),
@@ -97,7 +97,7 @@ export function usePlan(
       setLeftOrderIds((ids) => (moves ? ids.filter((id) => id !== orderId) : [...ids, orderId])),
     ready: online && current?.result !== undefined,
     saving,
-    locked: saving || (lastSave.unconfirmed && sent === asked),
+    locked: saving || (lastSave.unconfirmed && sent === requestJson),
     lastSave,
     save,
   };

@@ -20,15 +20,15 @@ interface ValueBarProps {
 /** A week's value, with the part that is signed off in green. The words beside it give the same figures. */
 export function ValueBar({ week, mostCents, selected }: ValueBarProps): ReactElement {
   const percent = scaleLinear([0, Math.max(1, mostCents)], [0, 100]);
-  const parts = [
+  const segments = [
     { cents: moneyToCents(week.quotedValue), fill: selected ? colors.navy : tones.info.solid },
     { cents: moneyToCents(week.doneValue), fill: tones.good.solid },
   ].filter(({ cents }) => cents > 0);
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>
-        {parts.length === 0 && <Rect width="100%" height={HEIGHT} rx={3} fill={colors.divider} />}
-        {parts.map(({ cents, fill }) => (
+        {segments.length === 0 && <Rect width="100%" height={HEIGHT} rx={3} fill={colors.divider} />}
+        {segments.map(({ cents, fill }) => (
           <Rect
             key={fill}
             width={`${Math.max(LEAST_PERCENT, percent(cents))}%`}

@@ -13,7 +13,7 @@ import { WeekControls } from "./WeekControls";
 import { type DaySelection, WeekGrid } from "./WeekGrid";
 
 /** Under a longer grid the day's list would be out of sight, so it opens in a sheet. */
-const MOST_ROWS_ABOVE_LIST = 8;
+const MAX_ROWS_ABOVE_LIST = 8;
 
 interface WeekSectionProps {
   week: WeekView | undefined;
@@ -58,7 +58,7 @@ export const WeekSection = memo(function WeekSection(props: WeekSectionProps): R
   const { width, selection, nameOf, actions, onSelect, onSelectWeek, onGridHeight, onListDay } = props;
   const { week, error, onRetry } = props;
   const { isTablet, gutter } = useLayout();
-  const listsInline = !isTablet && week !== undefined && week.rows.length <= MOST_ROWS_ABOVE_LIST;
+  const listsInline = !isTablet && week !== undefined && week.rows.length <= MAX_ROWS_ABOVE_LIST;
 
   const pressDay = useCallback(
     (day: Day) => {

@@ -5,7 +5,7 @@ import { columnWidths } from "./week-layout";
 
 const NAMES_BESIDE_FROM = 390;
 /** A longer word would break in the middle in the usual name column. */
-const MOST_LETTERS = 9;
+const MAX_LETTERS = 9;
 
 export interface GridMetrics {
   /** 0 when each name goes above its row. */
@@ -22,9 +22,7 @@ export function gridMetrics(
   isTablet: boolean,
   fontScale: number,
 ): GridMetrics {
-  const hasLongName = week.rows.some(({ name }) =>
-    name.split(" ").some((word) => word.length > MOST_LETTERS),
-  );
+  const hasLongName = week.rows.some(({ name }) => name.split(" ").some((word) => word.length > MAX_LETTERS));
   const needsRoom = hasLongName || fontScale >= 1.15;
   const phoneNameWidth = width >= NAMES_BESIDE_FROM && !needsRoom ? 80 : 0;
   const nameWidth = isTablet ? (needsRoom ? 116 : 88) : phoneNameWidth;

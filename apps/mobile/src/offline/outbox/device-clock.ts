@@ -1,18 +1,18 @@
 /** Corrects the times that a device stamps on its work, when its clock disagrees with the server's. */
 import { DAY_MS, epochMs, type Instant, toInstant } from "@concrete/domain";
 
-import type { Change, SavedChange } from "../api/changes";
+import type { Change, SavedChange } from "../../api/changes";
 
 /** The last comparison of the two clocks. */
 export interface ClockReading {
-  /** How far the device is ahead. A difference that a slow answer could explain counts as 0. */
+  /** How far the device is ahead. A difference that a slow response could explain counts as 0. */
   aheadMs: number;
   serverMs: number;
 }
 
 export interface DeviceClock {
-  /** Takes the difference that an answer showed. */
-  hear: (aheadMs: number) => void;
+  /** Records the difference that a response showed. */
+  recordOffset: (aheadMs: number) => void;
   last: () => ClockReading | null;
   /** True if the clocks were compared a moment ago, and the device's has not been reset since. */
   isFresh: () => boolean;
@@ -26,13 +26,13 @@ export function createDeviceClock(
   keep: (reading: ClockReading) => void,
 ): DeviceClock {
   let reading = stored;
-  let heardAtMs = -Infinity;
+  let comparedAtMs = -Infinity;
   return {
     last: () => reading,
-    isFresh: () => Math.abs(Date.now() - heardAtMs) < TOLERANCE_MS / 2,
-    hear(measuredMs) {
-      heardAtMs = Date.now();
-      const next = { aheadMs: isNear(measuredMs, 0) ? 0 : measuredMs, serverMs: heardAtMs - measuredMs };
+    isFresh: () => Math.abs(Date.now() - comparedAtMs) < TOLERANCE_MS / 2,
+    recordOffset(measuredMs) {
+      comparedAtMs = Date.now();
+      const next = { aheadMs: isNear(measuredMs, 0) ? 0 : measuredMs, serverMs: comparedAtMs - measuredMs };
       if (reading && isNear(reading.aheadMs, next.aheadMs) && isNear(reading.serverMs, next.serverMs)) return;
       reading = next;
       keep(next);

@@ -18,7 +18,7 @@ beforeEach(async () => {
   await cache().refresh(PATH);
 });
 
-test("an unchanged answer is not downloaded again, and counts as fresh", async () => {
+test("an unchanged response is not downloaded again, and counts as fresh", async () => {
   const before = entry();
   await settle(1000);
   expect(await statusOfRefresh()).toBe(304);
@@ -30,8 +30,8 @@ test("an unchanged answer is not downloaded again, and counts as fresh", async (
   expect(entry()?.data).toMatchObject({ value: "250.00" });
 });
 
-test("a copy that was edited here is replaced, even if the server's answer is as it was", async () => {
-  await cache().edit<object>(PATH, (held) => ({ ...held, value: "999.00" }));
+test("a copy that was edited here is replaced, even if the server's response is as it was", async () => {
+  await cache().edit<object>(PATH, (cached) => ({ ...cached, value: "999.00" }));
   expect(await statusOfRefresh()).toBe(200);
   expect(entry()?.data).toMatchObject({ value: "100.00" });
 });

@@ -6,9 +6,9 @@ import { AppText } from "../../components";
 import { colors, radii, space } from "../../theme";
 
 /** A new code, large enough to read out or copy down. */
-export function CodeTicket({ code, note }: { code: string; note: string }): ReactElement {
+export function CodeCard({ code, note }: { code: string; note: string }): ReactElement {
   return (
-    <View aria-live="polite" style={styles.ticket}>
+    <View aria-live="polite" style={styles.card}>
       <AppText selectable variant="figure" align="center" style={styles.code}>
         {showCode(code)}
       </AppText>
@@ -20,7 +20,7 @@ export function CodeTicket({ code, note }: { code: string; note: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  ticket: {
+  card: {
     alignItems: "center",
     gap: 4,
     padding: space.card,

@@ -1,19 +1,19 @@
 /** What must open with no signal, and the fetching of it while there is one. */
 import { addDays, type Day, dayOf, endOfDay, type Job, mondayOf, presetRange } from "@concrete/domain";
 
-import { getSheetTags, jobPath, OPEN_JOBS_PATH, type OpenJobs, SUGGESTIONS_PATH } from "../api/jobs";
+import { getSheetTags, jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs, SUGGESTIONS_PATH } from "../api/jobs";
 import { reportPath } from "../api/reports";
 import { ATTENTION_PATH, forecastPath, weekPath } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
 import type { ReadCache } from "../offline/cache/read-cache";
 import type { Account } from "./state";
 
-const MOST_OWN_SHEETS = 60;
-const MOST_PLANNED_SHEETS = 150;
-const FETCH_AHEAD_MS = 5 * 60_000;
+const MAX_OWN_SHEETS = 60;
+const MAX_PLANNED_SHEETS = 150;
+const PREFETCH_INTERVAL_MS = 5 * 60_000;
 
 function soonestFirst(cache: ReadCache, isWanted: (job: Job) => boolean): Job[] {
-  const jobs = cache.peek<OpenJobs>(OPEN_JOBS_PATH)?.items ?? [];
+  const jobs = cache.peek<UnclosedJobs>(UNCLOSED_JOBS_PATH)?.items ?? [];
   return jobs.filter(isWanted).sort((a, b) => (a.startAt ?? "").localeCompare(b.startAt ?? ""));
 }
 
@@ -25,21 +25,21 @@ function endOfNextWeek(account: Account): Day {
   return addDays(mondayOf(todayOf(account)), 13);
 }
 
-/** The open jobs that this user is on, soonest first. */
+/** The scheduled and in-progress jobs that this user is on, soonest first. */
 export function ownJobIds(cache: ReadCache, userId: string): string[] {
   return soonestFirst(cache, (job) => job.status !== "draft" && job.assigneeIds.includes(userId))
-    .slice(0, MOST_OWN_SHEETS)
+    .slice(0, MAX_OWN_SHEETS)
     .map(({ id }) => id);
 }
 
 /** A manager also needs every job that has started by the end of next week. Past the limit, the oldest go. */
-function jobIdsAhead(account: Account): string[] {
+function prefetchJobIds(account: Account): string[] {
   const { user, company, workspace } = account;
   const own = ownJobIds(workspace.cache, user.id);
   if (user.role !== "manager") return own;
   const end = endOfDay(endOfNextWeek(account), company.timeZone);
   const planned = soonestFirst(workspace.cache, ({ startAt }) => startAt !== null && startAt < end);
-  return [...new Set([...own, ...planned.slice(-MOST_PLANNED_SHEETS).map(({ id }) => id)])];
+  return [...new Set([...own, ...planned.slice(-MAX_PLANNED_SHEETS).map(({ id }) => id)])];
 }
 
 /** What Schedule and Reports open on. */
@@ -51,38 +51,38 @@ function tabPaths(account: Account): string[] {
   return [ATTENTION_PATH, forecastPath(), ...weeks, reportPath({ from, to }), SUGGESTIONS_PATH];
 }
 
-export function pathsAhead(account: Account): string[] {
-  return [...jobIdsAhead(account).map(jobPath), ...tabPaths(account)];
+export function prefetchPaths(account: Account): string[] {
+  return [...prefetchJobIds(account).map(jobPath), ...tabPaths(account)];
 }
 
 /** Gives the function that brings it all up to date. A sheet is fetched only when its tag has changed. */
-export function createFetchAhead(
+export function createPrefetcher(
   cache: ReadCache,
-  canAsk: () => boolean,
+  canFetch: () => boolean,
 ): (account: Account) => Promise<void> {
-  const heldTags = new Map<string, string | undefined>();
+  const cachedTags = new Map<string, string | undefined>();
   let last = { at: 0, revision: -1 };
 
-  const isRecent = (at: number): boolean => Date.now() - at < FETCH_AHEAD_MS;
+  const isRecent = (at: number): boolean => Date.now() - at < PREFETCH_INTERVAL_MS;
   const entryOf = (path: string): { error?: string | null; fetchedAt?: string } =>
     cache.store.getState().entries[path] ?? {};
 
   async function fetched(path: string): Promise<boolean> {
-    if (!canAsk()) return false;
+    if (!canFetch()) return false;
     await cache.refresh(path);
     return entryOf(path).error === null;
   }
 
   async function fetchSheets(account: Account): Promise<boolean[]> {
-    const jobIds = jobIdsAhead(account);
-    if (jobIds.length === 0 || !canAsk()) return [jobIds.length === 0];
+    const jobIds = prefetchJobIds(account);
+    if (jobIds.length === 0 || !canFetch()) return [jobIds.length === 0];
     const tags = await getSheetTags(endOfNextWeek(account)).catch(() => null);
     const outcomes = [];
     for (const id of jobIds) {
       const tag = tags?.[id];
-      if (tag && tag === heldTags.get(id) && cache.peek(jobPath(id))) continue;
+      if (tag && tag === cachedTags.get(id) && cache.peek(jobPath(id))) continue;
       const isFetched = await fetched(jobPath(id));
-      if (isFetched) heldTags.set(id, tag);
+      if (isFetched) cachedTags.set(id, tag);
       outcomes.push(isFetched);
     }
     return outcomes;
@@ -94,7 +94,7 @@ export function createFetchAhead(
     const staleTabs = tabPaths(account).filter(
       (path) => !isRecent(Date.parse(entryOf(path).fetchedAt ?? "")),
     );
-    const lists = await Promise.all([OPEN_JOBS_PATH, TEAM_PATH].map(fetched));
+    const lists = await Promise.all([UNCLOSED_JOBS_PATH, TEAM_PATH].map(fetched));
     const rest = await Promise.all([fetchSheets(account), ...staleTabs.map(fetched)]);
     if ([...lists, ...rest.flat()].every(Boolean)) last = { at: Date.now(), revision };
   };

@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { photoFileOf } from "../api/changes";
 import { getBytes } from "../api/client";
 import { photoFilePath, type PhotoSize } from "../api/jobs";
-import { keptBlob } from "./storage/files.web";
+import { keptBlob } from "../platform/storage/files.web";
 
 /** An `img` element cannot send the token, so the bytes are fetched and shown from memory. */
 export function usePhotoSource(

@@ -7,13 +7,13 @@ export interface FormReading<Fields> {
   problems: Problem[];
 }
 
-export class DraftReader {
+export class FormReader {
   private readonly unreadable: Problem[] = [];
 
-  take<T>(field: string, reading: Reading<T>, standIn: T): T {
+  take<T>(field: string, reading: Reading<T>, fallback: T): T {
     if (reading.error === undefined) return reading.value;
     this.unreadable.push({ field, message: reading.error });
-    return standIn;
+    return fallback;
   }
 
   number(field: string, typed: string, decimals: number): number {

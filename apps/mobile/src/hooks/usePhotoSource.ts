@@ -5,8 +5,8 @@ import { useMemo } from "react";
 import { photoFileOf } from "../api/changes";
 import { headersFor } from "../api/http";
 import { photoFilePath, type PhotoSize } from "../api/jobs";
-import { useWorkspace } from "../hooks/useSession";
-import { keptFile } from "./storage/files";
+import { useWorkspace } from "./useSession";
+import { keptFile } from "../platform/storage/files";
 
 /** Where expo-image finds a photo: on the device until it is sent, and then on the server, with the token. */
 export function usePhotoSource(

@@ -1,18 +1,18 @@
-import { isEqualData, reuseEqualParts } from "../../src/offline/cache/structural-sharing";
+import { isEqualData, shareEqualValues } from "../../src/offline/cache/structural-sharing";
 
 const list = (...items: object[]): { items: object[] } => ({ items });
 
-test("an equal answer is the one already held", () => {
-  const held = list({ id: "a", crew: ["x"], end: null });
-  expect(reuseEqualParts(held, list({ id: "a", crew: ["x"], end: null }))).toBe(held);
+test("an equal response is the one already cached", () => {
+  const cached = list({ id: "a", crew: ["x"], end: null });
+  expect(shareEqualValues(cached, list({ id: "a", crew: ["x"], end: null }))).toBe(cached);
 });
 
 test("records that only moved are kept, and a changed one is replaced", () => {
-  const held = list({ id: "a", n: 1 }, { id: "b", n: 1 });
+  const cached = list({ id: "a", n: 1 }, { id: "b", n: 1 });
   const next = list({ id: "c", n: 1 }, { id: "a", n: 1 }, { id: "b", n: 2 });
-  const merged = reuseEqualParts(held, next);
+  const merged = shareEqualValues(cached, next);
   expect(merged).toEqual(next);
-  expect(merged.items[1]).toBe(held.items[0]);
+  expect(merged.items[1]).toBe(cached.items[0]);
 });
 
 test.each<[unknown, unknown]>([
@@ -25,5 +25,5 @@ test.each<[unknown, unknown]>([
   [{ press: () => 1 }, { press: () => 1 }],
 ])("%j differs from %j, either way round", (a, b) => {
   expect([isEqualData(a, b), isEqualData(b, a)]).toEqual([false, false]);
-  expect(reuseEqualParts(a, b)).toStrictEqual(b);
+  expect(shareEqualValues(a, b)).toStrictEqual(b);
 });

@@ -2,14 +2,12 @@ import { dayOf, showCount, showDayAndTime, showTime, type When } from "@concrete
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText, Icon, Tappable } from "../../components";
 import { useConnection } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { tones } from "../../theme";
-import { AppText } from "../display/AppText";
-import { Icon } from "../display/Icon";
-import { Tappable } from "../buttons/Tappable";
 
 interface ConnectionStripProps {
   /** Given on a screen of the server's figures, which says their age and that unsent changes are left out. */

@@ -1,7 +1,7 @@
 /** Shows alerts as read at once, and keeps the mark beside them until the server has it. */
 import type { Alert } from "@concrete/domain";
 
-import type { HeldAlerts, ReadMark } from "../api/alerts";
+import type { CachedAlerts, ReadMark } from "../../api/alerts";
 
 function covers(mark: ReadMark, alert: Alert): boolean {
   return "id" in mark
@@ -10,7 +10,7 @@ function covers(mark: ReadMark, alert: Alert): boolean {
 }
 
 /** A `throughId` is the page's newest alert. The server corrects the count for alerts on later pages. */
-export function withMark(page: HeldAlerts, mark: ReadMark): HeldAlerts {
+export function withMark(page: CachedAlerts, mark: ReadMark): CachedAlerts {
   const items = page.items.map((alert) => (covers(mark, alert) ? { ...alert, read: true } : alert));
   const marked = { ...page, items, unsentMarks: [...(page.unsentMarks ?? []), mark] };
   if (!("id" in mark) && !mark.jobId) return { ...marked, unreadCount: 0, unreadJobIds: [] };
