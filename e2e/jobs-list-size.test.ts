@@ -69,11 +69,11 @@ test("with 10,000 jobs, the list fetches the open ones and a page of closed ones
 
   await rows.first().waitFor();
   await expect.poll(() => [count("scheduled"), count("cancelled")]).toEqual([OPEN_COUNT, CLOSED_PAGE]);
-  await rows.first().hover();
   const mounted = [];
   for (let turn = 0; turn < 15; turn += 1) {
-    await page.mouse.wheel(0, 2000);
-    await page.waitForTimeout(200);
+    const last = await rows.last().textContent();
+    await rows.last().scrollIntoViewIfNeeded();
+    await expect.poll(() => rows.last().textContent()).not.toBe(last);
     mounted.push(await rows.count());
   }
   expect(Math.max(...mounted)).toBeLessThan(MAX_ROWS);

@@ -1,5 +1,5 @@
 import type { JobSheet, MaterialOrder } from "@concrete/domain";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { MeasurementFormScreen } from "../src/screens/measurements/MeasurementFormScreen";
 import { OrderFormScreen } from "../src/screens/materials/OrderFormScreen";
@@ -48,7 +48,8 @@ const JOB: JobSheet = {
 const SHEET = { "GET /jobs/job": JOB };
 
 async function press(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 test("a refused camera leads to the gallery", async () => {
@@ -94,7 +95,7 @@ test("a refused save gives the server's reason and keeps what was typed", async 
     Width: "3",
     Depth: "0,1",
   })) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
   }
   await press("Save measurement");
   await screen.findByText("This job is completed.");

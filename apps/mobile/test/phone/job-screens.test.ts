@@ -1,6 +1,3 @@
-import { Platform } from "react-native";
-
-import { openDialogs } from "../support/device/date-picker";
 import { ON_SITE } from "../support/device/location";
 import {
   accepted,
@@ -12,32 +9,12 @@ import {
   signIn,
   tap,
   type,
-  ui,
 } from "../support/phone";
 import type { SeenCall } from "../support/stand-in";
+import { turnPicker } from "../support/system-picker";
 import { JOB, openJob, photo, PHOTOS, SLAB, takePhoto } from "./site";
 
 runPhone();
-
-/** Turns the open system picker to this wall-clock time and confirms it, or with null backs out. Gives where it began. */
-async function turnPicker(wallTime: string | null): Promise<string> {
-  const timestamp = Date.parse(`${wallTime}Z`);
-  const { fireEvent, screen } = ui();
-  let began: number;
-  if (Platform.OS === "android") {
-    const [dialog, ...others] = openDialogs.splice(0);
-    if (!dialog || others.length > 0) throw new Error("One dialog should be open");
-    began = dialog.options.value;
-    dialog.close(wallTime ? { action: `${dialog.mode}SetAction`, timestamp } : { action: "dismissedAction" });
-    await pass();
-  } else {
-    const picker = screen.getByTestId("system-picker");
-    began = (picker.props as { date: number }).date;
-    if (wallTime) fireEvent(picker, "change", { nativeEvent: { timestamp } });
-    await tap(wallTime ? "Done" : "Close");
-  }
-  return new Date(began).toISOString().slice(0, 16);
-}
 
 test("the editor's date and time pickers work in the company's zone, across a clock change", async () => {
   const server = await signIn("manager", JOB, { "POST /jobs": (call) => ({ ...JOB, ...accepted(call) }) });

@@ -1,12 +1,12 @@
 import type { PlanRequest } from "@concrete/domain";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
 
 import { networkStore } from "../../src/session/state";
 import { ScheduleScreen } from "../../src/screens/schedule/ScheduleScreen";
 import { type Rendered, renderScreen, type Setting, settle } from "../support/render";
 import { type Responses, Refusal } from "../support/stand-in";
+import { turnPicker } from "../support/system-picker";
 import {
   at,
   forecastOf,
@@ -173,8 +173,7 @@ test("Move takes a day from the phone's own picker, and shows a new clash before
   await tap(/^Ana, Thu 18 Mar/);
   await tap(/^Move/);
   await tap(/Choose another day/);
-  fireEvent(screen.getByTestId("system-picker"), "valueChange", {}, new Date("2027-03-25T12:00:00Z"));
-  if (Platform.OS === "ios") await tap("Done");
+  await turnPicker("2027-03-25T12:00");
   await settle();
   expect(await screen.findByText("Ben: J-0002 and J-0009, Thu 25 Mar (new)")).toBeOnTheScreen();
   await tap("Move and tell crew");

@@ -50,7 +50,7 @@ async function launch(now: number): Promise<void> {
 
 /** The system ends the app without warning, and the user opens it again. */
 export async function killAndRelaunch(): Promise<void> {
-  ui().cleanup();
+  await ui().cleanupAsync();
   jest.clearAllTimers();
   jest.resetModules();
   await launch(Date.now());
@@ -124,7 +124,7 @@ export function runPhone(): void {
   );
   beforeEach(() => launch(Date.parse(AT)));
   afterEach(async () => {
-    ui().cleanup();
+    await ui().cleanupAsync();
     setOnline(true);
     const isSignedIn = (require("../../src/session/state") as typeof State).signedInAccount();
     if (isSignedIn) await (require("../../src/session/session") as typeof Session).signOut();

@@ -5,7 +5,7 @@ import {
   type ParamListBase,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, cleanup, render } from "@testing-library/react-native";
+import { act, cleanupAsync, render } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { Alert, Dimensions } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -49,7 +49,7 @@ export interface Rendered extends StandIn {
 }
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   if (signedInAccount()) await signOut();
 });
 
@@ -68,9 +68,14 @@ export async function signInToStandIn({
   return standIn;
 }
 
-/** Lets the first loads land, and then those that they start. */
+/** Waits for the loads in progress, and those that they start, until a turn of the event loop changes nothing. */
 export async function settle(): Promise<void> {
-  for (let turn = 0; turn < 4; turn += 1) await act(() => new Promise<void>((done) => setTimeout(done)));
+  const cacheState = (): unknown => signedInAccount()?.workspace.cache.store.getState();
+  let before;
+  do {
+    before = cacheState();
+    await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+  } while (cacheState() !== before);
 }
 
 function Blank(): null {
