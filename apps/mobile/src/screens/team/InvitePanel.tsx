@@ -13,7 +13,7 @@ import {
   Panel,
   toast,
 } from "../../components";
-import { shareText } from "../../platform/share-text";
+import { shareCode } from "./share-code";
 import { useAttempt } from "../../hooks/useAttempt";
 import type { Cached } from "../../hooks/useCached";
 import { useSession } from "../../hooks/useSession";
@@ -33,7 +33,7 @@ export function InvitePanel({ live }: { live: Cached<{ items: LiveInvite[] }> })
   const make = (): Promise<void> => making.run(async () => setInvite(await createInvite()));
   const share = (made: Invite): Promise<void> =>
     making.run(() =>
-      shareText(
+      shareCode(
         `Join ${company.name} at ${serverUrl} with the invite code ${showCode(made.code)}. ${expiry(made)}`,
       ),
     );

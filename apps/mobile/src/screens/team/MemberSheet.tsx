@@ -13,7 +13,7 @@ import {
   toast,
 } from "../../components";
 import type { Question } from "../../components/dialogs/confirm";
-import { shareText } from "../../platform/share-text";
+import { shareCode } from "./share-code";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useUnclosedJobs } from "../../hooks/useJobs";
 import { useSession } from "../../hooks/useSession";
@@ -39,7 +39,7 @@ function IssuedCode({ member, issued }: { member: Member; issued: ResetCode }): 
         They enter it with their email under “Forgot password?”. It works once, and is not shown again.
       </AppText>
       <AttemptNotice attempt={sharing} title="Not shared" />
-      <ActionButton icon="share" label="Share code" onPress={() => sharing.run(() => shareText(message))} />
+      <ActionButton icon="share" label="Share code" onPress={() => sharing.run(() => shareCode(message))} />
     </>
   );
 }
