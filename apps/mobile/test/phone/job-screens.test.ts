@@ -1,15 +1,5 @@
 import { ON_SITE } from "../support/device/location";
-import {
-  accepted,
-  connect,
-  loseSignal,
-  pass,
-  runPhone,
-  shows,
-  signIn,
-  tap,
-  type,
-} from "../support/phone";
+import { accepted, connect, loseSignal, pass, runPhone, shows, signIn, tap, type } from "../support/phone";
 import type { SeenCall } from "../support/stand-in";
 import { turnPicker } from "../support/system-picker";
 import { JOB, openJob, photo, PHOTOS, SLAB, takePhoto } from "./site";

@@ -13,7 +13,9 @@ export async function turnPicker(wallTime: string | null): Promise<string> {
     const [dialog, ...others] = openDialogs.splice(0);
     if (!dialog || others.length > 0) throw new Error("One dialog should be open");
     began = dialog.options.value;
-    const result = wallTime ? { action: `${dialog.mode}SetAction`, timestamp } : { action: "dismissedAction" };
+    const result = wallTime
+      ? { action: `${dialog.mode}SetAction`, timestamp }
+      : { action: "dismissedAction" };
     await act(async () => dialog.close(result));
   } else {
     const picker = screen.getByTestId("system-picker");
