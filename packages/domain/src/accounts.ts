@@ -62,12 +62,12 @@ export function readResetCode(typed: string): Reading<{ code: string; kind: Rese
 export function numberNamesakes(
   members: readonly { id: string; name: string; createdAt: Date }[],
 ): Map<string, string> {
-  const holders = new Map<string, number>();
-  for (const { name } of members) holders.set(nameKey(name), (holders.get(nameKey(name)) ?? 0) + 1);
+  const nameCounts = new Map<string, number>();
+  for (const { name } of members) nameCounts.set(nameKey(name), (nameCounts.get(nameKey(name)) ?? 0) + 1);
   const namesakes = members
-    .filter(({ name }) => holders.get(nameKey(name)) !== 1)
+    .filter(({ name }) => nameCounts.get(nameKey(name)) !== 1)
     .sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime() || a.id.localeCompare(b.id));
-  const taken = new Set(holders.keys());
+  const taken = new Set(nameCounts.keys());
   const names = new Map<string, string>();
   for (const { id, name } of namesakes) {
     let number = 1;

@@ -8,10 +8,10 @@ export function dayNumber(day: Day): number {
   return Date.parse(day) / DAY_MS;
 }
 
-/** Built from its parts: `toISOString` is several times slower, and the schedule calls this for every job day. */
+/** Built by hand: `toISOString` is several times slower, and the schedule calls this for every job day. */
 export function dayFromNumber(number: number): Day {
   const date = new Date(number * DAY_MS);
-  const padded = (part: number, digits: number): string => String(part).padStart(digits, "0");
+  const padded = (value: number, digits: number): string => String(value).padStart(digits, "0");
   return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1, 2)}-${padded(date.getUTCDate(), 2)}`;
 }
 

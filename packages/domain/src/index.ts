@@ -23,7 +23,7 @@ export * from "./carrying.js";
 export * from "./clashes.js";
 export * from "./forecast.js";
 export * from "./moving.js";
-export * from "./open-jobs.js";
+export * from "./job-buckets.js";
 export * from "./periods.js";
 export * from "./working-days.js";
 export * from "./accounts.js";

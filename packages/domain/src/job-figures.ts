@@ -72,7 +72,7 @@ export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly">
   missingStageBits: number;
 }
 
-/** Raise it whenever `jobFigures` gives other answers, and the server recomputes what it has stored. */
+/** Raise it whenever `jobFigures` gives other results, and the server recomputes what it has stored. */
 export const FIGURES_VERSION = 3;
 
 export function jobFigures(job: JobFacts, zone: string): JobFigures {

@@ -10,7 +10,7 @@ export function missingStages(required: readonly QaStage[], present: readonly Ph
   return required.filter((stage) => !present.includes(stage));
 }
 
-/** What photo QA holds against a job. Until sign-off, which demands one, no finish photo is due. */
+/** The stages that photo QA counts as missing. Until sign-off, which demands one, no finish photo is due. */
 export function qaGaps(
   required: readonly QaStage[],
   present: readonly PhotoStage[],

@@ -13,7 +13,7 @@ import type {
 
 /** A day in the company's time zone, as YYYY-MM-DD. Days compare correctly as strings. */
 export type Day = string;
-/** ISO 8601 with an offset. The server always answers in UTC, with milliseconds. */
+/** ISO 8601 with an offset. The server always sends UTC, with milliseconds. */
 export type Instant = string;
 /** Dollars with two decimals, such as "1234.50". */
 export type Money = string;
@@ -196,7 +196,7 @@ export interface SignOff extends SignOffFields {
   receivedAt: Instant;
 }
 
-/** A job with all that it holds. */
+/** A job with all of its items. */
 export interface JobSheet extends Job {
   tasks: Task[];
   measurements: Measurement[];

@@ -55,7 +55,7 @@ export function nextCommand(status: JobStatus, role: Role): Exclude<JobCommand, 
   return command && (role === "manager" || !JOB_COMMANDS[command].managerOnly) ? command : null;
 }
 
-/** What a job lacks to be on the schedule. It holds for edits of open jobs too. */
+/** What a job lacks to be on the schedule. It applies to edits of open jobs too. */
 export function schedulingProblems(job: { startAt: unknown; assigneeIds: readonly string[] }): Problem[] {
   const problems: Problem[] = [];
   if (!job.startAt)

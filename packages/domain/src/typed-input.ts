@@ -38,11 +38,11 @@ export function readNumber(typed: string, decimals: number): Reading<number> {
   if (text === "") return { error: "Enter a number." };
   const unsigned = text.replace(/^[-−+] ?/, "");
   if (/^[1-9]\d{0,2},\d{3}$/.test(unsigned)) return twoMeanings(unsigned);
-  const parts = (UNGROUPED.exec(unsigned) ?? GROUPED.exec(unsigned))?.groups;
-  if (!parts || !/\d/.test(unsigned)) return { error: "Enter a number in digits, such as 2.5." };
-  const fraction = (parts.fraction ?? "").replace(/0+$/, "");
+  const groups = (UNGROUPED.exec(unsigned) ?? GROUPED.exec(unsigned))?.groups;
+  if (!groups || !/\d/.test(unsigned)) return { error: "Enter a number in digits, such as 2.5." };
+  const fraction = (groups.fraction ?? "").replace(/0+$/, "");
   if (fraction.length > decimals) return { error: tooManyDecimals(decimals) };
-  const value = Number(`0${(parts.whole ?? "").replace(/\D/g, "")}.${fraction}0`);
+  const value = Number(`0${(groups.whole ?? "").replace(/\D/g, "")}.${fraction}0`);
   return { value: /^[-−]/.test(text) && value > 0 ? -value : value };
 }
 

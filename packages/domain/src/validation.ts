@@ -19,40 +19,40 @@ import { decimalsError, readEmail, readMoney } from "./typed-input.js";
 import { SIGN_OFF_STAGES } from "./vocabulary.js";
 import { dayOf, epochMs, findZone, type When } from "./zone.js";
 
-type SendResult = string | null | undefined | false;
+type FieldError = string | null | undefined | false;
 type Maybe<T> = T | null | undefined;
 
-function collect(verdicts: Record<string, SendResult>): Problem[] {
-  return Object.entries(verdicts).flatMap(([field, message]) => (message ? [{ field, message }] : []));
+function collect(errors: Record<string, FieldError>): Problem[] {
+  return Object.entries(errors).flatMap(([field, message]) => (message ? [{ field, message }] : []));
 }
 
-function optionalText(name: string, text: Maybe<string>, most: number = LIMITS.textLength): SendResult {
+function optionalTextError(name: string, text: Maybe<string>, most: number = LIMITS.textLength): FieldError {
   return (text ?? "").trim().length > most && `${name} can have at most ${showCount(most, "character")}.`;
 }
 
-function neededText(name: string, text: string | undefined): SendResult {
-  return text?.trim() === "" ? `${name} is needed.` : optionalText(name, text);
+function requiredTextError(name: string, text: string | undefined): FieldError {
+  return text?.trim() === "" ? `${name} is needed.` : optionalTextError(name, text);
 }
 
-function size(name: string, value: number | undefined, most: number, unit: string): SendResult {
+function sizeError(name: string, value: number | undefined, most: number, unit: string): FieldError {
   if (value === undefined) return null;
   if (!(value > 0 && value <= most)) return `${name} must be more than 0 and at most ${most}${unit}.`;
   return decimalsError(value, 3);
 }
 
-function within(
+function rangeError(
   name: string,
   value: Maybe<number>,
   least: number,
   most: number,
   decimals?: number,
-): SendResult {
+): FieldError {
   if (value === null || value === undefined) return null;
   if (!(value >= least && value <= most)) return `${name} must be from ${least} to ${most}.`;
   return decimals !== undefined && decimalsError(value, decimals);
 }
 
-function dateError(name: string, when: Maybe<When>, zone = "UTC"): SendResult {
+function dateError(name: string, when: Maybe<When>, zone = "UTC"): FieldError {
   if (when === null || when === undefined) return null;
   if (Number.isNaN(epochMs(when))) return `${name} is not a date and time.`;
   const day = dayOf(when, zone);
@@ -62,12 +62,12 @@ function dateError(name: string, when: Maybe<When>, zone = "UTC"): SendResult {
 export function placeProblems({ lat, lng }: Partial<Place>): Problem[] {
   const both = "Give both latitude and longitude, or neither.";
   return collect({
-    lat: typeof lng === "number" && typeof lat !== "number" ? both : within("Latitude", lat, -90, 90),
-    lng: typeof lat === "number" && typeof lng !== "number" ? both : within("Longitude", lng, -180, 180),
+    lat: typeof lng === "number" && typeof lat !== "number" ? both : rangeError("Latitude", lat, -90, 90),
+    lng: typeof lat === "number" && typeof lng !== "number" ? both : rangeError("Longitude", lng, -180, 180),
   });
 }
 
-function spanError(startAt: Maybe<When>, endAt: Maybe<When>, zone: string): SendResult {
+function spanError(startAt: Maybe<When>, endAt: Maybe<When>, zone: string): FieldError {
   if (!endAt) return null;
   if (!startAt) return startAt === null && "Give a start as well as an end.";
   if (epochMs(endAt) < epochMs(startAt)) return "The end cannot be before the start.";
@@ -82,39 +82,39 @@ export function jobProblems(
   const startError = dateError("The start", job.startAt, zone);
   return [
     ...collect({
-      jobType: neededText("A job type", job.jobType),
-      client: neededText("A client", job.client),
-      clientRef: optionalText("The client ref", job.clientRef),
-      address: neededText("An address", job.address),
-      suburb: optionalText("The suburb", job.suburb),
+      jobType: requiredTextError("A job type", job.jobType),
+      client: requiredTextError("A client", job.client),
+      clientRef: optionalTextError("The client ref", job.clientRef),
+      address: requiredTextError("An address", job.address),
+      suburb: optionalTextError("The suburb", job.suburb),
       startAt: startError,
       endAt:
         dateError("The end", job.endAt, zone) || (!startError && spanError(job.startAt, job.endAt, zone)),
       quotedPrice: job.quotedPrice !== undefined && readMoney(job.quotedPrice).error,
-      notes: optionalText("Notes", job.notes, LIMITS.notesLength),
+      notes: optionalTextError("Notes", job.notes, LIMITS.notesLength),
     }),
     ...placeProblems(job),
   ];
 }
 
 export function wasteProblems(wastePct: number | undefined, field = "defaultWastePct"): Problem[] {
-  return collect({ [field]: within("Waste", wastePct, 0, LIMITS.wastePct, 1) });
+  return collect({ [field]: rangeError("Waste", wastePct, 0, LIMITS.wastePct, 1) });
 }
 
-export function measurementProblems(part: Partial<MeasurementFields>): Problem[] {
-  const isConcrete = part.shape !== undefined && part.shape !== "excavation";
+export function measurementProblems(measurement: Partial<MeasurementFields>): Problem[] {
+  const isConcrete = measurement.shape !== undefined && measurement.shape !== "excavation";
   return [
     ...collect({
-      label: neededText("A label", part.label),
-      lengthM: size("Length", part.lengthM, LIMITS.sideM, " m"),
-      widthM: size("Width", part.widthM, LIMITS.sideM, " m"),
-      depthM: size("Depth", part.depthM, LIMITS.depthM, " m"),
+      label: requiredTextError("A label", measurement.label),
+      lengthM: sizeError("Length", measurement.lengthM, LIMITS.sideM, " m"),
+      widthM: sizeError("Width", measurement.widthM, LIMITS.sideM, " m"),
+      depthM: sizeError("Depth", measurement.depthM, LIMITS.depthM, " m"),
       bulking:
-        isConcrete && typeof part.bulking === "number"
+        isConcrete && typeof measurement.bulking === "number"
           ? "Bulking applies to excavation only."
-          : within("Bulking", part.bulking, LIMITS.minBulking, LIMITS.maxBulking, 2),
+          : rangeError("Bulking", measurement.bulking, LIMITS.minBulking, LIMITS.maxBulking, 2),
     }),
-    ...wasteProblems(part.wastePct, "wastePct"),
+    ...wasteProblems(measurement.wastePct, "wastePct"),
   ];
 }
 
@@ -126,9 +126,9 @@ export function orderProblems(
   const isPast =
     order.deliveryAt !== undefined && now !== undefined && epochMs(order.deliveryAt) < epochMs(now);
   return collect({
-    supplier: neededText("A supplier", order.supplier),
-    material: neededText("A material", order.material),
-    quantity: size("Quantity", order.quantity, LIMITS.orderQuantity, ""),
+    supplier: requiredTextError("A supplier", order.supplier),
+    material: requiredTextError("A material", order.material),
+    quantity: sizeError("Quantity", order.quantity, LIMITS.orderQuantity, ""),
     deliveryAt: isPast
       ? "That delivery time is already in the past."
       : dateError("The delivery", order.deliveryAt),
@@ -144,14 +144,14 @@ export function taskProblems(
   const isOutsider =
     assigneeId === "" || (assigneeId !== undefined && crewIds?.includes(assigneeId) === false);
   return collect({
-    title: neededText("A title", task.title),
+    title: requiredTextError("A title", task.title),
     assigneeId: isOutsider && "Choose someone from this job's crew.",
     dueAt: dateError("The due date", task.dueAt),
   });
 }
 
 export function photoProblems(photo: Partial<Pick<PhotoFields, "caption" | "lat" | "lng">>): Problem[] {
-  return [...collect({ caption: optionalText("The caption", photo.caption) }), ...placeProblems(photo)];
+  return [...collect({ caption: optionalTextError("The caption", photo.caption) }), ...placeProblems(photo)];
 }
 
 export function passwordProblems(password: string | undefined, field = "password"): Problem[] {
@@ -160,7 +160,7 @@ export function passwordProblems(password: string | undefined, field = "password
     [field]:
       password.length < LIMITS.passwordLength
         ? `A password needs at least ${LIMITS.passwordLength} characters.`
-        : optionalText("A password", password),
+        : optionalTextError("A password", password),
   });
 }
 
@@ -172,8 +172,8 @@ export function accountProblems(account: {
 }): Problem[] {
   return [
     ...collect({
-      companyName: neededText("A company name", account.companyName),
-      name: neededText("A name", account.name),
+      companyName: requiredTextError("A company name", account.companyName),
+      name: requiredTextError("A name", account.name),
       email: account.email !== undefined && readEmail(account.email).error,
     }),
     ...passwordProblems(account.password),
@@ -187,10 +187,10 @@ export function companyProblems({
   qaStages,
 }: Partial<CompanySettings>): Problem[] {
   return collect({
-    name: neededText("A company name", name),
+    name: requiredTextError("A company name", name),
     timeZone:
       timeZone !== undefined && !findZone(timeZone) && "Choose a time zone, such as Australia/Sydney.",
-    financialYearStartMonth: within("The month", financialYearStartMonth, 1, 12, 0),
+    financialYearStartMonth: rangeError("The month", financialYearStartMonth, 1, 12, 0),
     qaStages:
       qaStages &&
       !SIGN_OFF_STAGES.every((stage) => qaStages.includes(stage)) &&

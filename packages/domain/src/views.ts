@@ -1,4 +1,4 @@
-/** What the owner's Schedule and Reports routes take and answer. */
+/** What the owner's Schedule and Reports routes take and return. */
 import type { Day, Instant, Money, Page } from "./records.js";
 import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
 
@@ -73,7 +73,7 @@ export interface Forecast {
   ahead: { from: Day; to: Day; quotedValue: Money; concreteM3: number };
 }
 
-/** One job's part of a forecast week. */
+/** One job's share of a forecast week. */
 export interface WeekShare extends JobSummary {
   daysInWeek: number;
   daysInAll: number;
@@ -234,7 +234,7 @@ export interface ReportJobsPage extends Page<ReportJob> {
   sum: {
     count: number;
     value: Money;
-    /** The part of `value` that comes from completed jobs. */
+    /** How much of `value` comes from completed jobs. */
     completedValue: Money;
     measuredM3: number;
     bookedM3: number;

@@ -23,9 +23,12 @@ function volumeLitres(size: Dimensions): number {
   return Number((rawVolume(size) + RAW_PER_LITRE / 2n) / RAW_PER_LITRE);
 }
 
-/** The parts with their waste, rounded up to a step once for them all. */
-function orderLitres(parts: readonly Dimensions[]): number {
-  const wasted = parts.reduce((sum, part) => sum + rawVolume(part) * (1000n + scaled(part.wastePct, 10)), 0n);
+/** The measurements with their waste, rounded up to a step once for them all. */
+function orderLitres(measurements: readonly Dimensions[]): number {
+  const wasted = measurements.reduce(
+    (sum, measurement) => sum + rawVolume(measurement) * (1000n + scaled(measurement.wastePct, 10)),
+    0n,
+  );
   return Number((wasted + WASTED_PER_STEP - 1n) / WASTED_PER_STEP) * STEP_LITRES;
 }
 
@@ -53,9 +56,10 @@ export function jobConcrete(
   recorded: readonly (Dimensions & { uncounted?: boolean })[],
   orders: readonly OrderAmount[],
 ): JobConcrete {
-  const measurements = recorded.filter((part) => !part.uncounted);
-  const total = (parts: Dimensions[]): number => parts.reduce((sum, part) => sum + volumeLitres(part), 0);
-  const concrete = measurements.filter((part) => part.shape !== "excavation");
+  const measurements = recorded.filter((measurement) => !measurement.uncounted);
+  const total = (items: Dimensions[]): number =>
+    items.reduce((sum, measurement) => sum + volumeLitres(measurement), 0);
+  const concrete = measurements.filter((measurement) => measurement.shape !== "excavation");
   const needLitres = orderLitres(concrete);
   const bookedLitres = orders
     .filter((order) => order.isConcrete && order.unit === "m3" && order.status !== "cancelled")
@@ -65,7 +69,7 @@ export function jobConcrete(
   return {
     measuredLitres: total(concrete),
     needLitres,
-    spoilLitres: total(measurements.filter((part) => part.shape === "excavation")),
+    spoilLitres: total(measurements.filter((measurement) => measurement.shape === "excavation")),
     bookedLitres,
     toOrderLitres: Math.ceil(Math.max(0, needLitres - bookedLitres) / STEP_LITRES) * STEP_LITRES,
     overrunLitres: hasConcrete ? Math.max(0, bookedLitres - needLitres) : 0,

@@ -1,5 +1,5 @@
 /**
- * All time zone arithmetic. moment-timezone carries its own zone data, so the answers are the same
+ * All time zone arithmetic. moment-timezone carries its own zone data, so the results are the same
  * on the server and on phones, whose `Intl` varies by operating system.
  */
 import moment from "moment-timezone";

@@ -1,7 +1,7 @@
 import type { ErrorBody, Problem } from "@concrete/domain";
 import { HttpException } from "@nestjs/common";
 
-/** An answer that the API gives on purpose, in words meant for the user. */
+/** An error response that the API gives on purpose, in words meant for the user. */
 export class Refusal extends HttpException {
   readonly body: ErrorBody;
 

@@ -16,13 +16,13 @@ export class PageQuery {
   limit: number = DEFAULT_PAGE_SIZE;
 }
 
-type CursorPart = string | number | boolean | null;
+type CursorValue = string | number | boolean | null;
 
 /** Cuts a page from a query that asked for `limit + 1` rows. `keyOf` gives a row's place in the order. */
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,
-  keyOf: (row: Row) => CursorPart[],
+  keyOf: (row: Row) => CursorValue[],
   toItem: (row: Row) => Item,
 ): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
@@ -32,7 +32,7 @@ export function toPage<Row, Item>(
   };
 }
 
-/** For a cursor part that is compared with an integer column. */
+/** For a cursor value that is compared with an integer column. */
 export function isCount(value: unknown): value is number {
   return Number.isInteger(value) && Number(value) >= 0 && Number(value) < 2 ** 31;
 }

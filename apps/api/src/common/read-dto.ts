@@ -1,5 +1,10 @@
 import type { Problem } from "@concrete/domain";
-import type { ArgumentMetadata, PipeTransform, Type as Class } from "@nestjs/common";
+import {
+  type ArgumentMetadata,
+  createParamDecorator,
+  type PipeTransform,
+  type Type as Class,
+} from "@nestjs/common";
 import { plainToInstance } from "class-transformer";
 import { validateSync, type ValidationError } from "class-validator";
 import { refuse, refuseField, requireValid } from "./errors.js";
@@ -8,7 +13,7 @@ import { isPlainObject } from "./fields.js";
 const MOST_DEPTH = 8;
 /** Of one object. class-transformer's time grows with their square. */
 const MOST_FIELDS = 100;
-/** Of a whole body. A swap of crew on 500 jobs has 2,500. */
+/** Of a whole body. The largest valid request has 2,500. */
 const MOST_VALUES = 5000;
 const MOST_PROBLEMS = 20;
 /** PostgreSQL stores neither a NUL nor half of a surrogate pair. */
@@ -70,6 +75,11 @@ export function readDto<T extends object>(
   dropAbsentFields(value);
   return value;
 }
+
+/** A `@Body()` whose DTO class is a variable, which type metadata cannot name. */
+export const BodyAs = createParamDecorator((dto: Class<object>, context) =>
+  readDto(dto, context.switchToHttp().getRequest<{ body?: unknown }>().body ?? {}),
+);
 
 /** Reads every whole `@Body()` and `@Query()` through its DTO class. */
 export class DtoPipe implements PipeTransform {

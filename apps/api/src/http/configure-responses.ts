@@ -6,10 +6,10 @@ import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 
 import { Clock } from "../common/clock.js";
 
-/** As quick as gzip, and smaller. The usual window would take megabytes for each answer in flight. */
+/** As quick as gzip, and smaller. The usual window would take megabytes for each response in flight. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } };
 
-/** Caching and compression for every answer. Data is never run as a page, so it needs no page's headers. */
+/** Caching and compression for every response. Data is never run as a page, so it needs no page's headers. */
 export async function configureResponses(app: NestFastifyApplication): Promise<void> {
   // A bearer token is the only credential, so another origin gains nothing without one.
   app.enableCors({

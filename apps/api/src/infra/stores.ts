@@ -18,7 +18,7 @@ export interface Stores {
 }
 
 /** Turns a failure to open into a message that names the setting to look at. */
-function blame(what: string): (error: unknown) => never {
+function asSettingError(what: string): (error: unknown) => never {
   return (error) => {
     const root = causeChain(error).at(-1);
     const reason =
@@ -49,7 +49,7 @@ function openEmbedded(dataDir: string, beforeMigration: BeforeMigration): Promis
   };
   return openDatabase(place).catch((error: unknown) => {
     if (error instanceof DatabaseDamaged) throw new BadSetting(`${error.message}\n${recoverySteps(dataDir)}`);
-    return blame("DATA_DIR")(error);
+    return asSettingError("DATA_DIR")(error);
   });
 }
 
@@ -58,14 +58,14 @@ export async function openStores(
   { dataDir, databaseUrl, s3 }: Settings,
   beforeMigration: BeforeMigration,
 ): Promise<Stores> {
-  const blameFolder = blame("DATA_DIR");
+  const asFolderError = asSettingError("DATA_DIR");
   if (!databaseUrl) refuseRootIn(databaseFolder(dataDir));
-  if (!databaseUrl || !s3) await makePrivateFolder(dataDir).catch(blameFolder);
+  if (!databaseUrl || !s3) await makePrivateFolder(dataDir).catch(asFolderError);
   const photos = s3
-    ? await openBucket(s3).catch(blame("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
-    : await FolderPhotoStore.open(photoFolder(dataDir)).catch(blameFolder);
+    ? await openBucket(s3).catch(asSettingError("The store in S3_ENDPOINT, S3_BUCKET and their keys"))
+    : await FolderPhotoStore.open(photoFolder(dataDir)).catch(asFolderError);
   const database = databaseUrl
-    ? await openDatabase({ url: databaseUrl }).catch(blame("DATABASE_URL"))
+    ? await openDatabase({ url: databaseUrl }).catch(asSettingError("DATABASE_URL"))
     : await openEmbedded(dataDir, beforeMigration);
   return { database, photos };
 }

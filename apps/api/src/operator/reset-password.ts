@@ -6,7 +6,7 @@ import { replacePassword } from "../modules/auth/access-changes.js";
 import { hashPassword } from "../modules/auth/passwords.js";
 import { OperatorError } from "./archive-format.js";
 
-/** Answers with a random new password, which keeps passwords out of shell history. Their sign-ins and codes end. */
+/** Returns a random new password, which keeps passwords out of shell history. Their sign-ins and codes end. */
 export async function resetPassword(db: Db, typedEmail: string): Promise<string> {
   const email = readEmail(typedEmail);
   if (email.error !== undefined) throw new OperatorError(email.error);

@@ -13,7 +13,7 @@ function socketPath(dataDir: string): string | null {
   return process.platform !== "win32" && Buffer.byteLength(path) <= LONGEST_PATH_BYTES ? path : null;
 }
 
-/** One JSON value, up to the other side's end of writing. Ours stays open for the answer. */
+/** One JSON value, up to the other side's end of writing. Ours stays open for the response. */
 async function receive<T>(socket: Socket): Promise<T> {
   let text = "";
   socket.setEncoding("utf8").on("data", (chunk: string) => (text += chunk));

@@ -1,15 +1,15 @@
 import { Client } from "minio";
 import { buffer } from "node:stream/consumers";
 import type { BucketSettings } from "../../settings.js";
-import { within } from "../within.js";
+import { withTimeout } from "../with-timeout.js";
 import { orStoreDown, PhotoStore } from "./photo-store.js";
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 const OPEN_TIMEOUT_MS = 30_000;
 
-/** minio has no timeout of its own, so a silent store would hold a request for ever. */
+/** minio has no timeout of its own, so a silent store would stall a request for ever. */
 function ask<T>(limitMs: number, work: () => Promise<T>): Promise<T> {
-  return orStoreDown(() => within(limitMs, work()));
+  return orStoreDown(() => withTimeout(limitMs, work()));
 }
 
 /** Photos in any S3-compatible store. */

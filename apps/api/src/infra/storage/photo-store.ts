@@ -10,7 +10,7 @@ export abstract class PhotoStore {
   abstract check(): Promise<void>;
 }
 
-/** The store failed, through no fault of the request. The API answers 503. */
+/** The store failed, through no fault of the request. The API responds with 503. */
 export class PhotoStoreDown extends Error {
   override readonly name = "PhotoStoreDown";
 

@@ -12,7 +12,7 @@ export function isActiveManager({ role, active }: UserRow): boolean {
   return active && role === "manager";
 }
 
-/** Holds off the caller's demotion until the commit, so that a code made meanwhile cannot outlive it. */
+/** Blocks the caller's demotion until the commit, so that a code made meanwhile cannot outlive it. */
 export async function requireStillManager(tx: Tx, { id }: Caller): Promise<void> {
   const caller = onlyRow(await tx.select().from(users).where(eq(users.id, id)).for("share"));
   if (!isActiveManager(caller)) refuse(403, "You are no longer a manager.");
@@ -37,7 +37,7 @@ export async function endInvites(tx: Tx, { id, companyId }: UserRow): Promise<vo
     .where(and(eq(invites.companyId, companyId), theirs));
 }
 
-/** Whoever held the account before keeps no way back into it. */
+/** Whoever had the account before keeps no way back into it. */
 export async function replacePassword(
   tx: Tx,
   userId: string,

@@ -29,7 +29,7 @@ export class GuessLimiter {
 
   /**
    * A whole crew may share one address, and a stranger should not easily lock an owner out,
-   * so only the pair of account and address is held tightly.
+   * so only the pair of account and address is limited tightly.
    * A new password starts with a clean slate, whichever process set it, so a reset unlocks the account.
    */
   tryPassword<T>(

@@ -29,7 +29,7 @@ function codeOf(userId: string, kind: ResetCodeKind): SQL | undefined {
   return and(eq(resetCodes.userId, userId), eq(resetCodes.kind, kind));
 }
 
-/** One answer for a wrong code and an unknown email, so that it tells nobody who has an account. */
+/** One response for a wrong code and an unknown email, so that it tells nobody who has an account. */
 function refuseUnknown(): never {
   refuseField(
     404,
@@ -75,8 +75,8 @@ export class ResetCodesService {
   }
 
   async recoveryStatus(caller: Caller): Promise<RecoveryCodeStatus> {
-    const [held] = await this.database.db.select().from(resetCodes).where(codeOf(caller.id, "recovery"));
-    return { createdAt: held ? toInstant(held.createdAt) : null };
+    const [stored] = await this.database.db.select().from(resetCodes).where(codeOf(caller.id, "recovery"));
+    return { createdAt: stored ? toInstant(stored.createdAt) : null };
   }
 
   async redeem(form: ResetDto, address: string): Promise<SignedIn> {
@@ -84,23 +84,23 @@ export class ResetCodesService {
     const typed = readResetCode(form.code);
     if (typed.error !== undefined) refuseField(404, "code", typed.error);
     const { code, kind } = typed.value;
-    const held = await this.limiter.tryCode(address, async () => {
+    const stored = await this.limiter.tryCode(address, async () => {
       const [found] = await this.database.db
-        .select({ held: resetCodes })
+        .select({ stored: resetCodes })
         .from(resetCodes)
         .innerJoin(users, eq(users.id, resetCodes.userId))
         .where(and(eq(users.email, form.email.toLowerCase()), eq(resetCodes.kind, kind)));
-      return (await passwordMatches(found?.held.codeHash, code)) ? found?.held : undefined;
+      return (await passwordMatches(found?.stored.codeHash, code)) ? found?.stored : undefined;
     });
-    if (!held) refuseUnknown();
-    if (held.expiresAt && held.expiresAt < this.clock.now()) refuseExpiredCode();
+    if (!stored) refuseUnknown();
+    if (stored.expiresAt && stored.expiresAt < this.clock.now()) refuseExpiredCode();
     const passwordHash = await hashPassword(form.password);
     return this.database.transaction(async (tx) => {
       const user = onlyRow(
-        await tx.select().from(users).where(eq(users.id, held.userId)).for("no key update"),
+        await tx.select().from(users).where(eq(users.id, stored.userId)).for("no key update"),
       );
       // Read again: it may have been used, replaced or ended while it was being checked.
-      const unchanged = and(codeOf(user.id, kind), eq(resetCodes.codeHash, held.codeHash));
+      const unchanged = and(codeOf(user.id, kind), eq(resetCodes.codeHash, stored.codeHash));
       if ((await tx.$count(resetCodes, unchanged)) === 0) refuseUnknown();
       await replacePassword(tx, user.id, passwordHash, this.clock.now());
       return this.signIns.begin(tx, { ...user, pushToken: null });

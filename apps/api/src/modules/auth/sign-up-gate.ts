@@ -25,7 +25,7 @@ export class SignUpGate {
   private readonly tries: Tallies;
 
   constructor(
-    private readonly isOpen: boolean,
+    private readonly allowsAnyone: boolean,
     private readonly database: DatabaseService,
     clock: Clock,
   ) {
@@ -53,6 +53,6 @@ export class SignUpGate {
   }
 
   private mustBeFirst({ isLocal }: RequestSource): boolean {
-    return !this.isOpen && !isLocal;
+    return !this.allowsAnyone && !isLocal;
   }
 }

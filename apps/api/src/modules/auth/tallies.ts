@@ -40,8 +40,8 @@ export class Tallies {
       if (endsAt > now && this.tallies.size < MOST_TALLIES) break;
       this.tallies.delete(oldest);
     }
-    const held = this.tallies.get(key);
-    const tally = held && held.endsAt > now ? held : { count: 0, endsAt: now + WINDOW_MS };
+    const current = this.tallies.get(key);
+    const tally = current && current.endsAt > now ? current : { count: 0, endsAt: now + WINDOW_MS };
     tally.count += 1;
     this.tallies.set(key, tally);
     return most - tally.count;

@@ -13,8 +13,8 @@ export async function loadTokenSecret({ db }: DatabaseService): Promise<string> 
   const read = (): Promise<{ value: string }[]> =>
     db.select().from(serverSecrets).where(eq(serverSecrets.name, NAME));
   // Read first, because a server must start on a database that cannot be written to.
-  const [held] = await read();
-  if (held) return held.value;
+  const [stored] = await read();
+  if (stored) return stored.value;
   await db
     .insert(serverSecrets)
     .values({ name: NAME, value: randomBytes(48).toString("base64url") })

@@ -6,7 +6,7 @@ import { requireValid } from "../../common/errors.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { PhotoStore } from "../../infra/storage/photo-store.js";
 import { describeRefusedWrite } from "../../infra/store-failures.js";
-import { within } from "../../infra/within.js";
+import { withTimeout } from "../../infra/with-timeout.js";
 
 export interface StoreHealth {
   database: "ok";
@@ -16,7 +16,7 @@ export interface StoreHealth {
 const CHECK_TIMEOUT_MS = 4000;
 
 function problemsOf(field: keyof StoreHealth, name: string, check: Promise<unknown>): Promise<Problem[]> {
-  return within(CHECK_TIMEOUT_MS, check).then(
+  return withTimeout(CHECK_TIMEOUT_MS, check).then(
     () => [],
     (error: unknown) => [{ field, message: describeRefusedWrite(error) ?? `${name} cannot be reached.` }],
   );

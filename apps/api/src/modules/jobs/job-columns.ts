@@ -3,8 +3,8 @@ import type { JobRow } from "@concrete/database";
 import { dayOf, endOfDay, jobProblems, moneyToCents, readMoney } from "@concrete/domain";
 import { requireValid } from "../../common/errors.js";
 import { newCrewProblems } from "./core/access.js";
-import { toDate } from "./core/job-times.js";
-import type { WriteContext } from "./core/job-transaction.service.js";
+import { toDate } from "./core/mappers.js";
+import type { WriteContext } from "./core/write-context.js";
 import type { JobChangesDto } from "./dto/job.dto.js";
 
 export type JobColumns = Pick<JobRow, Exclude<keyof JobChangesDto, "quotedPrice"> | "priceCents">;

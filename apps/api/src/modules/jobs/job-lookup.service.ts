@@ -25,14 +25,15 @@ import { selectJobs } from "./core/select-jobs.js";
 import { listItems } from "./core/items.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import type { JobListQuery, OpenJobsQuery } from "./dto/job.dto.js";
+import type { JobListQuery, UnclosedJobsQuery } from "./dto/job.dto.js";
 import { matchesSearch } from "./job-search.js";
-import { openJobsUpdate } from "./open-jobs-update.js";
+import { unclosedJobsUpdate } from "./job-buckets.js";
 
 const readRecords = selectJobs(JOB_RECORD_COLUMNS);
 /** Listed, because an index cannot find "not closed". */
 const UNCLOSED_STATUSES = JOB_STATUSES.filter((status) => !isClosed(status));
 
+/** On these routes, "open" includes drafts. */
 function hasStatus(status: NonNullable<JobListQuery["status"]>): SQL {
   if (status === "open") return inArray(jobs.status, UNCLOSED_STATUSES);
   return status === "closed" ? inArray(jobs.status, CLOSED_STATUSES) : eq(jobs.status, status);
@@ -69,12 +70,12 @@ export class JobLookupService {
     );
   }
 
-  async open(caller: Caller, { held = "" }: OpenJobsQuery): Promise<UnclosedJobsUpdate> {
-    const where = and(visibleTo(caller), hasStatus("open"));
+  async unclosed(caller: Caller, { held: cachedTags = "" }: UnclosedJobsQuery): Promise<UnclosedJobsUpdate> {
+    const where = and(visibleTo(caller), inArray(jobs.status, UNCLOSED_STATUSES));
     const rows = await readRecords(this.database.db, { where, orderBy: [desc(jobs.number)] });
-    return openJobsUpdate(
+    return unclosedJobsUpdate(
       rows.map((row) => toJobRecord(row, caller.role)),
-      held.split("."),
+      cachedTags.split("."),
     );
   }
 

@@ -7,7 +7,7 @@ function contains(spelling: string): SQL {
   return like(jobs.searchText, `%${spelling.replace(/[\\%_]/g, "\\$&")}%`);
 }
 
-/** The domain's `searchMatcher`, as a condition that the trigram index can answer. */
+/** The domain's `searchMatcher`, as a condition that the trigram index can serve. */
 export function matchesSearch(typed: string): SQL | undefined {
   return and(...searchTerms(typed).map((spellings) => or(...spellings.map(contains))));
 }

@@ -13,7 +13,7 @@ import { type Caller, CurrentCaller } from "../../common/caller.js";
 import { DeleteQuery } from "./core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriteRequest, type WriteRequest } from "./core/write-request.js";
-import { JobListQuery, JobPatchDto, NewJobDto, OpenJobsQuery } from "./dto/job.dto.js";
+import { JobListQuery, JobPatchDto, NewJobDto, UnclosedJobsQuery } from "./dto/job.dto.js";
 import { SignOffDto } from "./dto/sign-off.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
 import { JobStatusService } from "./job-status.service.js";
@@ -37,8 +37,8 @@ export class JobsController {
 
   @Get("jobs/open")
   @Allow("member")
-  open(@CurrentCaller() caller: Caller, @Query() query: OpenJobsQuery): Promise<UnclosedJobsUpdate> {
-    return this.lookup.open(caller, query);
+  unclosed(@CurrentCaller() caller: Caller, @Query() query: UnclosedJobsQuery): Promise<UnclosedJobsUpdate> {
+    return this.lookup.unclosed(caller, query);
   }
 
   @Get("jobs/:id")
@@ -55,59 +55,59 @@ export class JobsController {
 
   @Post("jobs")
   @Allow("manager")
-  create(@CurrentWriteRequest() writer: WriteRequest, @Body() dto: NewJobDto): Promise<Job> {
-    return this.jobs.create(writer, dto);
+  create(@CurrentWriteRequest() request: WriteRequest, @Body() dto: NewJobDto): Promise<Job> {
+    return this.jobs.create(request, dto);
   }
 
   @Patch("jobs/:id")
   @Allow("manager")
   update(
-    @CurrentWriteRequest() writer: WriteRequest,
+    @CurrentWriteRequest() request: WriteRequest,
     @IdParam() id: string,
     @Body() dto: JobPatchDto,
   ): Promise<Patched<Job>> {
-    return this.jobs.update(writer, id, dto);
+    return this.jobs.update(request, id, dto);
   }
 
   @Delete("jobs/:id")
   @Allow("manager")
   @HttpCode(204)
   remove(
-    @CurrentWriteRequest() writer: WriteRequest,
+    @CurrentWriteRequest() request: WriteRequest,
     @IdParam() id: string,
     @Query() seen: DeleteQuery,
   ): Promise<void> {
-    return this.jobs.remove(writer, id, seen);
+    return this.jobs.remove(request, id, seen);
   }
 
   @Post("jobs/:id/schedule")
   @Allow("manager")
   @HttpCode(200)
-  schedule(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
-    return this.status.schedule(writer, id);
+  schedule(@CurrentWriteRequest() request: WriteRequest, @IdParam() id: string): Promise<Job> {
+    return this.status.schedule(request, id);
   }
 
   @Post("jobs/:id/start")
   @Allow("member")
   @HttpCode(200)
-  start(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
-    return this.status.start(writer, id);
+  start(@CurrentWriteRequest() request: WriteRequest, @IdParam() id: string): Promise<Job> {
+    return this.status.start(request, id);
   }
 
   @Post("jobs/:id/cancel")
   @Allow("manager")
   @HttpCode(200)
-  cancel(@CurrentWriteRequest() writer: WriteRequest, @IdParam() id: string): Promise<Job> {
-    return this.status.cancel(writer, id);
+  cancel(@CurrentWriteRequest() request: WriteRequest, @IdParam() id: string): Promise<Job> {
+    return this.status.cancel(request, id);
   }
 
   @Post("jobs/:id/sign-off")
   @Allow("member")
   signOff(
-    @CurrentWriteRequest() writer: WriteRequest,
+    @CurrentWriteRequest() request: WriteRequest,
     @IdParam() id: string,
     @Body() dto: SignOffDto,
   ): Promise<SignOff> {
-    return this.status.signOff(writer, id, dto);
+    return this.status.signOff(request, id, dto);
   }
 }

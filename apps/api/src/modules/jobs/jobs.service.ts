@@ -19,12 +19,13 @@ import { toJobRecord } from "./core/mappers.js";
 import { replanJob } from "./core/replan.js";
 import { insertedRow, listItems, saveChanges } from "./core/items.js";
 import type { WriteRequest } from "./core/write-request.js";
-import { type WriteContext, JobTransactionService } from "./core/job-transaction.service.js";
+import { JobTransactionService } from "./core/job-transaction.service.js";
+import type { WriteContext } from "./core/write-context.js";
 import { PhotoFiles } from "../photos/photo-files.js";
 import type { JobPatchDto, NewJobDto } from "./dto/job.dto.js";
 import { BLANK_JOB, mergeJob } from "./job-columns.js";
 
-const NO_CHILDREN = { signedAt: null, measurements: [], orders: [], photoStages: [] };
+const NO_ITEMS = { signedAt: null, measurements: [], orders: [], photoStages: [] };
 
 async function takeJobNumber({ tx, company }: WriteContext): Promise<number> {
   const counters = await tx
@@ -39,47 +40,47 @@ async function takeJobNumber({ tx, company }: WriteContext): Promise<number> {
 }
 
 async function editJob(
-  write: WriteContext,
+  context: WriteContext,
   job: JobRow,
   { changes, leaveOrderIds }: JobPatchDto,
 ): Promise<JobRow> {
   if (Object.keys(changes).some((field) => field !== "notes")) requireEditable(job);
-  const merged = await mergeJob(write, job, changes);
-  if (isClosed(job.status)) return saveChanges(write, jobs, job, merged);
+  const merged = await mergeJob(context, job, changes);
+  if (isClosed(job.status)) return saveChanges(context, jobs, job, merged);
   if (isOpen(job.status)) requireValid(schedulingProblems(merged), 409);
-  const zone = write.company.timeZone;
-  await replanJob(write, job, {
+  const zone = context.company.timeZone;
+  await replanJob(context, job, {
     changes: merged,
     carry: carryForEdit(job, merged, zone),
     replacements: replacementsBetween(job.assigneeIds, merged.assigneeIds),
     leaveOrderIds,
   });
-  // The answer says who has open tasks, which is a stored figure.
-  await refreshJobFigures(write.tx, zone, eq(jobs.id, job.id));
-  return findVisibleJob(write.tx, write.caller, job.id);
+  // The response says who has undone tasks, which is a stored figure.
+  await refreshJobFigures(context.tx, zone, eq(jobs.id, job.id));
+  return findVisibleJob(context.tx, context.caller, job.id);
 }
 
 /** Creates, edits and deletes jobs. */
 @Injectable()
 export class JobsService {
   constructor(
-    private readonly writes: JobTransactionService,
+    private readonly transactions: JobTransactionService,
     private readonly files: PhotoFiles,
   ) {}
 
-  create(writer: WriteRequest, { id, ...sent }: NewJobDto): Promise<Job> {
-    return this.writes.toJobs(writer, { jobIds: [] }, async (write) => {
-      const { tx, caller, company, now } = write;
+  create(request: WriteRequest, { id, ...sent }: NewJobDto): Promise<Job> {
+    return this.transactions.withJobs(request, { jobIds: [] }, async (context) => {
+      const { tx, caller, company, now } = context;
       const columns = {
-        ...(await mergeJob(write, BLANK_JOB, sent)),
+        ...(await mergeJob(context, BLANK_JOB, sent)),
         createdAt: now,
-        number: await takeJobNumber(write),
+        number: await takeJobNumber(context),
       };
       const rows = await tx
         .insert(jobs)
         .values({
           ...columns,
-          ...jobFigures({ ...columns, ...NO_CHILDREN }, company.timeZone),
+          ...jobFigures({ ...columns, ...NO_ITEMS }, company.timeZone),
           id,
           companyId: company.id,
           status: "draft",
@@ -92,29 +93,29 @@ export class JobsService {
     });
   }
 
-  update(writer: WriteRequest, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
-    return this.writes.toJob(writer, id, async (write, job) => {
-      const saved = await editJob(write, job, patch);
+  update(request: WriteRequest, id: string, patch: JobPatchDto): Promise<Patched<Job>> {
+    return this.transactions.withJob(request, id, async (context, job) => {
+      const saved = await editJob(context, job, patch);
       const edit = { before: job, after: saved, seenAt: patch.updatedAt };
       return {
-        ...toJobRecord(saved, write.caller.role),
-        editedBy: await reportReplacedEdits(write, saved, edit),
+        ...toJobRecord(saved, context.caller.role),
+        editedBy: await reportReplacedEdits(context, saved, edit),
       };
     });
   }
 
-  async remove(writer: WriteRequest, id: string, seen: DeleteQuery): Promise<void> {
-    const storagePaths = await this.writes.toEditableJob(writer, id, async (write, job) => {
-      const { tx } = write;
+  async remove(request: WriteRequest, id: string, seen: DeleteQuery): Promise<void> {
+    const storagePaths = await this.transactions.withEditableJob(request, id, async (context, job) => {
+      const { tx } = context;
       if (job.status !== "draft") {
         refuse(409, "Only a draft can be deleted. Cancel this job instead, which keeps its records.");
       }
-      await requireNoUnseenEdit(write, job, seen.updatedAt);
-      const held = await listItems(tx, photos, id);
+      await requireNoUnseenEdit(context, job, seen.updatedAt);
+      const jobPhotos = await listItems(tx, photos, id);
       // Notices of replaced edits quote its text.
       await tx.delete(alerts).where(eq(alerts.jobId, id));
       await tx.delete(jobs).where(eq(jobs.id, id));
-      return held.map((photo) => photo.storagePath);
+      return jobPhotos.map((photo) => photo.storagePath);
     });
     for (const path of storagePaths) await this.files.discard(path);
   }

@@ -1,13 +1,14 @@
-import { jobs, materialOrders, measurements, photos, tasks } from "@concrete/database";
+import { jobs } from "@concrete/database";
 import { CLOSED_STATUSES, endOfDay } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, arrayContains, lte, notInArray, or, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { visibleTo } from "./core/access.js";
+import { ITEM_TABLES } from "./core/items.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { SheetTagsQuery } from "./dto/sheet-tags.dto.js";
 
-const ITEMS_AS_TEXT = [tasks, measurements, photos, materialOrders].map(
+const ITEMS_AS_TEXT = Object.values(ITEM_TABLES).map(
   (table) =>
     sql`(select string_agg(item::text, '' order by item.id) from ${table} item where item.job_id = ${jobs}.id)`,
 );

@@ -1,7 +1,7 @@
 import { jobs, materialOrders } from "@concrete/database";
 import { distinctNames, LIMITS, type Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, desc, lt, max, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, desc, max } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { isAmong } from "../../common/is-among.js";
 import { visibleTo } from "./core/access.js";
@@ -20,32 +20,7 @@ export class SuggestionsService {
   }
 
   /** From every job, because Reports offers these as its filter. */
-  private async clients(caller: Caller): Promise<{ name: string }[]> {
-    const found = await this.someClients(caller, LIMITS.suggestions + 1);
-    return found.length > LIMITS.suggestions ? this.latestClients(caller) : found;
-  }
-
-  /** Hops along the index from one client to the next, so the number of their jobs costs nothing. */
-  private async someClients(caller: Caller, limit: number): Promise<{ name: string }[]> {
-    const { db } = this.database;
-    const { clientKey, number, client } = jobs;
-    const next = (past?: SQL): SQLWrapper =>
-      db
-        .select({ clientKey, number, client })
-        .from(jobs)
-        .where(and(visibleTo(caller), past))
-        .orderBy(desc(clientKey), desc(number))
-        .limit(1);
-    const { rows } = await db.execute<{ name: string }>(sql`
-      with recursive hop as (
-        ${next()} union all select found.* from hop, lateral ${next(lt(clientKey, sql`hop.client_key`))} found
-      )
-      select client as name from (select * from hop limit ${limit}) reached order by number desc`);
-    return rows;
-  }
-
-  /** Reads an index entry for every job, which is quicker than hopping through thousands of clients. */
-  private latestClients(caller: Caller): Promise<{ name: string }[]> {
+  private clients(caller: Caller): Promise<{ name: string }[]> {
     const { db } = this.database;
     const latest = db
       .select({ number: max(jobs.number) })

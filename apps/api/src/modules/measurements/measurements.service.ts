@@ -23,50 +23,50 @@ function impliedBulking(shape: Shape, current: number | null): number | null {
 
 @Injectable()
 export class MeasurementsService {
-  constructor(private readonly writes: JobTransactionService) {}
+  constructor(private readonly transactions: JobTransactionService) {}
 
-  create(writer: WriteRequest, jobId: string, { savedAt, ...dto }: NewMeasurementDto): Promise<Measurement> {
-    return this.writes.addEvidence(
-      writer,
+  create(request: WriteRequest, jobId: string, { savedAt, ...dto }: NewMeasurementDto): Promise<Measurement> {
+    return this.transactions.addEvidence(
+      request,
       jobId,
-      { what: "measurement", savedAt },
-      async (write, job, late) => {
+      { kind: "measurement", savedAt },
+      async (context, job, late) => {
         const bulking = dto.bulking ?? impliedBulking(dto.shape, null);
         const fields = {
-          wastePct: write.caller.defaultWastePct,
+          wastePct: context.caller.defaultWastePct,
           ...dto,
           bulking,
           late,
           uncounted: isClosed(job.status),
         };
         requireValid(measurementProblems(fields));
-        return toMeasurementRecord(await addItem(write, measurements, jobId, fields));
+        return toMeasurementRecord(await addItem(context, measurements, jobId, fields));
       },
     );
   }
 
   update(
-    writer: WriteRequest,
+    request: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: MeasurementPatchDto,
   ): Promise<Patched<Measurement>> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
-      const part = await findItem(write.tx, measurements, jobId, id);
-      const merged = { ...part, ...changes };
+    return this.transactions.withEditableJob(request, jobId, async (context, job) => {
+      const measurement = await findItem(context.tx, measurements, jobId, id);
+      const merged = { ...measurement, ...changes };
       merged.bulking = changes.bulking ?? impliedBulking(merged.shape, merged.bulking);
       requireValid(measurementProblems(merged));
-      const saved = await saveChanges(write, measurements, part, merged);
-      const edit = { before: part, after: saved, seenAt: updatedAt };
-      return { ...toMeasurementRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
+      const saved = await saveChanges(context, measurements, measurement, merged);
+      const edit = { before: measurement, after: saved, seenAt: updatedAt };
+      return { ...toMeasurementRecord(saved), editedBy: await reportReplacedEdits(context, job, edit) };
     });
   }
 
-  remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
-      const part = await findItem(write.tx, measurements, jobId, id);
-      await requireNoUnseenEdit(write, part, seen.updatedAt);
-      await removeItem(write, measurements, part);
+  remove(request: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+    return this.transactions.withEditableJob(request, jobId, async (context) => {
+      const measurement = await findItem(context.tx, measurements, jobId, id);
+      await requireNoUnseenEdit(context, measurement, seen.updatedAt);
+      await removeItem(context, measurements, measurement);
     });
   }
 }

@@ -15,8 +15,8 @@ export class PhotoFiles {
 
   constructor(private readonly store: PhotoStore) {}
 
-  /** Answers with the storage path. It is new each time, so an upload can never replace another's file. */
-  async keep(companyId: string, picture: Picture): Promise<string> {
+  /** Returns the storage path. It is new each time, so an upload can never replace another's file. */
+  async save(companyId: string, picture: Picture): Promise<string> {
     const storagePath = `${companyId}/${randomUUID()}.jpg`;
     await Promise.all(PHOTO_SIZES.map((size) => this.store.put(keyOf(storagePath, size), picture[size])));
     return storagePath;

@@ -11,7 +11,7 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import pLimit from "p-limit";
-import { bodyHash } from "../../common/body-hash.js";
+import { bodyHash } from "../jobs/core/body-hash.js";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
@@ -22,9 +22,10 @@ import { toPhotoRecord } from "../jobs/core/mappers.js";
 import { findSavedResponse } from "../jobs/core/idempotency.js";
 import { addItem, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
-import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import type { WriteContext } from "../jobs/core/write-context.js";
 import { admitEvidence } from "../jobs/core/late-evidence.js";
-import { readMemberName } from "../jobs/core/view-reads.js";
+import { readMemberName } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
 import { PhotoFiles } from "./photo-files.js";
@@ -44,29 +45,29 @@ export class PhotosService {
 
   constructor(
     private readonly database: DatabaseService,
-    private readonly writes: JobTransactionService,
+    private readonly transactions: JobTransactionService,
     private readonly files: PhotoFiles,
     private readonly clock: Clock,
   ) {}
 
   /** The files are whole in the store before the row commits, and no transaction waits for them. */
-  async create(sender: WriteRequest, jobId: string, { fields, file }: PhotoUpload): Promise<Photo> {
-    const writer = { ...sender, bodyHash: bodyHash({ ...fields, file: file.digest() }) };
+  async create(sent: WriteRequest, jobId: string, { fields, file }: PhotoUpload): Promise<Photo> {
+    const request = { ...sent, bodyHash: bodyHash({ ...fields, file: file.digest() }) };
     const { db } = this.database;
     // These checks only spare the image work. The write decides again, under its lock.
-    const first = await findSavedResponse<Photo>(db, writer);
+    const first = await findSavedResponse<Photo>(db, request);
     if (first) return first.value;
-    const job = await findJob(db, companyJobsFor(writer.caller), jobId);
+    const job = await findJob(db, companyJobsFor(request.caller), jobId);
     const now = this.clock.now();
     const savedAt = fields.savedAt ?? photoTime(fields.takenAt, now).toISOString();
-    await admitEvidence(db, writer.caller, job, { savedAt, now });
+    await admitEvidence(db, request.caller, job, { savedAt, now });
     requireValid(photoProblems(fields));
 
     const storagePath = await this.oneAtATime(async () =>
-      this.files.keep(writer.caller.companyId, await preparePicture(await file.read())),
+      this.files.save(request.caller.companyId, await preparePicture(await file.read())),
     );
     try {
-      const photo = await this.record(writer, jobId, { ...fields, savedAt }, storagePath);
+      const photo = await this.record(request, jobId, { ...fields, savedAt }, storagePath);
       if (photo.storagePath !== storagePath) await this.files.discard(storagePath);
       return photo;
     } catch (error) {
@@ -87,58 +88,63 @@ export class PhotosService {
   }
 
   update(
-    writer: WriteRequest,
+    request: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: PhotoPatchDto,
   ): Promise<Patched<Photo>> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
-      const photo = await findItem(write.tx, photos, jobId, id);
-      requireAuthor(write, photo, "change");
+    return this.transactions.withEditableJob(request, jobId, async (context, job) => {
+      const photo = await findItem(context.tx, photos, jobId, id);
+      requireAuthor(context, photo, "change");
       requireValid(photoProblems(changes));
       const caption = changes.caption === "" ? null : changes.caption;
-      const saved = await saveChanges(write, photos, photo, { ...changes, caption });
+      const saved = await saveChanges(context, photos, photo, { ...changes, caption });
       const edit = { before: photo, after: saved, seenAt: updatedAt };
-      return { ...toPhotoRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
+      return { ...toPhotoRecord(saved), editedBy: await reportReplacedEdits(context, job, edit) };
     });
   }
 
-  async remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
-    const storagePath = await this.writes.toEditableJob(writer, jobId, async (write) => {
-      const photo = await findItem(write.tx, photos, jobId, id);
-      requireAuthor(write, photo, "delete");
-      await requireNoUnseenEdit(write, photo, seen.updatedAt);
-      await removeItem(write, photos, photo);
+  async remove(request: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+    const storagePath = await this.transactions.withEditableJob(request, jobId, async (context) => {
+      const photo = await findItem(context.tx, photos, jobId, id);
+      requireAuthor(context, photo, "delete");
+      await requireNoUnseenEdit(context, photo, seen.updatedAt);
+      await removeItem(context, photos, photo);
       return photo.storagePath;
     });
     await this.files.discard(storagePath);
   }
 
   /** An alert and not a task, because a task would hold up sign-off. */
-  askForMissing(writer: WriteRequest, jobId: string): Promise<PhotoRequestResult> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+  askForMissing(request: WriteRequest, jobId: string): Promise<PhotoRequestResult> {
+    return this.transactions.withEditableJob(request, jobId, async (context, job) => {
       if (job.status === "draft") refuse(409, "Schedule this job first. Its crew cannot see a draft.");
-      const { qaStages } = write.caller.company;
+      const { qaStages } = context.caller.company;
       const missingStages = bitsToStages(job.missingStageBits & companyStageBits(qaStages));
       if (missingStages.length === 0) refuse(409, "This job has every photo that is needed so far.");
-      const sender = await readMemberName(write.tx, write.caller);
-      const text = `${sender} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
-      return { id: jobId, missingStages, alertedUserIds: await alertPeople(write, job, "task", text) };
+      const author = await readMemberName(context.tx, context.caller);
+      const text = `${author} asks for photos of ${jobTitle(job)}: ${missingStages.join(", ")}.`;
+      return { id: jobId, missingStages, alertedUserIds: await alertPeople(context, job, "task", text) };
     });
   }
 
   private record(
-    writer: WriteRequest,
+    request: WriteRequest,
     jobId: string,
     { savedAt, ...fields }: NewPhotoDto,
     storagePath: string,
   ): Promise<Photo> {
-    return this.writes.addEvidence(writer, jobId, { what: "photo", savedAt }, async (write, _, late) => {
-      const takenAt = photoTime(fields.takenAt, write.now);
-      const caption = fields.caption || null;
-      return toPhotoRecord(
-        await addItem(write, photos, jobId, { ...fields, takenAt, caption, storagePath, late }),
-      );
-    });
+    return this.transactions.addEvidence(
+      request,
+      jobId,
+      { kind: "photo", savedAt },
+      async (context, _, late) => {
+        const takenAt = photoTime(fields.takenAt, context.now);
+        const caption = fields.caption || null;
+        return toPhotoRecord(
+          await addItem(context, photos, jobId, { ...fields, takenAt, caption, storagePath, late }),
+        );
+      },
+    );
   }
 }

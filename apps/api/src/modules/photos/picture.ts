@@ -15,7 +15,7 @@ const KNOWN_FORMATS = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 const MOST_WORKING_BYTES = 200e6;
 /** Measured: scaling holds up to this many rows, and four copies of each. */
-const HELD_ROWS = 1400;
+const BUFFERED_ROWS = 1400;
 
 // No picture is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -57,7 +57,7 @@ function decoderBytesPerPixel(
 function workingBytes(header: Metadata): number {
   const { width, height, channels, depth, orientation = 1 } = header;
   const pixelBytes = channels * (depth === "ushort" ? 2 : 1);
-  const rows = width * Math.min(HELD_ROWS, height * 4) * pixelBytes;
+  const rows = width * Math.min(BUFFERED_ROWS, height * 4) * pixelBytes;
   const scale = Math.min(1, LONGEST_SIDE.full / Math.max(width, height));
   const turned = orientation > 1 ? scale ** 2 * pixelBytes : 0;
   return rows + width * height * (decoderBytesPerPixel(header, pixelBytes) + turned);

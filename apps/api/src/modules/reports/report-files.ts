@@ -10,7 +10,7 @@ import {
 } from "@concrete/domain";
 
 import { type CsvColumns, csvVolume } from "../../common/csv-download.js";
-import type { RosterEntry } from "../jobs/core/view-reads.js";
+import type { RosterEntry } from "../jobs/core/roster.js";
 import type { JobLine } from "./job-lines.js";
 import { missingPhotosIn } from "./report-jobs.js";
 

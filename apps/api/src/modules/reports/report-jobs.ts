@@ -18,7 +18,7 @@ import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { isCount, type PageQuery, readCursor, toPage } from "../../common/paging.js";
-import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
+import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { matchingJobs } from "./report-filter.js";
 
 const REPORT_JOB_COLUMNS = [
@@ -41,7 +41,7 @@ export function missingPhotosIn(company: Company): MissingPhotos {
 }
 
 function toReportJob(row: ReportJobRow, missingPhotos: MissingPhotos): ReportJob {
-  return labelled(row, {
+  return toJobSummary(row, {
     reportDay: row.reportDay,
     quotedPrice: centsToMoney(row.priceCents),
     measuredM3: litresToM3(row.measuredLitres),

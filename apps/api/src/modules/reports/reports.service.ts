@@ -15,7 +15,7 @@ import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { csvDownload } from "../../common/csv-download.js";
 import { requireValid } from "../../common/errors.js";
-import { readRoster } from "../jobs/core/view-reads.js";
+import { readRoster } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { ReportJobsQuery, ReportQuery } from "./dto/report.dto.js";
 import { jobLinePages } from "./job-lines.js";

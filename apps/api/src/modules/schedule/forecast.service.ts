@@ -20,13 +20,13 @@ import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { type CsvColumns, csvDownload, csvVolume } from "../../common/csv-download.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
-import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
+import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
 
 const BOOKED_COLUMNS = ["firstDay", "lastDay", "priceCents", "needLitres", "unmeasured"] as const;
 const readBookings = selectJobs(["status", ...BOOKED_COLUMNS]);
-const readLabelledBookings = selectJobs([...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
+const readBookingSummaries = selectJobs([...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
 
 function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row is Row & DaySpan {
   return row.firstDay !== null && row.lastDay !== null;
@@ -61,12 +61,12 @@ export class ForecastService {
   async shares(caller: Caller, day: Day = this.today(caller)): Promise<WeekShares> {
     const week = weekOf(day);
     const where = onSchedule(caller.companyId, LIVE_STATUSES, week);
-    const liveJobs = await readLabelledBookings(this.database.db, { where, orderBy: SCHEDULE_ORDER });
+    const liveJobs = await readBookingSummaries(this.database.db, { where, orderBy: SCHEDULE_ORDER });
     const shares = shareOut(liveJobs.filter(isDated))(week);
     return {
       week: forecastWeek(week.from, shares),
       items: shares.map(({ job, daysInRange, daysInAll, cents, litres }) =>
-        labelled(job, {
+        toJobSummary(job, {
           daysInWeek: daysInRange,
           daysInAll,
           quotedPrice: centsToMoney(job.priceCents),

@@ -5,13 +5,14 @@ import { requireValid } from "../../common/errors.js";
 import { newCrewProblems } from "../jobs/core/access.js";
 import { replanJob } from "../jobs/core/replan.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
-import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import type { WriteContext } from "../jobs/core/write-context.js";
 import { type PlanDto, readChanges } from "./dto/plan.dto.js";
 import { type JobPlan, planJob } from "./job-plan.js";
 import { clashesAfter } from "./plan-clashes.js";
 
 async function savePlans(
-  write: WriteContext,
+  context: WriteContext,
   plans: readonly JobPlan[],
   leaveOrderIds: readonly string[],
 ): Promise<Pick<PlanResult, "deliveries" | "alertedUserIds">> {
@@ -23,7 +24,7 @@ async function savePlans(
       endAt: new Date(after.endAt),
       assigneeIds: after.assigneeIds,
     };
-    const saved = await replanJob(write, row, { changes, carry, replacements, leaveOrderIds });
+    const saved = await replanJob(context, row, { changes, carry, replacements, leaveOrderIds });
     deliveries.push(...saved.deliveries);
     alerted.push(...saved.alertedUserIds);
   }
@@ -32,14 +33,14 @@ async function savePlans(
 
 @Injectable()
 export class PlanService {
-  constructor(private readonly writes: JobTransactionService) {}
+  constructor(private readonly transactions: JobTransactionService) {}
 
   /** All or nothing. A dry run makes the same writes and rolls them back, so its preview is exact. */
-  apply(writer: WriteRequest, request: PlanDto): Promise<PlanResult> {
-    const changes = readChanges(request);
+  apply(request: WriteRequest, dto: PlanDto): Promise<PlanResult> {
+    const changes = readChanges(dto);
     const jobIds = changes.map((change) => change.jobId);
-    return this.writes.toJobs(writer, { jobIds, dryRun: request.dryRun }, async (write, locked) => {
-      const { tx, company } = write;
+    return this.transactions.withJobs(request, { jobIds, dryRun: dto.dryRun }, async (context, locked) => {
+      const { tx, company } = context;
       const joining = new Set(changes.flatMap((change) => ("swap" in change ? change.swap.to : [])));
       requireValid(await newCrewProblems(tx, company.id, [...joining], "to"));
       const plans = locked
@@ -54,7 +55,7 @@ export class PlanService {
       return {
         jobs: plans.map((plan) => plan.after),
         clashes: await clashesAfter(tx, company.id, plans),
-        ...(await savePlans(write, plans, request.leaveOrderIds ?? [])),
+        ...(await savePlans(context, plans, dto.leaveOrderIds ?? [])),
       };
     });
   }

@@ -12,7 +12,7 @@ import {
 import { and, eq, gte, inArray, lte, type SQL } from "drizzle-orm";
 
 import { selectJobs } from "../jobs/core/select-jobs.js";
-import { SUMMARY_COLUMNS, labelled } from "../jobs/core/view-reads.js";
+import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
 
@@ -40,7 +40,7 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
   const rows = await readPlans(db, { where, orderBy: SCHEDULE_ORDER });
   return rows.flatMap((row) =>
     row.startAt && row.endAt && row.firstDay && row.lastDay
-      ? labelled(row, {
+      ? toJobSummary(row, {
           startAt: row.startAt.toISOString(),
           endAt: row.endAt.toISOString(),
           firstDay: row.firstDay,

@@ -29,8 +29,8 @@ export class ScheduleController {
 
   @Post("schedule/changes")
   @HttpCode(200)
-  change(@CurrentWriteRequest() writer: WriteRequest, @Body() body: PlanDto): Promise<PlanResult> {
-    return this.plans.apply(writer, body);
+  change(@CurrentWriteRequest() request: WriteRequest, @Body() body: PlanDto): Promise<PlanResult> {
+    return this.plans.apply(request, body);
   }
 
   @Get("attention")

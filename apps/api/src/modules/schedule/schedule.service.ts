@@ -19,7 +19,7 @@ import { and, eq } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { refuse } from "../../common/errors.js";
-import { readRoster } from "../jobs/core/view-reads.js";
+import { readRoster } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { onSchedule, readAwaitedConcrete, readPlannedJobs } from "./planned-jobs.js";
 import { weekView } from "./week-view.js";

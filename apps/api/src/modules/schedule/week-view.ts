@@ -9,7 +9,7 @@ import {
   workingDaysWithin,
 } from "@concrete/domain";
 
-import type { RosterEntry } from "../jobs/core/view-reads.js";
+import type { RosterEntry } from "../jobs/core/roster.js";
 
 /** For each person, the days on which each of their jobs clashes. */
 function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): Map<string, Map<string, Set<Day>>> {

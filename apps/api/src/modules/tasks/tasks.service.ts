@@ -4,37 +4,37 @@ import { Injectable } from "@nestjs/common";
 import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "../jobs/core/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
 import { activeAmong, alertPeople, jobTitle, taskText } from "../jobs/core/alerts.js";
-import { toTaskRecord } from "../jobs/core/mappers.js";
+import { toDate, toTaskRecord } from "../jobs/core/mappers.js";
 import { addItem, findItem, removeItem, saveChanges } from "../jobs/core/items.js";
-import { toDate } from "../jobs/core/job-times.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
-import { type WriteContext, JobTransactionService } from "../jobs/core/job-transaction.service.js";
-import { readMemberName } from "../jobs/core/view-reads.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import type { WriteContext } from "../jobs/core/write-context.js";
+import { readMemberName } from "../jobs/core/roster.js";
 import type { NewTaskDto, TaskPatchDto } from "./dto/task.dto.js";
 
 async function alertAssignee(
-  write: WriteContext,
+  context: WriteContext,
   job: JobRow,
   task: TaskRow,
-  news = "Your task",
+  heading = "Your task",
 ): Promise<void> {
   if (task.done) return;
-  await alertPeople(write, job, "task", `${news} on ${jobTitle(job)}: ${taskText(write, task)}`, [
+  await alertPeople(context, job, "task", `${heading} on ${jobTitle(job)}: ${taskText(context, task)}`, [
     task.assigneeId,
   ]);
 }
 
 /** Crew may edit any task, so a rewording must not be a way to be rid of one unseen. */
 async function alertRewording(
-  write: WriteContext,
+  context: WriteContext,
   job: JobRow,
   before: TaskRow,
   { title }: TaskRow,
 ): Promise<void> {
-  if (title === before.title || isAuthorOrManager(write.caller, before)) return;
-  const sender = await readMemberName(write.tx, write.caller);
+  if (title === before.title || isAuthorOrManager(context.caller, before)) return;
+  const sender = await readMemberName(context.tx, context.caller);
   const text = `${sender} reworded your task on ${jobTitle(job)}: "${before.title}" is now "${title}".`;
-  await alertPeople(write, job, "task", text, [before.createdBy]);
+  await alertPeople(context, job, "task", text, [before.createdBy]);
 }
 
 async function requireActive({ tx }: WriteContext, assigneeId: string): Promise<void> {
@@ -43,7 +43,7 @@ async function requireActive({ tx }: WriteContext, assigneeId: string): Promise<
 }
 
 async function editTask(
-  write: WriteContext,
+  context: WriteContext,
   job: JobRow,
   task: TaskRow,
   changes: TaskPatchDto["changes"],
@@ -51,60 +51,60 @@ async function editTask(
   // A done task keeps an assignee who has left the crew, which must not block other edits.
   requireValid(taskProblems(changes, [...job.assigneeIds, task.assigneeId]));
   const { assigneeId = task.assigneeId, done = task.done } = changes;
-  if (assigneeId !== task.assigneeId) await requireActive(write, assigneeId);
-  const saved = await saveChanges(write, tasks, task, {
+  if (assigneeId !== task.assigneeId) await requireActive(context, assigneeId);
+  const saved = await saveChanges(context, tasks, task, {
     ...changes,
     assigneeId: done
       ? assigneeId
-      : taskHolder(assigneeId, job.assigneeIds, await activeAmong(write.tx, job.assigneeIds)),
+      : taskHolder(assigneeId, job.assigneeIds, await activeAmong(context.tx, job.assigneeIds)),
     dueAt: toDate(changes.dueAt),
-    doneAt: done ? (task.doneAt ?? write.now) : null,
+    doneAt: done ? (task.doneAt ?? context.now) : null,
   });
-  await alertRewording(write, job, task, saved);
-  if (saved.assigneeId !== task.assigneeId) await alertAssignee(write, job, saved);
-  else if (task.done) await alertAssignee(write, job, saved, "Task reopened");
-  else if (saved !== task) await alertAssignee(write, job, saved, "Task changed");
+  await alertRewording(context, job, task, saved);
+  if (saved.assigneeId !== task.assigneeId) await alertAssignee(context, job, saved);
+  else if (task.done) await alertAssignee(context, job, saved, "Task reopened");
+  else if (saved !== task) await alertAssignee(context, job, saved, "Task changed");
   return saved;
 }
 
 @Injectable()
 export class TasksService {
-  constructor(private readonly writes: JobTransactionService) {}
+  constructor(private readonly transactions: JobTransactionService) {}
 
-  create(writer: WriteRequest, jobId: string, dto: NewTaskDto): Promise<Task> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
+  create(request: WriteRequest, jobId: string, dto: NewTaskDto): Promise<Task> {
+    return this.transactions.withEditableJob(request, jobId, async (context, job) => {
       requireValid(taskProblems(dto, job.assigneeIds));
-      await requireActive(write, dto.assigneeId);
+      await requireActive(context, dto.assigneeId);
       const { done = false } = dto;
-      const fields = { ...dto, dueAt: toDate(dto.dueAt), done, doneAt: done ? write.now : null };
-      const task = await addItem(write, tasks, jobId, fields);
-      await alertAssignee(write, job, task);
+      const fields = { ...dto, dueAt: toDate(dto.dueAt), done, doneAt: done ? context.now : null };
+      const task = await addItem(context, tasks, jobId, fields);
+      await alertAssignee(context, job, task);
       return toTaskRecord(task);
     });
   }
 
   update(
-    writer: WriteRequest,
+    request: WriteRequest,
     jobId: string,
     id: string,
     { changes, updatedAt }: TaskPatchDto,
   ): Promise<Patched<Task>> {
-    return this.writes.toEditableJob(writer, jobId, async (write, job) => {
-      const task = await findItem(write.tx, tasks, jobId, id);
-      const saved = await editTask(write, job, task, changes);
+    return this.transactions.withEditableJob(request, jobId, async (context, job) => {
+      const task = await findItem(context.tx, tasks, jobId, id);
+      const saved = await editTask(context, job, task, changes);
       const edit = { before: task, after: saved, seenAt: updatedAt };
-      return { ...toTaskRecord(saved), editedBy: await reportReplacedEdits(write, job, edit) };
+      return { ...toTaskRecord(saved), editedBy: await reportReplacedEdits(context, job, edit) };
     });
   }
 
-  remove(writer: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
-    return this.writes.toEditableJob(writer, jobId, async (write) => {
-      const task = await findItem(write.tx, tasks, jobId, id);
-      if (!isAuthorOrManager(write.caller, task)) {
+  remove(request: WriteRequest, jobId: string, id: string, seen: DeleteQuery): Promise<void> {
+    return this.transactions.withEditableJob(request, jobId, async (context) => {
+      const task = await findItem(context.tx, tasks, jobId, id);
+      if (!isAuthorOrManager(context.caller, task)) {
         refuse(403, "Only the person who made this task, or a manager, can delete it.");
       }
-      await requireNoUnseenEdit(write, task, seen.updatedAt);
-      await removeItem(write, tasks, task);
+      await requireNoUnseenEdit(context, task, seen.updatedAt);
+      await removeItem(context, tasks, task);
     });
   }
 }

@@ -4,7 +4,7 @@ import { isClosed, type Problem, STATUS_LABELS } from "@concrete/domain";
 import { and, arrayContains, eq, ne, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
-import { readRoster } from "./view-reads.js";
+import { readRoster } from "./roster.js";
 
 /** The company's jobs, whoever is on them. Drafts are for managers only. */
 export function companyJobsFor(caller: Caller): SQL {
@@ -20,7 +20,7 @@ export function visibleTo(caller: Caller): SQL {
   return sql`(${companyJobsFor(caller)} and ${arrayContains(jobs.assigneeIds, [caller.id])})`;
 }
 
-/** One answer for a missing job and a hidden one, so that ids give nothing away. */
+/** One response for a missing job and a hidden one, so that ids give nothing away. */
 export function refuseUnseenJob(): never {
   return refuse(404, "That job was not found, or you are not on its crew.");
 }

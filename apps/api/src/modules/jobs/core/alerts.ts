@@ -1,7 +1,7 @@
 import { alerts, type JobRow, type Queryable, type TaskRow, users } from "@concrete/database";
 import { type AlertKind, dayOf, jobPlace, jobRef, showDayAndTime, type When } from "@concrete/domain";
 import { and, eq, inArray } from "drizzle-orm";
-import type { WriteContext } from "./job-transaction.service.js";
+import type { WriteContext } from "./write-context.js";
 
 /** "J-0012 Footpath, Newtown" */
 export function jobTitle(job: Pick<JobRow, "number" | "jobType" | "suburb" | "address">): string {
@@ -27,8 +27,8 @@ export async function activeAmong(db: Queryable, userIds: string[]): Promise<str
 }
 
 /**
- * Tells people about a job, by default its crew, and answers with who was told.
- * Nobody hears about a draft or about their own change, and deactivated members hear nothing.
+ * Alerts people about a job, by default its crew, and returns their ids.
+ * Nobody is alerted to a draft or to their own change, and deactivated members get no alerts.
  */
 export async function alertPeople(
   { tx, caller, now }: WriteContext,

@@ -4,7 +4,8 @@ import { companies, jobs, type Tx } from "@concrete/database";
 import { FIGURES_VERSION } from "@concrete/domain";
 import { between, eq, lt, max, sql } from "drizzle-orm";
 import { blankDeletedResponses } from "./deleted-responses.js";
-import { type FigureSettings, refreshJobDays, refreshJobFigures } from "./stored-figures.js";
+import { refreshJobDays, refreshJobFigures } from "./stored-figures.js";
+import type { FigureSettings } from "./write-context.js";
 import { onlyRow } from "../../../common/only-row.js";
 import { correctStoredTimes } from "./stored-times.js";
 

@@ -14,8 +14,8 @@ import { refuseField } from "../../../common/errors.js";
 import { InstantField, OPTIONAL } from "../../../common/fields.js";
 import { jobTitle } from "./alerts.js";
 import { changedFields, editsOf, type ItemTable } from "./items.js";
-import type { WriteContext } from "./job-transaction.service.js";
-import { readRoster } from "./view-reads.js";
+import type { WriteContext } from "./write-context.js";
+import { readRoster } from "./roster.js";
 
 type Row = JobRow | ItemTable["$inferSelect"];
 type SeenAt = Instant | null | undefined;
@@ -65,33 +65,37 @@ async function mayRead(
   return user?.active === true && (user.role === "manager" || isForCrew);
 }
 
-function valueOf(row: Row, field: string, context: FieldContext): string {
-  return showFieldValue(field, row[field as keyof Row], context);
+function valueOf(row: Row, field: string, fieldContext: FieldContext): string {
+  return showFieldValue(field, row[field as keyof Row], fieldContext);
 }
 
 /** A delete must not take a colleague's later edit with it. */
-export async function requireNoUnseenEdit(write: WriteContext, row: Row, seenAt: SeenAt): Promise<void> {
-  const edits = [...unseenEdits(write, row, Object.keys(row.fieldEdits), seenAt)];
+export async function requireNoUnseenEdit(context: WriteContext, row: Row, seenAt: SeenAt): Promise<void> {
+  const edits = [...unseenEdits(context, row, Object.keys(row.fieldEdits), seenAt)];
   if (edits.length === 0) return;
-  const context = await readFieldContext(write);
-  const news = edits.map(([editorId, fields]) => {
-    const values = fields.map((field) => `${fieldLabel(field)} ${valueOf(row, field, context)}`);
-    return `${context.nameOf(editorId)} (${values.join(", ")})`;
+  const fieldContext = await readFieldContext(context);
+  const descriptions = edits.map(([editorId, fields]) => {
+    const values = fields.map((field) => `${fieldLabel(field)} ${valueOf(row, field, fieldContext)}`);
+    return `${fieldContext.nameOf(editorId)} (${values.join(", ")})`;
   });
-  refuseField(409, "updatedAt", `Not deleted, because it has since been edited by ${news.join(" and ")}.`);
+  refuseField(
+    409,
+    "updatedAt",
+    `Not deleted, because it has since been edited by ${descriptions.join(" and ")}.`,
+  );
 }
 
 /** Leaves a notice for the caller, and for each colleague whose unseen edit was replaced. Gives the first one's name. */
 export async function reportReplacedEdits<Edited extends Row>(
-  write: WriteContext,
+  context: WriteContext,
   job: JobRow,
   { before, after, seenAt }: { before: Edited; after: Edited; seenAt: SeenAt },
 ): Promise<string | null> {
-  const { tx, caller, now } = write;
-  const edits = [...unseenEdits(write, before, changedFields(before, after), seenAt)];
+  const { tx, caller, now } = context;
+  const edits = [...unseenEdits(context, before, changedFields(before, after), seenAt)];
   const [first] = edits;
   if (!first) return null;
-  const context = await readFieldContext(write);
+  const fieldContext = await readFieldContext(context);
   const row: Row = after;
   const subject = "jobId" in row ? `${jobTitle(job)}: ${showItemName(row)}` : jobTitle(job);
 
@@ -99,15 +103,16 @@ export async function reportReplacedEdits<Edited extends Row>(
     const replaced = fields
       .map(
         (field) =>
-          `${fieldLabel(field)} ${valueOf(before, field, context)} with ${valueOf(after, field, context)}`,
+          `${fieldLabel(field)} ${valueOf(before, field, fieldContext)} with ${valueOf(after, field, fieldContext)}`,
       )
       .join(", and ");
-    const editedBy = (userId: string): string => `${subject} was also edited by ${context.nameOf(userId)}.`;
+    const editedBy = (userId: string): string =>
+      `${subject} was also edited by ${fieldContext.nameOf(userId)}.`;
     const notices = [{ userId: caller.id, text: `${editedBy(editorId)} You replaced their ${replaced}.` }];
-    if (await mayRead(write, editorId, job, fields))
+    if (await mayRead(context, editorId, job, fields))
       notices.push({ userId: editorId, text: `${editedBy(caller.id)} They replaced your ${replaced}.` });
     const about = { jobId: job.id, kind: "task", isEditNotice: true, sentAt: now } as const;
     await tx.insert(alerts).values(notices.map((notice) => ({ ...notice, ...about })));
   }
-  return context.nameOf(first[0]);
+  return fieldContext.nameOf(first[0]);
 }

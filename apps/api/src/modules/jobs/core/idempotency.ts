@@ -1,4 +1,4 @@
-/** Idempotency keys: a repeated write gets its first answer and changes nothing. */
+/** Idempotency keys: a repeated write gets its first response and changes nothing. */
 import { idempotencyKeys, type Queryable, type Tx } from "@concrete/database";
 import { and, eq, type SQL } from "drizzle-orm";
 import { refuse } from "../../../common/errors.js";
@@ -14,35 +14,35 @@ function rowOf(userId: string, key: string): SQL | undefined {
 
 export async function findSavedResponse<T>(
   db: Queryable,
-  { caller, key, request, bodyHash }: WriteRequest,
+  { caller, key, route, bodyHash }: WriteRequest,
 ): Promise<SavedResponse<T> | null> {
   if (key === null) return null;
   const [first] = await db.select().from(idempotencyKeys).where(rowOf(caller.id, key));
   if (!first) return null;
-  // Answering with another request's record would tell the sender that this one was saved.
-  if (first.request !== request || (first.bodyHash ?? bodyHash) !== bodyHash) {
+  // Responding with another request's record would tell the sender that this one was saved.
+  if (first.request !== route || (first.bodyHash ?? bodyHash) !== bodyHash) {
     refuse(409, "That Idempotency-Key was already used for another request.");
   }
-  return first.answer as SavedResponse<T>;
+  return first.response as SavedResponse<T>;
 }
 
-/** Null when the key is new. A twin that is still in flight makes the insert wait for its outcome. */
+/** Null when the key is new. A concurrent duplicate request makes the insert wait for its outcome. */
 export async function claimIdempotencyKey<T>(
   tx: Tx,
-  writer: WriteRequest,
+  request: WriteRequest,
   now: Date,
 ): Promise<SavedResponse<T> | null> {
-  const { caller, key, request, bodyHash } = writer;
+  const { caller, key, route, bodyHash } = request;
   if (key === null) return null;
   const claimed = await tx
     .insert(idempotencyKeys)
-    .values({ userId: caller.id, key, request, bodyHash, createdAt: now })
+    .values({ userId: caller.id, key, request: route, bodyHash, createdAt: now })
     .onConflictDoNothing()
     .returning({ key: idempotencyKeys.key });
-  return claimed.length > 0 ? null : findSavedResponse<T>(tx, writer);
+  return claimed.length > 0 ? null : findSavedResponse<T>(tx, request);
 }
 
 export async function saveResponse(tx: Tx, { caller, key }: WriteRequest, value: unknown): Promise<void> {
   if (key === null) return;
-  await tx.update(idempotencyKeys).set({ answer: { value } }).where(rowOf(caller.id, key));
+  await tx.update(idempotencyKeys).set({ response: { value } }).where(rowOf(caller.id, key));
 }

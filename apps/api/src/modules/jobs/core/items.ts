@@ -1,20 +1,22 @@
-/** Adding, finding, editing and removing the rows that a job holds. */
+/** Adding, finding, editing and removing a job's items. */
 import { isDeepStrictEqual } from "node:util";
 import {
   type FieldEdits,
   type jobs,
-  type materialOrders,
-  type measurements,
-  type photos,
+  materialOrders,
+  measurements,
+  photos,
   type Queryable,
-  type tasks,
+  tasks,
 } from "@concrete/database";
-import { epochMs } from "@concrete/domain";
+import { epochMs, type JobItemList } from "@concrete/domain";
 import { and, eq } from "drizzle-orm";
 import { refuse, refuseField } from "../../../common/errors.js";
-import type { WriteContext } from "./job-transaction.service.js";
+import type { WriteContext } from "./write-context.js";
 
-export type ItemTable = typeof tasks | typeof measurements | typeof photos | typeof materialOrders;
+export const ITEM_TABLES = { tasks, measurements, photos, materials: materialOrders };
+
+export type ItemTable = (typeof ITEM_TABLES)[JobItemList];
 type EditableTable = ItemTable | typeof jobs;
 type RowOf<Table extends EditableTable> = Table["$inferSelect"];
 type Stamps = "jobId" | "createdBy" | "createdAt" | "updatedAt";
@@ -73,7 +75,7 @@ export function changedFields<Row extends object>(row: Row, changes: Partial<Row
   );
 }
 
-/** Writes the fields that differ, stamps each with its editor, and answers with the new row. */
+/** Writes the fields that differ, stamps each with its editor, and returns the new row. */
 export async function saveChanges<Table extends EditableTable>(
   { tx, caller, now }: WriteContext,
   table: Table,

@@ -7,19 +7,11 @@ import type { Caller } from "../../../common/caller.js";
 import { Clock } from "../../../common/clock.js";
 import { blankDeletedResponses } from "./deleted-responses.js";
 import { companyJobsFor, refuseUnseenJob, requireEditable, visibleTo } from "./access.js";
-import { type FigureSettings, refreshJobFigures } from "./stored-figures.js";
+import { refreshJobFigures } from "./stored-figures.js";
 import { claimIdempotencyKey, saveResponse } from "./idempotency.js";
+import type { FigureSettings, WriteContext } from "./write-context.js";
 import type { WriteRequest } from "./write-request.js";
 import { admitEvidence, alertLateEvidence, type EvidenceKind, recordDepartures } from "./late-evidence.js";
-
-/** What a change works with, inside its transaction. */
-export interface WriteContext {
-  tx: Tx;
-  caller: Caller;
-  /** As they stand under the lock, which may be newer than `caller.company`. */
-  company: FigureSettings;
-  now: Date;
-}
 
 interface WriteTarget {
   jobIds: readonly string[];
@@ -29,13 +21,13 @@ interface WriteTarget {
 }
 
 class DryRunEnd<T> extends Error {
-  constructor(readonly answer: T) {
+  constructor(readonly response: T) {
     super("A dry run is rolled back.");
   }
 }
 
 /** A shared lock, so that a change of settings and a job write cannot store figures from different settings. */
-async function holdSettings(tx: Tx, caller: Caller): Promise<FigureSettings> {
+async function lockSettings(tx: Tx, caller: Caller): Promise<FigureSettings> {
   const [settings] = await tx
     .select({ id: companies.id, timeZone: companies.timeZone })
     .from(companies)
@@ -57,9 +49,9 @@ async function lockJobs(tx: Tx, among: SQL, ids: string[]): Promise<JobRow[]> {
 }
 
 /**
- * The one path for every write to a job or its children. In one transaction it claims the idempotency
+ * The one path for every write to a job or its items. In one transaction it claims the idempotency
  * key, locks the jobs, checks access, makes the change and refreshes the stored figures.
- * A change answers with plain JSON, which is kept for repeats.
+ * A change returns plain JSON, which is saved for repeats.
  */
 @Injectable()
 export class JobTransactionService {
@@ -68,70 +60,70 @@ export class JobTransactionService {
     private readonly clock: Clock,
   ) {}
 
-  /** Several jobs, all or nothing. A dry run answers the same and keeps nothing, not even its key. */
-  async toJobs<T>(
-    writer: WriteRequest,
-    { jobIds, dryRun = false, among = visibleTo(writer.caller) }: WriteTarget,
-    change: (write: WriteContext, locked: JobRow[]) => Promise<T>,
+  /** Several jobs, all or nothing. A dry run gives the same response and saves nothing, not even its key. */
+  async withJobs<T>(
+    request: WriteRequest,
+    { jobIds, dryRun = false, among = visibleTo(request.caller) }: WriteTarget,
+    change: (context: WriteContext, locked: JobRow[]) => Promise<T>,
   ): Promise<T> {
-    const { caller } = writer;
+    const { caller } = request;
     const ids = [...new Set(jobIds)];
     try {
       return await this.database.transaction(async (tx) => {
-        const first = dryRun ? null : await claimIdempotencyKey<T>(tx, writer, this.clock.now());
-        if (first) return first.value;
-        const company = await holdSettings(tx, caller);
+        const saved = dryRun ? null : await claimIdempotencyKey<T>(tx, request, this.clock.now());
+        if (saved) return saved.value;
+        const company = await lockSettings(tx, caller);
         const locked = await lockJobs(tx, among, ids);
-        const write = { tx, caller, company, now: this.clock.now() };
-        const answer = await change(write, locked);
-        if (dryRun) throw new DryRunEnd(answer);
-        await recordDepartures(write, locked);
+        const context = { tx, caller, company, now: this.clock.now() };
+        const response = await change(context, locked);
+        if (dryRun) throw new DryRunEnd(response);
+        await recordDepartures(context, locked);
         if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
-        if (writer.request.startsWith("DELETE ")) await blankDeletedResponses(tx, ids);
-        await saveResponse(tx, writer, answer);
-        return answer;
+        if (request.route.startsWith("DELETE ")) await blankDeletedResponses(tx, ids);
+        await saveResponse(tx, request, response);
+        return response;
       });
     } catch (error) {
-      if (error instanceof DryRunEnd) return error.answer as T;
+      if (error instanceof DryRunEnd) return error.response as T;
       throw error;
     }
   }
 
   /** One job in any status. The change decides what that status allows. */
-  toJob<T>(
-    writer: WriteRequest,
+  withJob<T>(
+    request: WriteRequest,
     jobId: string,
-    change: (write: WriteContext, job: JobRow) => Promise<T>,
+    change: (context: WriteContext, job: JobRow) => Promise<T>,
   ): Promise<T> {
-    return this.toJobs(writer, { jobIds: [jobId] }, (write, [job]) =>
-      change(write, job ?? refuseUnseenJob()),
+    return this.withJobs(request, { jobIds: [jobId] }, (context, [job]) =>
+      change(context, job ?? refuseUnseenJob()),
     );
   }
 
   /** A new photo or measurement. One that was saved in time is taken even after a sign-off or a change of crew. */
   addEvidence<T>(
-    writer: WriteRequest,
+    request: WriteRequest,
     jobId: string,
-    { what, savedAt }: { what: EvidenceKind; savedAt: Instant | undefined },
-    add: (write: WriteContext, job: JobRow, late: boolean) => Promise<T>,
+    { kind, savedAt }: { kind: EvidenceKind; savedAt: Instant | undefined },
+    add: (context: WriteContext, job: JobRow, late: boolean) => Promise<T>,
   ): Promise<T> {
-    const target = { jobIds: [jobId], among: companyJobsFor(writer.caller) };
-    return this.toJobs(writer, target, async (write, [job = refuseUnseenJob()]) => {
-      const late = await admitEvidence(write.tx, write.caller, job, { savedAt, now: write.now });
-      if (late) await alertLateEvidence(write, job, what);
-      return add(write, job, late);
+    const target = { jobIds: [jobId], among: companyJobsFor(request.caller) };
+    return this.withJobs(request, target, async (context, [job = refuseUnseenJob()]) => {
+      const late = await admitEvidence(context.tx, context.caller, job, { savedAt, now: context.now });
+      if (late) await alertLateEvidence(context, job, kind);
+      return add(context, job, late);
     });
   }
 
   /** One job that is neither completed nor cancelled. */
-  toEditableJob<T>(
-    writer: WriteRequest,
+  withEditableJob<T>(
+    request: WriteRequest,
     jobId: string,
-    change: (write: WriteContext, job: JobRow) => Promise<T>,
+    change: (context: WriteContext, job: JobRow) => Promise<T>,
   ): Promise<T> {
-    return this.toJob(writer, jobId, (write, job) => {
+    return this.withJob(request, jobId, (context, job) => {
       requireEditable(job);
-      return change(write, job);
+      return change(context, job);
     });
   }
 }

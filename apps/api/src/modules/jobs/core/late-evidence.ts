@@ -7,10 +7,11 @@ import { refuse } from "../../../common/errors.js";
 import { refuseUnseenJob, requireEditable } from "./access.js";
 import { alertPeople, jobTitle } from "./alerts.js";
 import { editsOf } from "./items.js";
-import type { WriteContext } from "./job-transaction.service.js";
+import type { WriteContext } from "./write-context.js";
+
+import { readMemberName } from "./roster.js";
 
 export type EvidenceKind = "photo" | "measurement";
-import { readMemberName } from "./view-reads.js";
 
 const WINDOW_MS = LIMITS.lateEvidenceDays * 24 * 3_600_000;
 
@@ -34,13 +35,13 @@ export async function recordDepartures({ tx, now }: WriteContext, before: readon
 async function leftCrewMs(db: Queryable, job: JobRow, userId: string): Promise<number | null> {
   const recorded = job.leftCrewAt[userId];
   if (recorded) return epochMs(recorded);
-  const [told] = await db
+  const [alert] = await db
     .select({ at: max(alerts.sentAt) })
     .from(alerts)
     .where(
       and(eq(alerts.jobId, job.id), eq(alerts.userId, userId), like(alerts.text, "You are no longer on %")),
     );
-  return told?.at?.getTime() ?? null;
+  return alert?.at?.getTime() ?? null;
 }
 
 /** A closed job's status never changes again, so its last edit is when the server closed it. */
@@ -48,7 +49,7 @@ function closedMs(job: JobRow): number {
   return editsOf(job, ["status"])[0]?.atMs ?? job.updatedAt.getTime();
 }
 
-/** Answers whether a new record is late, and refuses one that cannot be taken. `job` is among `companyJobsFor`. */
+/** Returns whether a new record is late, and refuses one that cannot be taken. `job` is among `companyJobsFor`. */
 export async function admitEvidence(
   db: Queryable,
   caller: Caller,
@@ -79,12 +80,16 @@ function lateCause(job: JobRow): string {
 }
 
 /** A phone sends its photos one by one, so a manager who has yet to read the same alert gets no second one. */
-export async function alertLateEvidence(write: WriteContext, job: JobRow, what: EvidenceKind): Promise<void> {
-  const { tx, caller } = write;
+export async function alertLateEvidence(
+  context: WriteContext,
+  job: JobRow,
+  kind: EvidenceKind,
+): Promise<void> {
+  const { tx, caller } = context;
   const uncounted =
-    what === "measurement" && isClosed(job.status) ? " It is not counted in the job's figures." : "";
+    kind === "measurement" && isClosed(job.status) ? " It is not counted in the job's figures." : "";
   const author = await readMemberName(tx, caller);
-  const text = `Late ${what} on ${jobTitle(job)}: it arrived from ${author} ${lateCause(job)}.${uncounted}`;
+  const text = `Late ${kind} on ${jobTitle(job)}: it arrived from ${author} ${lateCause(job)}.${uncounted}`;
   const sameUnread = and(
     eq(alerts.userId, users.id),
     eq(alerts.jobId, job.id),
@@ -102,7 +107,7 @@ export async function alertLateEvidence(write: WriteContext, job: JobRow, what: 
       ),
     );
   await alertPeople(
-    write,
+    context,
     job,
     "task",
     text,

@@ -4,7 +4,9 @@ import {
   centsToMoney,
   type Instant,
   type Job,
+  jobPlace,
   jobRef,
+  type JobSummary,
   type MaterialOrder,
   measure,
   type Measurement,
@@ -21,26 +23,31 @@ function instantOrNull(date: Date | null): Instant | null {
   return date && toInstant(date);
 }
 
+/** An instant as a column takes it. Null and absent stay as they are. */
+export function toDate<Absent extends null | undefined>(instant: Instant | Absent): Date | Absent {
+  return typeof instant === "string" ? new Date(instant) : instant;
+}
+
 function stampsOf(row: Pick<TaskRow, ItemStamps>): Pick<Task, ItemStamps> {
   const { id, jobId, createdBy } = row;
   return { id, jobId, createdBy, createdAt: toInstant(row.createdAt), updatedAt: toInstant(row.updatedAt) };
 }
 
+export const SUMMARY_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
+
+/** With more fields. They are assigned, because a spread followed by fields is slow in Node 20. */
+export function toJobSummary<More extends object>(
+  row: Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]>,
+  more: More,
+): JobSummary & More {
+  const { id, status, jobType, client } = row;
+  return Object.assign({ id, ref: jobRef(row.number), status, jobType, client, place: jobPlace(row) }, more);
+}
+
 export const JOB_RECORD_COLUMNS = [
-  ...([
-    "id",
-    "number",
-    "status",
-    "jobType",
-    "client",
-    "clientRef",
-    "address",
-    "suburb",
-    "lat",
-    "lng",
-  ] as const),
-  ...(["startAt", "endAt", "priceCents", "notes", "assigneeIds", "openTaskAssigneeIds"] as const),
-  ...(["createdBy", "createdAt", "updatedAt"] as const),
+  ...SUMMARY_COLUMNS,
+  ...(["clientRef", "lat", "lng", "startAt", "endAt", "priceCents", "notes", "assigneeIds"] as const),
+  ...(["openTaskAssigneeIds", "createdBy", "createdAt", "updatedAt"] as const),
 ];
 
 export function toJobRecord(row: Pick<JobRow, (typeof JOB_RECORD_COLUMNS)[number]>, role: Role): Job {

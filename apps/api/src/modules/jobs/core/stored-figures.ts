@@ -1,4 +1,4 @@
-/** Keeps the derived columns of the jobs table in step with each job's children. */
+/** Keeps the derived columns of the jobs table in step with each job's items. */
 import { isDeepStrictEqual } from "node:util";
 import {
   type JobRow,
@@ -11,7 +11,6 @@ import {
   type Tx,
 } from "@concrete/database";
 import {
-  type Company,
   type Dimensions,
   type Instant,
   jobDays,
@@ -20,6 +19,7 @@ import {
   type OrderAmount,
   type PhotoFields,
   type TaskFields,
+  undoneTaskAssignees,
 } from "@concrete/domain";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
@@ -27,10 +27,8 @@ import { isAmong } from "../../../common/is-among.js";
 import { selectJobs } from "./select-jobs.js";
 import type { ItemTable } from "./items.js";
 
-export type FigureSettings = Pick<Company, "id" | "timeZone">;
-
-/** Some columns of a job's children as one JSON array, so that one query reads all of its facts. */
-function childrenOf<Item>(
+/** Some columns of a job's items as one JSON array, so that one query reads all of its facts. */
+function itemsOf<Item>(
   table: ItemTable & Record<keyof Item, PgColumn>,
   names: (keyof Item & string)[],
 ): SQL<Item[]> {
@@ -45,7 +43,7 @@ const FACTS = {
   job: jobs,
   signedAt: signOffs.signedAt,
   signedBy: signOffs.signedBy,
-  measurements: childrenOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
+  measurements: itemsOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
     "shape",
     "lengthM",
     "widthM",
@@ -54,9 +52,9 @@ const FACTS = {
     "bulking",
     "uncounted",
   ]),
-  orders: childrenOf<OrderAmount>(materialOrders, ["isConcrete", "unit", "status", "quantity"]),
-  photos: childrenOf<Pick<PhotoFields, "stage">>(photos, ["stage"]),
-  tasks: childrenOf<Pick<TaskFields, "assigneeId" | "done">>(tasks, ["assigneeId", "done"]),
+  orders: itemsOf<OrderAmount>(materialOrders, ["isConcrete", "unit", "status", "quantity"]),
+  photos: itemsOf<Pick<PhotoFields, "stage">>(photos, ["stage"]),
+  tasks: itemsOf<Pick<TaskFields, "assigneeId" | "done">>(tasks, ["assigneeId", "done"]),
 };
 
 type Derived = Pick<JobRow, "id"> & Partial<JobRow>;
@@ -89,12 +87,11 @@ export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promi
   const stale = rows.flatMap((facts) => {
     const { job, signedBy, signedAt, orders } = facts;
     const photoStages = facts.photos.map((photo) => photo.stage);
-    const waiting = facts.tasks.filter((task) => !task.done).map((task) => task.assigneeId);
     const figures = jobFigures(
       { signedAt, measurements: facts.measurements, orders, photoStages, ...job },
       zone,
     );
-    const openTaskAssigneeIds = [...new Set(waiting)].sort();
+    const openTaskAssigneeIds = undoneTaskAssignees(facts.tasks);
     return unlessStored({ id: job.id, signedBy, openTaskAssigneeIds, ...figures }, job);
   });
   await storeDerived(tx, which, stale);
@@ -105,7 +102,7 @@ const readDays = selectJobs([
   ...(["startDay", "endDay", "firstDay", "lastDay", "reportDay"] as const),
 ]);
 
-/** The days alone, which need no child but the sign-off. */
+/** The days alone, which need nothing but the job and the sign-off. */
 export async function refreshJobDays(tx: Tx, zone: string, which: SQL): Promise<void> {
   const [signed] = await tx
     .select({

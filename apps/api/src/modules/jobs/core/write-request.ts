@@ -1,7 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { LIMITS } from "@concrete/domain";
 import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
-import { bodyHash } from "../../../common/body-hash.js";
+import { bodyHash } from "./body-hash.js";
 import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
 import { isPlainObject } from "../../../common/fields.js";
@@ -13,7 +13,7 @@ export interface WriteRequest {
   /** The Idempotency-Key header. */
   key: string | null;
   /** The method and path. */
-  request: string;
+  route: string;
   bodyHash: string;
 }
 
@@ -27,7 +27,7 @@ export const CurrentWriteRequest = createParamDecorator(
       refuse(400, `An Idempotency-Key can have at most ${LIMITS.textLength} characters.`);
     }
     requireStorable(body);
-    const request = `${method} ${url?.split("?")[0]}`;
-    return { caller: user, key: key || null, request, bodyHash: bodyHash(isPlainObject(body) ? body : {}) };
+    const route = `${method} ${url?.split("?")[0]}`;
+    return { caller: user, key: key || null, route, bodyHash: bodyHash(isPlainObject(body) ? body : {}) };
   },
 );

@@ -50,6 +50,6 @@ export class JobListQuery extends PageQuery {
   @FlagField() mine?: boolean;
 }
 
-export class OpenJobsQuery {
+export class UnclosedJobsQuery {
   @TextField(OPTIONAL) held?: string;
 }

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { isPlainObject } from "./fields.js";
+import { isPlainObject } from "../../../common/fields.js";
 
 /** A phone may add these to a resend, or correct them once it has seen the server's clock. */
 const SENDER_TIMES = new Set(["savedAt", "takenAt", "signedAt", "startedAt", "updatedAt"]);

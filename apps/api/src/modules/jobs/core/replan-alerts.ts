@@ -11,7 +11,7 @@ import {
 } from "@concrete/domain";
 import { alertPeople, alertTime, jobTitle, taskText } from "./alerts.js";
 import { changedFields, listItems } from "./items.js";
-import type { WriteContext } from "./job-transaction.service.js";
+import type { WriteContext } from "./write-context.js";
 
 const MOST_LISTED = 4;
 
@@ -39,39 +39,39 @@ async function awaitedOrders({ tx, now }: WriteContext, job: JobRow): Promise<Or
   return orders.filter((order) => isOneOf(AWAITED_ORDER_STATUSES, order.status) && order.deliveryAt >= now);
 }
 
-/** Gives each person the news of the job, followed by those of these tasks that are theirs. */
-async function tellEach(
-  write: WriteContext,
+/** Sends each person one alert about the job, followed by those of these tasks that are theirs. */
+async function alertEach(
+  context: WriteContext,
   job: JobRow,
   userIds: readonly string[],
-  news: (theirTasks: string[]) => Sentence[],
-  openTasks: readonly TaskRow[],
+  sentences: (theirTasks: string[]) => Sentence[],
+  undoneTasks: readonly TaskRow[],
 ): Promise<string[]> {
-  const told: string[] = [];
+  const alertedIds: string[] = [];
   for (const userId of userIds) {
-    const theirs = openTasks.filter((task) => task.assigneeId === userId);
-    const text = news(theirs.map((task) => taskText(write, task)))
+    const theirs = undoneTasks.filter((task) => task.assigneeId === userId);
+    const text = sentences(theirs.map((task) => taskText(context, task)))
       .filter(Boolean)
       .join(" ");
-    if (text) told.push(...(await alertPeople(write, job, "assignment", text, [userId])));
+    if (text) alertedIds.push(...(await alertPeople(context, job, "assignment", text, [userId])));
   }
-  return told;
+  return alertedIds;
 }
 
 /** Tells people who are new to a job what they missed: when it starts, its deliveries and their tasks. */
-export async function alertNewCrew(write: WriteContext, job: JobRow, userIds: string[]): Promise<string[]> {
+export async function alertNewCrew(context: WriteContext, job: JobRow, userIds: string[]): Promise<string[]> {
   if (userIds.length === 0) return [];
-  const { tx, company, now } = write;
-  const awaited = (await awaitedOrders(write, job)).map((order) => deliveryText(write, order));
+  const { tx, company, now } = context;
+  const awaited = (await awaitedOrders(context, job)).map((order) => deliveryText(context, order));
   const starts = job.status === "in_progress" ? "is under way, from" : "starts";
-  const news = (theirTasks: string[]): Sentence[] => [
+  const sentences = (theirTasks: string[]): Sentence[] => [
     `You are on ${jobTitle(job)}.`,
     job.startAt && `It ${starts} ${alertTime(job.startAt, company.timeZone, now)}.`,
     listing("Delivery", "Deliveries", awaited),
     listing("Your task", "Your tasks", theirTasks),
   ];
-  const open = (await listItems(tx, tasks, job.id)).filter((task) => !task.done);
-  return tellEach(write, job, userIds, news, open);
+  const undone = (await listItems(tx, tasks, job.id)).filter((task) => !task.done);
+  return alertEach(context, job, userIds, sentences, undone);
 }
 
 /** What changed for all of the crew, each as the end of a sentence about the job. */
@@ -91,9 +91,9 @@ function jobChanges({ company, now }: WriteContext, before: JobRow, after: JobRo
   return changes;
 }
 
-/** Answers with who was told. */
+/** Returns the ids of those alerted. */
 export async function alertJobChange(
-  write: WriteContext,
+  context: WriteContext,
   before: JobRow,
   after: JobRow,
   { movedOrderIds, changedTasks }: Carried,
@@ -103,14 +103,14 @@ export async function alertJobChange(
   const left = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
   // As its crew has known it until now.
   const title = jobTitle(before);
-  const changes = jobChanges(write, before, after).join(", and ");
+  const changes = jobChanges(context, before, after).join(", and ");
   const isRetimed = changedFields(before, after).some((field) => field === "startAt" || field === "endAt");
-  const awaited = isRetimed ? await awaitedOrders(write, after) : [];
+  const awaited = isRetimed ? await awaitedOrders(context, after) : [];
   const deliveries = (moved: boolean): string[] =>
     awaited
       .filter(({ id }) => movedOrderIds.includes(id) === moved)
-      .map((order) => deliveryText(write, order));
-  const news = (theirTasks: string[]): Sentence[] => [
+      .map((order) => deliveryText(context, order));
+  const sentences = (theirTasks: string[]): Sentence[] => [
     changes
       ? `${title} ${changes}.`
       : theirTasks.length > 0 && `You take over from someone who has left ${title}.`,
@@ -119,8 +119,8 @@ export async function alertJobChange(
     listing("Your task", "Your tasks", theirTasks),
   ];
   return [
-    ...(await alertNewCrew(write, after, joined)),
-    ...(await alertPeople(write, after, "assignment", `You are no longer on ${title}.`, left)),
-    ...(await tellEach(write, after, stayed, news, changedTasks)),
+    ...(await alertNewCrew(context, after, joined)),
+    ...(await alertPeople(context, after, "assignment", `You are no longer on ${title}.`, left)),
+    ...(await alertEach(context, after, stayed, sentences, changedTasks)),
   ];
 }

@@ -1,18 +1,7 @@
-/** What the Schedule and Reports routes both read. */
-import { type JobRow, type Queryable, type UserRow, users } from "@concrete/database";
-import { numberNamesakes, type JobSummary, jobPlace, jobRef } from "@concrete/domain";
+import { type Queryable, type UserRow, users } from "@concrete/database";
+import { numberNamesakes } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
-
-export const SUMMARY_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
-
-export type SummaryRow = Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]>;
-
-/** A job's label with more fields. They are assigned, because a spread followed by fields is slow in Node 20. */
-export function labelled<More extends object>(row: SummaryRow, more: More): JobSummary & More {
-  const { id, status, jobType, client } = row;
-  return Object.assign({ id, ref: jobRef(row.number), status, jobType, client, place: jobPlace(row) }, more);
-}
 
 export type RosterEntry = Pick<UserRow, "id" | "name" | "active">;
 
