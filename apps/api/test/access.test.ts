@@ -1,6 +1,6 @@
 import { RequestMethod } from "@nestjs/common";
 import { METHOD_METADATA, PATH_METADATA } from "@nestjs/common/constants.js";
-import { ModulesContainer, Reflector } from "@nestjs/core";
+import { MetadataScanner, ModulesContainer, Reflector } from "@nestjs/core";
 import { ExecutionContextHost } from "@nestjs/core/helpers/execution-context-host.js";
 import { beforeAll, describe, expect, it } from "vitest";
 import { AudienceGuard } from "../src/common/audience.guard.js";
@@ -24,14 +24,14 @@ function servedRoutes(): string[] {
   ]);
   return controllers.flatMap(({ metatype }) => {
     const controller = metatype as { prototype: Record<string, object> };
-    return Object.getOwnPropertyNames(controller.prototype).flatMap((name) => {
+    return new MetadataScanner().getAllMethodNames(controller.prototype).flatMap((name) => {
       const handler = controller.prototype[name] ?? {};
       const method = Reflect.getMetadata(METHOD_METADATA, handler) as RequestMethod | undefined;
       if (method === undefined) return [];
-      const parts = [controller, handler].flatMap((it) =>
+      const segments = [controller, handler].flatMap((it) =>
         String(Reflect.getMetadata(PATH_METADATA, it)).split("/"),
       );
-      return `${RequestMethod[method]} /${parts.filter(Boolean).join("/").replace(/:\w+/g, ":id")}`;
+      return `${RequestMethod[method]} /${segments.filter(Boolean).join("/").replace(/:\w+/g, ":id")}`;
     });
   });
 }
