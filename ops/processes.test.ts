@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import { setTimeout as sleep } from "node:timers/promises";
 import { expect, it } from "vitest";
 
 import { Account, PASSWORD } from "../scripts/sample/client.js";
@@ -31,10 +30,15 @@ it("finishes a request under way on SIGTERM", async () => {
   const slow = request(`${server.url}/jobs`, { method: "POST", headers });
   await once(slow, "continue");
   const ended = server.stop("SIGTERM");
-  await sleep(300);
+  const isServing = () =>
+    fetch(`${server.url}/health`).then(
+      (response) => response.ok,
+      () => false,
+    );
+  await expect.poll(isServing, { timeout: 30_000 }).toBe(false);
   slow.end(JSON.stringify({ jobType: "Footpath", client: "Council", address: "1 Sample Street" }));
-  const [answer] = await once(slow, "response");
-  expect(answer.resume().statusCode).toBe(201);
+  const [response] = await once(slow, "response");
+  expect(response.resume().statusCode).toBe(201);
   expect((await ended).code).toBe(0);
 });
 
@@ -72,7 +76,7 @@ it("keeps refs, invites, sign-offs and reminders single with two servers on one 
   await owner.addJob({ startAt: deliveryAt, assigneeIds: [crew.id], materials });
   const reminders = async () => (await crew.get("/alerts")).items.filter((alert) => alert.reminderForOrderId);
   await expect.poll(reminders, { timeout: 60_000, interval: 500 }).not.toHaveLength(0);
-  // Long enough for both servers to have looked again.
-  await sleep(11_000);
+  // A server looks for due reminders before it says that it is ready.
+  await serve(env);
   expect(await reminders()).toHaveLength(1);
 });

@@ -110,11 +110,13 @@ describe("the server", () => {
     const headers = { authorization: `Bearer ${owner.token}`, "content-type": "application/json" };
     const saving = request(`${api.url}/me`, { method: "PATCH", headers });
     saving.write('{"changes":');
-    await once(api.app.getHttpServer(), "request");
+    const http = api.app.getHttpServer();
+    await once(http, "request");
     const restarted = api.restart();
-    setTimeout(() => saving.end('{"name":"Saved"}}'), 200);
-    const [answer] = (await once(saving, "response")) as [IncomingMessage];
-    expect(answer.resume().statusCode).toBe(200);
+    await expect.poll(() => http.listening, { timeout: 30_000 }).toBe(false);
+    saving.end('{"name":"Saved"}}');
+    const [response] = (await once(saving, "response")) as [IncomingMessage];
+    expect(response.resume().statusCode).toBe(200);
     await restarted;
     expect(await owner.get("/me")).toMatchObject({ name: "Saved" });
   });

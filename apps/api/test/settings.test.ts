@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+import { parseEnv } from "node:util";
 import { describe, expect, it } from "vitest";
 import { readSettings } from "../src/settings.js";
 
@@ -37,5 +39,16 @@ describe("settings", () => {
     ["TRUST_PROXY", { TRUST_PROXY: "10.0.0.0/33" }],
   ])("name %s when it is wrong, and repeat no secret", (name, env) => {
     expect(() => readSettings(env)).toThrow(new RegExp(`^${name} (?!.*hunter2)`));
+  });
+});
+
+it("takes the example file as it stands, and with every line turned on", () => {
+  const example = readFileSync(new URL("../../../.env.example", import.meta.url), "utf8");
+  expect(readSettings(parseEnv(example))).toEqual(readSettings({}));
+  expect(readSettings(parseEnv(example.replace(/^#(?=\w+=)/gm, "")))).toMatchObject({
+    dataDir: expect.stringContaining("concrete-jobs"),
+    trustedProxies: ["loopback"],
+    databaseUrl: "postgres://concrete:PASSWORD@127.0.0.1:5432/concrete",
+    s3: { bucket: "site-photos", secretKey: "SECRET-KEY", region: "us-east-1" },
   });
 });
