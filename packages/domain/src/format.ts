@@ -1,7 +1,7 @@
 /** Figures and dates as people read them. `Intl` is avoided: its output varies by phone and by locale. */
 import { weekdayIndex } from "./days.js";
 import { plannedSpan } from "./job-figures.js";
-import type { Day, JobFields, Money, OrderFields } from "./records.js";
+import type { Day, JobFields, Money, OrderFields, Place } from "./records.js";
 import { type Unit, UNIT_LABELS } from "./vocabulary.js";
 import { dayOf, HOUR_MS, wallTime, type When } from "./zone.js";
 
@@ -58,6 +58,20 @@ export function showM3(m3: number): string {
   return `${showVolume(m3)} m³`;
 }
 
+/** For a column of figures: "1,200.50". */
+export function showDecimal(amount: number, decimals: number): string {
+  return grouped(amount.toFixed(decimals));
+}
+
+/** "135 m²", "12.35 m²" */
+export function showArea(m2: number): string {
+  return `${grouped(String(m2))} m²`;
+}
+
+export function showLength(metres: number): string {
+  return `${grouped(String(metres))} m`;
+}
+
 export function showQuantity(quantity: number, unit: Unit): string {
   return unit === "m3" ? showM3(quantity) : `${grouped(String(quantity))} ${UNIT_LABELS[unit]}`;
 }
@@ -70,6 +84,10 @@ export function showLoad(order: Pick<OrderFields, "quantity" | "unit" | "materia
 /** "12 King St, Ryde" */
 export function showSite({ address, suburb }: Pick<JobFields, "address" | "suburb">): string {
   return [address, suburb].filter(Boolean).join(", ");
+}
+
+export function showPlace({ lat, lng }: Place): string {
+  return lat === null || lng === null ? "No location recorded" : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** "1 job", "2 jobs", "2 people". */

@@ -27,3 +27,4 @@ export * from "./job-buckets.js";
 export * from "./periods.js";
 export * from "./working-days.js";
 export * from "./accounts.js";
+export * from "./quantities.js";

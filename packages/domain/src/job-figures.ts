@@ -2,6 +2,7 @@
 import { earlierDay } from "./days.js";
 import { jobRef } from "./job-ref.js";
 import { qaGaps, requiredStages, stagesToBits } from "./qa.js";
+import { jobQuantities, type StoredQuantities } from "./quantities.js";
 import type { Day, Dimensions } from "./records.js";
 import { jobSearchText, nameKey, type SearchedFields } from "./search.js";
 import { type PhotoStage, QA_STAGES } from "./vocabulary.js";
@@ -64,7 +65,7 @@ export interface JobFacts extends JobMoments, SearchedFields {
   photoStages: readonly PhotoStage[];
 }
 
-export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly"> {
+export interface JobFigures extends JobDays, StoredQuantities, Omit<JobConcrete, "excavationOnly"> {
   clientKey: string;
   searchText: string;
   /** As if the company required every stage. Mask both with `companyStageBits` to read them. */
@@ -73,7 +74,7 @@ export interface JobFigures extends JobDays, Omit<JobConcrete, "excavationOnly">
 }
 
 /** Raise it whenever `jobFigures` gives other results, and the server recomputes what it has stored. */
-export const FIGURES_VERSION = 3;
+export const FIGURES_VERSION = 4;
 
 export function jobFigures(job: JobFacts, zone: string): JobFigures {
   const { excavationOnly, ...concrete } = jobConcrete(job.measurements, job.orders);
@@ -85,5 +86,6 @@ export function jobFigures(job: JobFacts, zone: string): JobFigures {
     missingStageBits: stagesToBits(qaGaps(required, job.photoStages, job.signedAt !== null)),
     ...jobDays(job, zone),
     ...concrete,
+    ...jobQuantities(job.measurements),
   };
 }

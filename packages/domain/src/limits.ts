@@ -19,6 +19,9 @@ export const LIMITS = {
   pageSize: 200,
   listedClashes: 5000,
   suggestions: 500,
+  packJobs: 200,
+  packPhotos: 2000,
+  workbookRows: 30_000,
   lateEvidenceDays: 30,
   inviteDays: 7,
 } as const;

@@ -66,6 +66,9 @@ export const jobs = pgTable(
     bookedLitres: wholeNumber("booked_litres").notNull(),
     toOrderLitres: wholeNumber("to_order_litres").notNull(),
     overrunLitres: wholeNumber("overrun_litres").notNull(),
+    slabDm2: wholeNumber("slab_dm2").notNull().default(0),
+    kerbMm: wholeNumber("kerb_mm").notNull().default(0),
+    footingMm: wholeNumber("footing_mm").notNull().default(0),
     unmeasured: boolean("unmeasured").notNull(),
     /** Read these two through `companyStageBits`. */
     requiredStageBits: smallint("required_stage_bits").notNull(),
