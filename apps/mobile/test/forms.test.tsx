@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { Checkbox } from "react-native-paper";
 
 import { ActionButton, DateTimeField, FormPage, showFailure, TextField } from "../src/components";
-import { IconDrawing } from "../src/components/display/IconDrawing";
+import { Icon } from "../src/components/display/Icon";
 import { useAppNavigation } from "../src/navigation/routes";
 import { answerDialogsWith, renderScreen, settle } from "./support/render";
 
@@ -84,5 +84,5 @@ test("a failed save is shown, and the text stays", async () => {
 
 test("Paper's own controls draw our icons", async () => {
   await renderScreen(<Checkbox.IOS status="checked" />);
-  expect(screen.UNSAFE_getAllByType(IconDrawing)).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(Icon)).toHaveLength(1);
 });

@@ -21,6 +21,8 @@ export const colors = {
   onNavy: "#ffffff",
   onNavyMuted: "#cbd5f5",
   onNavySelected: "#40579c",
+  /** Shows on white and on navy. */
+  pressed: "rgba(96, 165, 250, 0.3)",
   scrim: "rgba(15, 23, 42, 0.45)",
 } as const;
 
@@ -67,6 +69,8 @@ export const radii = { control: 8, card: 10, sheet: 20, pill: 999 } as const;
 export const space = {
   /** The least width and height of anything that can be tapped. */
   target: 44,
+  /** The least height of a form's field. */
+  field: 46,
   card: 12,
   phone: { gutter: 16, gap: 10 },
   tablet: { gutter: 24, gap: 16 },

@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
-import { colors, tones } from ".";
+import { colors, radii, tones } from ".";
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  roundness: 2,
+  roundness: radii.control,
+  fonts: configureFonts({ config: { fontFamily: "System", letterSpacing: 0 } }),
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.navy,
@@ -18,13 +19,14 @@ export const paperTheme: MD3Theme = {
     surface: colors.card,
     surfaceVariant: colors.tint,
     onSurface: colors.text,
+    onSurfaceDisabled: colors.axis,
     onSurfaceVariant: colors.secondary,
     inverseSurface: colors.text,
     inverseOnSurface: colors.card,
     inversePrimary: colors.controlBorder,
-    outline: colors.controlBorder,
+    outline: colors.axis,
     outlineVariant: colors.divider,
-    error: tones.error.text,
+    error: tones.error.solid,
     backdrop: colors.scrim,
     elevation: {
       level0: "transparent",

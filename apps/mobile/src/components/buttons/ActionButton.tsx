@@ -28,6 +28,7 @@ export interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Built on Paper's ripple, because Paper's Button always cuts its label to one line. */
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = "primary", icon, trailingIcon, disabled = false, busy = false } = props;
   const isLink = variant === "link";

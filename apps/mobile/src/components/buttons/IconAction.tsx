@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { IconButton } from "react-native-paper";
 
 import { colors, radii, space } from "../../theme";
-import { Icon } from "../display/Icon";
 import type { IconName } from "../display/icon-set";
-import { Tappable } from "./Tappable";
 
 interface IconActionProps {
   icon: IconName;
@@ -17,34 +16,27 @@ interface IconActionProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconAction({
-  icon,
-  label,
-  onPress,
-  outlined,
-  disabled,
-  color,
-  style,
-}: IconActionProps): ReactElement {
-  const usual = color ?? (outlined ? colors.navy : colors.secondary);
+export function IconAction({ label, onPress, outlined, color, style, ...rest }: IconActionProps): ReactElement {
   return (
-    <Tappable
-      aria-label={label}
-      disabled={disabled}
+    <IconButton
+      {...rest}
+      accessibilityLabel={label}
+      size={20}
+      hitSlop={0}
+      iconColor={color ?? (outlined ? colors.navy : colors.secondary)}
       onPress={() => void onPress()}
-      style={[styles.button, outlined && styles.outlined, style]}
-    >
-      <Icon name={icon} size={20} color={disabled ? colors.axis : usual} />
-    </Tappable>
+      style={[styles.button, style]}
+      contentStyle={outlined && styles.outlined}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: space.target,
-    alignItems: "center",
-    justifyContent: "center",
+  button: { width: space.target, height: space.target, margin: 0, borderRadius: radii.control },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     borderRadius: radii.control,
+    backgroundColor: colors.card,
   },
-  outlined: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.card },
 });

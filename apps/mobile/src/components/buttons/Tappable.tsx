@@ -1,24 +1,27 @@
-import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { TouchableRipple, type TouchableRippleProps } from "react-native-paper";
 
-import { space } from "../../theme";
+import { colors, space } from "../../theme";
 
-export interface TappableProps extends Omit<PressableProps, "style"> {
+export interface TappableProps extends Omit<TouchableRippleProps, "children" | "style" | "ref"> {
   style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
-/** The base of every control: a thumb-sized button that shows when it is pressed. */
-export function Tappable({ style, ...rest }: TappableProps): ReactElement {
+/** A thumb-sized button that shows when it is pressed, and leaves its content to the caller. */
+export function Tappable({ style, children, ...rest }: TappableProps): ReactElement {
   return (
-    <Pressable
+    <TouchableRipple
       role="button"
+      borderless
+      rippleColor={colors.pressed}
       {...rest}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    />
+      style={[styles.target, style]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({
-  target: { minHeight: space.target },
-  pressed: { opacity: 0.6 },
-});
+const styles = StyleSheet.create({ target: { minHeight: space.target } });

@@ -108,7 +108,7 @@ function ChoiceList<Value>({
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: space.phone.gutter, paddingBottom: 10 },
-  list: { paddingTop: 1, paddingBottom: 10 },
+  list: { paddingTop: 1, paddingBottom: space.phone.gutter },
   row: { paddingHorizontal: space.phone.gutter },
   chosen: { backgroundColor: colors.selected },
 });

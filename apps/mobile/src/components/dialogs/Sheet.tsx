@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Modal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "../../hooks/useLayout";
@@ -36,13 +37,13 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement | null {
   const { isTablet } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <SheetModal title={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, { paddingTop: top + 32 }, isTablet && styles.centred]}>
-          <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Dismiss" style={isTablet ? styles.centred : styles.atBottom} contentContainerStyle={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
             <View style={styles.header}>
               {icon && (
                 <View style={styles.disc}>
@@ -73,8 +74,7 @@ export function Sheet({
               <View style={styles.ownScroll}>{children}</View>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          </Modal>
         </View>
       </KeyboardAvoidingView>
     </SheetModal>
@@ -84,16 +84,15 @@ export function Sheet({
 const { gutter, gap } = space.phone;
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, justifyContent: "flex-end" },
-  centred: { justifyContent: "center", alignItems: "center", paddingBottom: 32 },
+  fill: { flex: 1 },
+  atBottom: { justifyContent: "flex-end", paddingTop: 32, marginBottom: 0 },
+  centred: { alignItems: "center", paddingVertical: 32 },
   sheet: {
-    zIndex: 1,
+    maxHeight: "100%",
     flexShrink: 1,
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    overflow: "hidden",
   },
   dialog: { width: 520, borderRadius: radii.sheet },
   header: {

@@ -1,32 +1,24 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type TextStyle, useWindowDimensions } from "react-native";
+import { Badge } from "react-native-paper";
 
-import { colors, radii } from "../../theme";
-import { AppText } from "./AppText";
+import { colors, textStyles } from "../../theme";
 
 interface CountBadgeProps {
   count: number;
   color?: string;
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<TextStyle>;
 }
 
 export function CountBadge({ count, color = colors.badge, style }: CountBadgeProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.badge, { backgroundColor: color }, style]}>
-      <AppText variant="label" color={colors.onNavy}>
-        {count}
-      </AppText>
-    </View>
+    <Badge size={20 * fontScale} style={[styles.badge, { backgroundColor: color }, style]}>
+      {count}
+    </Badge>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    minWidth: 20,
-    minHeight: 20,
-    paddingHorizontal: 5,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-  },
+  badge: { ...textStyles.label, color: colors.onNavy, alignSelf: "auto", paddingHorizontal: 5 },
 });

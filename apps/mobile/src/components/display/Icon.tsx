@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { colors } from "../../theme";
-import type { IconName } from "./icon-set";
-import { IconDrawing } from "./IconDrawing";
+import { type IconName, ICONS } from "./icon-set";
 
 interface IconProps {
   name: IconName;
@@ -11,14 +11,12 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export type DrawingProps = Required<IconProps>;
-
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export const Icon = memo(function Icon({
-  name,
-  size = 18,
-  color = colors.navy,
-  strokeWidth = 2,
-}: IconProps): ReactElement {
-  return <IconDrawing name={name} size={size} color={color} strokeWidth={strokeWidth} />;
-});
+export function Icon({ name, size = 18, color = colors.navy, strokeWidth }: IconProps): ReactElement {
+  const Drawing = ICONS[name];
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

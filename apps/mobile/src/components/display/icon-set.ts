@@ -1,65 +1,63 @@
 // Each icon is imported alone, because the package's root adds 2.5 MB to the bundle.
-import * as AlarmClockIcon from "lucide-react-native/icons/alarm-clock";
-import * as ArrowDownIcon from "lucide-react-native/icons/arrow-down";
-import * as ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
-import * as ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
-import * as ArrowRightIcon from "lucide-react-native/icons/arrow-right";
-import * as ArrowUpIcon from "lucide-react-native/icons/arrow-up";
-import * as BellIcon from "lucide-react-native/icons/bell";
-import * as Building2Icon from "lucide-react-native/icons/building-complex";
-import * as CalculatorIcon from "lucide-react-native/icons/calculator";
-import * as CalendarIcon from "lucide-react-native/icons/calendar";
-import * as CalendarDaysIcon from "lucide-react-native/icons/calendar-days";
-import * as CameraIcon from "lucide-react-native/icons/camera";
-import * as ChartColumnIcon from "lucide-react-native/icons/chart-column";
-import * as CheckIcon from "lucide-react-native/icons/check";
-import * as ChevronDownIcon from "lucide-react-native/icons/chevron-down";
-import * as ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
-import * as ChevronRightIcon from "lucide-react-native/icons/chevron-right";
-import * as ChevronUpIcon from "lucide-react-native/icons/chevron-up";
-import * as ChevronsLeftIcon from "lucide-react-native/icons/chevrons-left";
-import * as ChevronsRightIcon from "lucide-react-native/icons/chevrons-right";
-import * as CircleAlertIcon from "lucide-react-native/icons/circle-exclamation-point";
-import * as CircleCheckIcon from "lucide-react-native/icons/circle-check";
-import * as ClipboardListIcon from "lucide-react-native/icons/clipboard-list";
-import * as ClockIcon from "lucide-react-native/icons/clock";
-import * as CloudRainIcon from "lucide-react-native/icons/cloud-rain";
-import * as CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
-import * as EllipsisVerticalIcon from "lucide-react-native/icons/ellipsis-vertical";
-import * as EyeIcon from "lucide-react-native/icons/eye";
-import * as EyeOffIcon from "lucide-react-native/icons/eye-off";
-import * as FileTextIcon from "lucide-react-native/icons/file-text";
-import * as GlobeIcon from "lucide-react-native/icons/globe";
-import * as HammerIcon from "lucide-react-native/icons/hammer";
-import * as ImageIcon from "lucide-react-native/icons/image";
-import * as ImageOffIcon from "lucide-react-native/icons/image-off";
-import * as InfoIcon from "lucide-react-native/icons/info";
-import * as ListChecksIcon from "lucide-react-native/icons/list-checks";
-import * as LockIcon from "lucide-react-native/icons/lock";
-import * as LogOutIcon from "lucide-react-native/icons/log-out";
-import * as PinIcon from "lucide-react-native/icons/map-pin";
-import * as MenuIcon from "lucide-react-native/icons/menu";
-import * as MinusIcon from "lucide-react-native/icons/minus";
-import * as PencilIcon from "lucide-react-native/icons/pencil";
-import * as PhoneIcon from "lucide-react-native/icons/phone";
-import * as PlusIcon from "lucide-react-native/icons/plus";
-import * as RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
-import * as RulerIcon from "lucide-react-native/icons/ruler";
-import * as SearchIcon from "lucide-react-native/icons/search";
-import * as SettingsIcon from "lucide-react-native/icons/settings";
-import * as ShareIcon from "lucide-react-native/icons/share";
-import * as ShovelIcon from "lucide-react-native/icons/shovel";
-import * as SquareIcon from "lucide-react-native/icons/square";
-import * as SquareCheckIcon from "lucide-react-native/icons/square-check";
-import * as Trash2Icon from "lucide-react-native/icons/trash";
-import * as TriangleAlertIcon from "lucide-react-native/icons/triangle-exclamation-point";
-import * as TruckIcon from "lucide-react-native/icons/truck";
-import * as UserIcon from "lucide-react-native/icons/user";
-import * as UserPlusIcon from "lucide-react-native/icons/user-plus";
-import * as UserXIcon from "lucide-react-native/icons/user-x";
-import * as UsersIcon from "lucide-react-native/icons/users";
-import * as WifiOffIcon from "lucide-react-native/icons/wifi-off";
-import * as XIcon from "lucide-react-native/icons/x";
+import AlarmClockIcon from "lucide-react-native/icons/alarm-clock";
+import ArrowDownIcon from "lucide-react-native/icons/arrow-down";
+import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
+import ArrowLeftRightIcon from "lucide-react-native/icons/arrow-left-right";
+import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
+import ArrowUpIcon from "lucide-react-native/icons/arrow-up";
+import BellIcon from "lucide-react-native/icons/bell";
+import Building2Icon from "lucide-react-native/icons/building-complex";
+import CalculatorIcon from "lucide-react-native/icons/calculator";
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import CalendarDaysIcon from "lucide-react-native/icons/calendar-days";
+import CameraIcon from "lucide-react-native/icons/camera";
+import ChartColumnIcon from "lucide-react-native/icons/chart-column";
+import CheckIcon from "lucide-react-native/icons/check";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
+import ChevronsLeftIcon from "lucide-react-native/icons/chevrons-left";
+import ChevronsRightIcon from "lucide-react-native/icons/chevrons-right";
+import CircleAlertIcon from "lucide-react-native/icons/circle-exclamation-point";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import ClipboardListIcon from "lucide-react-native/icons/clipboard-list";
+import ClockIcon from "lucide-react-native/icons/clock";
+import CloudRainIcon from "lucide-react-native/icons/cloud-rain";
+import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
+import EllipsisVerticalIcon from "lucide-react-native/icons/ellipsis-vertical";
+import EyeIcon from "lucide-react-native/icons/eye";
+import EyeOffIcon from "lucide-react-native/icons/eye-off";
+import FileTextIcon from "lucide-react-native/icons/file-text";
+import GlobeIcon from "lucide-react-native/icons/globe";
+import HammerIcon from "lucide-react-native/icons/hammer";
+import ImageIcon from "lucide-react-native/icons/image";
+import ImageOffIcon from "lucide-react-native/icons/image-off";
+import InfoIcon from "lucide-react-native/icons/info";
+import ListChecksIcon from "lucide-react-native/icons/list-checks";
+import LockIcon from "lucide-react-native/icons/lock";
+import LogOutIcon from "lucide-react-native/icons/log-out";
+import PinIcon from "lucide-react-native/icons/map-pin";
+import MenuIcon from "lucide-react-native/icons/menu";
+import MinusIcon from "lucide-react-native/icons/minus";
+import PencilIcon from "lucide-react-native/icons/pencil";
+import PhoneIcon from "lucide-react-native/icons/phone";
+import PlusIcon from "lucide-react-native/icons/plus";
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import RulerIcon from "lucide-react-native/icons/ruler";
+import SearchIcon from "lucide-react-native/icons/search";
+import SettingsIcon from "lucide-react-native/icons/settings";
+import ShareIcon from "lucide-react-native/icons/share";
+import ShovelIcon from "lucide-react-native/icons/shovel";
+import Trash2Icon from "lucide-react-native/icons/trash";
+import TriangleAlertIcon from "lucide-react-native/icons/triangle-exclamation-point";
+import TruckIcon from "lucide-react-native/icons/truck";
+import UserIcon from "lucide-react-native/icons/user";
+import UserPlusIcon from "lucide-react-native/icons/user-plus";
+import UserXIcon from "lucide-react-native/icons/user-x";
+import UsersIcon from "lucide-react-native/icons/users";
+import WifiOffIcon from "lucide-react-native/icons/wifi-off";
+import XIcon from "lucide-react-native/icons/x";
 
 export const ICONS = {
   "alarm-clock": AlarmClockIcon,
@@ -112,8 +110,6 @@ export const ICONS = {
   settings: SettingsIcon,
   share: ShareIcon,
   shovel: ShovelIcon,
-  square: SquareIcon,
-  "square-check": SquareCheckIcon,
   "trash-2": Trash2Icon,
   "triangle-alert": TriangleAlertIcon,
   truck: TruckIcon,

@@ -1,55 +1,47 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Snackbar } from "react-native-paper";
 import { create } from "zustand";
 
-import { colors, radii, space } from "../../theme";
-import { AppText } from "../display/AppText";
+import { space } from "../../theme";
 
 const SHOWN_MS = 5000;
 /** Clears the tab bar and a form's buttons. */
 const LIFT = 76;
 
-const useToast = create<{ shown: { message: string } | null }>(() => ({ shown: null }));
+const useToast = create<{ shown: { message: string; key: number } | null }>(() => ({ shown: null }));
 
 /** A short confirmation that goes away by itself, and lets taps through meanwhile. */
 export function toast(message: string): void {
-  useToast.setState({ shown: { message } });
+  useToast.setState(({ shown }) => ({ shown: { message, key: (shown?.key ?? 0) + 1 } }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost(): ReactElement {
   const { shown } = useToast();
-  const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(() => useToast.setState({ shown: null }), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
   return (
-    <View role="status" style={[styles.stage, { bottom: bottom + LIFT }]}>
+    <View role="status" style={styles.stage}>
       {shown && (
-        <View style={styles.toast}>
-          <AppText color={colors.onNavy}>{shown.message}</AppText>
-        </View>
+        <Snackbar
+          key={shown.key}
+          visible
+          duration={SHOWN_MS}
+          onDismiss={() => useToast.setState({ shown: null })}
+          accessibilityLiveRegion="none"
+          pointerEvents="none"
+          wrapperStyle={styles.column}
+          style={styles.toast}
+        >
+          {shown.message}
+        </Snackbar>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    position: "absolute",
-    left: space.phone.gutter,
-    right: space.phone.gutter,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
-  toast: {
-    maxWidth: "100%",
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    borderRadius: radii.card,
-    backgroundColor: colors.text,
-  },
+  stage: { ...StyleSheet.absoluteFill, bottom: LIFT, alignItems: "center", pointerEvents: "none" },
+  column: { maxWidth: space.column },
+  // Without the fade, it can be read from the first frame.
+  toast: { opacity: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { colors } from "../../theme";
+import { colors, space } from "../../theme";
 import { AppText } from "../display/AppText";
 import { Icon } from "../display/Icon";
 import type { IconName } from "../display/icon-set";
@@ -43,6 +43,6 @@ export function FieldButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 46 },
+  button: { minHeight: space.field },
   value: { flex: 1, fontSize: 16, paddingVertical: 6 },
 });

@@ -1,75 +1,59 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, TextInput as NativeInput, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { colors, radii, space, tones } from "../../theme";
 import { Icon } from "../display/Icon";
 import type { IconName } from "../display/icon-set";
 
-export interface TextBoxProps extends TextInputProps {
+export interface TextBoxProps extends Omit<TextInputProps, "ref" | "label"> {
   icon?: IconName;
   trailing?: ReactNode;
   invalid?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: (input: NativeInput | null) => void;
 }
 
-/** The bare input, for searches and for fields that bring their own label. */
-export function TextBox({
-  icon,
-  trailing,
-  invalid,
-  style,
-  onFocus,
-  onBlur,
-  ...input
-}: TextBoxProps): ReactElement {
-  const [focused, setFocused] = useState(false);
+/**
+ * The bare input, for searches and for fields that bring their own label. It lays out its own line,
+ * because Paper's adornments hide a unit until something is typed and make every icon a button.
+ */
+export function TextBox({ icon, trailing, invalid, placeholder, style, ...input }: TextBoxProps): ReactElement {
   return (
-    <View style={[boxStyles.box, focused && styles.focused, invalid && boxStyles.invalid]}>
-      {icon && <Icon name={icon} color={colors.secondary} />}
-      <TextInput
-        placeholderTextColor={colors.placeholder}
-        aria-invalid={invalid}
-        {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, input.multiline && styles.multiline, style]}
-      />
-      {trailing}
-    </View>
+    <TextInput
+      {...input}
+      mode="outlined"
+      error={invalid}
+      aria-invalid={invalid}
+      activeOutlineColor={colors.link}
+      maxFontSizeMultiplier={0}
+      style={styles.frame}
+      contentStyle={[styles.input, input.multiline && styles.multiline, style]}
+      render={(native) => (
+        <View style={styles.line}>
+          {icon && <Icon name={icon} color={colors.secondary} />}
+          <NativeInput {...native} placeholder={placeholder} placeholderTextColor={colors.placeholder} />
+          {trailing}
+        </View>
+      )}
+    />
   );
 }
 
+const styles = StyleSheet.create({
+  frame: { height: space.field, backgroundColor: colors.card },
+  line: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 12 },
+  input: { flex: 1, minWidth: 0, height: "auto", minHeight: space.field, paddingHorizontal: 0 },
+  multiline: { minHeight: 96, paddingTop: 10, paddingBottom: 10 },
+});
+
+/** The same frame, for a field that opens a picker. */
 export const boxStyles = StyleSheet.create({
   box: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: 12,
+    ...styles.line,
     backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.axis,
     borderRadius: radii.control,
   },
-  invalid: { borderColor: tones.error.solid, outlineColor: tones.error.solid },
-});
-
-const styles = StyleSheet.create({
-  focused: { borderColor: colors.link, outlineColor: colors.link, outlineStyle: "solid", outlineWidth: 1 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: space.target,
-    padding: 0,
-    fontSize: 16,
-    color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 96, paddingVertical: 10, textAlignVertical: "top" },
+  invalid: { borderColor: tones.error.solid },
 });

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { StyleSheet, type TextInputProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "../display/AppText";
 import { IconAction } from "../buttons/IconAction";
-import { TextBox } from "./TextBox";
+import { TextBox, type TextBoxProps } from "./TextBox";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
 interface TextFieldProps<Values extends FieldValues>
-  extends FieldProps<Values>, Omit<TextInputProps, "style" | "value" | "onChangeText"> {
+  extends FieldProps<Values>, Omit<TextBoxProps, "style" | "value" | "onChangeText"> {
   /** A unit after the text, such as "m". */
   suffix?: string;
 }

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Checkbox } from "react-native-paper";
 
 import { colors } from "../../theme";
-import { AppText } from "../display/AppText";
-import { Icon } from "../display/Icon";
-import { Tappable } from "../buttons/Tappable";
+import { ListItem } from "../layout/ListRow";
 
 interface TickRowProps {
   label: string;
@@ -15,36 +14,16 @@ interface TickRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TickRow({ label, detail, checked, onChange, disabled, style }: TickRowProps): ReactElement {
-  const tickColor = disabled ? colors.placeholder : colors.navy;
+/** The row carries the role and state, because Paper's own tick does not tell a browser that it is checked. */
+export function TickRow({ label, checked, onChange, ...row }: TickRowProps): ReactElement {
+  const tick = (
+    <View aria-hidden style={styles.tick}>
+      <Checkbox.Android role="none" status={checked ? "checked" : "unchecked"} uncheckedColor={colors.navy} disabled={row.disabled} />
+    </View>
+  );
   return (
-    <Tappable
-      role="checkbox"
-      aria-checked={checked}
-      disabled={disabled}
-      onPress={() => void onChange(!checked)}
-      style={[styles.row, style]}
-    >
-      <View style={[styles.box, { borderColor: tickColor }, checked && { backgroundColor: tickColor }]}>
-        {checked && <Icon name="check" size={16} color={colors.onNavy} strokeWidth={3} />}
-      </View>
-      <View style={styles.words}>
-        <AppText variant="row">{label}</AppText>
-        {typeof detail === "string" ? <AppText variant="supporting">{detail}</AppText> : detail}
-      </View>
-    </Tappable>
+    <ListItem {...row} role="checkbox" aria-checked={checked} title={label} leading={tick} onPress={() => void onChange(!checked)} />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderRadius: 6,
-  },
-  words: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ tick: { marginHorizontal: -6 } });
