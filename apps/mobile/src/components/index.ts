@@ -3,6 +3,7 @@ export { AppText } from "./display/AppText";
 export { AttemptNotice } from "./feedback/AttemptNotice";
 export { ButtonRow } from "./buttons/ButtonRow";
 export { type Choice, ChoiceSheet } from "./dialogs/ChoiceSheet";
+export { ChoiceChips, ToggleChip } from "./buttons/ChoiceChips";
 export { confirm } from "./dialogs/confirm";
 export { CountBadge } from "./display/CountBadge";
 export { DayPickerSheet } from "./dialogs/DayPickerSheet";

@@ -53,7 +53,13 @@ export function ChoiceChips<Value extends string>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map(({ value, label: name }) => (
-        <ToggleChip key={value} role="radio" label={name} checked={value === chosen} onPress={() => onChoose(value)} />
+        <ToggleChip
+          key={value}
+          role="radio"
+          label={name}
+          checked={value === chosen}
+          onPress={() => onChoose(value)}
+        />
       ))}
     </View>
   );

@@ -16,7 +16,14 @@ interface IconActionProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconAction({ label, onPress, outlined, color, style, ...rest }: IconActionProps): ReactElement {
+export function IconAction({
+  label,
+  onPress,
+  outlined,
+  color,
+  style,
+  ...rest
+}: IconActionProps): ReactElement {
   return (
     <IconButton
       {...rest}

@@ -43,7 +43,13 @@ export function Sheet({
     <SheetModal title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Dismiss" style={isTablet ? styles.centred : styles.atBottom} contentContainerStyle={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+          <Modal
+            visible
+            onDismiss={onClose}
+            overlayAccessibilityLabel="Dismiss"
+            style={isTablet ? styles.centred : styles.atBottom}
+            contentContainerStyle={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}
+          >
             <View style={styles.header}>
               {icon && (
                 <View style={styles.disc}>

@@ -17,7 +17,14 @@ export interface TextBoxProps extends Omit<TextInputProps, "ref" | "label"> {
  * The bare input, for searches and for fields that bring their own label. It lays out its own line,
  * because Paper's adornments hide a unit until something is typed and make every icon a button.
  */
-export function TextBox({ icon, trailing, invalid, placeholder, style, ...input }: TextBoxProps): ReactElement {
+export function TextBox({
+  icon,
+  trailing,
+  invalid,
+  placeholder,
+  style,
+  ...input
+}: TextBoxProps): ReactElement {
   return (
     <TextInput
       {...input}

@@ -18,11 +18,23 @@ interface TickRowProps {
 export function TickRow({ label, checked, onChange, ...row }: TickRowProps): ReactElement {
   const tick = (
     <View aria-hidden style={styles.tick}>
-      <Checkbox.Android role="none" status={checked ? "checked" : "unchecked"} uncheckedColor={colors.navy} disabled={row.disabled} />
+      <Checkbox.Android
+        role="none"
+        status={checked ? "checked" : "unchecked"}
+        uncheckedColor={colors.navy}
+        disabled={row.disabled}
+      />
     </View>
   );
   return (
-    <ListItem {...row} role="checkbox" aria-checked={checked} title={label} leading={tick} onPress={() => void onChange(!checked)} />
+    <ListItem
+      {...row}
+      role="checkbox"
+      aria-checked={checked}
+      title={label}
+      leading={tick}
+      onPress={() => void onChange(!checked)}
+    />
   );
 }
 

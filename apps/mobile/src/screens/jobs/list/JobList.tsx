@@ -12,6 +12,7 @@ import {
   STATUS_ICONS,
   TabHeader,
   TextBox,
+  ToggleChip,
 } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
 import { type ShownJob, useIsMine, useJobList } from "../../../hooks/useJobs";
@@ -22,7 +23,6 @@ import { layout, MOUNTED_SCREENS } from "../layout";
 import { StaleNotice } from "../StaleNotice";
 import { type ListRow, listRows } from "./job-rows";
 import { JobCard } from "./JobCard";
-import { MineChip } from "./MineChip";
 import { NoJobs } from "./NoJobs";
 import { ConnectionStrip } from "../../unsent/ConnectionStrip";
 
@@ -126,7 +126,15 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
             }
           />
         </View>
-        {!isManager && <MineChip on={mine} onChange={setMine} />}
+        {!isManager && (
+          <ToggleChip
+            role="checkbox"
+            label="Mine"
+            icon="user"
+            checked={mine}
+            onPress={() => setMine(!mine)}
+          />
+        )}
       </View>
       <FlatList
         data={rows}

@@ -2,8 +2,7 @@ import { type Grouping, GROUPINGS, showCount, showM3, showMoney } from "@concret
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, ChoiceSheet, Panel, PickerButton, Tappable } from "../../../components";
-import { colors, radii, space } from "../../../theme";
+import { ChoiceChips, ChoiceSheet, Panel, PickerButton } from "../../../components";
 import { ColumnChart } from "../charts/ColumnChart";
 import { type Column, periodColumn } from "../charts/columns";
 import { HOW_COUNTED } from "../counting";
@@ -37,24 +36,12 @@ export function CompletedCard({
   return (
     <Panel title={title} explanation={HOW_COUNTED.completed}>
       <View style={styles.controls}>
-        <View role="radiogroup" aria-label="Figure to chart" style={styles.switch}>
-          {MEASURE_NAMES.map((name) => {
-            const chosen = name === measureName;
-            return (
-              <Tappable
-                key={name}
-                role="radio"
-                aria-checked={chosen}
-                onPress={() => setMeasureName(name)}
-                style={[styles.segment, chosen && styles.chosen]}
-              >
-                <AppText variant="supporting" weight="600" color={chosen ? colors.onNavy : colors.secondary}>
-                  {MEASURES[name].short}
-                </AppText>
-              </Tappable>
-            );
-          })}
-        </View>
+        <ChoiceChips
+          label="Figure to chart"
+          choices={MEASURE_NAMES.map((value) => ({ value, label: MEASURES[value].short }))}
+          chosen={measureName}
+          onChoose={setMeasureName}
+        />
         <PickerButton
           label={grouping}
           aria-label={`Group by: ${grouping}`}
@@ -80,15 +67,5 @@ export function CompletedCard({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  switch: { flexGrow: 1, flexDirection: "row", backgroundColor: colors.muted, borderRadius: radii.control },
-  segment: {
-    flexGrow: 1,
-    minWidth: space.target,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 6,
-    borderRadius: radii.control,
-  },
-  chosen: { backgroundColor: colors.navy },
+  controls: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: 8 },
 });

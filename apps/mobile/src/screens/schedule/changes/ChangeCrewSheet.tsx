@@ -3,12 +3,12 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { availabilityPath } from "../../../api/schedule";
-import { ActionButton, AppText, ListRow, LoadState, Pill } from "../../../components";
+import { ActionButton, AppText, ChoiceChips, ListRow, LoadState, Pill } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
 import { useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { dotted, jobTitle, listOf } from "../wording";
-import { Chips, planStyles, Subheading } from "./plan-layout";
+import { planStyles, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 
@@ -69,7 +69,7 @@ export function ChangeCrewSheet({ job, personId, onClose }: ChangeCrewSheetProps
       onClose={onClose}
     >
       <Subheading>Who comes off</Subheading>
-      <Chips
+      <ChoiceChips
         label="Who comes off"
         choices={job.assigneeIds.map((value) => ({ value, label: nameOf(value) }))}
         chosen={from}

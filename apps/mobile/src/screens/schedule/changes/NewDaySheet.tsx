@@ -12,10 +12,10 @@ import {
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DayPickerSheet, PickerButton } from "../../../components";
+import { ChoiceChips, DayPickerSheet, PickerButton } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { jobTitle, shortDay } from "../wording";
-import { Chips, Shift, Subheading } from "./plan-layout";
+import { Shift, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 
@@ -76,7 +76,7 @@ export function NewDaySheet({ mode, job, onClose }: NewDaySheetProps): ReactElem
       onClose={onClose}
     >
       <Subheading>{heading}</Subheading>
-      <Chips
+      <ChoiceChips
         label={heading}
         choices={likely.map((value) => ({ value, label: value === today ? "Today" : shortDay(value) }))}
         chosen={day}
