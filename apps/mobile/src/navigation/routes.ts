@@ -33,6 +33,7 @@ export type RootRoutes = {
   SignOff: { jobId: string };
   JobPhotos: { jobId: string };
   ReportJobs: { title: string; filter: ReportJobsFilter; figure: ReportFigure };
+  Import: undefined;
   Unsent: undefined;
   Team: undefined;
   Alerts: undefined;
