@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { Platform } from "react-native";
 import { Checkbox } from "react-native-paper";
 
 import { ActionButton, DateTimeField, FormPage, showFailure, TextField } from "../src/components";
 import { Icon } from "../src/components/display/Icon";
 import { useAppNavigation } from "../src/navigation/routes";
 import { answerDialogsWith, renderScreen, settle } from "./support/render";
+import { turnPicker } from "./support/system-picker";
 
 interface Values {
   title: string;
@@ -34,14 +34,9 @@ function SampleForm({ onSave }: { onSave: (values: Values) => void }): ReactElem
   );
 }
 
-function pick(utc: string): void {
-  fireEvent(screen.getByTestId("system-picker"), "valueChange", {}, new Date(utc));
-  if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Done" }));
-}
-
 test("going back with typed text asks first, and keeps it unless told to discard", async () => {
   const { goBack, currentRoute } = await renderScreen(<SampleForm onSave={jest.fn()} />);
-  fireEvent.changeText(screen.getByLabelText("Title"), "Kerb ramp");
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Title"), "Kerb ramp"));
 
   answerDialogsWith("Keep editing");
   goBack();
@@ -60,9 +55,9 @@ test("a picked day and time are the company's, across a clock change, and saving
   const { currentRoute } = await renderScreen(<SampleForm onSave={onSave} />);
 
   fireEvent.press(screen.getByRole("button", { name: /^Start: Thu 1 Apr/ }));
-  pick("2027-04-05T00:00:00Z");
+  await turnPicker("2027-04-05T00:00");
   fireEvent.press(screen.getByRole("button", { name: "Start time: 7:00 am" }));
-  pick("1970-01-01T08:30:00Z");
+  await turnPicker("1970-01-01T08:30");
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Save" })));
 
   await waitFor(() => expect(currentRoute()?.name).toBe("Tabs"));
@@ -75,8 +70,8 @@ test("a failed save is shown, and the text stays", async () => {
     throw new Error("The disk is full.");
   };
   await renderScreen(<SampleForm onSave={onSave} />);
-  fireEvent.changeText(screen.getByLabelText("Title"), "Kerb ramp");
-  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Title"), "Kerb ramp"));
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Save" })));
 
   await screen.findByText("The disk is full.");
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Kerb ramp");
