@@ -23,6 +23,8 @@ export const colors = {
   onNavySelected: "#40579c",
   /** Shows on white and on navy. */
   pressed: "rgba(96, 165, 250, 0.3)",
+  photoBackdrop: "#020617",
+  photoBar: "#1e293b",
   scrim: "rgba(15, 23, 42, 0.45)",
 } as const;
 

@@ -33,7 +33,9 @@ export class PhotosController extends ItemEditRoutes("photo", PhotoPatchDto) {
     @IdParam() id: string,
     @Query() query: PhotoFileQuery,
   ): Promise<StreamableFile> {
-    return new StreamableFile(await this.photos.file(caller, jobId, id, query.size), { type: "image/jpeg" });
+    const picture = await this.photos.file(caller, jobId, id, query.size);
+    // A named file gets its size stated, which the app checks before it shares one.
+    return new StreamableFile(picture, { type: "image/jpeg", disposition: `inline; filename="${id}.jpg"` });
   }
 
   @Post("photo-request")

@@ -58,6 +58,8 @@ import UserXIcon from "lucide-react-native/icons/user-x";
 import UsersIcon from "lucide-react-native/icons/users";
 import WifiOffIcon from "lucide-react-native/icons/wifi-off";
 import XIcon from "lucide-react-native/icons/x";
+import ZoomInIcon from "lucide-react-native/icons/zoom-in";
+import ZoomOutIcon from "lucide-react-native/icons/zoom-out";
 
 export const ICONS = {
   "alarm-clock": AlarmClockIcon,
@@ -119,6 +121,8 @@ export const ICONS = {
   users: UsersIcon,
   "wifi-off": WifiOffIcon,
   x: XIcon,
+  "zoom-in": ZoomInIcon,
+  "zoom-out": ZoomOutIcon,
 } as const;
 
 export type IconName = keyof typeof ICONS;

@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { create } from "zustand";
 
 import type { PhotoSize } from "../../api/jobs";
-import { ActionButton, AppText, Icon } from "../../components";
+import { ActionButton, AppText, Icon, Panel } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { colors, radii } from "../../theme";
@@ -13,6 +13,8 @@ import { colors, radii } from "../../theme";
 interface PhotoImageProps {
   photo: Pick<Photo, "id" | "jobId" | "storagePath" | "stage" | "caption">;
   size: PhotoSize;
+  /** Gives the picture's own size. */
+  onLoad?: (size: { width: number; height: number }) => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ const useRetries = create<number>(() => 0);
 function Picture({
   photo,
   size,
+  onLoad,
   onError,
 }: Omit<PhotoImageProps, "style"> & { onError: () => void }): ReactElement {
   const source = usePhotoSource(photo, size, onError);
@@ -33,6 +36,10 @@ function Picture({
           source={source}
           accessibilityLabel={photo.caption ?? `${capitalise(photo.stage)} photo`}
           contentFit={size === "thumb" ? "cover" : "contain"}
+          // Scaled down to its frame, it would blur when zoomed.
+          allowDownscaling={size === "thumb"}
+          draggable={false}
+          onLoad={(event) => onLoad?.(event.source)}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />
@@ -44,7 +51,7 @@ function Picture({
 function Failure({ size, online }: { size: PhotoSize; online: boolean }): ReactElement {
   if (size === "thumb") return <AppText variant="label">Not loaded</AppText>;
   return (
-    <>
+    <Panel>
       <AppText align="center">
         {online ? "Could not load this photo." : "This photo needs a connection."}
       </AppText>
@@ -53,12 +60,12 @@ function Failure({ size, online }: { size: PhotoSize; online: boolean }): ReactE
         label="Retry"
         onPress={() => useRetries.setState((count) => count + 1)}
       />
-    </>
+    </Panel>
   );
 }
 
 /** A job's photo in a frame. If it fails to load it says so, and tries again on Retry or reconnection. */
-export function PhotoImage({ photo, size, style }: PhotoImageProps): ReactElement {
+export function PhotoImage({ photo, size, onLoad, style }: PhotoImageProps): ReactElement {
   const online = useOnline();
   const attempt = `${useRetries()} ${online} ${photo.storagePath}`;
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
@@ -67,7 +74,7 @@ export function PhotoImage({ photo, size, style }: PhotoImageProps): ReactElemen
   return (
     <View style={[styles.frame, style]}>
       {failedAttempt === null ? (
-        <Picture photo={photo} size={size} onError={fail} />
+        <Picture photo={photo} size={size} onLoad={onLoad} onError={fail} />
       ) : (
         <Failure size={size} online={online} />
       )}

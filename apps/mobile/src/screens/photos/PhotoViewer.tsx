@@ -1,76 +1,153 @@
-import { capitalise } from "@concrete/domain";
-import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { capitalise, type Photo } from "@concrete/domain";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useCallback, useState } from "react";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ActionButton, AppText, ButtonRow, Notice, Sheet } from "../../components";
-import { confirmDiscard } from "../../components/form/useLeaveGuard";
+import { photoFileOf } from "../../api/changes";
+import { photoFilePath } from "../../api/jobs";
+import { afterSheetCloses, AppText, AttemptNotice, IconAction } from "../../components";
+import { SheetModal } from "../../components/dialogs/SheetModal";
+import { useAttempt } from "../../hooks/useAttempt";
 import type { ShownPhoto } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
-import { changedFields, submitChange } from "../../session/writes";
-import { showSavedToast, confirmAndDelete } from "../jobs/feedback";
-import { PhotoInputs, readPhoto, type TypedPhoto } from "./PhotoInputs";
-import { useRecordForm } from "../jobs/forms/useRecordForm";
-import { PhotoImage } from "./PhotoImage";
+import { JPEG } from "../../platform/file-types";
+import { shareDownload, shareKeptPhoto } from "../../platform/sharing";
+import { colors, space } from "../../theme";
 import { showPlace, useShowWhen } from "../jobs/wording";
+import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface PhotoViewerProps {
-  photo: ShownPhoto;
-  canEdit: boolean;
+  /** In the order to step through them. */
+  photos: readonly ShownPhoto[];
+  firstId: string;
+  jobRef: string;
+  /** What Edit does, for a photo that the reader may edit. */
+  editOf?: (photo: ShownPhoto) => (() => void) | undefined;
   onClose: () => void;
 }
 
-export function PhotoViewer({ photo, canEdit, onClose }: PhotoViewerProps): ReactElement {
+function sharePhoto(photo: Photo, jobRef: string): Promise<void> {
+  if (!photo.storagePath) return shareKeptPhoto(photoFileOf(photo.id));
+  return shareDownload(
+    photoFilePath(photo, "full"),
+    `${jobRef}-${photo.stage}-${photo.id.slice(0, 8)}.jpg`,
+    JPEG,
+  );
+}
+
+function Details({ photo }: { photo: ShownPhoto }): ReactElement {
   const { nameOf } = useTeam();
   const showWhen = useShowWhen();
-  const [opened] = useState(photo);
-  const initial: TypedPhoto = { stage: opened.stage, caption: opened.caption ?? "" };
-  const { form, busy, saving } = useRecordForm(initial, readPhoto);
-  const { isDirty, errors } = form.formState;
-  const failure = errors.root?.message ?? photo.syncMessage;
-  const title = `${capitalise(photo.stage)} photo`;
-
-  const save = saving(async (fields) => {
-    const { id, jobId, updatedAt } = opened;
-    const changes = changedFields<typeof fields>(opened, fields);
-    showSavedToast(
-      "Photo saved",
-      await submitChange({ entity: "photo", op: "update", jobId, id, changes, updatedAt }),
-    );
-    onClose();
-  });
-  const close = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
-  const footer = canEdit && (
-    <ButtonRow>
-      <ActionButton
-        variant="danger"
-        icon="trash-2"
-        label="Delete photo"
-        onPress={() => confirmAndDelete("photo", photo, title)}
-      />
-      <ActionButton label="Save changes" disabled={!isDirty} busy={busy} onPress={save} />
-    </ButtonRow>
-  );
+  const lines = [
+    `${nameOf(photo.createdBy)} · ${showWhen(photo.takenAt)} · ${showPlace(photo)}`,
+    photo.late && `Late: it reached the server ${showWhen(photo.receivedAt)}.`,
+    photo.syncMessage,
+  ];
   return (
-    <Sheet
-      title={title}
-      subtitle={`${nameOf(photo.createdBy)} · ${showWhen(photo.takenAt)}`}
-      footer={footer}
-      onClose={() => void close()}
-    >
-      {failure ? <Notice tone="error" title={failure} /> : null}
-      <PhotoImage photo={photo} size="full" style={styles.picture} />
-      <AppText variant="supporting">{showPlace(photo)}</AppText>
-      {photo.late && (
-        <AppText variant="supporting">Late: it reached the server {showWhen(photo.receivedAt)}.</AppText>
-      )}
-      {canEdit ? <PhotoInputs control={form.control} /> : <AppText>{photo.caption}</AppText>}
-    </Sheet>
+    <ScrollView tabIndex={0} style={styles.details} contentContainerStyle={styles.lines}>
+      {photo.caption ? <AppText color={colors.onNavy}>{photo.caption}</AppText> : null}
+      <AppText variant="supporting" color={colors.onNavyMuted}>
+        {lines.filter(Boolean).join("\n")}
+      </AppText>
+    </ScrollView>
+  );
+}
+
+/** A job's photos, one at a time, over the whole screen. */
+export function PhotoViewer({
+  photos,
+  firstId,
+  jobRef,
+  editOf,
+  onClose,
+}: PhotoViewerProps): ReactElement | null {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [shownId, setShownId] = useState(firstId);
+  const sharing = useAttempt();
+  // The photo on show may be deleted from another device.
+  const position = Math.max(
+    0,
+    photos.findIndex(({ id }) => id === shownId),
+  );
+  const step = useCallback(
+    (by: number) => setShownId((current) => photos[position + by]?.id ?? current),
+    [photos, position],
+  );
+  const photo = photos[position];
+  if (!photo) return null;
+
+  const title = `${capitalise(photo.stage)} photo`;
+  const edit = editOf?.(photo);
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <SheetModal title={`Photos of ${jobRef}`} onClose={onClose}>
+      <StatusBar style="light" />
+      {/* On Android a modal lies outside the app's own root view. */}
+      <GestureHandlerRootView style={[styles.screen, insets]}>
+        <View style={styles.bar}>
+          <IconAction icon="x" label="Close" color={colors.onNavy} onPress={onClose} />
+          <View style={styles.title}>
+            <AppText variant="section" heading={2} color={colors.onNavy}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={colors.onNavyMuted}>
+              {jobRef}
+            </AppText>
+          </View>
+          {edit && (
+            <IconAction
+              icon="pencil"
+              label="Edit photo"
+              color={colors.onNavy}
+              onPress={() => afterSheetCloses(edit)}
+            />
+          )}
+          {sharing.busy ? (
+            <ActivityIndicator aria-label="Getting the photo" color={colors.onNavy} style={styles.spinner} />
+          ) : (
+            <IconAction
+              icon="share"
+              label="Share photo"
+              color={colors.onNavy}
+              onPress={() => sharing.run(() => sharePhoto(photo, jobRef))}
+            />
+          )}
+        </View>
+        <AttemptNotice attempt={sharing} title="The photo was not shared" />
+        <ZoomablePhoto key={photo.id} photo={photo} onSwipe={step} />
+        <Details photo={photo} />
+        <View style={[styles.bar, styles.steps]}>
+          <IconAction
+            icon="chevron-left"
+            label="Previous photo"
+            color={colors.onNavy}
+            disabled={position === 0}
+            onPress={() => step(-1)}
+          />
+          <AppText variant="row" role="status" color={colors.onNavy}>
+            {position + 1} of {photos.length}
+          </AppText>
+          <IconAction
+            icon="chevron-right"
+            label="Next photo"
+            color={colors.onNavy}
+            disabled={position === photos.length - 1}
+            onPress={() => step(1)}
+          />
+        </View>
+      </GestureHandlerRootView>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { width: "100%", aspectRatio: 4 / 3 },
+  screen: { flex: 1, backgroundColor: colors.photoBar },
+  bar: { flexDirection: "row", alignItems: "center", gap: 4, padding: 6 },
+  title: { flex: 1 },
+  spinner: { width: space.target },
+  steps: { justifyContent: "center", gap: 40 },
+  details: { flexGrow: 0, maxHeight: "22%" },
+  lines: { gap: 2, paddingHorizontal: space.phone.gutter, paddingTop: 10 },
 });

@@ -8,6 +8,7 @@ import { useSession } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { LateBadge } from "../jobs/LateBadge";
 import { layout } from "../jobs/layout";
+import { PhotoEditSheet } from "./PhotoEditSheet";
 import { PhotoImage } from "./PhotoImage";
 import { lackingStages } from "./stages";
 import { SyncBadge } from "../jobs/SyncBadge";
@@ -34,8 +35,9 @@ function Thumbnail({ photo, onPress }: { photo: ShownPhoto; onPress: () => void 
 export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSheet }): ReactElement {
   const navigation = useAppNavigation();
   const { user, company } = useSession();
-  const [viewedId, setViewedId] = useState<string | null>(null);
-  const viewed = job.photos.find(({ id }) => id === viewedId);
+  const [opened, setOpened] = useState<{ id: string; isEditing?: boolean } | null>(null);
+  const edited = opened?.isEditing && job.photos.find(({ id }) => id === opened.id);
+  const close = (): void => setOpened(null);
   const canAdd = !isClosed(job.status);
   const lacking = lackingStages(job, company.qaStages);
   return (
@@ -49,7 +51,7 @@ export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSh
       {job.photos.length > 0 && (
         <View style={layout.wrap}>
           {job.photos.map((photo) => (
-            <Thumbnail key={photo.id} photo={photo} onPress={() => setViewedId(photo.id)} />
+            <Thumbnail key={photo.id} photo={photo} onPress={() => setOpened({ id: photo.id })} />
           ))}
         </View>
       )}
@@ -58,13 +60,20 @@ export const PhotosSection = memo(function PhotosSection({ job }: { job: ShownSh
           {canAdd ? "Still to take" : "Not taken"}: {lacking.join(", ")}.
         </AppText>
       )}
-      {viewed && (
+      {opened && !opened.isEditing && (
         <PhotoViewer
-          photo={viewed}
-          canEdit={canAdd && isAuthorOrManager(user, viewed)}
-          onClose={() => setViewedId(null)}
+          photos={job.photos}
+          firstId={opened.id}
+          jobRef={job.ref}
+          editOf={(photo) =>
+            canAdd && isAuthorOrManager(user, photo)
+              ? () => setOpened({ id: photo.id, isEditing: true })
+              : undefined
+          }
+          onClose={close}
         />
       )}
+      {edited && <PhotoEditSheet photo={edited} onClose={close} />}
     </SheetSection>
   );
 });

@@ -1,12 +1,4 @@
-import {
-  isOneOf,
-  jobConcrete,
-  type JobSheet,
-  PHOTO_STAGES,
-  qaGaps,
-  requiredStages,
-  showDayAndTime,
-} from "@concrete/domain";
+import { type JobSheet, showDayAndTime } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,12 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { jobPath } from "../../../api/jobs";
 import { ActionButton, AppText, ButtonRow, LoadState, Page, Panel, StatusPill } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
-import { useLayout } from "../../../hooks/useLayout";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
 import { useAppNavigation } from "../../../navigation/routes";
 import { AskForPhotos } from "./AskForPhotos";
-import { StagePanel } from "./StagePanel";
+import { StagePanels } from "./StagePanels";
+import { useGaps } from "./useGaps";
 import { nameGaps, nameJob } from "../wording";
 
 /** A job's proof of work by stage. Like the report, it shows only photos that have reached the server. */
@@ -38,15 +30,8 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
   const { company } = useSession();
   const today = useToday();
   const { nameOf } = useTeam();
-  const { gap } = useLayout();
   const { signOff } = job;
-  const photos = [...job.photos].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
-  const present = photos.map(({ stage }) => stage);
-  const missing = qaGaps(
-    requiredStages(company.qaStages, jobConcrete(job.measurements, job.materials).excavationOnly),
-    present,
-    signOff !== null,
-  );
+  const missing = useGaps(job);
   const isFixable = job.status === "in_progress" && missing.length > 0;
   return (
     <>
@@ -80,11 +65,7 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
           />
         </ButtonRow>
       </Panel>
-      <View style={[styles.stages, { gap }]}>
-        {PHOTO_STAGES.filter((stage) => present.includes(stage) || isOneOf(missing, stage)).map((stage) => (
-          <StagePanel key={stage} stage={stage} photos={photos.filter((photo) => photo.stage === stage)} />
-        ))}
-      </View>
+      <StagePanels job={job} />
     </>
   );
 }
@@ -92,6 +73,5 @@ function Proof({ job }: { job: JobSheet }): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   name: { flex: 1 },
-  stages: { flexDirection: "row", flexWrap: "wrap" },
   facts: { gap: 4, marginTop: -4 },
 });

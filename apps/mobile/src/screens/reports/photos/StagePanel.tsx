@@ -15,10 +15,11 @@ const PHOTOS_AT_A_TIME = 12;
 interface StagePanelProps {
   stage: PhotoStage;
   photos: readonly Photo[];
+  onOpen: (photoId: string) => void;
 }
 
 /** One stage's photos, oldest first. A required stage with none is marked as missing. */
-export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
+export function StagePanel({ stage, photos, onOpen }: StagePanelProps): ReactElement {
   const { nameOf } = useTeam();
   const [width, onLayout] = useWidth(CARD_INSET);
   const [shown, setShown] = useState(PHOTOS_AT_A_TIME);
@@ -44,7 +45,7 @@ export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
       style={isSingle ? styles.small : styles.wide}
       aside={
         <Pill
-          tone={isDefect ? "warning" : "good"}
+          tone={isDefect ? "error" : "good"}
           icon={isDefect ? "triangle-alert" : "check"}
           label={showCount(photos.length, "photo")}
         />
@@ -52,7 +53,13 @@ export function StagePanel({ stage, photos }: StagePanelProps): ReactElement {
     >
       <View onLayout={onLayout} style={styles.grid}>
         {photos.slice(0, shown).map((photo) => (
-          <PhotoCard key={photo.id} photo={photo} author={nameOf(photo.createdBy)} width={photoWidth} />
+          <PhotoCard
+            key={photo.id}
+            photo={photo}
+            author={nameOf(photo.createdBy)}
+            width={photoWidth}
+            onPress={() => onOpen(photo.id)}
+          />
         ))}
       </View>
       {photos.length > shown && (
