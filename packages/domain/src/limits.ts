@@ -2,6 +2,11 @@ export const LIMITS = {
   photoBytes: 25 * 1024 * 1024,
   photoPixels: 100_000_000,
   jsonBytes: 256 * 1024,
+  importBytes: 10 * 1024 * 1024,
+  importUnzippedBytes: 100 * 1024 * 1024,
+  importRows: 10_000,
+  importColumns: 200,
+  importProblems: 1000,
   notesLength: 10_000,
   textLength: 500,
   passwordLength: 8,
@@ -26,6 +31,7 @@ export const LIMITS = {
   inviteDays: 7,
 } as const;
 
+export const USUAL_START_HOUR = 7;
 export const DEFAULT_WASTE_PCT = 10;
 export const DEFAULT_BULKING = 1.25;
 export const DEFAULT_FINANCIAL_YEAR_START_MONTH = 7;

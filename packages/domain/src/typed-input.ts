@@ -46,10 +46,14 @@ export function readNumber(typed: string, decimals: number): Reading<number> {
   return { value: /^[-−]/.test(text) && value > 0 ? -value : value };
 }
 
-/** Money has no third decimal, so "1,200" is twelve hundred dollars. */
+const CURRENCY = "(?:(?:AU?|NZ|CA?|US|SG?)?[$£€]|AUD|NZD|CAD|USD|SGD|GBP|EUR|ZAR)";
+/** Before the number, after any minus sign, or behind it. Other words, such as "per m2", change its meaning. */
+const CURRENCY_AROUND = new RegExp(`^([-−+]?)(?:\\s*${CURRENCY}){1,2}|(?:${CURRENCY}\\s*){1,2}$`, "gi");
+
+/** "$1,317.92 CAD" is understood. Money has no third decimal, so "1,200" is twelve hundred dollars. */
 export function readMoney(typed: string): Reading<Money> {
-  const text = typed.replace("$", "").trim();
-  if (text.length > 40) return { error: "That is too long to be a price." };
+  if (typed.trim().length > 40) return { error: "That is too long to be a price." };
+  const text = typed.trim().replace(CURRENCY_AROUND, "$1").trim();
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return twoMeanings(text);
   const { value, error } = readNumber(text.replace(/^([-−+]?[1-9]\d{0,2}),(\d{3})$/, "$1$2"), 2);
   if (error !== undefined) return { error };

@@ -31,6 +31,10 @@ it.each([
 it.each([
   ["$1,200.50", "1200.50"],
   ["1,200", "1200.00"],
+  ["$1,317.92 CAD", "1317.92"],
+  ["AUD $1,200", "1200.00"],
+  ["nz$ 950", "950.00"],
+  ["1 317,92 €", "1317.92"],
   ["1.200,50", "1200.50"],
   ["12,5", "12.50"],
   ["0", "0.00"],
@@ -40,6 +44,10 @@ it.each([
 it.each([
   ["1.200", /1\.2 or 1200/],
   ["-5", /below/],
+  ["-$5", /below/],
+  ["1$2", /digits/],
+  ["$95 per m2", /digits/],
+  ["500 GST", /digits/],
   ["1000000000", /above/],
   ["0.005", /2 decimal places/],
 ])("says what is wrong with the price %j", (text, message) => expect(readMoney(text).error).toMatch(message));

@@ -44,6 +44,8 @@ export const jobs = pgTable(
       .$type<Partial<Record<string, string>>>()
       .notNull()
       .default(sql`'{}'::jsonb`),
+    /** Shared by the jobs that one import made. */
+    importId: uuid("import_id"),
     createdBy: userLink("created_by"),
     ...editHistory(),
 

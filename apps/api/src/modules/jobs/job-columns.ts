@@ -1,28 +1,11 @@
 /** From the fields that a request sends to the columns of a job. */
-import type { JobRow } from "@concrete/database";
 import { dayOf, endOfDay, jobProblems, moneyToCents, readMoney } from "@concrete/domain";
 import { requireValid } from "../../common/errors.js";
 import { newCrewProblems } from "./core/access.js";
 import { toDate } from "./core/mappers.js";
+import type { JobColumns } from "./core/new-drafts.js";
 import type { WriteContext } from "./core/write-context.js";
 import type { JobChangesDto } from "./dto/job.dto.js";
-
-export type JobColumns = Pick<JobRow, Exclude<keyof JobChangesDto, "quotedPrice"> | "priceCents">;
-
-export const BLANK_JOB: JobColumns = {
-  jobType: "",
-  client: "",
-  clientRef: "",
-  address: "",
-  suburb: "",
-  lat: null,
-  lng: null,
-  startAt: null,
-  endAt: null,
-  priceCents: 0,
-  notes: "",
-  assigneeIds: [],
-};
 
 /** Only the columns that were sent. A price that cannot be read is left for `mergeJob` to refuse. */
 function sentColumns({ quotedPrice, startAt, endAt, ...plain }: JobChangesDto): Partial<JobColumns> {

@@ -1,21 +1,21 @@
-import { alerts, jobCounters, type JobRow, jobs, photos } from "@concrete/database";
+import { alerts, type JobRow, jobs, photos } from "@concrete/database";
 import {
   carryForEdit,
   isClosed,
   isOpen,
   type Job,
-  jobFigures,
   type Patched,
   replacementsBetween,
   schedulingProblems,
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "./core/edit-conflicts.js";
 import { refuse, requireValid } from "../../common/errors.js";
 import { findVisibleJob, requireEditable } from "./core/access.js";
 import { refreshJobFigures } from "./core/stored-figures.js";
 import { toJobRecord } from "./core/mappers.js";
+import { BLANK_JOB, newDraftRow, takeJobNumbers } from "./core/new-drafts.js";
 import { replanJob } from "./core/replan.js";
 import { insertedRow, listItems, saveChanges } from "./core/items.js";
 import type { WriteRequest } from "./core/write-request.js";
@@ -23,21 +23,7 @@ import { JobTransactionService } from "./core/job-transaction.service.js";
 import type { WriteContext } from "./core/write-context.js";
 import { PhotoFiles } from "../photos/photo-files.js";
 import type { JobPatchDto, NewJobDto } from "./dto/job.dto.js";
-import { BLANK_JOB, mergeJob } from "./job-columns.js";
-
-const NO_ITEMS = { signedAt: null, measurements: [], orders: [], photoStages: [] };
-
-async function takeJobNumber({ tx, company }: WriteContext): Promise<number> {
-  const counters = await tx
-    .insert(jobCounters)
-    .values({ companyId: company.id, lastNumber: 1 })
-    .onConflictDoUpdate({
-      target: jobCounters.companyId,
-      set: { lastNumber: sql`${jobCounters.lastNumber} + 1` },
-    })
-    .returning();
-  return insertedRow(counters).lastNumber;
-}
+import { mergeJob } from "./job-columns.js";
 
 async function editJob(
   context: WriteContext,
@@ -70,26 +56,14 @@ export class JobsService {
 
   create(request: WriteRequest, { id, ...sent }: NewJobDto): Promise<Job> {
     return this.transactions.withJobs(request, { jobIds: [] }, async (context) => {
-      const { tx, caller, company, now } = context;
-      const columns = {
-        ...(await mergeJob(context, BLANK_JOB, sent)),
-        createdAt: now,
-        number: await takeJobNumber(context),
-      };
-      const rows = await tx
+      const columns = await mergeJob(context, BLANK_JOB, sent);
+      const draft = newDraftRow(context, await takeJobNumbers(context, 1), columns);
+      const rows = await context.tx
         .insert(jobs)
-        .values({
-          ...columns,
-          ...jobFigures({ ...columns, ...NO_ITEMS }, company.timeZone),
-          id,
-          companyId: company.id,
-          status: "draft",
-          createdBy: caller.id,
-          updatedAt: now,
-        })
+        .values({ id, ...draft })
         .onConflictDoNothing()
         .returning();
-      return toJobRecord(insertedRow(rows), caller.role);
+      return toJobRecord(insertedRow(rows), context.caller.role);
     });
   }
 
