@@ -4,3 +4,4 @@ export type { FieldEdits } from "./schema/columns.js";
 export * from "./schema/idempotency.js";
 export * from "./schema/job-items.js";
 export * from "./schema/jobs.js";
+export * from "./schema/reviews.js";

@@ -11,6 +11,7 @@ export * from "./job-ref.js";
 export * from "./limits.js";
 export * from "./qa.js";
 export * from "./records.js";
+export * from "./reviews.js";
 export * from "./search.js";
 export * from "./status.js";
 export * from "./views.js";

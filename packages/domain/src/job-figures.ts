@@ -4,8 +4,9 @@ import { jobRef } from "./job-ref.js";
 import { qaGaps, requiredStages, stagesToBits } from "./qa.js";
 import { jobQuantities, type StoredQuantities } from "./quantities.js";
 import type { Day, Dimensions } from "./records.js";
+import { type ReviewFacts, reviewState, type ReviewState } from "./reviews.js";
 import { jobSearchText, nameKey, type SearchedFields } from "./search.js";
-import { type PhotoStage, QA_STAGES } from "./vocabulary.js";
+import { QA_STAGES } from "./vocabulary.js";
 import { jobConcrete, type JobConcrete, type OrderAmount } from "./volume.js";
 import { dayOf, epochMs, type When } from "./zone.js";
 
@@ -58,14 +59,14 @@ export function jobDays(job: JobMoments, zone: string): JobDays {
   };
 }
 
-export interface JobFacts extends JobMoments, SearchedFields {
+export interface JobFacts extends JobMoments, SearchedFields, ReviewFacts {
   number: number;
   measurements: readonly Dimensions[];
   orders: readonly OrderAmount[];
-  photoStages: readonly PhotoStage[];
 }
 
-export interface JobFigures extends JobDays, StoredQuantities, Omit<JobConcrete, "excavationOnly"> {
+export interface JobFigures
+  extends JobDays, ReviewState, StoredQuantities, Omit<JobConcrete, "excavationOnly"> {
   clientKey: string;
   searchText: string;
   /** As if the company required every stage. Mask both with `companyStageBits` to read them. */
@@ -86,6 +87,7 @@ export function jobFigures(job: JobFacts, zone: string): JobFigures {
     missingStageBits: stagesToBits(qaGaps(required, job.photoStages, job.signedAt !== null)),
     ...jobDays(job, zone),
     ...concrete,
+    ...reviewState(job),
     ...jobQuantities(job.measurements),
   };
 }

@@ -1,4 +1,5 @@
 /** The records that the API sends, and the bodies that make them. */
+import type { SheetReviews } from "./reviews.js";
 import type {
   AlertKind,
   JobStatus,
@@ -197,7 +198,7 @@ export interface SignOff extends SignOffFields {
 }
 
 /** A job with all of its items. */
-export interface JobSheet extends Job {
+export interface JobSheet extends Job, SheetReviews {
   tasks: Task[];
   measurements: Measurement[];
   photos: Photo[];

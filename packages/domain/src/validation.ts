@@ -154,6 +154,10 @@ export function photoProblems(photo: Partial<Pick<PhotoFields, "caption" | "lat"
   return [...collect({ caption: optionalTextError("The caption", photo.caption) }), ...placeProblems(photo)];
 }
 
+export function reviewProblems({ note }: { note?: string | null }): Problem[] {
+  return collect({ note: optionalTextError("The note", note) });
+}
+
 export function passwordProblems(password: string | undefined, field = "password"): Problem[] {
   if (password === undefined) return [];
   return collect({

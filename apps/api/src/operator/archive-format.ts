@@ -35,6 +35,7 @@ export const ARCHIVED_TABLES = [
   "photos",
   "material_orders",
   "sign_offs",
+  "reviews",
   "alerts",
   "idempotency_keys",
 ] as const;

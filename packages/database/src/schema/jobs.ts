@@ -1,4 +1,4 @@
-import { JOB_STATUSES } from "@concrete/domain";
+import { JOB_STATUSES, REVIEW_OUTCOMES } from "@concrete/domain";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -17,6 +17,7 @@ import { companies, companyLink, userLink, users } from "./accounts.js";
 import { day, editHistory, instant, place, recordId, wholeNumber } from "./columns.js";
 
 export const jobStatusEnum = pgEnum("job_status", JOB_STATUSES);
+export const reviewOutcomeEnum = pgEnum("review_outcome", REVIEW_OUTCOMES);
 
 export const jobs = pgTable(
   "jobs",
@@ -75,6 +76,10 @@ export const jobs = pgTable(
     /** Read these two through `companyStageBits`. */
     requiredStageBits: smallint("required_stage_bits").notNull(),
     missingStageBits: smallint("missing_stage_bits").notNull(),
+    defectCount: integer("defect_count").notNull().default(0),
+    untickedCount: smallint("unticked_count").notNull().default(0),
+    hasConcern: boolean("has_concern").notNull().default(false),
+    reviewOutcome: reviewOutcomeEnum("review_outcome"),
   },
   (table) => [
     uniqueIndex("jobs_by_number").on(table.companyId, table.number),

@@ -6,6 +6,7 @@ import {
   materialOrders,
   measurements,
   photos,
+  reviews,
   signOffs,
   tasks,
   type Tx,
@@ -18,6 +19,7 @@ import {
   type Measurement,
   type OrderAmount,
   type PhotoFields,
+  type ReviewFacts,
   type TaskFields,
   undoneTaskAssignees,
 } from "@concrete/domain";
@@ -43,6 +45,10 @@ const FACTS = {
   job: jobs,
   signedAt: signOffs.signedAt,
   signedBy: signOffs.signedBy,
+  checklist: signOffs.checklist,
+  lastReview: sql<ReviewFacts["lastReview"]>`(
+    select json_build_object('outcome', ${reviews.outcome}, 'defectCount', ${reviews.defectCount})
+    from ${reviews} where ${reviews.jobId} = ${jobs.id} order by ${reviews.seq} desc limit 1)`,
   measurements: itemsOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
     "shape",
     "lengthM",
@@ -85,10 +91,10 @@ function unlessStored(derived: Derived, job: Partial<JobRow>): Derived[] {
 export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promise<void> {
   const rows = await tx.select(FACTS).from(jobs).leftJoin(signOffs, eq(signOffs.jobId, jobs.id)).where(which);
   const stale = rows.flatMap((facts) => {
-    const { job, signedBy, signedAt, orders } = facts;
+    const { job, signedBy, signedAt, orders, checklist, lastReview } = facts;
     const photoStages = facts.photos.map((photo) => photo.stage);
     const figures = jobFigures(
-      { signedAt, measurements: facts.measurements, orders, photoStages, ...job },
+      { signedAt, measurements: facts.measurements, orders, photoStages, checklist, lastReview, ...job },
       zone,
     );
     const openTaskAssigneeIds = undoneTaskAssignees(facts.tasks);
