@@ -12,6 +12,7 @@ import { JobsModule } from "./modules/jobs/jobs.module.js";
 import { MaterialsModule } from "./modules/materials/materials.module.js";
 import { MeasurementsModule } from "./modules/measurements/measurements.module.js";
 import { PhotosModule } from "./modules/photos/photos.module.js";
+import { RecordsModule } from "./modules/records/records.module.js";
 import { ReportsModule } from "./modules/reports/reports.module.js";
 import { ScheduleModule } from "./modules/schedule/schedule.module.js";
 import { TasksModule } from "./modules/tasks/tasks.module.js";
@@ -32,6 +33,7 @@ import type { Settings } from "./settings.js";
     AlertsModule,
     ScheduleModule,
     ReportsModule,
+    RecordsModule,
   ],
 })
 export class AppModule {

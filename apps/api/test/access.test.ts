@@ -38,7 +38,10 @@ function servedRoutes(): string[] {
 
 type Asker = "nobody" | "deactivated" | "outsider" | "unassigned" | "assigned" | "owner";
 
-function refusalsOf(name: string, { who, namesRecord }: Route): Partial<Record<Asker, number>> {
+function refusalsOf(
+  name: string,
+  { who, namesRecord, outsiderStatus = 404 }: Route,
+): Partial<Record<Asker, number>> {
   if (who === "anyone") return {};
   const byRole = {
     member: {},
@@ -46,7 +49,7 @@ function refusalsOf(name: string, { who, namesRecord }: Route): Partial<Record<A
     crew: { unassigned: 404 },
     recipient: { unassigned: 404, owner: 404 },
   };
-  const byCompany = namesRecord || name.includes(":id") ? { outsider: 404 } : {};
+  const byCompany = namesRecord || name.includes(":id") ? { outsider: outsiderStatus } : {};
   return { nobody: 401, deactivated: 401, ...byCompany, ...byRole[who] };
 }
 

@@ -2,6 +2,7 @@
 import {
   addDays,
   centsToMoney,
+  CONCRETE_SHAPES,
   type Day,
   type Forecast,
   GROUPINGS,
@@ -17,6 +18,7 @@ import fc from "fast-check";
 import { beforeAll, expect, it } from "vitest";
 
 import { at, days, enterJob, type JobEntry, readCsv, slab, TRENCH } from "./support/job-book.js";
+import { CAN_READ_FILES, readPdf, readWorkbook } from "./support/read-files.js";
 import { type Person, useTestApi } from "./support/test-api.js";
 
 const api = useTestApi({ now: at("06-01 08:00") });
@@ -30,8 +32,12 @@ const COLUMNS: Record<keyof Totals, string> = {
   pouredM3: "Poured m3",
   bookedM3: "Booked m3",
   spoilM3: "Spoil m3",
+  slabM2: "Slab m2",
+  kerbM: "Kerb m",
+  footingM: "Footing m",
 };
 const FIGURES = Object.keys(COLUMNS) as (keyof Totals)[];
+const CLAIMED = ["slabM2", "kerbM", "footingM", "pouredM3", "spoilM3"] as const;
 
 const dayOfYear = (index: number): Day => addDays("2027-01-01", index);
 const anyM3 = fc.integer({ min: 1, max: 20_000 }).map((litres) => litres / 1000);
@@ -48,8 +54,15 @@ const anyJob: fc.Arbitrary<JobEntry> = fc
       fc.oneof(
         anyM3.map((m3) => slab(m3, 10)),
         fc.constant(TRENCH),
+        fc.record({
+          shape: fc.constantFrom(...CONCRETE_SHAPES),
+          lengthM: anyM3,
+          widthM: anyM3,
+          depthM: fc.constant(0.125),
+          wastePct: fc.constant(5),
+        }),
       ),
-      { maxLength: 2 },
+      { maxLength: 3 },
     ),
     booked: fc.array(anyM3, { maxLength: 2 }),
     optional: fc.subarray<"boxing" | "pour">(["boxing", "pour"]),
@@ -101,10 +114,13 @@ async function everyJob(query: string): Promise<{ items: ReportJob[]; sum: Repor
   }
 }
 
-function forEveryReport(check: (report: Report, query: string) => Promise<void>): Promise<void> {
+function forEveryReport(
+  check: (report: Report, query: string) => Promise<void>,
+  numRuns = SEEDED.numRuns,
+): Promise<void> {
   return fc.assert(
     fc.asyncProperty(anyQuery, async (query) => check(await owner.get<Report>(`/reports?${query}`), query)),
-    SEEDED,
+    { ...SEEDED, numRuns },
   );
 }
 
@@ -131,23 +147,64 @@ it("periods add up to the totals, and the previous range is a report of its own"
     );
   }));
 
-it("the columns of both files add up to the report", () =>
-  forEveryReport(async ({ totals, byStatus }, query) => {
-    const summary = await readCsv(owner, `/reports/summary.csv?${query}`);
-    const jobs = await readCsv(owner, `/reports/jobs.csv?${query}`);
+type Rows = Record<string, string>[];
+
+function expectFilesToAddUp({ totals, byStatus }: Report, jobs: Rows, summary: Rows, quantities: Rows): void {
+  expectToAddUp(
+    byStatus.map((row) => row.count),
+    jobs.length,
+  );
+  const expectColumn = (rows: Rows, figure: keyof Totals): void =>
     expectToAddUp(
-      byStatus.map((row) => row.count),
-      jobs.length,
+      rows.map((row) => row[COLUMNS[figure]]),
+      totals[figure],
     );
-    for (const figure of FIGURES) {
-      for (const rows of figure === "completedCount" ? [summary] : [summary, jobs]) {
-        expectToAddUp(
-          rows.map((row) => row[COLUMNS[figure]]),
-          totals[figure],
-        );
-      }
-    }
+  for (const figure of FIGURES) expectColumn(summary, figure);
+  for (const figure of FIGURES.filter((name) => name !== "completedCount")) expectColumn(jobs, figure);
+  for (const figure of CLAIMED) expectColumn(quantities, figure);
+}
+
+it("the columns of the three CSV files add up to the report", () =>
+  forEveryReport(async (report, query) => {
+    const read = (name: string): Promise<Rows> => readCsv(owner, `/reports/${name}.csv?${query}`);
+    expectFilesToAddUp(report, await read("jobs"), await read("summary"), await read("quantities"));
   }));
+
+it.skipIf(!CAN_READ_FILES)("the workbook's sheets add up to the report", () =>
+  forEveryReport(async (report, query) => {
+    const { sheets } = await readWorkbook(owner, `/reports/workbook.xlsx?${query}`);
+    expectFilesToAddUp(report, sheets.Jobs, sheets.Summary, sheets.Quantities);
+  }, 4),
+);
+
+it.skipIf(!CAN_READ_FILES)(
+  "a pack's table, its total and its jobs' own totals each add up to the report",
+  () =>
+    forEveryReport(async (_, anyClient) => {
+      const query = anyClient.replace("client=&", `client=${CLIENTS[0]}&`);
+      const { totals } = await owner.get<Report>(`/reports?${query}`);
+      const { pages } = await readPdf(owner, `/reports/records.pdf?${query}&prices=true`);
+      const figuresIn = (text: string, start: RegExp): string[][] =>
+        text
+          .split("\n")
+          .filter((line) => start.test(line))
+          .map((line) =>
+            line.replace(start, "").replace(/[$,]/g, "").replaceAll("–", "0").trim().split(/ +/),
+          );
+      const [table, ...records] = pages;
+      const rows = figuresIn(table, /^ *J-\d+ .*? 2027/);
+      expect(rows).toHaveLength(totals.completedCount);
+      [...CLAIMED, "completedValue" as const].forEach((figure, column) => {
+        const tables = [rows, figuresIn(table, /^ *Total/)];
+        if (figure !== "completedValue") tables.push(figuresIn(records.join("\n"), /^ *Total/));
+        for (const lines of tables)
+          expectToAddUp(
+            lines.map((cells) => cells[column]),
+            totals[figure],
+          );
+      });
+    }, 4),
+);
 
 it("the jobs behind each figure add up to it", () =>
   forEveryReport(async ({ totals, byStatus, qa, overruns }, query) => {
@@ -157,6 +214,9 @@ it("the jobs behind each figure add up to it", () =>
       ...qa.stages.map(({ stage, required }): [string, object] => [`stage=${stage}`, { count: required }]),
       ["status=live", { value: totals.quotedValue }],
       ["status=completed", { count: totals.completedCount, value: totals.completedValue, ...poured }],
+      ["shape=slab", { slabM2: totals.slabM2 }],
+      ["shape=kerb", { kerbM: totals.kerbM }],
+      ["shape=footing", { footingM: totals.footingM }],
       ["qa=covered", { count: qa.covered }],
       ["qa=gaps", { count: qa.jobs - qa.covered }],
       ["qa=fixable", { count: qa.fixable }],
@@ -171,7 +231,15 @@ it("the jobs behind each figure add up to it", () =>
         list.items.map((job) => job.quotedPrice),
         list.sum.value,
       );
-      for (const volume of ["measuredM3", "bookedM3", "spoilM3", "overrunM3"] as const) {
+      for (const volume of [
+        "measuredM3",
+        "bookedM3",
+        "spoilM3",
+        "overrunM3",
+        "slabM2",
+        "kerbM",
+        "footingM",
+      ] as const) {
         expectToAddUp(
           list.items.map((job) => job[volume]),
           list.sum[volume],

@@ -4,7 +4,8 @@ import type { Dimensions } from "./records.js";
 import type { Shape } from "./vocabulary.js";
 import { jobConcrete } from "./volume.js";
 
-export type ConcreteShape = Exclude<Shape, "excavation">;
+export const CONCRETE_SHAPES = ["slab", "kerb", "footing"] as const;
+export type ConcreteShape = (typeof CONCRETE_SHAPES)[number];
 
 export interface StoredQuantities {
   /** Square decimetres, which are hundredths of a square metre. */

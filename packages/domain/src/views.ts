@@ -1,4 +1,5 @@
 /** What the owner's Schedule and Reports routes take and return. */
+import type { ConcreteShape, Quantities } from "./quantities.js";
 import type { Day, Instant, Money, Page } from "./records.js";
 import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
 
@@ -171,7 +172,7 @@ export interface ReportFilter extends DayRange {
   groupBy?: Grouping;
 }
 
-export interface Totals {
+export interface Totals extends Quantities {
   completedCount: number;
   quotedValue: Money;
   completedValue: Money;
@@ -180,7 +181,7 @@ export interface Totals {
   spoilM3: number;
 }
 
-export interface ReportJob extends JobSummary {
+export interface ReportJob extends JobSummary, Quantities {
   reportDay: Day;
   quotedPrice: Money;
   measuredM3: number;
@@ -227,11 +228,13 @@ export interface ReportJobsFilter extends DayRange {
   overrun?: boolean;
   /** Completed jobs that are unmeasured. */
   unmeasured?: boolean;
+  /** Completed jobs with some of that shape's quantity. */
+  shape?: ConcreteShape;
 }
 
 export interface ReportJobsPage extends Page<ReportJob> {
   /** Over every page, so that a list can show that it adds up to its figure. */
-  sum: {
+  sum: Quantities & {
     count: number;
     value: Money;
     /** How much of `value` comes from completed jobs. */

@@ -4,34 +4,19 @@ import type { StreamableFile } from "@nestjs/common";
 import { stringify } from "csv-stringify/sync";
 
 import { fileDownload } from "./file-download.js";
-
-/** Each column's heading, and how to read its cell from a row. Null leaves the cell empty. */
-export type CsvColumns<Row> = Record<string, (row: Row) => string | number | null>;
-
-type Pages<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
+import { cellText, type Table } from "./table-cells.js";
 
 const DIALECT = { record_delimiter: "\r\n", quote_record_delimiter: true, escape_formulas: true };
 
-export function csvVolume(m3: number): string {
-  return m3.toFixed(3);
-}
-
-async function* csvText<Row>(columns: CsvColumns<Row>, pages: Pages<Row>): AsyncGenerator<string> {
-  const readers = Object.values(columns);
-  yield stringify([Object.keys(columns)], { ...DIALECT, bom: true });
-  for await (const rows of pages) {
+async function* csvText({ headings, pages }: Table): AsyncGenerator<string> {
+  yield stringify([headings], { ...DIALECT, bom: true });
+  for await (const rows of pages)
     yield stringify(
-      rows.map((row) => readers.map((read) => read(row))),
+      rows.map((row) => row.map(cellText)),
       DIALECT,
     );
-  }
 }
 
-export async function csvDownload<Row>(
-  name: string,
-  { from, to }: DayRange,
-  columns: CsvColumns<Row>,
-  pages: Pages<Row>,
-): Promise<StreamableFile> {
-  return fileDownload(`${name}-${from}-to-${to}.csv`, "text/csv; charset=utf-8", csvText(columns, pages));
+export function csvDownload(name: string, { from, to }: DayRange, table: Table): Promise<StreamableFile> {
+  return fileDownload(`${name}-${from}-to-${to}.csv`, "text/csv; charset=utf-8", csvText(table));
 }

@@ -15,6 +15,8 @@ export interface Route {
   fields?: (scene: Scene) => Fields;
   /** Its fields name one of the company's records. */
   namesRecord?: true;
+  /** What another company gets for naming it, if not 404. */
+  outsiderStatus?: number;
   jobStatus?: JobStatus;
 }
 
@@ -165,6 +167,16 @@ export const ROUTES: Record<string, Route> = {
   },
   "GET /reports/jobs.csv": { who: "manager", fields: () => RANGE },
   "GET /reports/summary.csv": { who: "manager", fields: () => RANGE },
+  "GET /reports/quantities.csv": { who: "manager", fields: () => RANGE },
+  "GET /reports/workbook.xlsx": { who: "manager", fields: () => RANGE },
+  "GET /reports/records.pdf": {
+    who: "manager",
+    namesRecord: true,
+    outsiderStatus: 400,
+    jobStatus: "completed",
+    fields: (scene) => ({ from: RANGE.from, to: RANGE.to, client: scene.job.client, prices: true }),
+  },
+  "GET /jobs/:id/record.pdf": { who: "manager", fields: () => ({ prices: true }) },
 };
 
 /** Fills in each `:id` by the word before it. */

@@ -15,7 +15,9 @@ import type { Responses, SeenCall } from "../support/stand-in";
 /** 8:15 am on Wednesday 17 March in Sydney. */
 export const NOW = Date.parse("2027-03-16T21:15:00Z");
 
+const NO_QUANTITIES = { slabM2: 0, kerbM: 0, footingM: 0 };
 const NOTHING: Totals = {
+  ...NO_QUANTITIES,
   completedCount: 0,
   quotedValue: "0.00",
   completedValue: "0.00",
@@ -30,9 +32,13 @@ const DONE: Totals = {
   pouredM3: 9.5,
   bookedM3: 11,
   spoilM3: 2,
+  slabM2: 135,
+  kerbM: 12.345,
+  footingM: 0,
 };
 
 export const FIXABLE: ReportJob = {
+  ...NO_QUANTITIES,
   id: "job",
   ref: "J-0007",
   status: "in_progress",
@@ -58,6 +64,7 @@ export function pageOf(
     items,
     nextCursor,
     sum: {
+      ...NO_QUANTITIES,
       count: items.length,
       value: "0.00",
       completedValue: "0.00",

@@ -1,8 +1,7 @@
-import { createHash, randomUUID } from "node:crypto";
-import { type FileHandle, open, unlink } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { createHash } from "node:crypto";
+import type { FileHandle } from "node:fs/promises";
 import { refuse } from "../../common/errors.js";
+import { openScratchFile } from "../../common/scratch-file.js";
 import { orStoreDown } from "../../infra/storage/photo-store.js";
 
 const MOST_SPOOLED_BYTES = 2 ** 30;
@@ -15,14 +14,8 @@ export class SpooledFile {
 
   private constructor(private readonly handle: FileHandle) {}
 
-  /** The file loses its name at once, so not even a killed server leaves it behind. */
-  static create(): Promise<SpooledFile> {
-    return orStoreDown(async () => {
-      const path = join(tmpdir(), `concrete-upload-${randomUUID()}`);
-      const handle = await open(path, "wx+", 0o600);
-      await unlink(path);
-      return new SpooledFile(handle);
-    });
+  static async create(): Promise<SpooledFile> {
+    return new SpooledFile(await orStoreDown(openScratchFile));
   }
 
   async append(chunk: Buffer): Promise<void> {

@@ -1,12 +1,12 @@
-/** The rows of the jobs file, a page at a time. */
+/** The jobs of a file, a page at a time. */
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
-import type { Company, Day, ReportFilter } from "@concrete/domain";
+import type { Company, Day, ReportJobsFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
-import { selectJobs } from "../jobs/core/select-jobs.js";
+import { type JobSelector, selectJobs } from "../jobs/core/select-jobs.js";
 import { matchingJobs } from "./report-filter.js";
 
 const ROWS_PER_PAGE = 250;
@@ -16,19 +16,22 @@ const LINE_COLUMNS = [
   ...(["number", "jobType", "client", "clientRef", "address", "suburb", "status"] as const),
   ...(["reportDay", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
   ...(["priceCents", "measuredLitres", "bookedLitres", "spoilLitres"] as const),
+  ...(["slabDm2", "kerbMm", "footingMm"] as const),
   ...(["unmeasured", "missingStageBits"] as const),
 ];
 
 export type JobLine = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;
 
-const readRows = selectJobs(LINE_COLUMNS);
+type Numbered = Pick<JobRow, "number">;
+
+export const readJobLines = selectJobs(LINE_COLUMNS);
 const readPlaces = selectJobs(["number", "reportDay"]);
 
 /**
  * The numbers of the file's jobs, by report day and then by number. They are found by number, which never
  * changes, so a job that is re-dated during the export is neither missed nor repeated.
  */
-async function chooseJobs(db: Queryable, company: Company, filter: ReportFilter): Promise<number[][]> {
+async function chooseJobs(db: Queryable, company: Company, filter: ReportJobsFilter): Promise<number[][]> {
   const byDay = new Map<Day, number[]>();
   for (let after: number | undefined = 0; after !== undefined;) {
     const found: Pick<JobRow, "number" | "reportDay">[] = await readPlaces(db, {
@@ -56,7 +59,12 @@ function* inPages(days: number[][]): Generator<number[]> {
 }
 
 /** In the order of the numbers. A draft that was deleted meanwhile is left out. */
-async function readPage(db: Queryable, companyId: string, numbers: number[]): Promise<JobLine[]> {
+async function readPage<Row extends Numbered>(
+  db: Queryable,
+  companyId: string,
+  numbers: number[],
+  readRows: JobSelector<Row>,
+): Promise<Row[]> {
   // The embedded database runs on this thread, so other requests get their turn between pages.
   await nextTurn();
   const where = and(
@@ -67,15 +75,16 @@ async function readPage(db: Queryable, companyId: string, numbers: number[]): Pr
   return numbers.flatMap((number) => byNumber.get(number) ?? []);
 }
 
-export async function* jobLinePages(
+export async function* jobPages<Row extends Numbered>(
   db: Queryable,
   company: Company,
-  filter: ReportFilter,
-): AsyncGenerator<JobLine[]> {
+  filter: ReportJobsFilter,
+  readRows: JobSelector<Row>,
+): AsyncGenerator<Row[]> {
   const pages = inPages(await chooseJobs(db, company, filter));
   // PostgreSQL reads the next pages while this one is being written.
-  const read: AsyncIterable<JobLine[]> = Readable.from(pages).map(
-    (page: number[]) => readPage(db, company.id, page),
+  const read: AsyncIterable<Row[]> = Readable.from(pages).map(
+    (page: number[]) => readPage(db, company.id, page, readRows),
     { concurrency: PAGES_AT_ONCE },
   );
   for await (const lines of read) {

@@ -5,10 +5,12 @@ import {
   companyStageBits,
   type Day,
   type DayRange,
+  defaultGrouping,
   LIVE_STATUSES,
   nameKey,
   OPEN_STATUSES,
   rangeProblems,
+  type ReportFilter,
   type ReportJobsFilter,
   stagesToBits,
 } from "@concrete/domain";
@@ -16,10 +18,17 @@ import { and, between, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
 
 import { requireValid } from "../../common/errors.js";
 
+const QUANTITY_COLUMNS = { slab: jobs.slabDm2, kerb: jobs.kerbMm, footing: jobs.footingMm };
+
 export function readRange({ from, to }: Partial<DayRange>, today: Day): DayRange {
   const range = { from: from ?? today, to: to ?? today };
   requireValid(rangeProblems(range));
   return range;
+}
+
+export function readFilter(query: Partial<ReportFilter>, today: Day): Required<ReportFilter> {
+  const range = readRange(query, today);
+  return { ...range, client: query.client ?? "", groupBy: query.groupBy ?? defaultGrouping(range) };
 }
 
 function hasStatus(status: NonNullable<ReportJobsFilter["status"]>): SQL {
@@ -37,7 +46,7 @@ export function stageBitsIn(company: Company): Record<"requiredStageBits" | "mis
 }
 
 export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
-  const { from, to, client, status, qa, stage, photo, overrun, unmeasured } = filter;
+  const { from, to, client, status, qa, stage, photo, overrun, unmeasured, shape } = filter;
   const { requiredStageBits, missingStageBits } = stageBitsIn(company);
   const conditions = [
     eq(jobs.companyId, company.id),
@@ -52,7 +61,9 @@ export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | 
     if (photo) conditions.push(sql`${missingStageBits} & ${bit} = ${photo === "missing" ? bit : 0}`);
   }
   if (unmeasured) conditions.push(eq(jobs.unmeasured, true));
+  if (shape) conditions.push(gt(QUANTITY_COLUMNS[shape], 0));
   if (overrun) conditions.push(gt(jobs.overrunLitres, 0));
-  if (qa !== "fixable" && (qa || stage || overrun || unmeasured)) conditions.push(hasStatus("completed"));
+  if (qa !== "fixable" && (qa || stage || overrun || unmeasured || shape))
+    conditions.push(hasStatus("completed"));
   return and(...conditions);
 }

@@ -13,6 +13,7 @@ import {
   type QaStage,
   type ReportJob,
   type ReportJobsFilter,
+  toQuantities,
 } from "@concrete/domain";
 import { and, desc, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
@@ -25,6 +26,7 @@ const REPORT_JOB_COLUMNS = [
   ...SUMMARY_COLUMNS,
   ...(["reportDay", "priceCents", "unmeasured", "missingStageBits"] as const),
   ...(["measuredLitres", "bookedLitres", "spoilLitres", "overrunLitres"] as const),
+  ...(["slabDm2", "kerbMm", "footingMm"] as const),
 ];
 
 type ReportJobRow = Pick<JobRow, (typeof REPORT_JOB_COLUMNS)[number]>;
@@ -50,6 +52,7 @@ function toReportJob(row: ReportJobRow, missingPhotos: MissingPhotos): ReportJob
     overrunM3: litresToM3(row.overrunLitres),
     unmeasured: row.unmeasured,
     missingStages: missingPhotos(row),
+    ...toQuantities(row),
   });
 }
 

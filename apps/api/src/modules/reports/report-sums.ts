@@ -14,6 +14,7 @@ import {
   type ReportFilter,
   type ReportJobsPage,
   stagesToBits,
+  toQuantities,
   type Totals,
 } from "@concrete/domain";
 import { type Column, count, type SQL, sql } from "drizzle-orm";
@@ -32,6 +33,9 @@ export const SUM_COLUMNS = {
   bookedLitres: sumOf(jobs.bookedLitres),
   spoilLitres: sumOf(jobs.spoilLitres),
   overrunLitres: sumOf(jobs.overrunLitres),
+  slabDm2: sumOf(jobs.slabDm2),
+  kerbMm: sumOf(jobs.kerbMm),
+  footingMm: sumOf(jobs.footingMm),
 };
 
 type Sums = Record<Exclude<keyof typeof SUM_COLUMNS, "cents">, number> & { cents: string };
@@ -83,6 +87,7 @@ function addUp(groups: readonly Sums[]): Sum {
     bookedM3: litresToM3(total("bookedLitres")),
     spoilM3: litresToM3(total("spoilLitres")),
     overrunM3: litresToM3(total("overrunLitres")),
+    ...toQuantities({ slabDm2: total("slabDm2"), kerbMm: total("kerbMm"), footingMm: total("footingMm") }),
   };
 }
 
@@ -112,6 +117,9 @@ export function totalsOf(groups: readonly JobGroup[]): Totals {
     pouredM3: done.measuredM3,
     bookedM3: done.bookedM3,
     spoilM3: done.spoilM3,
+    slabM2: done.slabM2,
+    kerbM: done.kerbM,
+    footingM: done.footingM,
   };
 }
 

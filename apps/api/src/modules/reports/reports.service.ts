@@ -2,25 +2,19 @@ import { jobs } from "@concrete/database";
 import {
   type Day,
   dayOf,
-  defaultGrouping,
   periodsOf,
   previousRange,
   type Report,
-  type ReportFilter,
   type ReportJobsPage,
 } from "@concrete/domain";
-import { Injectable, type StreamableFile } from "@nestjs/common";
+import { Injectable } from "@nestjs/common";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
-import { csvDownload } from "../../common/csv-download.js";
 import { requireValid } from "../../common/errors.js";
-import { readRoster } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { ReportJobsQuery, ReportQuery } from "./dto/report.dto.js";
-import { jobLinePages } from "./job-lines.js";
-import { jobsFileColumns, SUMMARY_FILE } from "./report-files.js";
-import { matchingJobs, readRange } from "./report-filter.js";
+import { matchingJobs, readFilter, readRange } from "./report-filter.js";
 import { readReportJobs } from "./report-jobs.js";
 import {
   listSum,
@@ -45,7 +39,7 @@ export class ReportsService {
 
   async report(caller: Caller, query: ReportQuery): Promise<Report> {
     const { db } = this.database;
-    const filter = this.filterOf(caller, query);
+    const filter = readFilter(query, this.today(caller));
     const periods = periodsOf(filter, filter.groupBy);
     const previous = previousRange(filter);
     const [bothRanges, fixable, largest] = await Promise.all([
@@ -83,25 +77,6 @@ export class ReportsService {
         .groupBy(jobs.status),
     ]);
     return { ...page, sum: listSum(sums) };
-  }
-
-  async jobsFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {
-    const { db } = this.database;
-    const filter = this.filterOf(caller, query);
-    const columns = jobsFileColumns(caller.company, await readRoster(db, caller.companyId));
-    return csvDownload("jobs", filter, columns, jobLinePages(db, caller.company, filter));
-  }
-
-  async summaryFile(caller: Caller, query: ReportQuery): Promise<StreamableFile> {
-    const filter = this.filterOf(caller, query);
-    const periods = periodsOf(filter, filter.groupBy);
-    const groups = await readGroups(this.database.db, caller.company, filter, periods);
-    return csvDownload("summary", filter, SUMMARY_FILE, [periodTotals(groups, periods)]);
-  }
-
-  private filterOf(caller: Caller, query: ReportQuery): Required<ReportFilter> {
-    const range = readRange(query, this.today(caller));
-    return { ...range, client: query.client ?? "", groupBy: query.groupBy ?? defaultGrouping(range) };
   }
 
   private today(caller: Caller): Day {

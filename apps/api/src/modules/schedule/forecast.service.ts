@@ -18,7 +18,8 @@ import { Injectable, type StreamableFile } from "@nestjs/common";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
-import { type CsvColumns, csvDownload, csvVolume } from "../../common/csv-download.js";
+import { csvDownload } from "../../common/csv-download.js";
+import { type Columns, decimalCell, tableOf } from "../../common/table-cells.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
@@ -32,11 +33,11 @@ function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row i
   return row.firstDay !== null && row.lastDay !== null;
 }
 
-const FORECAST_FILE: CsvColumns<ForecastWeek> = {
+const FORECAST_FILE: Columns<ForecastWeek> = {
   "Week start": (week) => week.weekStart,
   Jobs: (week) => week.jobCount,
   "Quoted value": (week) => week.quotedValue,
-  "Concrete m3": (week) => csvVolume(week.concreteM3),
+  "Concrete m3": (week) => decimalCell(week.concreteM3),
   "Unmeasured jobs": (week) => week.unmeasuredCount,
 };
 
@@ -55,7 +56,7 @@ export class ForecastService {
 
   async file(caller: Caller, from: Day = this.today(caller)): Promise<StreamableFile> {
     const { weeks } = await this.forecast(caller, from);
-    return csvDownload("forecast", forecastRange(from), FORECAST_FILE, [weeks]);
+    return csvDownload("forecast", forecastRange(from), tableOf(FORECAST_FILE, [weeks]));
   }
 
   async shares(caller: Caller, day: Day = this.today(caller)): Promise<WeekShares> {

@@ -1,4 +1,6 @@
 import {
+  CONCRETE_SHAPES,
+  type ConcreteShape,
   type Day,
   type Grouping,
   GROUPINGS,
@@ -28,4 +30,5 @@ export class ReportJobsQuery extends PageQuery implements Partial<ReportJobsFilt
   @ChoiceField(["present", "missing"], OPTIONAL) photo?: ReportJobsFilter["photo"];
   @FlagField() overrun?: boolean;
   @FlagField() unmeasured?: boolean;
+  @ChoiceField(CONCRETE_SHAPES, OPTIONAL) shape?: ConcreteShape;
 }

@@ -1,0 +1,44 @@
+/** The rows of the quantities file, a page of jobs at a time. */
+import { type JobRow, measurements, type Queryable } from "@concrete/database";
+import {
+  type ClaimAmounts,
+  type Company,
+  measurementAmounts,
+  type MeasurementFields,
+  type ReportFilter,
+} from "@concrete/domain";
+import { and, eq, sql } from "drizzle-orm";
+
+import { selectJobs } from "../jobs/core/select-jobs.js";
+import { jobPages } from "./job-lines.js";
+
+const JOB_COLUMNS = ["id", "number", "client", "clientRef", "address", "reportDay"] as const;
+
+export interface MeasurementLine {
+  job: Pick<JobRow, (typeof JOB_COLUMNS)[number]>;
+  part: MeasurementFields;
+  amounts: ClaimAmounts;
+}
+
+const readJobs = selectJobs(JOB_COLUMNS);
+
+export async function* measurementLinePages(
+  db: Queryable,
+  company: Company,
+  filter: ReportFilter,
+): AsyncGenerator<MeasurementLine[]> {
+  const { jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking } = measurements;
+  for await (const page of jobPages(db, company, { ...filter, status: "completed" }, readJobs)) {
+    const ids = `{${page.map(({ id }) => id).join()}}`;
+    const parts = await db
+      .select({ jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking })
+      .from(measurements)
+      .where(and(sql`${jobId} = any(${ids}::uuid[])`, eq(measurements.uncounted, false)))
+      .orderBy(measurements.seq);
+    const byJob = new Map(page.map((job) => [job.id, { job, own: [] as MeasurementFields[] }]));
+    for (const part of parts) byJob.get(part.jobId)?.own.push(part);
+    yield [...byJob.values()].flatMap(({ job, own }) =>
+      own.map((part) => ({ job, part, amounts: measurementAmounts(part) })),
+    );
+  }
+}
