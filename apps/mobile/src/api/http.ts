@@ -13,6 +13,7 @@ export interface Connection {
 export interface Call {
   method: "GET" | "POST" | "PATCH" | "DELETE";
   path: string;
+  /** Sent as JSON, unless it is a `FormData`. */
   body?: unknown;
   idempotencyKey?: string;
   /** The ETag of a response that need not be sent again. */
@@ -109,15 +110,16 @@ function asCallError(error: unknown): Error {
 }
 
 function send(connection: Connection, call: Call, signal: AbortSignal): Promise<Response> {
-  const hasBody = call.body !== undefined;
+  const form = call.body instanceof FormData ? call.body : undefined;
+  const isJson = !form && call.body !== undefined;
   return fetch(connection.serverUrl + call.path, {
     method: call.method,
     headers: {
       ...headersFor(connection, call.idempotencyKey),
       ...(call.cachedEtag && { "If-None-Match": call.cachedEtag }),
-      ...(hasBody && { "Content-Type": "application/json" }),
+      ...(isJson && { "Content-Type": "application/json" }),
     },
-    body: hasBody ? JSON.stringify(call.body) : undefined,
+    body: isJson ? JSON.stringify(call.body) : form,
     signal,
   });
 }

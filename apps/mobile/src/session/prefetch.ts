@@ -32,13 +32,14 @@ export function ownJobIds(cache: ReadCache, userId: string): string[] {
     .map(({ id }) => id);
 }
 
-/** A manager also needs every job that has started by the end of next week. Past the limit, the oldest go. */
+/** A manager also needs every job that has started by the end of next week. Past the limit, drafts go, then the oldest. */
 function prefetchJobIds(account: Account): string[] {
   const { user, company, workspace } = account;
   const own = ownJobIds(workspace.cache, user.id);
   if (user.role !== "manager") return own;
   const end = endOfDay(endOfNextWeek(account), company.timeZone);
   const planned = soonestFirst(workspace.cache, ({ startAt }) => startAt !== null && startAt < end);
+  planned.sort((a, b) => Number(b.status === "draft") - Number(a.status === "draft"));
   return [...new Set([...own, ...planned.slice(-MAX_PLANNED_SHEETS).map(({ id }) => id)])];
 }
 

@@ -7,6 +7,7 @@ import { NativeModules } from "react-native";
 import type initSqlJs from "sql.js";
 
 import { datePickerModules } from "./device/date-picker";
+import { documentPickerModule } from "./device/document-picker";
 import { fetchModule } from "./device/fetch";
 import { disk, fileSystemModule } from "./device/file-system";
 import * as mockImages from "./device/images";
@@ -22,6 +23,7 @@ const keychain = new Map<string, string>();
 const expoModules: Record<string, object | null> = {
   ...notificationModules,
   ExpoGo: null,
+  ExpoDocumentPicker: documentPickerModule,
   ExpoFetchModule: fetchModule,
   ExpoLocation: locationModule,
   ExponentImagePicker: pickerModule,

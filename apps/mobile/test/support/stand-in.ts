@@ -73,6 +73,13 @@ function responseTo(response: ScriptedResponse): Response {
   return typeof response === "string" ? fileResponse(response) : new Response(JSON.stringify(response));
 }
 
+/** JSON, or the parts of a multipart form by name. */
+function readBody(body: string): unknown {
+  if (!body.startsWith("--")) return JSON.parse(body);
+  const parts = body.matchAll(/; name="(\w+)".*?\r\n\r\n(.*?)\r\n--/gs);
+  return Object.fromEntries([...parts].map(([, name = "", value]) => [name, value]));
+}
+
 export function serveStandIn(role: Role, given: Responses = {}): StandIn {
   const calls: SeenCall[] = [];
   const responses: Responses = {
@@ -93,7 +100,7 @@ export function serveStandIn(role: Role, given: Responses = {}): StandIn {
       method,
       path,
       query: Object.fromEntries(searchParams),
-      body: body && JSON.parse(body),
+      body: body && readBody(body),
     };
     calls.push(call);
     const response = responses[`${method} ${path}`];

@@ -59,6 +59,10 @@ class FileSystemFile extends FileSystemPath {
     return bytes;
   }
 
+  async bytes(): Promise<Uint8Array> {
+    return this.bytesSync();
+  }
+
   delete(): void {
     if (!disk.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }

@@ -4,6 +4,7 @@ import {
   endOfDay,
   epochMs,
   HOUR_MS,
+  USUAL_START_HOUR,
   type Instant,
   instantAt,
   isOpen,
@@ -18,7 +19,7 @@ import {
 
 import { FormReader, type FormReading, typedNumber } from "./form-reader";
 
-const DAY_START_MS = 7 * HOUR_MS;
+const DAY_START_MS = USUAL_START_HOUR * HOUR_MS;
 const MINUTE_MS = 60_000;
 /** Maps apps copy coordinates with as many decimals as a double holds. */
 const COORDINATE_DECIMALS = 20;
