@@ -5,6 +5,8 @@ export interface DownloadOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** How long the server may be silent. */
+  waitMs?: number;
 }
 
 export type SaveChunk = (chunk: Uint8Array<ArrayBuffer>) => unknown;
@@ -21,7 +23,7 @@ export async function downloadFile(
   connection: Connection,
   path: string,
   save: SaveChunk,
-  { signal, onProgress }: DownloadOptions = {},
+  { signal, onProgress, waitMs = STALL_MS }: DownloadOptions = {},
 ): Promise<void> {
   let saveFailure: Error | undefined;
 
@@ -45,6 +47,6 @@ export async function downloadFile(
     if (received !== size) throw new NetworkError();
   }
 
-  await exchange(connection, { method: "GET", path, signal, timeoutMs: STALL_MS }, readFile);
+  await exchange(connection, { method: "GET", path, signal, timeoutMs: waitMs }, readFile);
   if (saveFailure) throw saveFailure;
 }

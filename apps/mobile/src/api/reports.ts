@@ -17,10 +17,16 @@ export function firstJobsPath(scope: ReportJobsFilter, qa: "fixable" | "gaps"): 
   return reportJobsPath({ ...scope, qa, limit: FIRST_JOBS });
 }
 
-export function jobsCsvPath(filter: ReportFilter): string {
-  return withQuery("/reports/jobs.csv", filter);
+export type ReportFileName = "jobs.csv" | "summary.csv" | "quantities.csv" | "workbook.xlsx";
+
+export function reportFilePath(name: ReportFileName, filter: ReportFilter): string {
+  return withQuery(`/reports/${name}`, filter);
 }
 
-export function summaryCsvPath(filter: ReportFilter): string {
-  return withQuery("/reports/summary.csv", filter);
+export function packPath({ from, to, client }: ReportFilter, prices: boolean): string {
+  return withQuery("/reports/records.pdf", { from, to, client, prices });
+}
+
+export function jobRecordPath(jobId: string, prices: boolean): string {
+  return withQuery(`/jobs/${jobId}/record.pdf`, { prices });
 }

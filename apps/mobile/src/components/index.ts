@@ -28,6 +28,7 @@ export { Page, pageStyles } from "./layout/Page";
 export { CountingInfo, Panel } from "./layout/Panel";
 export { PickerButton } from "./buttons/PickerButton";
 export { PullToRefresh, RefreshButton } from "./layout/PullToRefresh";
+export { ShareProgress } from "./feedback/ShareProgress";
 export { Sheet } from "./dialogs/Sheet";
 export { afterSheetCloses } from "./dialogs/SheetModal";
 export { Pill, STATUS_ICONS, StatusPill } from "./display/StatusPill";

@@ -1,4 +1,4 @@
-import type { Day, Instant, ReportJobsFilter } from "@concrete/domain";
+import type { ConcreteShape, Day, Instant, ReportJobsFilter } from "@concrete/domain";
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 
@@ -8,7 +8,16 @@ export type JobSection = "tasks" | "measurements" | "photos" | "materials" | "si
 
 /** The figure that a list of report jobs adds up to. */
 export type ReportFigure =
-  "count" | "value" | "quoted" | "poured" | "booked" | "spoil" | "unmeasured" | "overrun" | "qa";
+  | "count"
+  | "value"
+  | "quoted"
+  | "poured"
+  | "booked"
+  | "spoil"
+  | "unmeasured"
+  | "overrun"
+  | ConcreteShape
+  | "qa";
 
 export type TabRoutes = {
   Jobs: undefined;

@@ -28,6 +28,7 @@ import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
 import EllipsisVerticalIcon from "lucide-react-native/icons/ellipsis-vertical";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
+import FileSpreadsheetIcon from "lucide-react-native/icons/file-spreadsheet";
 import FileTextIcon from "lucide-react-native/icons/file-text";
 import GlobeIcon from "lucide-react-native/icons/globe";
 import HammerIcon from "lucide-react-native/icons/hammer";
@@ -91,6 +92,7 @@ export const ICONS = {
   "ellipsis-vertical": EllipsisVerticalIcon,
   eye: EyeIcon,
   "eye-off": EyeOffIcon,
+  "file-spreadsheet": FileSpreadsheetIcon,
   "file-text": FileTextIcon,
   globe: GlobeIcon,
   hammer: HammerIcon,

@@ -7,7 +7,7 @@ type Versions = Record<"records" | "views", number>;
  * Raise one when a screen starts to rely on a field that an earlier release's responses lack. Records (jobs, the team
  * and alerts) have their own, so that a change to Schedule or Reports never costs a worker their job sheets on site.
  */
-export const CACHE_VERSIONS: Versions = { records: 1, views: 2 };
+export const CACHE_VERSIONS: Versions = { records: 1, views: 3 };
 /** Release 0.1.0 wrote none. */
 const FIRST_VERSIONS: Versions = { records: 1, views: 1 };
 

@@ -1,4 +1,4 @@
-import { type Instant, type Job, jobPlace, type Place, showDayAndTime } from "@concrete/domain";
+import { type Instant, type Job, jobPlace, showDayAndTime } from "@concrete/domain";
 
 import { useSession, useToday } from "../../hooks/useSession";
 
@@ -8,10 +8,6 @@ export function jobHeading(job: Job): string {
 
 export function jobLine(job: Job): string {
   return `${jobHeading(job)} · ${jobPlace(job)}`;
-}
-
-export function showPlace({ lat, lng }: Place): string {
-  return lat === null || lng === null ? "No location recorded" : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** Shows an instant in the company's time zone. */

@@ -9,6 +9,7 @@ import { confirmAndDelete } from "../jobs/feedback";
 import { LateBadge } from "../jobs/LateBadge";
 import { layout } from "../jobs/layout";
 import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
+import { QuantityTotals } from "./QuantityTotals";
 
 function sizeLine({ shape, lengthM, widthM, depthM, wastePct, bulking }: Measurement): string {
   const size = `${capitalise(shape)} ${lengthM} × ${widthM} × ${depthM} m`;
@@ -54,6 +55,7 @@ export const MeasurementsSection = memo(function MeasurementsSection({
           </AppText>
         </ItemRow>
       ))}
+      {job.measurements.length > 0 && <QuantityTotals measurements={job.measurements} />}
     </SheetSection>
   );
 });

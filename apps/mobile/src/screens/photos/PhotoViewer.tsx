@@ -1,4 +1,4 @@
-import { capitalise, type Photo } from "@concrete/domain";
+import { capitalise, type Photo, showPlace } from "@concrete/domain";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useCallback, useState } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
@@ -15,7 +15,7 @@ import { useTeam } from "../../hooks/useTeam";
 import { JPEG } from "../../platform/file-types";
 import { shareDownload, shareKeptPhoto } from "../../platform/sharing";
 import { colors, space } from "../../theme";
-import { showPlace, useShowWhen } from "../jobs/wording";
+import { useShowWhen } from "../jobs/wording";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface PhotoViewerProps {

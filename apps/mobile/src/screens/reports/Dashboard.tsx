@@ -6,7 +6,7 @@ import { useLayout } from "../../hooks/useLayout";
 import { useAppNavigation } from "../../navigation/routes";
 import type { CardProps } from "./cards/card-props";
 import { CompletedCard } from "./cards/CompletedCard";
-import { ConcreteCard } from "./cards/ConcreteCard";
+import { QuantitiesCard } from "./cards/QuantitiesCard";
 import { NothingCard } from "./cards/NothingCard";
 import { PhotoQaCard } from "./cards/PhotoQaCard";
 import { QuotedCard } from "./cards/QuotedCard";
@@ -51,7 +51,7 @@ export const Dashboard = memo(function Dashboard({
   const completed = <CompletedCard {...card} onGroup={filters.chooseGrouping} />;
   const quoted = <QuotedCard {...card} />;
   const status = <StatusCard {...card} />;
-  const concrete = <ConcreteCard {...card} />;
+  const quantities = <QuantitiesCard {...card} />;
   const stack = (...cards: ReactNode[]): ReactElement => (
     <View style={[columns > 1 && styles.column, { gap }]}>
       {cards.map((content, index) => (
@@ -62,17 +62,17 @@ export const Dashboard = memo(function Dashboard({
   return (
     <CardWidth value={Math.round((width + gap) / Math.min(3, Math.max(1, columns)) - gap)}>
       {tiles}
-      {columns <= 1 && stack(completed, quoted, photos, status, concrete)}
+      {columns <= 1 && stack(completed, quoted, photos, status, quantities)}
       {columns === 2 && (
         <View style={[styles.columns, { gap }]}>
-          {stack(completed, status, concrete)}
+          {stack(completed, status, quantities)}
           {stack(quoted, photos)}
         </View>
       )}
       {columns > 2 && (
         <View style={[styles.columns, { gap }]}>
           {stack(completed, status)}
-          {stack(quoted, concrete)}
+          {stack(quoted, quantities)}
           {stack(photos)}
         </View>
       )}

@@ -2,9 +2,18 @@ import { dayOf, type Report, showDayAndTime, showDayRange, showTime } from "@con
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton, EmptyState, LoadState, Notice, Page, TabHeader } from "../../components";
+import {
+  ActionButton,
+  EmptyState,
+  LoadState,
+  Notice,
+  Page,
+  ShareProgress,
+  TabHeader,
+} from "../../components";
 import { type LoadResult, toLoadResult } from "../../hooks/useCached";
 import { useOnline } from "../../hooks/useConnection";
+import { useFileShare } from "../../hooks/useFileShare";
 import { useLayout } from "../../hooks/useLayout";
 import { useSession, useToday } from "../../hooks/useSession";
 import { colors } from "../../theme";
@@ -24,7 +33,8 @@ export function ReportsScreen(): ReactElement {
   const view = useReport();
   const { data: report, filters, fetchedAt } = view;
   const { scope } = filters;
-  const { contentWidth } = useLayout();
+  const { contentWidth, gutter, gap } = useLayout();
+  const share = useFileShare();
   const zone = useSession().company.timeZone;
   const today = useToday();
 
@@ -42,9 +52,10 @@ export function ReportsScreen(): ReactElement {
         busy={view.loading && !!report}
       >
         {inHeader && <Pickers filters={filters} inHeader />}
-        <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} />
+        <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} share={share} />
       </TabHeader>
       <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
+      <ShareProgress share={share} style={{ marginHorizontal: gutter, marginTop: gap }} />
       <Body {...toLoadResult(view)} filters={filters} withPickers={!inHeader} />
     </View>
   );

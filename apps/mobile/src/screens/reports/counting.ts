@@ -21,8 +21,9 @@ export const HOW_COUNTED = {
     "Every job is in exactly one range: a completed job by its sign-off day, any other by its last scheduled day, and a draft with no dates by the day it was created.",
     "Values are quoted prices, ex. tax.",
   ],
-  concrete: [
-    "These figures cover the jobs completed in the range. Poured is their measured slabs, footings and kerbs, without waste. Booked is their concrete orders in m³ that were not cancelled. Spoil is excavation, with bulking, and is never added to concrete.",
+  quantities: [
+    "These figures cover the jobs completed in the range. Slab area is each slab's length × width, to 0.01 m². Kerb and footing are their lengths. A measurement that arrived after sign-off is in none of them.",
+    "Poured is their measured slabs, footings and kerbs, without waste. Booked is their concrete orders in m³ that were not cancelled. Spoil is excavation, with bulking, and is never added to concrete.",
     "An overrun is what a job booked beyond its need: its measured concrete with waste, rounded up to 0.2 m³. So ordering what the app recommends is never an overrun.",
     "A job is not measured when it has no measurement, or has concrete booked and only its dig measured. It adds nothing to poured, and cannot show an overrun.",
   ],

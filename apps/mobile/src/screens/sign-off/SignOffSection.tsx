@@ -1,4 +1,4 @@
-import { isClosed } from "@concrete/domain";
+import { isClosed, showPlace } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -6,7 +6,7 @@ import { AppText, Icon } from "../../components";
 import type { ShownSheet } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import { layout } from "../jobs/layout";
-import { showPlace, useShowWhen } from "../jobs/wording";
+import { useShowWhen } from "../jobs/wording";
 import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
 
 export const SignOffSection = memo(function SignOffSection({

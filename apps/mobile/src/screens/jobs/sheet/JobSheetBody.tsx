@@ -15,6 +15,7 @@ import { BlockedNotice, KeptWorkNotice } from "../../unsent/UnsentNotices";
 import { EditNotices } from "./EditNotices";
 import { EndJobButton } from "./EndJobButton";
 import { JobSummary } from "./JobSummary";
+import { ShareRecord } from "./ShareRecord";
 import { MaterialsSection } from "../../materials/MaterialsSection";
 import { MeasurementsSection } from "../../measurements/MeasurementsSection";
 import { PhotosSection } from "../../photos/PhotosSection";
@@ -67,6 +68,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       <BlockedNotice jobId={jobId} />
       <KeptWorkNotice jobId={jobId} />
       <JobSummary job={job} />
+      {isManager && job.status !== "draft" && job.status !== "scheduled" && <ShareRecord job={job} />}
       {Object.entries(SECTIONS).map(([name, Section]) => (
         <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
           <Section job={job} />

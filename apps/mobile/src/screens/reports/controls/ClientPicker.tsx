@@ -1,11 +1,9 @@
-import { LIMITS, type Suggestions } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
-import { SUGGESTIONS_PATH } from "../../../api/jobs";
-import { ActionButton, type Choice, ChoiceSheet, PickerButton } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { PickerButton } from "../../../components";
 import { ALL_CLIENTS } from "../wording";
+import { ClientSheet } from "./ClientSheet";
 
 interface ClientPickerProps {
   client: string | undefined;
@@ -13,16 +11,9 @@ interface ClientPickerProps {
   style: StyleProp<ViewStyle>;
 }
 
-function earlierClient(name: string): Choice<string> {
-  return { value: name, label: name, detail: "For an earlier client, type the whole name" };
-}
-
 export function ClientPicker({ client, onChoose, style }: ClientPickerProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const { data, error, refresh } = useCached<Suggestions>(SUGGESTIONS_PATH);
-  const names = [...(data?.clients ?? [])].sort((a, b) => a.localeCompare(b));
   const label = client ?? ALL_CLIENTS;
-  const failure = data ? null : error;
   return (
     <>
       <PickerButton
@@ -33,18 +24,13 @@ export function ClientPicker({ client, onChoose, style }: ClientPickerProps): Re
         onPress={() => setOpen(true)}
         style={style}
       />
-      <ChoiceSheet
+      <ClientSheet
         visible={open}
         title="Client"
-        subtitle={data ? undefined : (failure ?? "Loading your clients…")}
-        choices={[{ value: "", label: ALL_CLIENTS }, ...names.map((name) => ({ value: name, label: name }))]}
-        unlisted={names.length >= LIMITS.suggestions ? earlierClient : undefined}
+        first={{ value: "", label: ALL_CLIENTS }}
         selected={client ?? ""}
         onChoose={(name) => onChoose(name || undefined)}
         onClose={() => setOpen(false)}
-        footer={
-          failure && <ActionButton variant="outline" icon="refresh-cw" label="Retry" onPress={refresh} />
-        }
       />
     </>
   );

@@ -13,6 +13,7 @@ import {
 } from "@concrete/domain";
 
 import type { ReportFigure } from "../../../navigation/routes";
+import { showQuantityOf } from "../../measurements/quantities";
 
 type Sum = ReportJobsPage["sum"];
 
@@ -26,6 +27,9 @@ export const JOB_FIGURES: Record<Exclude<ReportFigure, "qa">, (job: ReportJob) =
   booked: (job) => showM3(job.bookedM3),
   spoil: (job) => (hasNoMeasurement(job.unmeasured, job.spoilM3) ? NOT_MEASURED : showM3(job.spoilM3)),
   unmeasured: (job) => (job.bookedM3 > 0 ? `${showM3(job.bookedM3)} booked` : NOT_MEASURED),
+  slab: (job) => showQuantityOf("slab", job),
+  kerb: (job) => showQuantityOf("kerb", job),
+  footing: (job) => showQuantityOf("footing", job),
   overrun: (job) => `+${showM3(job.overrunM3)}`,
 };
 
@@ -56,6 +60,10 @@ export function describeSum(figure: ReportFigure, sum: Sum): [string, string] {
       return [showM3(sum.bookedM3), `booked for ${jobs}`];
     case "spoil":
       return [showM3(sum.spoilM3), `dug out on ${jobs}`];
+    case "slab":
+    case "kerb":
+    case "footing":
+      return [showQuantityOf(figure, sum), `of ${figure} on ${jobs}`];
     case "unmeasured":
       return [jobs, "with no concrete measured"];
     case "overrun":

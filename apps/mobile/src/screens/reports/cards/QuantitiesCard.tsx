@@ -1,17 +1,18 @@
-import { showCount, showM3 } from "@concrete/domain";
+import { CONCRETE_SHAPES, showCount, showM3 } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, type IconName, Panel, Tappable } from "../../../components";
 import { useAppNavigation } from "../../../navigation/routes";
-import { colors, space, type Tone, tones } from "../../../theme";
+import { colors, radii, space, type Tone, tones } from "../../../theme";
+import { QUANTITIES, showQuantityOf } from "../../measurements/quantities";
 import { Meter } from "../charts/Meter";
 import { HOW_COUNTED } from "../counting";
 import { FigureRow } from "../lists/FigureRow";
 import { rowStyles } from "../lists/row-styles";
 import { type CardProps, COMPLETED } from "./card-props";
 
-export function ConcreteCard({ report, showJobs }: CardProps): ReactElement {
+export function QuantitiesCard({ report, showJobs }: CardProps): ReactElement {
   const navigation = useAppNavigation();
   const { totals, overruns, unmeasuredCount } = report;
   const bars = [
@@ -29,7 +30,24 @@ export function ConcreteCard({ report, showJobs }: CardProps): ReactElement {
     },
   ];
   return (
-    <Panel flush title="Concrete" explanation={HOW_COUNTED.concrete}>
+    <Panel flush title="Quantities" explanation={HOW_COUNTED.quantities}>
+      <View style={styles.claims}>
+        {CONCRETE_SHAPES.map((shape) => {
+          const { title } = QUANTITIES[shape];
+          const figure = showQuantityOf(shape, totals);
+          return (
+            <Tappable
+              key={shape}
+              aria-label={`${title}: ${figure}`}
+              onPress={() => showJobs(title, shape, { shape })}
+              style={styles.claim}
+            >
+              <AppText variant="caption">{title}</AppText>
+              <AppText variant="section">{figure}</AppText>
+            </Tappable>
+          );
+        })}
+      </View>
       {bars.map(({ label, m3, color, onPress }) => (
         <Tappable key={label} aria-label={`${label}: ${showM3(m3)}`} onPress={onPress} style={styles.volume}>
           <View style={styles.spread}>
@@ -122,6 +140,14 @@ function NoteRow({ icon, words, figure, tone, onPress }: NoteRowProps): ReactEle
 const TRACK = { fill: colors.muted };
 
 const styles = StyleSheet.create({
+  claims: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 6,
+    paddingHorizontal: space.card,
+    paddingBottom: 12,
+  },
+  claim: { flexGrow: 1, gap: 2, padding: 8, borderRadius: radii.control, backgroundColor: colors.tint },
   volume: { gap: 4, paddingHorizontal: space.card, paddingBottom: 12 },
   spread: {
     flexDirection: "row",
