@@ -14,6 +14,7 @@ import { MeasurementsModule } from "./modules/measurements/measurements.module.j
 import { PhotosModule } from "./modules/photos/photos.module.js";
 import { RecordsModule } from "./modules/records/records.module.js";
 import { ReportsModule } from "./modules/reports/reports.module.js";
+import { ReviewsModule } from "./modules/reviews/reviews.module.js";
 import { ScheduleModule } from "./modules/schedule/schedule.module.js";
 import { TasksModule } from "./modules/tasks/tasks.module.js";
 import { TeamModule } from "./modules/team/team.module.js";
@@ -33,6 +34,7 @@ import type { Settings } from "./settings.js";
     AlertsModule,
     ScheduleModule,
     ReportsModule,
+    ReviewsModule,
     RecordsModule,
   ],
 })

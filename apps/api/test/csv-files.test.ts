@@ -8,7 +8,7 @@ const api = useTestApi({ now: at("03-15 08:00") });
 const JOBS_FILE = "/reports/jobs.csv?from=2027-01-01&to=2027-01-31";
 const JOBS_HEADER =
   "\uFEFFRef,Job type,Client,Client ref,Address,Suburb,Status,Report date,Start date,End date,Signed off by,Crew," +
-  "Quoted value,Completed value,Poured m3,Booked m3,Spoil m3,Missing photos,Slab m2,Kerb m,Footing m\r\n";
+  "Quoted value,Completed value,Poured m3,Booked m3,Spoil m3,Missing photos,Slab m2,Kerb m,Footing m,Defect photos,Review\r\n";
 
 it("writes the jobs file byte for byte, with each amount only where the report counts it", async () => {
   const owner = await api.newOwner();
@@ -41,9 +41,9 @@ it("writes the jobs file byte for byte, with each amount only where the report c
   expect(headers.get("content-disposition")).toBe('attachment; filename="jobs-2027-01-01-to-2027-01-31.csv"');
   expect(bytes.toString()).toBe(
     JOBS_HEADER +
-      'J-0003,Footpath,Ōtaki,PO 7,"1 ""King"" St, rear",Newtown,completed,2027-01-13,2027-01-11,2027-01-15,Olive Owner,Olive Owner; Cam Crew,12345.50,12345.50,3.000,3.400,0.000,,3.00,0.000,0.000\r\n' +
-      "J-0001,Footpath,Inner West Council,,1 King St,,in_progress,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,200.00,,,,,before; boxing,,,\r\n" +
-      "J-0002,Footpath,Inner West Council,,1 King St,,cancelled,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,,,,,,,,,\r\n",
+      'J-0003,Footpath,Ōtaki,PO 7,"1 ""King"" St, rear",Newtown,completed,2027-01-13,2027-01-11,2027-01-15,Olive Owner,Olive Owner; Cam Crew,12345.50,12345.50,3.000,3.400,0.000,,3.00,0.000,0.000,0,\r\n' +
+      "J-0001,Footpath,Inner West Council,,1 King St,,in_progress,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,200.00,,,,,before; boxing,,,,0,\r\n" +
+      "J-0002,Footpath,Inner West Council,,1 King St,,cancelled,2027-01-20,2027-01-20,2027-01-20,,Olive Owner,,,,,,,,,,,\r\n",
   );
 });
 

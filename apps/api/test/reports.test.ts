@@ -119,6 +119,8 @@ describe("photo QA", () => {
     });
 
     expect((await owner.get<Report>(`/reports?${JANUARY}`)).qa).toEqual({
+      concerns: 0,
+      reviewed: 0,
       jobs: 3,
       covered: 2,
       fixable: 2,

@@ -1,6 +1,7 @@
 /** What the owner's Schedule and Reports routes take and return. */
 import type { ConcreteShape, Quantities } from "./quantities.js";
 import type { Day, Instant, Money, Page } from "./records.js";
+import type { ReviewState } from "./reviews.js";
 import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
 
 /** Enough of a job to name it in a row. */
@@ -181,7 +182,7 @@ export interface Totals extends Quantities {
   spoilM3: number;
 }
 
-export interface ReportJob extends JobSummary, Quantities {
+export interface ReportJob extends JobSummary, Quantities, ReviewState {
   reportDay: Day;
   quotedPrice: Money;
   measuredM3: number;
@@ -206,6 +207,9 @@ export interface Report extends DayRange {
     jobs: number;
     covered: number;
     fixable: number;
+    /** Completed jobs with a concern, reviewed or not. */
+    concerns: number;
+    reviewed: number;
     stages: { stage: QaStage; required: number; present: number }[];
   };
   /** Completed jobs with an overrun: how many, by how much in all, and the three largest. */
@@ -214,12 +218,16 @@ export interface Report extends DayRange {
   unmeasuredCount: number;
 }
 
+/** The lists behind the QA figures. All but "fixable" are of completed jobs. */
+export const QA_LISTS = ["gaps", "fixable", "covered", "concerns", "reviewed", "unreviewed"] as const;
+export type QaList = (typeof QA_LISTS)[number];
+
 /** GET /reports/jobs takes these, with `cursor` and `limit`. */
 export interface ReportJobsFilter extends DayRange {
   client?: string;
   /** One status, or "open" or "live" for those groups. */
   status?: JobStatus | "open" | "live";
-  qa?: "gaps" | "fixable" | "covered";
+  qa?: QaList;
   /** Completed jobs that require this stage. */
   stage?: QaStage;
   /** Of those, the ones that have its photo, or the ones that lack it. */

@@ -122,6 +122,11 @@ export const ROUTES: Record<string, Route> = {
     who: "crew",
     fields: withId(() => ({ checklist: { "Joints done": true }, signedAt: at("01-11 07:30"), ...PLACE })),
   },
+  "POST /jobs/:id/review": {
+    who: "manager",
+    jobStatus: "completed",
+    fields: () => ({ outcome: "rework", note: "Cracked", seenDefectCount: 0 }),
+  },
   "POST /jobs/:id/photo-request": { who: "manager" },
   "POST /jobs/:id/tasks": { who: "crew", fields: withId(task) },
   "PATCH /jobs/:id/tasks/:id": { who: "crew", fields: task },

@@ -53,6 +53,10 @@ export const FIXABLE: ReportJob = {
   overrunM3: 0,
   unmeasured: false,
   missingStages: ["boxing", "finish"],
+  defectCount: 0,
+  untickedCount: 0,
+  hasConcern: false,
+  reviewOutcome: null,
 };
 
 export function pageOf(
@@ -99,7 +103,14 @@ export function busyReport({ query: { from = "", to = "", groupBy } }: SeenCall)
       ...(n === 0 ? DONE : NOTHING),
       coveredCount: 0,
     })),
-    qa: { jobs: 3, covered: 2, fixable: 1, stages: [{ stage: "boxing", required: 3, present: 2 }] },
+    qa: {
+      jobs: 3,
+      covered: 2,
+      fixable: 1,
+      concerns: 0,
+      reviewed: 0,
+      stages: [{ stage: "boxing", required: 3, present: 2 }],
+    },
     overruns: { count: 0, totalM3: 0, largest: [] },
     unmeasuredCount: 0,
   };
@@ -112,7 +123,7 @@ export function emptyReport(call: SeenCall): Report {
     totals: NOTHING,
     previous: { ...report.previous, ...NOTHING },
     byStatus: JOB_STATUSES.map((status) => ({ status, count: 0, value: "0.00" })),
-    qa: { jobs: 0, covered: 0, fixable: 0, stages: [] },
+    qa: { jobs: 0, covered: 0, fixable: 0, concerns: 0, reviewed: 0, stages: [] },
   };
 }
 

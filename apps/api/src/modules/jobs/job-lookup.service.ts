@@ -25,6 +25,7 @@ import { selectJobs } from "./core/select-jobs.js";
 import { listItems } from "./core/items.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
+import { readSheetReviews } from "../reviews/sheet-reviews.js";
 import type { JobListQuery, UnclosedJobsQuery } from "./dto/job.dto.js";
 import { matchesSearch } from "./job-search.js";
 import { unclosedJobsUpdate } from "./job-buckets.js";
@@ -92,6 +93,7 @@ export class JobLookupService {
           photos: (await listItems(tx, photos, id)).map(toPhotoRecord),
           materials: (await listItems(tx, materialOrders, id)).map(toOrderRecord),
           signOff: signOff ? toSignOffRecord(signOff) : null,
+          ...(await readSheetReviews(tx, caller, id)),
         };
       },
       { isolationLevel: "repeatable read", accessMode: "read only" },

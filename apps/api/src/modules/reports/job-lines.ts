@@ -17,7 +17,7 @@ const LINE_COLUMNS = [
   ...(["reportDay", "startDay", "endDay", "signedBy", "assigneeIds"] as const),
   ...(["priceCents", "measuredLitres", "bookedLitres", "spoilLitres"] as const),
   ...(["slabDm2", "kerbMm", "footingMm"] as const),
-  ...(["unmeasured", "missingStageBits"] as const),
+  ...(["unmeasured", "missingStageBits", "defectCount", "reviewOutcome"] as const),
 ];
 
 export type JobLine = Pick<JobRow, (typeof LINE_COLUMNS)[number]>;

@@ -14,7 +14,7 @@ import { type Cell, type Columns, dayCell, decimalCell, moneyCell } from "../../
 import type { RosterEntry } from "../jobs/core/roster.js";
 import type { JobLine } from "./job-lines.js";
 import type { MeasurementLine } from "./measurement-lines.js";
-import { missingPhotosIn } from "./report-jobs.js";
+import { hasBegun, missingPhotosIn } from "./report-jobs.js";
 
 function onceCompleted(read: (job: JobLine) => Cell): (job: JobLine) => Cell {
   return (job) => (job.status === "completed" ? read(job) : null);
@@ -51,6 +51,8 @@ export function jobsFileColumns(company: Company, roster: readonly RosterEntry[]
     "Slab m2": onceCompleted((job) => decimalCell(toQuantities(job).slabM2, 2)),
     "Kerb m": onceCompleted((job) => decimalCell(toQuantities(job).kerbM)),
     "Footing m": onceCompleted((job) => decimalCell(toQuantities(job).footingM)),
+    "Defect photos": (job) => (hasBegun(job) ? job.defectCount : null),
+    Review: (job) => job.reviewOutcome,
   };
 }
 

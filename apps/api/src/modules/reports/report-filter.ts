@@ -9,12 +9,13 @@ import {
   LIVE_STATUSES,
   nameKey,
   OPEN_STATUSES,
+  type QaList,
   rangeProblems,
   type ReportFilter,
   type ReportJobsFilter,
   stagesToBits,
 } from "@concrete/domain";
-import { and, between, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 
 import { requireValid } from "../../common/errors.js";
 
@@ -45,6 +46,18 @@ export function stageBitsIn(company: Company): Record<"requiredStageBits" | "mis
   };
 }
 
+function isInQaList(list: QaList, missingStageBits: SQL<number>): SQL {
+  const conditions: Record<QaList, SQL> = {
+    gaps: gt(missingStageBits, 0),
+    fixable: gt(missingStageBits, 0),
+    covered: eq(missingStageBits, 0),
+    concerns: eq(jobs.hasConcern, true),
+    reviewed: isNotNull(jobs.reviewOutcome),
+    unreviewed: isNull(jobs.reviewOutcome),
+  };
+  return conditions[list];
+}
+
 export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
   const { from, to, client, status, qa, stage, photo, overrun, unmeasured, shape } = filter;
   const { requiredStageBits, missingStageBits } = stageBitsIn(company);
@@ -54,7 +67,7 @@ export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | 
   ];
   if (client) conditions.push(eq(jobs.clientKey, nameKey(client)));
   if (status) conditions.push(hasStatus(status));
-  if (qa) conditions.push(qa === "covered" ? eq(missingStageBits, 0) : gt(missingStageBits, 0));
+  if (qa) conditions.push(isInQaList(qa, missingStageBits));
   if (stage) {
     const bit = sql`${stagesToBits([stage])}::smallint`;
     conditions.push(sql`${requiredStageBits} & ${bit} > 0`);

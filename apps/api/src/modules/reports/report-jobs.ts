@@ -26,6 +26,7 @@ const REPORT_JOB_COLUMNS = [
   ...SUMMARY_COLUMNS,
   ...(["reportDay", "priceCents", "unmeasured", "missingStageBits"] as const),
   ...(["measuredLitres", "bookedLitres", "spoilLitres", "overrunLitres"] as const),
+  ...(["defectCount", "untickedCount", "hasConcern", "reviewOutcome"] as const),
   ...(["slabDm2", "kerbMm", "footingMm"] as const),
 ];
 
@@ -35,11 +36,14 @@ const readRows = selectJobs(REPORT_JOB_COLUMNS);
 
 type MissingPhotos = (job: Pick<JobRow, "status" | "missingStageBits">) => QaStage[];
 
+export function hasBegun({ status }: Pick<JobRow, "status">): boolean {
+  return status === "completed" || status === "in_progress";
+}
+
 /** No photo is missing from a job that has not begun. */
 export function missingPhotosIn(company: Company): MissingPhotos {
   const asked = companyStageBits(company.qaStages);
-  return ({ status, missingStageBits }) =>
-    status === "completed" || status === "in_progress" ? bitsToStages(missingStageBits & asked) : [];
+  return (job) => (hasBegun(job) ? bitsToStages(job.missingStageBits & asked) : []);
 }
 
 function toReportJob(row: ReportJobRow, missingPhotos: MissingPhotos): ReportJob {
@@ -52,6 +56,10 @@ function toReportJob(row: ReportJobRow, missingPhotos: MissingPhotos): ReportJob
     overrunM3: litresToM3(row.overrunLitres),
     unmeasured: row.unmeasured,
     missingStages: missingPhotos(row),
+    defectCount: row.defectCount,
+    untickedCount: row.untickedCount,
+    hasConcern: row.hasConcern,
+    reviewOutcome: row.reviewOutcome,
     ...toQuantities(row),
   });
 }
@@ -84,13 +92,31 @@ const LARGEST_OVERRUN_FIRST: Ordering = {
   },
 };
 
+const CONCERN_RANK = sql`(not ${jobs.hasConcern})::int`;
+
+const CONCERNS_FIRST: Ordering = {
+  by: [CONCERN_RANK, ...BY_REPORT_DAY.by],
+  keyOf: (row) => [Number(!row.hasConcern), ...BY_REPORT_DAY.keyOf(row)],
+  past: (cursor) => {
+    const key = readCursor(cursor, isCount, isReportDay, isCount);
+    return key
+      ? sql`(${CONCERN_RANK}, ${jobs.reportDay}, ${jobs.number}) > (${key[0]}, ${key[1]}, ${key[2]})`
+      : undefined;
+  },
+};
+
+function orderingOf({ overrun, qa }: ReportJobsFilter): Ordering {
+  if (overrun) return LARGEST_OVERRUN_FIRST;
+  return qa === "unreviewed" ? CONCERNS_FIRST : BY_REPORT_DAY;
+}
+
 export async function readReportJobs(
   db: Queryable,
   company: Company,
   filter: ReportJobsFilter,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportJob>> {
-  const ordering = filter.overrun ? LARGEST_OVERRUN_FIRST : BY_REPORT_DAY;
+  const ordering = orderingOf(filter);
   const rows = await readRows(db, {
     where: and(matchingJobs(company, filter), ordering.past(cursor)),
     orderBy: ordering.by,

@@ -49,6 +49,8 @@ export interface JobGroup extends Sums {
   missingStageBits: number;
   unmeasured: boolean;
   overran: boolean;
+  hasConcern: boolean;
+  isReviewed: boolean;
 }
 
 export function readGroups(
@@ -65,6 +67,8 @@ export function readGroups(
     status: jobs.status,
     unmeasured: jobs.unmeasured,
     overran: sql<boolean>`${jobs.overrunLitres} > 0`,
+    hasConcern: jobs.hasConcern,
+    isReviewed: sql<boolean>`${jobs.reviewOutcome} is not null`,
     ...stageBitsIn(company),
   };
   const positions = Object.keys(likeness).map((_, index) => sql.raw(String(index + 1)));
@@ -146,7 +150,13 @@ export function qaCoverage(
     const missing = completed(groups, (group) => (group.missingStageBits & bit) > 0).count;
     return { stage, required, present: required - missing };
   });
-  return { jobs: completed(groups).count, covered: coveredCount(groups), stages };
+  return {
+    jobs: completed(groups).count,
+    covered: coveredCount(groups),
+    concerns: completed(groups, (group) => group.hasConcern).count,
+    reviewed: completed(groups, (group) => group.isReviewed).count,
+    stages,
+  };
 }
 
 export function overrunTotals(groups: readonly JobGroup[]): Omit<Report["overruns"], "largest"> {

@@ -5,6 +5,7 @@ import {
   type Grouping,
   GROUPINGS,
   JOB_STATUSES,
+  QA_LISTS,
   QA_STAGES,
   type QaStage,
   type ReportJobsFilter,
@@ -25,7 +26,7 @@ export class ReportJobsQuery extends PageQuery implements Partial<ReportJobsFilt
   @DayField(OPTIONAL) to?: Day;
   @TextField(OPTIONAL) client?: string;
   @ChoiceField([...JOB_STATUSES, "open", "live"], OPTIONAL) status?: ReportJobsFilter["status"];
-  @ChoiceField(["gaps", "fixable", "covered"], OPTIONAL) qa?: ReportJobsFilter["qa"];
+  @ChoiceField(QA_LISTS, OPTIONAL) qa?: ReportJobsFilter["qa"];
   @ChoiceField(QA_STAGES, OPTIONAL) stage?: QaStage;
   @ChoiceField(["present", "missing"], OPTIONAL) photo?: ReportJobsFilter["photo"];
   @FlagField() overrun?: boolean;
