@@ -32,9 +32,10 @@ const TYPING_PAUSE_MS = 250;
 function useDebounced(text: string): string {
   const [debounced, setDebounced] = useState(text);
   useEffect(() => {
+    if (text === debounced) return undefined;
     const timer = setTimeout(() => setDebounced(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [text, debounced]);
   return debounced;
 }
 
