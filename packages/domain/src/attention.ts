@@ -1,22 +1,24 @@
 /** The open jobs that need the owner, and why. */
+import { type LeaveFields, type WorkCalendar, type ZonedCalendar } from "./calendar.js";
 import { clashesByDay } from "./clashes.js";
 import { addDays } from "./days.js";
 import { forecastRange } from "./forecast.js";
-import type { DaySpan } from "./job-figures.js";
+import { crewOnLeave } from "./free-days.js";
 import type { Day } from "./records.js";
+import type { Absence, AttentionItem, AwaitedDelivery, PlannedJob } from "./schedule-views.js";
 import { isOpen } from "./status.js";
-import type { AttentionItem, AwaitedDelivery, PlannedJob } from "./views.js";
+import type { DayRange } from "./views.js";
 import { ATTENTION_KINDS, type AttentionKind } from "./vocabulary.js";
-import { worksOn } from "./working-days.js";
+import { type WorkedSpan, worksOn } from "./working-days.js";
 import { dayOf } from "./zone.js";
 
 const SOON_DAYS = 7;
 
 type FirstClash = NonNullable<AttentionItem["clash"]>;
 
-function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, FirstClash> {
+function firstClashes(jobs: readonly PlannedJob[], calendar: WorkCalendar, ahead: DayRange): Map<string, FirstClash> {
   const first = new Map<string, FirstClash>();
-  for (const { job, day, other } of clashesByDay(jobs, { from: today, to: forecastRange(today).to })) {
+  for (const { job, day, other } of clashesByDay(jobs, calendar, ahead)) {
     if (first.has(job.id)) continue;
     const userIds = job.assigneeIds.filter((id) => other.assigneeIds.includes(id));
     first.set(job.id, { day, userIds, otherJobId: other.id, otherRef: other.ref });
@@ -25,8 +27,8 @@ function firstClashes(jobs: readonly PlannedJob[], today: Day): Map<string, Firs
 }
 
 /** For a concrete delivery on this day: it is still to come, and the job is not worked then. */
-export function isAstray(deliveryDay: Day, job: DaySpan, today: Day): boolean {
-  return deliveryDay >= today && !worksOn(job, deliveryDay);
+export function isAstray(deliveryDay: Day, job: WorkedSpan, today: Day, calendar: WorkCalendar): boolean {
+  return deliveryDay >= today && !worksOn(job, deliveryDay, calendar);
 }
 
 export interface AttentionFacts {
@@ -34,25 +36,32 @@ export interface AttentionFacts {
   /** The ordered and confirmed concrete of the jobs, earliest first. */
   deliveries: readonly AwaitedDelivery[];
   today: Day;
-  zone: string;
+  leave: readonly LeaveFields[];
+  calendar: ZonedCalendar;
 }
 
 function firstAstray(jobs: readonly PlannedJob[], facts: AttentionFacts): Map<string, AwaitedDelivery> {
   const byId = new Map(jobs.map((job) => [job.id, job]));
   const astray = facts.deliveries.filter(({ jobId, deliveryAt }) => {
     const job = byId.get(jobId);
-    return job && isAstray(dayOf(deliveryAt, facts.zone), job, facts.today);
+    return job && isAstray(dayOf(deliveryAt, facts.calendar.timeZone), job, facts.today, facts.calendar);
   });
   return new Map(astray.reverse().map((delivery) => [delivery.jobId, delivery]));
 }
 
 /** One item per job and kind, in the order of the jobs. Side by side, a job's repeats compress to very little. */
 export function attentionItems(jobs: readonly PlannedJob[], facts: AttentionFacts): AttentionItem[] {
-  const { activeUserIds, today } = facts;
+  const { activeUserIds, today, calendar } = facts;
+  const ahead = { from: today, to: forecastRange(today).to };
   const open = jobs.filter((job) => isOpen(job.status));
-  const clashes = firstClashes(open, today);
+  const clashes = firstClashes(open, calendar, ahead);
   const astray = firstAstray(open, facts);
-  const absentIds = (job: PlannedJob): string[] => job.assigneeIds.filter((id) => !activeUserIds.has(id));
+  const leave = facts.leave.filter(({ userId }) => activeUserIds.has(userId));
+  const away = (job: PlannedJob): Absence[] => crewOnLeave(job, leave, calendar, ahead);
+  const absentIds = (job: PlannedJob): string[] => [
+    ...job.assigneeIds.filter((id) => !activeUserIds.has(id)),
+    ...away(job).map(({ userId }) => userId),
+  ];
   const hasCrew = (job: PlannedJob): boolean => job.assigneeIds.some((id) => activeUserIds.has(id));
   const soon = addDays(today, SOON_DAYS);
   const applies: Record<AttentionKind, (job: PlannedJob) => boolean> = {
@@ -73,7 +82,7 @@ export function attentionItems(jobs: readonly PlannedJob[], facts: AttentionFact
       job,
       ...(kind === "concrete_short" && { toOrderM3: job.toOrderM3 }),
       ...(kind === "clash" && { clash: clashes.get(job.id) }),
-      ...(kind === "short_crew" && { absentIds: absentIds(job) }),
+      ...(kind === "short_crew" && { absentIds: absentIds(job), away: away(job) }),
       ...(kind === "delivery_astray" && { delivery: astray.get(job.id) }),
     })),
   );

@@ -1,34 +1,38 @@
 /** What follows a change of a job's days or crew: its deliveries, and its open tasks. */
-import { plannedSpan } from "./job-figures.js";
-import { type Carry, carryByDay, carryToDays, STAY } from "./moving.js";
-import type { OrderFields } from "./records.js";
+import { addBusinessDays, businessDaysBetween, type ZonedCalendar } from "./calendar.js";
+import type { ShiftedDelivery } from "./plan-views.js";
+import type { Day, Instant, OrderFields } from "./records.js";
+import { nameKey } from "./search.js";
 import { orderProblems } from "./validation.js";
-import type { ShiftedDelivery } from "./views.js";
 import { AWAITED_ORDER_STATUSES, isOneOf } from "./vocabulary.js";
-import { workingDays } from "./working-days.js";
-import { toInstant, type When } from "./zone.js";
+import { instantAt, toInstant, wallTime, type When } from "./zone.js";
 
-interface JobTimes {
-  startAt: When | null;
-  endAt: When | null;
-}
+/** Where a delivery or a task's due date at this time goes. */
+export type Carry = (when: When, item: "delivery" | "task") => Instant;
+
+export const STAY: Carry = (when) => toInstant(when);
 
 /**
- * For a start and an end that are set directly. What was on a working day that the job no longer has cannot be
- * carried: a delivery stays for the owner to rebook, and a task falls due on the last day.
+ * Changes the day, and keeps the clock time. Where `carryDay` has no day to give, a delivery stays for the owner
+ * to rebook, and a task falls due on the job's last day.
  */
-export function carryForEdit(before: JobTimes, after: JobTimes, zone: string): Carry {
-  if (!before.startAt || !before.endAt || !after.startAt || !after.endAt) return STAY;
-  const from = plannedSpan(before.startAt, before.endAt, zone);
-  const to = plannedSpan(after.startAt, after.endAt, zone);
-  if (from.firstDay === to.firstDay) return STAY;
-  const days = workingDays(to.firstDay, to.lastDay);
-  const carryDay = carryToDays(from, to.firstDay, (index) => days[index]);
-  const carries = {
-    delivery: carryByDay((day) => carryDay(day) ?? day, zone),
-    task: carryByDay((day) => carryDay(day) ?? to.lastDay, zone),
+export function carryByDay(carryDay: (day: Day) => Day | undefined, lastDay: Day, zone: string): Carry {
+  return (when, item) => {
+    const { day, clockMs } = wallTime(when, zone);
+    const newDay = carryDay(day) ?? (item === "task" ? lastDay : day);
+    return newDay === day ? toInstant(when) : instantAt(newDay, clockMs, zone);
   };
-  return (when, item) => carries[item](when, item);
+}
+
+/** What falls on one of a job's working days stays on that day of the job. The rest moves by as many business days. */
+export function carryToDays(from: readonly Day[], to: readonly Day[], calendar: ZonedCalendar): Carry {
+  const [oldFirst, newFirst, lastDay] = [from[0], to[0], to.at(-1)];
+  if (!oldFirst || !newFirst || !lastDay) return STAY;
+  const carryDay = (day: Day): Day | undefined =>
+    from.includes(day)
+      ? to[from.indexOf(day)]
+      : addBusinessDays(day, businessDaysBetween(oldFirst, newFirst, calendar), calendar);
+  return carryByDay(carryDay, lastDay, calendar.timeZone);
 }
 
 export function isAwaitedConcrete({ isConcrete, unit, status }: OrderFields): boolean {
@@ -50,6 +54,12 @@ export function shiftedDeliveries(
     const moves = !leaveOrderIds.includes(id) && orderProblems({ deliveryAt }, now).length === 0;
     return { id, jobId: job.id, ref: job.ref, supplier, material, quantity, unit, wasAt, deliveryAt, moves };
   });
+}
+
+/** The app contacts no supplier, so the owner rings those whose deliveries move. */
+export function suppliersToRing(deliveries: readonly ShiftedDelivery[]): string[] {
+  const moving = deliveries.filter(({ moves }) => moves);
+  return [...new Map(moving.map(({ supplier }) => [nameKey(supplier), supplier])).values()];
 }
 
 /** Who replaces whom, by the id of the one who leaves. */

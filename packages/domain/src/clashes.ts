@@ -1,14 +1,15 @@
 /** Who is wanted in two places at once. A clash warns; it never blocks. */
+import type { WorkCalendar } from "./calendar.js";
 import { eachDay } from "./days.js";
-import type { DaySpan } from "./job-figures.js";
+import { listAt } from "./lists.js";
 import type { Day } from "./records.js";
 import { isOpen } from "./status.js";
 import type { DayRange } from "./views.js";
 import type { JobStatus } from "./vocabulary.js";
-import { workingDaysWithin } from "./working-days.js";
+import { type WorkedSpan, workingDays } from "./working-days.js";
 import { epochMs, type When } from "./zone.js";
 
-export interface TimedJob extends DaySpan {
+export interface TimedJob extends WorkedSpan {
   startAt: When;
   endAt: When;
 }
@@ -25,59 +26,46 @@ export interface JobClash<Job extends CrewedJob> {
 }
 
 /** A job's times and days, worked out once however many jobs it is compared with. */
-interface Slot<Job> {
+export interface Slot<Job> {
   job: Job;
   start: number;
   end: number;
   days: Set<Day>;
 }
 
-function slotOf<Job extends TimedJob>(
-  job: Job,
-  within: DayRange = { from: job.firstDay, to: job.lastDay },
-): Slot<Job> {
+export function slotOf<Job extends TimedJob>(job: Job, calendar: WorkCalendar, within?: DayRange): Slot<Job> {
   return {
     job,
     start: epochMs(job.startAt),
     end: epochMs(job.endAt),
-    days: new Set(workingDaysWithin(job, within)),
+    days: new Set(workingDays(job, calendar, within)),
   };
 }
 
-function sharedDays(a: Slot<TimedJob>, b: Slot<TimedJob>): Day[] {
+/** The working days of both jobs that the overlap of their times touches. */
+export function overlapDays(a: Slot<TimedJob>, b: Slot<TimedJob>): Day[] {
   if (Math.max(a.start, b.start) >= Math.min(a.end, b.end)) return [];
   return [...a.days].filter((day) => b.days.has(day));
 }
 
 function clashBetween<Job extends CrewedJob>(a: Slot<Job>, b: Slot<Job>): JobClash<Job> | null {
   const userIds = a.job.assigneeIds.filter((id) => b.job.assigneeIds.includes(id));
-  const days = userIds.length > 0 ? sharedDays(a, b) : [];
+  const days = userIds.length > 0 ? overlapDays(a, b) : [];
   return days.length > 0 ? { jobs: [a.job, b.job], userIds, days } : null;
 }
 
-/** The working days of both jobs that the overlap of their times touches. */
-export function overlapDays(a: TimedJob, b: TimedJob): Day[] {
-  return sharedDays(slotOf(a), slotOf(b));
-}
-
 /** The clash between two jobs, or null. */
-export function clashOf<Job extends CrewedJob>(a: Job, b: Job): JobClash<Job> | null {
-  return isOpen(a.status) && isOpen(b.status) ? clashBetween(slotOf(a), slotOf(b)) : null;
+export function clashOf<Job extends CrewedJob>(a: Job, b: Job, calendar: WorkCalendar): JobClash<Job> | null {
+  return isOpen(a.status) && isOpen(b.status) ? clashBetween(slotOf(a, calendar), slotOf(b, calendar)) : null;
 }
 
 /** The open jobs that take any time and have a day in the range. */
-function slotsByStart<Job extends CrewedJob>(jobs: readonly Job[], within: DayRange): Slot<Job>[] {
+function slotsByStart<Job extends CrewedJob>(jobs: readonly Job[], calendar: WorkCalendar, within: DayRange): Slot<Job>[] {
   return jobs
     .filter((job) => isOpen(job.status) && job.lastDay >= within.from && job.firstDay <= within.to)
-    .map((job) => slotOf(job, within))
+    .map((job) => slotOf(job, calendar, within))
     .filter(({ start, end }) => start < end)
     .sort((a, b) => a.start - b.start);
-}
-
-function listAt<Key, Item>(lists: Map<Key, Item[]>, key: Key): Item[] {
-  const list = lists.get(key) ?? [];
-  lists.set(key, list);
-  return list;
 }
 
 /**
@@ -86,11 +74,12 @@ function listAt<Key, Item>(lists: Map<Key, Item[]>, key: Key): Item[] {
  */
 export function* findClashes<Job extends CrewedJob>(
   jobs: readonly Job[],
+  calendar: WorkCalendar,
   within: DayRange,
   isOfInterest: (job: Job) => boolean,
 ): Generator<JobClash<Job>> {
   const running = { all: new Map<string, Slot<Job>[]>(), ofInterest: new Map<string, Slot<Job>[]>() };
-  for (const next of slotsByStart(jobs, within)) {
+  for (const next of slotsByStart(jobs, calendar, within)) {
     const wanted = isOfInterest(next.job);
     const candidates = wanted ? running.all : running.ofInterest;
     const rivals = new Set<Slot<Job>>();
@@ -129,9 +118,10 @@ function* firstOverlaps<Job>(slots: Slot<Job>[]): Generator<[Slot<Job>, Slot<Job
 /** Each job's clashes by person and day, earliest day first. It lists no pairs, so it grows in step with the jobs. */
 export function* clashesByDay<Job extends CrewedJob>(
   jobs: readonly Job[],
+  calendar: WorkCalendar,
   within: DayRange,
 ): Generator<DayClash<Job>> {
-  const slots = slotsByStart(jobs, within);
+  const slots = slotsByStart(jobs, calendar, within);
   for (const day of eachDay(within.from, within.to)) {
     const byPerson = new Map<string, Slot<Job>[]>();
     for (const slot of slots.filter(({ days }) => days.has(day))) {

@@ -1,5 +1,6 @@
 /** Arithmetic on calendar days. No time zone enters here, so a clock change cannot repeat or drop a day. */
 import type { Day } from "./records.js";
+import type { DayRange } from "./views.js";
 
 export const DAY_MS = 86_400_000;
 
@@ -37,7 +38,7 @@ export function eachDay(from: Day, to: Day): Day[] {
   return Array.from({ length: Math.max(0, dayNumber(to) - first + 1) }, (_, n) => dayFromNumber(first + n));
 }
 
-function weekdayIndexAt(number: number): number {
+export function weekdayIndexAt(number: number): number {
   return (((number + 3) % 7) + 7) % 7;
 }
 
@@ -46,12 +47,8 @@ export function weekdayIndex(day: Day): number {
   return weekdayIndexAt(dayNumber(day));
 }
 
-export function isWeekendAt(number: number): boolean {
-  return weekdayIndexAt(number) > 4;
-}
-
 export function isWeekend(day: Day): boolean {
-  return isWeekendAt(dayNumber(day));
+  return weekdayIndex(day) > 4;
 }
 
 export function mondayOf(day: Day): Day {
@@ -78,4 +75,13 @@ export function earlierDay(a: Day, b: Day): Day {
 
 export function laterDay(a: Day, b: Day): Day {
   return a > b ? a : b;
+}
+
+/** The shortest range that holds them all, or null for none. */
+export function coveringRange(ranges: readonly DayRange[]): DayRange | null {
+  if (ranges.length === 0) return null;
+  return {
+    from: ranges.map(({ from }) => from).reduce(earlierDay),
+    to: ranges.map(({ to }) => to).reduce(laterDay),
+  };
 }

@@ -1,16 +1,17 @@
 /** Booked work by week: each job's price and concrete, shared over its working days. */
 import { centsToMoney, litresToM3 } from "./amounts.js";
+import { isWithin, type WorkCalendar } from "./calendar.js";
 import { addDays, dayNumber, mondayOf } from "./days.js";
-import type { DaySpan } from "./job-figures.js";
 import type { Day } from "./records.js";
-import type { DayRange, Forecast, ForecastWeek } from "./views.js";
+import type { Forecast, ForecastWeek } from "./schedule-views.js";
+import type { DayRange } from "./views.js";
 import type { JobStatus } from "./vocabulary.js";
-import { weekOf, workingDayNumbers } from "./working-days.js";
+import { weekOf, type WorkedSpan, workingDayNumbers } from "./working-days.js";
 
 const FORECAST_WEEKS = 5;
 
 /** A live job, as the forecast sees it. */
-export interface BookedJob extends DaySpan {
+export interface BookedJob extends WorkedSpan {
   status: JobStatus;
   priceCents: number;
   needLitres: number;
@@ -52,8 +53,8 @@ function shareOf<Job extends BookedJob>(
 }
 
 /** Answers, for any range, with the shares of the jobs that have a working day in it. */
-export function shareOut<Job extends BookedJob>(jobs: readonly Job[]): (range: DayRange) => JobShare<Job>[] {
-  const worked = jobs.map((job) => ({ job, days: workingDayNumbers(job) }));
+export function shareOut<Job extends BookedJob>(jobs: readonly Job[], calendar: WorkCalendar): (range: DayRange) => JobShare<Job>[] {
+  const worked = jobs.map((job) => ({ job, days: workingDayNumbers(job, calendar) }));
   return (range) => {
     const [from, to] = [dayNumber(range.from), dayNumber(range.to)];
     return worked
@@ -70,7 +71,7 @@ function concreteOf(shares: readonly JobShare[]): number {
   return litresToM3(shares.reduce((sum, share) => sum + share.litres, 0));
 }
 
-export function forecastWeek(weekStart: Day, shares: readonly JobShare[]): ForecastWeek {
+export function forecastWeek(weekStart: Day, shares: readonly JobShare[], freeDays: number): ForecastWeek {
   return {
     weekStart,
     jobCount: shares.length,
@@ -78,18 +79,20 @@ export function forecastWeek(weekStart: Day, shares: readonly JobShare[]): Forec
     quotedValue: valueOf(shares),
     doneValue: valueOf(shares.filter(({ job }) => job.status === "completed")),
     concreteM3: concreteOf(shares),
+    freeDays,
   };
 }
 
-export function forecastFrom(day: Day, liveJobs: readonly BookedJob[]): Omit<Forecast, "today"> {
+/** `freeDays` has a day for each person who is free on it. */
+export function forecastFrom(day: Day, liveJobs: readonly BookedJob[], calendar: WorkCalendar, freeDays: readonly Day[]): Pick<Forecast, "weeks" | "ahead"> {
   const { from, to } = forecastRange(day);
-  const sharesIn = shareOut(liveJobs);
+  const sharesIn = shareOut(liveJobs, calendar);
   const ahead = { from: addDays(from, 7), to };
   const aheadShares = sharesIn(ahead);
   return {
     weeks: Array.from({ length: FORECAST_WEEKS }, (_, n) => {
       const week = weekOf(addDays(from, 7 * n));
-      return forecastWeek(week.from, sharesIn(week));
+      return forecastWeek(week.from, sharesIn(week), freeDays.filter((free) => isWithin(free, week)).length);
     }),
     ahead: { ...ahead, quotedValue: valueOf(aheadShares), concreteM3: concreteOf(aheadShares) },
   };

@@ -1,5 +1,6 @@
 /** The records that the API sends, and the bodies that make them. */
 import type { SheetReviews } from "./reviews.js";
+import type { WorkCalendar } from "./calendar.js";
 import type {
   AlertKind,
   JobStatus,
@@ -11,6 +12,7 @@ import type {
   Unit,
   UploadState,
 } from "./vocabulary.js";
+import type { OwnDays } from "./working-days.js";
 
 /** A day in the company's time zone, as YYYY-MM-DD. Days compare correctly as strings. */
 export type Day = string;
@@ -48,9 +50,10 @@ export interface CompanySettings {
   timeZone: string;
   financialYearStartMonth: number;
   qaStages: QaStage[];
+  workWeek: number[];
 }
 
-export interface Company extends CompanySettings {
+export interface Company extends CompanySettings, WorkCalendar {
   id: string;
   createdAt: Instant;
 }
@@ -102,7 +105,7 @@ export interface JobFields extends Place {
   assigneeIds: string[];
 }
 
-export interface Job extends Omit<JobFields, "quotedPrice"> {
+export interface Job extends Omit<JobFields, "quotedPrice">, OwnDays {
   id: string;
   ref: string;
   status: JobStatus;

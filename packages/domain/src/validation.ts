@@ -2,6 +2,7 @@
  * The limits on each record, for forms and services alike. A field that is undefined is not
  * checked, so these serve for whole records, for patches and for a single input.
  */
+import type { ClosedDaysFields } from "./calendar.js";
 import { addYears } from "./days.js";
 import { showCount } from "./format.js";
 import { plannedSpan } from "./job-figures.js";
@@ -16,6 +17,7 @@ import type {
   Problem,
 } from "./records.js";
 import { decimalsError, readEmail, readMoney } from "./typed-input.js";
+import type { DayRange } from "./views.js";
 import { SIGN_OFF_STAGES } from "./vocabulary.js";
 import { dayOf, epochMs, findZone, type When } from "./zone.js";
 
@@ -184,13 +186,42 @@ export function accountProblems(account: {
   ];
 }
 
+export function workWeekProblems(workWeek: readonly number[] | undefined): Problem[] {
+  const isWeekday = (day: number): boolean => Number.isInteger(day) && day >= 1 && day <= 7;
+  return collect({
+    workWeek:
+      workWeek?.length === 0
+        ? "The work week needs at least one day."
+        : workWeek?.every(isWeekday) === false && "The days of the work week go from 1 (Monday) to 7 (Sunday).",
+  });
+}
+
+function daysError(name: string, { from, to }: Partial<DayRange>): FieldError {
+  if (!from || !to) return null;
+  if (to < from) return `${name} cannot end before it starts.`;
+  return to > addYears(from, LIMITS.jobYears) && `${name} can last at most ${LIMITS.jobYears} years.`;
+}
+
+export function closedDaysProblems(closed: Partial<ClosedDaysFields>): Problem[] {
+  return collect({ name: requiredTextError("A name", closed.name), to: daysError("A closure", closed) });
+}
+
+export function leaveProblems(leave: Partial<DayRange>): Problem[] {
+  return collect({ to: daysError("Leave", leave) });
+}
+
+export function dayCountProblems(dayCount: number | undefined): Problem[] {
+  return collect({ dayCount: rangeError("The number of working days", dayCount, 1, LIMITS.placedDays, 0) });
+}
+
 export function companyProblems({
   name,
   timeZone,
   financialYearStartMonth,
   qaStages,
+  workWeek,
 }: Partial<CompanySettings>): Problem[] {
-  return collect({
+  const settings = collect({
     name: requiredTextError("A company name", name),
     timeZone:
       timeZone !== undefined && !findZone(timeZone) && "Choose a time zone, such as Australia/Sydney.",
@@ -200,4 +231,5 @@ export function companyProblems({
       !SIGN_OFF_STAGES.every((stage) => qaStages.includes(stage)) &&
       "Before and finish photos are always required.",
   });
+  return [...settings, ...workWeekProblems(workWeek)];
 }

@@ -1,8 +1,8 @@
-/** What the owner's Schedule and Reports routes take and return. */
+/** What the owner's views share, and what the Reports routes take and return. */
 import type { ConcreteShape, Quantities } from "./quantities.js";
-import type { Day, Instant, Money, Page } from "./records.js";
+import type { Day, Money, Page } from "./records.js";
 import type { ReviewState } from "./reviews.js";
-import type { AttentionKind, Grouping, JobStatus, QaStage, Unit } from "./vocabulary.js";
+import type { Grouping, JobStatus, QaStage } from "./vocabulary.js";
 
 /** Enough of a job to name it in a row. */
 export interface JobSummary {
@@ -11,156 +11,10 @@ export interface JobSummary {
   status: JobStatus;
   jobType: string;
   client: string;
+  clientRef: string;
+  address: string;
   /** The suburb, or the address when there is none. */
   place: string;
-}
-
-export interface PlannedJob extends JobSummary {
-  startAt: Instant;
-  endAt: Instant;
-  firstDay: Day;
-  lastDay: Day;
-  assigneeIds: string[];
-  needM3: number;
-  bookedM3: number;
-  toOrderM3: number;
-  unmeasured: boolean;
-}
-
-export interface WeekJob extends PlannedJob {
-  /** Its working days in this week. */
-  workingDays: Day[];
-}
-
-/** Two open jobs that overlap for the people who are on both. */
-export interface Clash {
-  jobs: [{ id: string; ref: string }, { id: string; ref: string }];
-  userIds: string[];
-  days: Day[];
-}
-
-export interface WeekRow {
-  userId: string;
-  name: string;
-  active: boolean;
-  jobIds: string[];
-  clashDays: Day[];
-}
-
-/** GET /schedule?week=DAY */
-export interface WeekView {
-  today: Day;
-  weekStart: Day;
-  days: Day[];
-  jobs: WeekJob[];
-  rows: WeekRow[];
-  /** Each job's clashes within this week, by person. */
-  clashes: { jobId: string; userId: string; days: Day[] }[];
-}
-
-export interface ForecastWeek {
-  weekStart: Day;
-  jobCount: number;
-  unmeasuredCount: number;
-  quotedValue: Money;
-  doneValue: Money;
-  concreteM3: number;
-}
-
-/** GET /forecast?from=DAY */
-export interface Forecast {
-  today: Day;
-  weeks: ForecastWeek[];
-  /** The total of the four weeks after the first. */
-  ahead: { from: Day; to: Day; quotedValue: Money; concreteM3: number };
-}
-
-/** One job's share of a forecast week. */
-export interface WeekShare extends JobSummary {
-  daysInWeek: number;
-  daysInAll: number;
-  quotedPrice: Money;
-  value: Money;
-  concreteM3: number;
-  unmeasured: boolean;
-}
-
-/** GET /forecast/jobs?week=DAY, not paged. The items add up to the week. */
-export interface WeekShares {
-  week: ForecastWeek;
-  items: WeekShare[];
-}
-
-/** An order that is still to come. */
-export interface AwaitedDelivery {
-  id: string;
-  jobId: string;
-  supplier: string;
-  material: string;
-  quantity: number;
-  unit: Unit;
-  deliveryAt: Instant;
-}
-
-export interface AttentionItem {
-  kind: AttentionKind;
-  jobId: string;
-  ref: string;
-  job: PlannedJob;
-  /** For concrete_short. */
-  toOrderM3?: number;
-  /** For clash: the job's earliest clash from today on. */
-  clash?: { day: Day; userIds: string[]; otherJobId: string; otherRef: string };
-  /** For short_crew: those of its crew who will not be there. */
-  absentIds?: string[];
-  /** For delivery_astray: the earliest such delivery. */
-  delivery?: AwaitedDelivery;
-}
-
-/** GET /attention: one item per job and kind, by the job's first day. */
-export interface Attention {
-  today: Day;
-  items: AttentionItem[];
-}
-
-/** GET /schedule/availability?jobId=ID: each active member's other open jobs that would clash with this one. */
-export interface Availability {
-  items: { userId: string; name: string; busyRefs: string[] }[];
-}
-
-export type PlanChange = { jobId: string } & (
-  | { moveTo: Day }
-  | { loseDay: Day }
-  /** A new last day, at the same clock time: the fix for an overdue job in progress. */
-  | { endOn: Day }
-  | { swap: { from: string; to: string } }
-  /** This person comes off the job, with nobody in their place. */
-  | { drop: string }
-);
-
-/** POST /schedule/changes */
-export interface PlanRequest {
-  dryRun?: boolean;
-  leaveOrderIds?: string[];
-  changes: PlanChange[];
-}
-
-export interface ShiftedDelivery extends AwaitedDelivery {
-  ref: string;
-  wasAt: Instant;
-  /** Where it goes if it moves. */
-  deliveryAt: Instant;
-  /** False for the orders in `leaveOrderIds`, and for one whose new time would already be past. */
-  moves: boolean;
-}
-
-export interface PlanResult {
-  jobs: Pick<PlannedJob, "id" | "ref" | "startAt" | "endAt" | "firstDay" | "lastDay" | "assigneeIds">[];
-  /** Clashes of the changed jobs afterwards. `isNew` is false when that pair clashed for those people before. */
-  clashes: (Clash & { isNew: boolean })[];
-  deliveries: ShiftedDelivery[];
-  /** The people who get an alert. */
-  alertedUserIds: string[];
 }
 
 export interface DayRange {

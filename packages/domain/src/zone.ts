@@ -41,6 +41,11 @@ function rulesOf(zone: string): moment.MomentZone {
   return rules;
 }
 
+/** The ISO code of a country that uses the zone. */
+export function countryOfZone(zone: string): string | null {
+  return rulesOf(zone).countries()[0] ?? null;
+}
+
 export function wallTime(when: When, zone: string): WallTime {
   const utc = epochMs(when);
   const local = utc - rulesOf(zone).utcOffset(utc) * 60_000;

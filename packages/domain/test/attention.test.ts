@@ -1,15 +1,12 @@
 import { describe, expect, it } from "vitest";
 
 import { type AttentionItem, attentionItems, type PlannedJob } from "../src/index.js";
-import { plannedJob } from "./support/planned-job.js";
+import { closed, jan, plannedJob, WEEKDAYS, at } from "./support/planned-job.js";
+
+const FACTS = { activeUserIds: new Set(["ann"]), deliveries: [], leave: [], today: "2027-01-13", calendar: WEEKDAYS };
 
 function itemsOn13January(...jobs: PlannedJob[]): AttentionItem[] {
-  return attentionItems(jobs, {
-    activeUserIds: new Set(["ann"]),
-    deliveries: [],
-    today: "2027-01-13",
-    zone: "Australia/Sydney",
-  });
+  return attentionItems(jobs, FACTS);
 }
 
 function dayJob(day: string, fields?: Partial<PlannedJob>): PlannedJob {
@@ -47,6 +44,24 @@ describe("needs attention", () => {
   ])("a clash on %s gives %i clash items", (day, count) => {
     const items = itemsOn13January(dayJob(day), dayJob(day, { ref: "B" }));
     expect(items.filter((item) => item.kind === "clash")).toHaveLength(count);
+  });
+
+  it.each([
+    ["on one of its days ahead", "2027-01-14", [jan(14)]],
+    ["on a day of it that has passed", "2027-01-12", undefined],
+    ["on a weekend that it skips", "2027-01-16", undefined],
+    ["after the forecast's last week", "2027-02-15", undefined],
+  ])("leave %s", (_, day, days) => {
+    const job = plannedJob("01-11 07:00", "02-19 15:00", { status: "in_progress" });
+    const items = attentionItems([job], { ...FACTS, leave: [{ userId: "ann", from: day, to: day }] });
+    expect(items).toMatchObject(days ? [{ kind: "short_crew", absentIds: ["ann"], away: [{ userId: "ann", days }] }] : []);
+  });
+
+  it("finds a delivery astray once its day is closed", () => {
+    const job = plannedJob("01-25 07:00", "01-27 15:00");
+    const facts = { ...FACTS, deliveries: [{ jobId: job.id, deliveryAt: at("01-26 08:00") }] };
+    expect(attentionItems([job], facts)).toEqual([]);
+    expect(attentionItems([job], { ...facts, calendar: closed(jan(26)) })).toMatchObject([{ kind: "delivery_astray" }]);
   });
 
   it("lists a job once, with its earliest clash", () => {

@@ -9,9 +9,9 @@ import {
   type JobClash,
   type PlannedJob,
 } from "../src/index.js";
-import { plannedJob } from "./support/planned-job.js";
+import { closed, jan, plannedJob, WEEKDAYS } from "./support/planned-job.js";
 
-const allClashes = (jobs, range) => [...findClashes(jobs, range, () => true)];
+const allClashes = (jobs, range) => [...findClashes(jobs, WEEKDAYS, range, () => true)];
 
 function clashDays(...jobs: PlannedJob[]): Day[] {
   return allClashes(jobs, { from: "2027-01-01", to: "2027-01-31" }).flatMap((clash) => clash.days);
@@ -44,6 +44,13 @@ describe("clashes", () => {
     ).toEqual([]);
   });
 
+  it("finds none on a day that one of the jobs skips, or that is closed", () => {
+    const [long, short] = [plannedJob("01-11 07:00", "01-13 15:00"), plannedJob("01-12 07:00", "01-12 15:00")];
+    expect(clashOf(long, short, WEEKDAYS)?.days).toEqual([jan(12)]);
+    expect(clashOf({ ...long, skippedDays: [jan(12)] }, short, WEEKDAYS)).toBeNull();
+    expect(clashOf(long, short, closed(jan(12)))).toBeNull();
+  });
+
   it("does not touch the day after an overlap that ends at midnight", () => {
     expect(
       clashDays(plannedJob("01-11 07:00", "01-13 00:00"), plannedJob("01-11 07:00", "01-15 15:00")),
@@ -69,7 +76,7 @@ describe("clashes", () => {
       fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
         const told = ({ jobs: pair, userIds, days }: JobClash<PlannedJob>) =>
           JSON.stringify([pair.map((job) => jobs.indexOf(job)).sort(), userIds, days]);
-        const everyPair = jobs.flatMap((a, at) => jobs.slice(at + 1).flatMap((b) => clashOf(a, b) ?? []));
+        const everyPair = jobs.flatMap((a, at) => jobs.slice(at + 1).flatMap((b) => clashOf(a, b, WEEKDAYS) ?? []));
         const found = allClashes(jobs, { from: "2027-01-01", to: "2027-01-31" });
         expect(found.map(told).sort()).toEqual(everyPair.map(told).sort());
       }),
@@ -83,7 +90,7 @@ describe("clashes", () => {
       fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
         const pairs = allClashes(jobs, range);
         const isOfInterest = (job) => jobs.indexOf(job) % 3 === 0;
-        expect([...findClashes(jobs, range, isOfInterest)]).toEqual(
+        expect([...findClashes(jobs, WEEKDAYS, range, isOfInterest)]).toEqual(
           pairs.filter((pair) => pair.jobs.some(isOfInterest)),
         );
 
@@ -91,13 +98,13 @@ describe("clashes", () => {
         const expected = pairs.flatMap(({ jobs: pair, userIds, days }) =>
           pair.flatMap((job) => userIds.flatMap((userId) => days.map((day) => told(job, userId, day)))),
         );
-        const found = [...clashesByDay(jobs, range)];
+        const found = [...clashesByDay(jobs, WEEKDAYS, range)];
         expect(found.map(({ job, userId, day }) => told(job, userId, day)).sort()).toEqual(
           [...new Set(expected)].sort(),
         );
         for (const { job, other, day } of found) {
           expect(other).not.toBe(job);
-          expect(clashOf(job, other)?.days).toContain(day);
+          expect(clashOf(job, other, WEEKDAYS)?.days).toContain(day);
         }
       }),
       { seed: 12, numRuns: 200 },
