@@ -172,7 +172,10 @@ it("changes nothing when any one change is refused, and says why", async () => {
   const cancelled = await enterJob(owner, { ...days("01-12"), status: "cancelled" });
   const foreign = await enterJob(stranger, days("01-12"));
   const refusals: [object, number, RegExp][] = [
-    [{ jobId, loseDay: "2027-01-15" }, 409, /J-0002 ends on a weekend/],
+    [{ jobId, days: [] }, 400, /at least one day/],
+    [{ jobId, days: ["2027-01-14", "2030-01-14"] }, 400, /J-0002: A job can last at most 2 years/],
+    [{ jobId, place: {} }, 409, /J-0002 is no longer a draft/],
+    [{ jobId, place: { dayCount: 0 } }, 400, /number of working days/],
     [{ jobId, loseDay: "2027-01-12" }, 409, /does not work on Tue 12 Jan/],
     [{ jobId, endOn: "2027-01-13" }, 400, /J-0002: The end cannot be before the start/],
     [{ jobId, moveTo: "2100-12-31" }, 400, /2000 to 2100/],

@@ -30,6 +30,8 @@ const JOB: JobSheet = {
   jobType: "Footpath",
   client: "Northside Council",
   clientRef: "",
+  skippedDays: [],
+  extraDays: [],
   address: "4 Ray Road",
   suburb: "",
   lat: null,

@@ -5,3 +5,4 @@ export * from "./schema/idempotency.js";
 export * from "./schema/job-items.js";
 export * from "./schema/jobs.js";
 export * from "./schema/reviews.js";
+export * from "./schema/leave.js";

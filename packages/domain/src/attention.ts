@@ -16,7 +16,11 @@ const SOON_DAYS = 7;
 
 type FirstClash = NonNullable<AttentionItem["clash"]>;
 
-function firstClashes(jobs: readonly PlannedJob[], calendar: WorkCalendar, ahead: DayRange): Map<string, FirstClash> {
+function firstClashes(
+  jobs: readonly PlannedJob[],
+  calendar: WorkCalendar,
+  ahead: DayRange,
+): Map<string, FirstClash> {
   const first = new Map<string, FirstClash>();
   for (const { job, day, other } of clashesByDay(jobs, calendar, ahead)) {
     if (first.has(job.id)) continue;

@@ -60,7 +60,11 @@ export function clashOf<Job extends CrewedJob>(a: Job, b: Job, calendar: WorkCal
 }
 
 /** The open jobs that take any time and have a day in the range. */
-function slotsByStart<Job extends CrewedJob>(jobs: readonly Job[], calendar: WorkCalendar, within: DayRange): Slot<Job>[] {
+function slotsByStart<Job extends CrewedJob>(
+  jobs: readonly Job[],
+  calendar: WorkCalendar,
+  within: DayRange,
+): Slot<Job>[] {
   return jobs
     .filter((job) => isOpen(job.status) && job.lastDay >= within.from && job.firstDay <= within.to)
     .map((job) => slotOf(job, calendar, within))

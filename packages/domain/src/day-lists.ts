@@ -31,6 +31,8 @@ export function showDays(days: readonly Day[], today?: Day): string {
 export function showUnevenDays(job: WorkedSpan, calendar: WorkCalendar, today?: Day): string | null {
   const { isInWorkWeek } = dayTestsOf(calendar);
   const days = workingDays(job, calendar);
-  const hasDayOff = eachDay(job.firstDay, job.lastDay).some((day) => isInWorkWeek(dayNumber(day)) && !days.includes(day));
+  const hasDayOff = eachDay(job.firstDay, job.lastDay).some(
+    (day) => isInWorkWeek(dayNumber(day)) && !days.includes(day),
+  );
   return hasDayOff || job.skippedDays.length + job.extraDays.length > 0 ? showDays(days, today) : null;
 }

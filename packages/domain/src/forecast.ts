@@ -53,7 +53,10 @@ function shareOf<Job extends BookedJob>(
 }
 
 /** Answers, for any range, with the shares of the jobs that have a working day in it. */
-export function shareOut<Job extends BookedJob>(jobs: readonly Job[], calendar: WorkCalendar): (range: DayRange) => JobShare<Job>[] {
+export function shareOut<Job extends BookedJob>(
+  jobs: readonly Job[],
+  calendar: WorkCalendar,
+): (range: DayRange) => JobShare<Job>[] {
   const worked = jobs.map((job) => ({ job, days: workingDayNumbers(job, calendar) }));
   return (range) => {
     const [from, to] = [dayNumber(range.from), dayNumber(range.to)];
@@ -84,7 +87,12 @@ export function forecastWeek(weekStart: Day, shares: readonly JobShare[], freeDa
 }
 
 /** `freeDays` has a day for each person who is free on it. */
-export function forecastFrom(day: Day, liveJobs: readonly BookedJob[], calendar: WorkCalendar, freeDays: readonly Day[]): Pick<Forecast, "weeks" | "ahead"> {
+export function forecastFrom(
+  day: Day,
+  liveJobs: readonly BookedJob[],
+  calendar: WorkCalendar,
+  freeDays: readonly Day[],
+): Pick<Forecast, "weeks" | "ahead"> {
   const { from, to } = forecastRange(day);
   const sharesIn = shareOut(liveJobs, calendar);
   const ahead = { from: addDays(from, 7), to };

@@ -32,7 +32,10 @@ type StatusJob = TimedJob & { status: JobStatus };
 /** An end at midnight is 24:00 on the last day. */
 function clocksOf(job: TimedJob, zone: string): { startMs: number; endMs: number } {
   const end = wallTime(job.endAt, zone);
-  return { startMs: wallTime(job.startAt, zone).clockMs, endMs: end.day > job.lastDay ? DAY_MS : end.clockMs };
+  return {
+    startMs: wallTime(job.startAt, zone).clockMs,
+    endMs: end.day > job.lastDay ? DAY_MS : end.clockMs,
+  };
 }
 
 /** The job's clock times on other days. Where they cannot both hold, as for a night job cut to one day, it ends at midnight. */

@@ -22,7 +22,7 @@ interface Mover {
 
 function firstClearMove(job: CrewedJob, isInTheWay: InTheWay, calendar: ZonedCalendar): Retiming {
   const { clockMs } = wallTime(job.startAt, calendar.timeZone);
-  for (let day = job.firstDay; ; ) {
+  for (let day = job.firstDay; ;) {
     day = addBusinessDays(day, 1, calendar);
     // Most days fail on the job's first moment, which is far cheaper to try than the whole job.
     const start = epochMs(instantAt(day, clockMs, calendar.timeZone));
@@ -48,7 +48,8 @@ export function* pushLater<Candidate extends PushCandidate>(
   const moversOf = new Map<string, PushCandidate[]>();
   const markMoved = (candidate: PushCandidate, job: CrewedJob): void => {
     const { before } = candidate;
-    if (!movers.has(candidate)) for (const userId of job.assigneeIds) listAt(moversOf, userId).push(candidate);
+    if (!movers.has(candidate))
+      for (const userId of job.assigneeIds) listAt(moversOf, userId).push(candidate);
     const slot = slotOf(job, calendar);
     movers.set(candidate, { before, slot, since: Math.min(epochMs(before.startAt), slot.start) });
   };

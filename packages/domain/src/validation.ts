@@ -192,7 +192,8 @@ export function workWeekProblems(workWeek: readonly number[] | undefined): Probl
     workWeek:
       workWeek?.length === 0
         ? "The work week needs at least one day."
-        : workWeek?.every(isWeekday) === false && "The days of the work week go from 1 (Monday) to 7 (Sunday).",
+        : workWeek?.every(isWeekday) === false &&
+          "The days of the work week go from 1 (Monday) to 7 (Sunday).",
   });
 }
 

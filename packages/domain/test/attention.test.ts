@@ -3,7 +3,13 @@ import { describe, expect, it } from "vitest";
 import { type AttentionItem, attentionItems, type PlannedJob } from "../src/index.js";
 import { closed, jan, plannedJob, WEEKDAYS, at } from "./support/planned-job.js";
 
-const FACTS = { activeUserIds: new Set(["ann"]), deliveries: [], leave: [], today: "2027-01-13", calendar: WEEKDAYS };
+const FACTS = {
+  activeUserIds: new Set(["ann"]),
+  deliveries: [],
+  leave: [],
+  today: "2027-01-13",
+  calendar: WEEKDAYS,
+};
 
 function itemsOn13January(...jobs: PlannedJob[]): AttentionItem[] {
   return attentionItems(jobs, FACTS);
@@ -54,14 +60,18 @@ describe("needs attention", () => {
   ])("leave %s", (_, day, days) => {
     const job = plannedJob("01-11 07:00", "02-19 15:00", { status: "in_progress" });
     const items = attentionItems([job], { ...FACTS, leave: [{ userId: "ann", from: day, to: day }] });
-    expect(items).toMatchObject(days ? [{ kind: "short_crew", absentIds: ["ann"], away: [{ userId: "ann", days }] }] : []);
+    expect(items).toMatchObject(
+      days ? [{ kind: "short_crew", absentIds: ["ann"], away: [{ userId: "ann", days }] }] : [],
+    );
   });
 
   it("finds a delivery astray once its day is closed", () => {
     const job = plannedJob("01-25 07:00", "01-27 15:00");
     const facts = { ...FACTS, deliveries: [{ jobId: job.id, deliveryAt: at("01-26 08:00") }] };
     expect(attentionItems([job], facts)).toEqual([]);
-    expect(attentionItems([job], { ...facts, calendar: closed(jan(26)) })).toMatchObject([{ kind: "delivery_astray" }]);
+    expect(attentionItems([job], { ...facts, calendar: closed(jan(26)) })).toMatchObject([
+      { kind: "delivery_astray" },
+    ]);
   });
 
   it("lists a job once, with its earliest clash", () => {

@@ -45,7 +45,10 @@ describe("clashes", () => {
   });
 
   it("finds none on a day that one of the jobs skips, or that is closed", () => {
-    const [long, short] = [plannedJob("01-11 07:00", "01-13 15:00"), plannedJob("01-12 07:00", "01-12 15:00")];
+    const [long, short] = [
+      plannedJob("01-11 07:00", "01-13 15:00"),
+      plannedJob("01-12 07:00", "01-12 15:00"),
+    ];
     expect(clashOf(long, short, WEEKDAYS)?.days).toEqual([jan(12)]);
     expect(clashOf({ ...long, skippedDays: [jan(12)] }, short, WEEKDAYS)).toBeNull();
     expect(clashOf(long, short, closed(jan(12)))).toBeNull();
@@ -76,7 +79,9 @@ describe("clashes", () => {
       fc.property(fc.array(anyJob, { maxLength: 12 }), (jobs) => {
         const told = ({ jobs: pair, userIds, days }: JobClash<PlannedJob>) =>
           JSON.stringify([pair.map((job) => jobs.indexOf(job)).sort(), userIds, days]);
-        const everyPair = jobs.flatMap((a, at) => jobs.slice(at + 1).flatMap((b) => clashOf(a, b, WEEKDAYS) ?? []));
+        const everyPair = jobs.flatMap((a, at) =>
+          jobs.slice(at + 1).flatMap((b) => clashOf(a, b, WEEKDAYS) ?? []),
+        );
         const found = allClashes(jobs, { from: "2027-01-01", to: "2027-01-31" });
         expect(found.map(told).sort()).toEqual(everyPair.map(told).sort());
       }),

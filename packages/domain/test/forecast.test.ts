@@ -1,11 +1,28 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { addDays, type BookedJob, type Day, forecastFrom, NO_OWN_DAYS, periodsOf, shareOut } from "../src/index.js";
+import {
+  addDays,
+  type BookedJob,
+  type Day,
+  forecastFrom,
+  NO_OWN_DAYS,
+  periodsOf,
+  shareOut,
+} from "../src/index.js";
 import { anyDay, closed, SEEDED, WEEKDAYS } from "./support/planned-job.js";
 
 function booked(firstDay: Day, lastDay: Day, priceCents: number, fields: Partial<BookedJob> = {}): BookedJob {
-  return { status: "scheduled", firstDay, lastDay, priceCents, needLitres: 0, unmeasured: false, ...NO_OWN_DAYS, ...fields };
+  return {
+    status: "scheduled",
+    firstDay,
+    lastDay,
+    priceCents,
+    needLitres: 0,
+    unmeasured: false,
+    ...NO_OWN_DAYS,
+    ...fields,
+  };
 }
 
 function weekValues(day: Day, job: BookedJob, calendar = WEEKDAYS): string[] {
@@ -30,9 +47,12 @@ describe("the forecast", () => {
   });
 
   it("puts the remainder on the last working day, and leaves this week out of the headline", () => {
-    const { weeks, ahead } = forecastFrom("2027-01-11", [
-      booked("2027-01-14", "2027-01-18", 10_000, { needLitres: 3400 }),
-    ], WEEKDAYS, []);
+    const { weeks, ahead } = forecastFrom(
+      "2027-01-11",
+      [booked("2027-01-14", "2027-01-18", 10_000, { needLitres: 3400 })],
+      WEEKDAYS,
+      [],
+    );
     expect(weeks.slice(0, 2)).toMatchObject([
       { weekStart: "2027-01-11", quotedValue: "66.66", concreteM3: 2.266 },
       { weekStart: "2027-01-18", quotedValue: "33.34", concreteM3: 1.134 },
@@ -41,10 +61,15 @@ describe("the forecast", () => {
   });
 
   it("counts completed and unmeasured jobs within their week", () => {
-    const { weeks } = forecastFrom("2027-01-11", [
-      booked("2027-01-11", "2027-01-11", 10_000, { status: "completed" }),
-      booked("2027-01-12", "2027-01-12", 20_000, { unmeasured: true }),
-    ], WEEKDAYS, []);
+    const { weeks } = forecastFrom(
+      "2027-01-11",
+      [
+        booked("2027-01-11", "2027-01-11", 10_000, { status: "completed" }),
+        booked("2027-01-12", "2027-01-12", 20_000, { unmeasured: true }),
+      ],
+      WEEKDAYS,
+      [],
+    );
     expect(weeks[0]).toMatchObject({
       jobCount: 2,
       unmeasuredCount: 1,

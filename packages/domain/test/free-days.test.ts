@@ -3,7 +3,13 @@ import { expect, it } from "vitest";
 import { findOpenings, freeDaysIn, weekOf } from "../src/index.js";
 import { closed, dates, jan, plannedJob } from "./support/planned-job.js";
 
-const commitments = (fields) => ({ jobs: [], leave: [], today: jan(11), calendar: closed(jan(26)), ...fields });
+const commitments = (fields) => ({
+  jobs: [],
+  leave: [],
+  today: jan(11),
+  calendar: closed(jan(26)),
+  ...fields,
+});
 
 it("leaves 7 of three people's 12 days in a short week, after two days' leave and a three-day job", () => {
   const freeDaysOf = freeDaysIn(
@@ -30,7 +36,9 @@ it("finds the runs of business days on which a whole crew is free", () => {
     jobs: [plannedJob("01-13 07:00", "01-14 15:00")],
     leave: [{ userId: "bob", from: jan(20), to: jan(21) }],
   });
-  expect(findOpenings({ assigneeIds: ["ann", "bob"], dayCount: 3 }, { from: jan(1), to: jan(31) }, busy)).toEqual([
+  expect(
+    findOpenings({ assigneeIds: ["ann", "bob"], dayCount: 3 }, { from: jan(1), to: jan(31) }, busy),
+  ).toEqual([
     { firstDay: jan(15), lastDay: jan(19) },
     { firstDay: jan(22), lastDay: jan(27) },
   ]);

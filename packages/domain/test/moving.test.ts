@@ -98,7 +98,11 @@ describe("moving a job", () => {
     const job = plannedJob("01-11 07:00", "01-14 15:00", { skippedDays: [jan(12)] });
     const calendar = closed(jan(26));
     expect(worked(moveJob(job, jan(25), calendar), calendar)).toEqual([25, 27, 28]);
-    expect(moveJob(job, jan(26), calendar)).toMatchObject({ lastDay: jan(28), skippedDays: [], extraDays: [] });
+    expect(moveJob(job, jan(26), calendar)).toMatchObject({
+      lastDay: jan(28),
+      skippedDays: [],
+      extraDays: [],
+    });
   });
 });
 
@@ -107,7 +111,9 @@ describe("losing a day", () => {
   const started: PlannedJob = { ...scheduled, status: "in_progress" };
 
   it("moves a scheduled job off its first day", () => {
-    expect(times(loseDays(scheduled, ["2027-01-14"], WEEKDAYS))).toBe("Fri 15 Jan, 7:00 am – Mon 18 Jan, 3:00 pm");
+    expect(times(loseDays(scheduled, ["2027-01-14"], WEEKDAYS))).toBe(
+      "Fri 15 Jan, 7:00 am – Mon 18 Jan, 3:00 pm",
+    );
   });
 
   it.each([
@@ -169,7 +175,10 @@ describe("choosing a job's days", () => {
 
   it("moves only what was on a day that is dropped", () => {
     const shorter = setJobDays(job, [13, 15, 18].map(jan), WEEKDAYS);
-    expect(carried(shorter, "01-14 08:00", "01-15 08:00")).toEqual(["Fri 15 Jan, 8:00 am", "Fri 15 Jan, 8:00 am"]);
+    expect(carried(shorter, "01-14 08:00", "01-15 08:00")).toEqual([
+      "Fri 15 Jan, 8:00 am",
+      "Fri 15 Jan, 8:00 am",
+    ]);
   });
 
   it("keeps the start of a job that has started, and of no other", () => {
@@ -204,7 +213,10 @@ it("keeps the days that a job worked or planned when it gets a new end", () => {
 it("keeps a job's own days when its end is edited, and drops them with a new first day", () => {
   const job = plannedJob("01-11 07:00", "01-19 15:00", { skippedDays: [jan(13)], extraDays: [jan(16)] });
   const edited = (start, end) => editTimes(job, { startAt: at(start), endAt: at(end) }, WEEKDAYS);
-  expect(edited("01-11 06:00", "01-20 15:00")).toMatchObject({ skippedDays: [jan(13)], extraDays: [jan(16)] });
+  expect(edited("01-11 06:00", "01-20 15:00")).toMatchObject({
+    skippedDays: [jan(13)],
+    extraDays: [jan(16)],
+  });
   expect(edited("01-11 07:00", "01-13 15:00")).toMatchObject({ skippedDays: [], extraDays: [] });
   expect(edited("01-12 07:00", "01-20 15:00")).toMatchObject({ skippedDays: [], extraDays: [] });
   expect(carried(edited("01-18 07:00", "01-26 15:00"), "01-14 08:00")).toEqual(["Wed 20 Jan, 8:00 am"]);

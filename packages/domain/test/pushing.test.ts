@@ -14,7 +14,10 @@ function pushed(jobs, retiming, { unticked = [], calendar = WEEKDAYS } = {}) {
     mustStay: at === 0 || unticked.includes(before.ref),
   }));
   return Object.fromEntries(
-    [...pushLater(candidates, calendar)].map(([{ before }, move]) => [before.ref, move && dates(workingDays(move, calendar))]),
+    [...pushLater(candidates, calendar)].map(([{ before }, move]) => [
+      before.ref,
+      move && dates(workingDays(move, calendar)),
+    ]),
   );
 }
 

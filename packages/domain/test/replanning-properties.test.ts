@@ -25,9 +25,18 @@ import { SEEDED } from "./support/planned-job.js";
 
 /** These weeks hold a clock change in each zone that has any. */
 const anyDay = fc.nat(35).map((n) => addDays("2027-03-08", n));
-const ZONES = ["Australia/Sydney", "Australia/Lord_Howe", "America/Santiago", "America/Chicago", "Europe/London", "Asia/Kolkata"];
+const ZONES = [
+  "Australia/Sydney",
+  "Australia/Lord_Howe",
+  "America/Santiago",
+  "America/Chicago",
+  "Europe/London",
+  "Asia/Kolkata",
+];
 
-const anyClosure = fc.tuple(anyDay, fc.nat(9)).map(([from, more]) => ({ id: from, name: "Closed", from, to: addDays(from, more) }));
+const anyClosure = fc
+  .tuple(anyDay, fc.nat(9))
+  .map(([from, more]) => ({ id: from, name: "Closed", from, to: addDays(from, more) }));
 const anyCalendar = fc.record({
   timeZone: fc.constantFrom(...ZONES),
   workWeek: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
@@ -53,7 +62,9 @@ function jobOf({ firstDay, length, hours: [start, end], skipped, extra, ...rest 
   return { ...rest, startAt, endAt, ...plannedSpan(startAt, endAt, timeZone), skippedDays, extraDays };
 }
 
-const anyJob = fc.tuple(anySketch, anyCalendar).map(([sketch, calendar]) => ({ job: jobOf(sketch, calendar), calendar }));
+const anyJob = fc
+  .tuple(anySketch, anyCalendar)
+  .map(([sketch, calendar]) => ({ job: jobOf(sketch, calendar), calendar }));
 const holds = (...args) => fc.assert(fc.property(...args), SEEDED);
 const dayCount = (job, calendar) => workingDays(job, calendar).length;
 
@@ -105,7 +116,9 @@ it("works exactly the days that are chosen, and keeps its days up to a new end",
   holds(anyJob, fc.uniqueArray(anyDay, { minLength: 1 }), fc.nat(20), ({ job, calendar }, days, length) => {
     expect(workingDays(setJobDays(job, days, calendar), calendar)).toEqual(days.toSorted());
     const lastDay = addDays(job.firstDay, length);
-    const kept = eachDay(job.firstDay, lastDay).filter((day) => day === lastDay || worksOn(job, day, calendar));
+    const kept = eachDay(job.firstDay, lastDay).filter(
+      (day) => day === lastDay || worksOn(job, day, calendar),
+    );
     expect(workingDays(endJobOn(job, lastDay, calendar), calendar)).toEqual(expect.arrayContaining(kept));
   });
 });
@@ -113,26 +126,41 @@ it("works exactly the days that are chosen, and keeps its days up to a new end",
 it("pushes whole jobs, and leaves no new clash but with a job that had to stay or that started earlier", () => {
   const anyEntry = fc.record({ sketch: anySketch, isUnticked: fc.nat(9).map((n) => n === 0) });
   let pushes = 0;
-  holds(fc.array(anyEntry, { minLength: 6, maxLength: 16 }), anyCalendar, anyDay, anyDay, (entries, calendar, wetDay, to) => {
-    const jobs = entries.map(({ sketch, isUnticked }, at) => {
-      const before = jobOf(sketch, calendar);
-      const isMoved = at === 0;
-      const isWet = !isUnticked && worksOn(before, wetDay, calendar);
-      const change = isMoved ? moveJob(before, to, calendar) : isWet && loseDays(before, [wetDay], calendar);
-      return { before, after: change ? { ...before, ...change } : before, mustStay: isMoved || isUnticked };
-    });
-    const moves = new Map(pushLater(jobs, calendar));
-    const ends = jobs.map((job) => ({ ...job, after: moves.get(job) ? { ...job.after, ...moves.get(job) } : job.after }));
-    pushes += [...moves.values()].filter(Boolean).length;
+  holds(
+    fc.array(anyEntry, { minLength: 6, maxLength: 16 }),
+    anyCalendar,
+    anyDay,
+    anyDay,
+    (entries, calendar, wetDay, to) => {
+      const jobs = entries.map(({ sketch, isUnticked }, at) => {
+        const before = jobOf(sketch, calendar);
+        const isMoved = at === 0;
+        const isWet = !isUnticked && worksOn(before, wetDay, calendar);
+        const change = isMoved
+          ? moveJob(before, to, calendar)
+          : isWet && loseDays(before, [wetDay], calendar);
+        return { before, after: change ? { ...before, ...change } : before, mustStay: isMoved || isUnticked };
+      });
+      const moves = new Map(pushLater(jobs, calendar));
+      const ends = jobs.map((job) => ({
+        ...job,
+        after: moves.get(job) ? { ...job.after, ...moves.get(job) } : job.after,
+      }));
+      pushes += [...moves.values()].filter(Boolean).length;
 
-    const since = ({ before, after }) => Math.min(epochMs(before.startAt), epochMs(after.startAt));
-    const shouldYield = (job, other) =>
-      !job.mustStay && job.before.status === "scheduled" && other.after !== other.before && since(other) < since(job);
-    for (const job of ends) {
-      expect(dayCount(job.after, calendar)).toBe(dayCount(job.before, calendar));
-      const isNewClash = (other) => clashOf(job.after, other.after, calendar) && !clashOf(job.before, other.before, calendar);
-      expect(ends.filter((other) => shouldYield(job, other) && isNewClash(other))).toEqual([]);
-    }
-  });
+      const since = ({ before, after }) => Math.min(epochMs(before.startAt), epochMs(after.startAt));
+      const shouldYield = (job, other) =>
+        !job.mustStay &&
+        job.before.status === "scheduled" &&
+        other.after !== other.before &&
+        since(other) < since(job);
+      for (const job of ends) {
+        expect(dayCount(job.after, calendar)).toBe(dayCount(job.before, calendar));
+        const isNewClash = (other) =>
+          clashOf(job.after, other.after, calendar) && !clashOf(job.before, other.before, calendar);
+        expect(ends.filter((other) => shouldYield(job, other) && isNewClash(other))).toEqual([]);
+      }
+    },
+  );
   expect(pushes).toBeGreaterThan(100);
 });

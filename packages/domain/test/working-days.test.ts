@@ -13,9 +13,24 @@ import {
   workingDays,
   worksOn,
 } from "../src/index.js";
-import { anyDay, at, closed, dates, jan, plannedJob, SEEDED, shown, WEEKDAYS } from "./support/planned-job.js";
+import {
+  anyDay,
+  at,
+  closed,
+  dates,
+  jan,
+  plannedJob,
+  SEEDED,
+  shown,
+  WEEKDAYS,
+} from "./support/planned-job.js";
 
-const span = (first, last, own = {}) => ({ firstDay: jan(first), lastDay: jan(last), ...NO_OWN_DAYS, ...own });
+const span = (first, last, own = {}) => ({
+  firstDay: jan(first),
+  lastDay: jan(last),
+  ...NO_OWN_DAYS,
+  ...own,
+});
 const withWeek = (...workWeek) => ({ ...WEEKDAYS, workWeek });
 
 describe("working days", () => {
@@ -31,7 +46,12 @@ describe("working days", () => {
     ["over a closed day", span(25, 27), closed(jan(26)), [25, 27]],
     ["ending on a closed day", span(21, 25), closed(jan(25)), [21, 22, 25]],
     ["starting in a weekend whose Sunday is closed", span(16, 18), closed(jan(17)), [16, 18]],
-    ["with days of its own", span(14, 19, { skippedDays: [jan(14)], extraDays: [jan(16)] }), closed(jan(16)), [15, 16, 18, 19]],
+    [
+      "with days of its own",
+      span(14, 19, { skippedDays: [jan(14)], extraDays: [jan(16)] }),
+      closed(jan(16)),
+      [15, 16, 18, 19],
+    ],
     ["with every day skipped", span(14, 15, { skippedDays: [jan(14), jan(15)] }), WEEKDAYS, [15]],
   ])("%s", (_, job, calendar, expected) => {
     expect(dates(workingDays(job, calendar))).toEqual(expected);
@@ -41,7 +61,11 @@ describe("working days", () => {
   it.each([
     [span(14, 19), WEEKDAYS, null],
     [span(22, 27), closed(jan(26)), "Fri 22 Jan, Mon 25 Jan, Wed 27 Jan"],
-    [span(11, 18, { skippedDays: [jan(14)], extraDays: [jan(16)] }), WEEKDAYS, "Mon 11 – Wed 13 Jan, Fri 15 – Sat 16 Jan, Mon 18 Jan"],
+    [
+      span(11, 18, { skippedDays: [jan(14)], extraDays: [jan(16)] }),
+      WEEKDAYS,
+      "Mon 11 – Wed 13 Jan, Fri 15 – Sat 16 Jan, Mon 18 Jan",
+    ],
   ])("are spelt out only where the dates do not tell them (%#)", (job, calendar, text) => {
     expect(showUnevenDays(job, calendar, jan(1))).toBe(text);
   });

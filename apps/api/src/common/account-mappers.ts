@@ -3,8 +3,17 @@ import type { CompanyRow, UserRow } from "@concrete/database";
 import { toInstant, type Company, type Member, type Profile, type Role } from "@concrete/domain";
 
 export function toCompany(row: CompanyRow): Company {
-  const { id, name, timeZone, financialYearStartMonth, qaStages } = row;
-  return { id, name, timeZone, financialYearStartMonth, qaStages, createdAt: toInstant(row.createdAt) };
+  const { id, name, timeZone, financialYearStartMonth, qaStages, workWeek, closedDays } = row;
+  return {
+    id,
+    name,
+    timeZone,
+    financialYearStartMonth,
+    qaStages,
+    workWeek,
+    closedDays,
+    createdAt: toInstant(row.createdAt),
+  };
 }
 
 export function toMember({ id, name, role, active, email }: UserRow, seenBy: Role): Member {

@@ -106,16 +106,28 @@ export function IdField(options?: FieldOptions): PropertyDecorator {
   return Field({ expected: "an id (a UUID)", accepts: isId, read: readId }, options);
 }
 
+const ID_LIST = {
+  expected: "a list of ids (UUIDs)",
+  accepts: (value: unknown): boolean => Array.isArray(value) && value.every(isId),
+  read: (value: unknown): unknown => (Array.isArray(value) ? [...new Set(value.map(readId))] : value),
+};
+
 /** A list of UUIDs, in lower case and without repeats. */
 export function IdListField(options?: FieldOptions): PropertyDecorator {
+  return Field(ID_LIST, options);
+}
+
+/** The same in a query string, with commas between them. */
+export function IdListTextField(options?: FieldOptions): PropertyDecorator {
   return Field(
-    {
-      expected: "a list of ids (UUIDs)",
-      accepts: (value) => Array.isArray(value) && value.every(isId),
-      read: (value) => (Array.isArray(value) ? [...new Set(value.map(readId))] : value),
-    },
+    { ...ID_LIST, read: (value) => ID_LIST.read(isText(value) ? value.split(",") : value) },
     options,
   );
+}
+
+export function NumberListField(options?: FieldOptions): PropertyDecorator {
+  const accepts = (value: unknown): boolean => Array.isArray(value) && value.every(Number.isFinite);
+  return Field({ expected: "a list of numbers", accepts }, options);
 }
 
 function instantKind(accepts: (value: unknown) => value is string): FieldKind {
@@ -138,10 +150,17 @@ export function DeviceTimeField(options?: FieldOptions): PropertyDecorator {
   return Field(instantKind(accepts), options);
 }
 
+function isDayInLimits(value: unknown): boolean {
+  return isDay(value) && value >= LIMITS.firstDay && value <= LIMITS.lastDay;
+}
+
 export function DayField(options?: FieldOptions): PropertyDecorator {
-  const accepts = (value: unknown): boolean =>
-    isDay(value) && value >= LIMITS.firstDay && value <= LIMITS.lastDay;
-  return Field({ expected: "a day from 2000 to 2100, such as 2027-01-11", accepts }, options);
+  return Field({ expected: "a day from 2000 to 2100, such as 2027-01-11", accepts: isDayInLimits }, options);
+}
+
+export function DayListField(options?: FieldOptions): PropertyDecorator {
+  const accepts = (value: unknown): boolean => Array.isArray(value) && value.every(isDayInLimits);
+  return Field({ expected: "a list of days from 2000 to 2100, such as 2027-01-11", accepts }, options);
 }
 
 export function ChoiceField(choices: readonly string[], options?: FieldOptions): PropertyDecorator {

@@ -28,6 +28,7 @@ export const ARCHIVED_TABLES = [
   "users",
   "invites",
   "reset_codes",
+  "leave",
   "job_counters",
   "jobs",
   "tasks",

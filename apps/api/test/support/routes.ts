@@ -22,6 +22,8 @@ export interface Route {
 
 const PLACE = { lat: -33.87, lng: 151.21 };
 const RANGE = { from: "2027-01-01", to: "2027-01-31", client: "", groupBy: "week" };
+const DAYS_OFF = { from: "2027-12-23", to: "2027-12-24" };
+const REGION = { country: "AU", state: "NSW" };
 const PAGE = { limit: 200, cursor: "" };
 const PART = {
   label: "Pit",
@@ -95,6 +97,7 @@ export const ROUTES: Record<string, Route> = {
       qaStages: company.qaStages,
       addQaStages: ["pour"],
       removeQaStages: [],
+      workWeek: company.workWeek,
     }),
   },
   "GET /team": { who: "member", fields: () => PAGE },
@@ -149,8 +152,30 @@ export const ROUTES: Record<string, Route> = {
   "GET /schedule/availability": {
     who: "manager",
     namesRecord: true,
-    fields: (scene) => ({ jobId: scene.job.id }),
+    fields: (scene) => ({ jobId: scene.job.id, firstDay: undefined, dayCount: 2, startAt: undefined }),
   },
+  "GET /schedule/openings": {
+    who: "manager",
+    namesRecord: true,
+    fields: ({ assigned, job }) => ({
+      assigneeIds: assigned.id,
+      dayCount: 3,
+      from: "2027-01-11",
+      jobId: job.id,
+    }),
+  },
+  "GET /schedule/drafts": { who: "manager", fields: () => ({ ...PAGE, q: "" }) },
+  "POST /closed-days": { who: "manager", fields: () => ({ ...DAYS_OFF, name: "Shutdown" }) },
+  "DELETE /closed-days/:id": { who: "manager" },
+  "GET /holidays": { who: "manager", fields: () => REGION },
+  "POST /closed-days/holidays": { who: "manager", fields: () => REGION },
+  "GET /leave": { who: "manager" },
+  "POST /leave": {
+    who: "manager",
+    namesRecord: true,
+    fields: ({ assigned }) => ({ ...DAYS_OFF, userId: assigned.id }),
+  },
+  "DELETE /leave/:id": { who: "manager" },
   "POST /schedule/changes": {
     who: "manager",
     namesRecord: true,
@@ -158,6 +183,10 @@ export const ROUTES: Record<string, Route> = {
     fields: (scene) => ({
       dryRun: false,
       leaveOrderIds: [],
+      pushLater: true,
+      leaveJobIds: [],
+      rainedOut: "2027-01-05",
+      close: [{ ...DAYS_OFF, name: "Shutdown" }],
       changes: [{ jobId: scene.job.id, moveTo: "2027-01-18" }],
     }),
   },
@@ -185,12 +214,17 @@ export const ROUTES: Record<string, Route> = {
 };
 
 /** Fills in each `:id` by the word before it. */
-export function pathIn({ job, forgetful, alertId, inviteCode }: Scene, route: string): string {
+export function pathIn(
+  { job, forgetful, alertId, inviteCode, closedDaysId, leaveId }: Scene,
+  route: string,
+): string {
   const ids: Record<string, string | undefined> = {
     jobs: job.id,
     team: forgetful.id,
     invites: inviteCode,
     alerts: alertId,
+    days: closedDaysId,
+    leave: leaveId,
     tasks: job.tasks[0]?.id,
     measurements: job.measurements[0]?.id,
     materials: job.materials[0]?.id,

@@ -1,6 +1,6 @@
 /** One company with a record of every kind, and the people who might ask for them. */
 import { resetCodes } from "@concrete/database";
-import type { AlertPage, Invite, Job, JobSheet, JobStatus } from "@concrete/domain";
+import type { AlertPage, ClosedDays, Invite, Job, JobSheet, JobStatus, Leave } from "@concrete/domain";
 import sharp from "sharp";
 import { hashPassword } from "../../src/modules/auth/passwords.js";
 import { days, enterJob, slab } from "./job-book.js";
@@ -31,6 +31,8 @@ export interface Scene extends Cast {
   job: JobSheet;
   alertId: string;
   inviteCode: string;
+  closedDaysId: string;
+  leaveId: string;
 }
 
 export async function photoForm(fields: object): Promise<FormData> {
@@ -86,8 +88,11 @@ export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in
     })
     .onConflictDoUpdate({ target: [resetCodes.userId, resetCodes.kind], set: { codeHash } });
   const alerts = await assigned.get<AlertPage>("/alerts");
+  const daysOff = { from: "2027-11-01", to: "2027-11-02" };
   return {
     ...cast,
+    closedDaysId: (await owner.post<ClosedDays>("/closed-days", { ...daysOff, name: PRIVATE_WORD })).id,
+    leaveId: (await owner.post<Leave>("/leave", { ...daysOff, userId: assigned.id })).id,
     job: await owner.get<JobSheet>(`/jobs/${id}`),
     alertId: alerts.items[0]?.id ?? "",
     inviteCode: (await owner.post<Invite>("/invites")).code,

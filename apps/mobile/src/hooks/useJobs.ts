@@ -1,4 +1,11 @@
-import { isClosed, type Job, jobSearchText, type JobSheet, searchMatcher } from "@concrete/domain";
+import {
+  isClosed,
+  type Job,
+  jobSearchText,
+  type JobSheet,
+  NO_OWN_DAYS,
+  searchMatcher,
+} from "@concrete/domain";
 import { useCallback, useMemo } from "react";
 
 import { isNewPhoto } from "../api/changes";
@@ -107,7 +114,8 @@ export function useJobSheet(jobId: string | null | undefined): Cached<ShownSheet
   );
 
   const data = useMemo(() => {
-    const sheet = overlaySheet(served.data, items, user.id);
+    // A sheet that an earlier release cached has no days of its own.
+    const sheet = overlaySheet(served.data && { ...NO_OWN_DAYS, ...served.data }, items, user.id);
     const change = items.find(({ id }) => id === sending?.id)?.change;
     if (!sheet || !change || !isNewPhoto(change)) return sheet;
     const uploading = { uploadState: "uploading", progress: sending?.progress } as const;

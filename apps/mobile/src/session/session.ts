@@ -1,5 +1,5 @@
 /** Who is signed in, and on which server. */
-import { type CompanyChanges, type SignedIn } from "@concrete/domain";
+import { type CompanyChanges, DEFAULT_CALENDAR, type SignedIn } from "@concrete/domain";
 
 import {
   COMPANY_PATH,
@@ -107,7 +107,9 @@ export async function restoreSession(): Promise<void> {
   ]);
   sendPendingSignOuts();
   sessionStore.setState({ serverUrl: serverUrl ?? defaultServerUrl() });
-  if (identity && token) await activateWorkspace({ token, ...identity });
+  // A company that an earlier release stored has no calendar.
+  if (identity && token)
+    await activateWorkspace({ ...identity, token, company: { ...DEFAULT_CALENDAR, ...identity.company } });
   else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
 }
 

@@ -25,6 +25,8 @@ export function signedInAs(id: string, role: Role = "crew"): SignedIn {
       timeZone: "Australia/Sydney",
       financialYearStartMonth: 7,
       qaStages: ["before", "finish"],
+      workWeek: [1, 2, 3, 4, 5],
+      closedDays: [],
       createdAt: AT,
     },
   };
@@ -42,6 +44,7 @@ export function sheet(overrides: Partial<JobSheet> = {}): JobSheet {
       clientRef: "",
     },
     ...{ address: "4 Kiln Road", suburb: "Ōtaki", lat: null, lng: null, startAt: AT, endAt: AT, notes: "" },
+    ...{ skippedDays: [], extraDays: [] },
     ...{ assigneeIds: [], openTaskAssigneeIds: [], tasks: [], measurements: [], photos: [], materials: [] },
     signOff: null,
     ...overrides,

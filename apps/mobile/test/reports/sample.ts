@@ -44,6 +44,8 @@ export const FIXABLE: ReportJob = {
   status: "in_progress",
   jobType: "Kerb ramp",
   client: "Northside Council",
+  clientRef: "",
+  address: "4 Kiln Road",
   place: "Eastwood",
   reportDay: "2027-03-18",
   quotedPrice: "2999.50",

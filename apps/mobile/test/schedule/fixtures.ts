@@ -4,10 +4,12 @@ import {
   type AttentionItem,
   type AttentionKind,
   type Day,
+  DEFAULT_CALENDAR,
   eachDay,
   type Forecast,
   HOUR_MS,
   instantAt,
+  NO_OWN_DAYS,
   type PlanResult,
   type WeekJob,
   type WeekView,
@@ -30,12 +32,18 @@ export function job(number: number, first: number, last: number, more: Partial<W
     status: "scheduled",
     jobType: "Footpath",
     client: "Northside Council",
+    clientRef: "",
+    address: "4 Kiln Road",
     place: "Epping",
+    ...NO_OWN_DAYS,
     startAt: at(first, 7),
     endAt: at(last, 15),
     firstDay: march(first),
     lastDay: march(last),
-    workingDays: workingDays(march(first), march(last)),
+    workingDays: workingDays(
+      { firstDay: march(first), lastDay: march(last), ...NO_OWN_DAYS },
+      DEFAULT_CALENDAR,
+    ),
     assigneeIds: ["ana"],
     needM3: 3.4,
     bookedM3: 3.4,
@@ -50,6 +58,10 @@ export function weekWith(jobs: WeekJob[], weekStart = MONDAY): WeekView {
     today: TODAY,
     weekStart,
     days: eachDay(weekStart, addDays(weekStart, 6)),
+    businessDays: eachDay(weekStart, addDays(weekStart, 4)),
+    closedDays: [],
+    lostDays: [],
+    overdue: [],
     jobs,
     rows: Object.entries(NAMES).map(([userId, name]) => ({
       userId,
@@ -57,6 +69,10 @@ export function weekWith(jobs: WeekJob[], weekStart = MONDAY): WeekView {
       active: true,
       jobIds: jobs.filter(({ assigneeIds }) => assigneeIds.includes(userId)).map(({ id }) => id),
       clashDays: [],
+      role: "crew",
+      leave: [],
+      freeDays: [],
+      overdueJobIds: [],
     })),
     clashes: [],
   };
@@ -72,7 +88,10 @@ export function forecastOf(jobCount: number): Forecast {
       quotedValue: `${jobCount * 1000}.00`,
       doneValue: "0.00",
       concreteM3: jobCount * 2,
+      freeDays: 0,
     })),
+    drafts: { count: 0, value: "0.00" },
+    laterCount: 0,
     ahead: {
       from: march(22),
       to: "2027-04-18",
@@ -88,5 +107,15 @@ export function trouble(kind: AttentionKind, subject: WeekJob, other?: WeekJob):
 }
 
 export function resultWith(jobs: WeekJob[], more: Partial<PlanResult> = {}): PlanResult {
-  return { jobs, clashes: [], deliveries: [], alertedUserIds: ["ana"], ...more };
+  const changed = jobs.map((each) => ({ ...each, cause: "asked" as const, dayCount: 1, was: null }));
+  return {
+    jobs: changed,
+    stayed: [],
+    warnings: [],
+    tag: "tag",
+    clashes: [],
+    deliveries: [],
+    alertedUserIds: ["ana"],
+    ...more,
+  };
 }

@@ -12,6 +12,8 @@ export const COMPANY: Company = {
   timeZone: "Australia/Sydney",
   financialYearStartMonth: 7,
   qaStages: ["before", "boxing", "pour", "finish"],
+  workWeek: [1, 2, 3, 4, 5],
+  closedDays: [],
   createdAt: "2027-01-01T00:00:00.000Z",
 };
 

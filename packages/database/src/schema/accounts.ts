@@ -1,4 +1,6 @@
 import {
+  type ClosedDays,
+  DEFAULT_CALENDAR,
   DEFAULT_FINANCIAL_YEAR_START_MONTH,
   DEFAULT_WASTE_PCT,
   QA_STAGES,
@@ -11,6 +13,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -34,6 +37,8 @@ export const companies = pgTable("companies", {
     .$type<QaStage[]>()
     .notNull()
     .default([...QA_STAGES]),
+  workWeek: integer("work_week").array().notNull().default(DEFAULT_CALENDAR.workWeek),
+  closedDays: jsonb("closed_days").$type<ClosedDays[]>().notNull().default([]),
   /** The `FIGURES_VERSION` that its jobs' figures were computed by. Data that names none has the first. */
   figuresVersion: integer("figures_version").notNull().default(1),
   createdAt: instant("created_at").notNull().defaultNow(),

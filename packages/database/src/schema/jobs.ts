@@ -19,6 +19,12 @@ import { day, editHistory, instant, place, recordId, wholeNumber } from "./colum
 export const jobStatusEnum = pgEnum("job_status", JOB_STATUSES);
 export const reviewOutcomeEnum = pgEnum("review_outcome", REVIEW_OUTCOMES);
 
+const dayList = (name: string) =>
+  day(name)
+    .array()
+    .notNull()
+    .default(sql`'{}'::date[]`);
+
 export const jobs = pgTable(
   "jobs",
   {
@@ -37,6 +43,10 @@ export const jobs = pgTable(
     ...place(),
     startAt: instant("start_at"),
     endAt: instant("end_at"),
+    skippedDays: dayList("skipped_days"),
+    extraDays: dayList("extra_days"),
+    /** Lost to rain. They stay on record when the job moves away from them. */
+    lostDays: dayList("lost_days"),
     priceCents: wholeNumber("price_cents").notNull(),
     notes: text("notes").notNull(),
     assigneeIds: uuid("assignee_ids").array().notNull(),
@@ -84,6 +94,9 @@ export const jobs = pgTable(
   (table) => [
     uniqueIndex("jobs_by_number").on(table.companyId, table.number),
     index("jobs_by_days").on(table.companyId, table.lastDay, table.firstDay),
+    index("jobs_with_lost_days")
+      .on(table.companyId)
+      .where(sql`${table.lostDays} <> '{}'`),
     index("jobs_by_report_day").on(table.companyId, table.reportDay, table.number),
     index("jobs_by_status").on(table.companyId, table.status, table.number),
     index("jobs_by_client").on(table.companyId, table.clientKey, table.number),

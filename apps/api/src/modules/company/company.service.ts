@@ -28,6 +28,7 @@ export class CompanyService {
         name: wanted.name,
         financialYearStartMonth: wanted.financialYearStartMonth,
         timeZone: findZone(wanted.timeZone) ?? before.timeZone,
+        workWeek: [...new Set(wanted.workWeek)].sort(),
         qaStages: QA_STAGES.filter((stage) => stages.includes(stage)),
       };
       const company = toCompany(onlyRow(await tx.update(companies).set(settings).where(mine).returning()));

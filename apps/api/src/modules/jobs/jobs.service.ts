@@ -1,6 +1,6 @@
 import { alerts, type JobRow, jobs, photos } from "@concrete/database";
 import {
-  carryForEdit,
+  editTimes,
   isClosed,
   isOpen,
   type Job,
@@ -16,7 +16,7 @@ import { findVisibleJob, requireEditable } from "./core/access.js";
 import { refreshJobFigures } from "./core/stored-figures.js";
 import { toJobRecord } from "./core/mappers.js";
 import { BLANK_JOB, newDraftRow, takeJobNumbers } from "./core/new-drafts.js";
-import { replanJob } from "./core/replan.js";
+import { previewReplans, saveReplans } from "./core/replan.js";
 import { insertedRow, listItems, saveChanges } from "./core/items.js";
 import type { WriteRequest } from "./core/write-request.js";
 import { JobTransactionService } from "./core/job-transaction.service.js";
@@ -35,12 +35,10 @@ async function editJob(
   if (isClosed(job.status)) return saveChanges(context, jobs, job, merged);
   if (isOpen(job.status)) requireValid(schedulingProblems(merged), 409);
   const zone = context.company.timeZone;
-  await replanJob(context, job, {
-    changes: merged,
-    carry: carryForEdit(job, merged, zone),
-    replacements: replacementsBetween(job.assigneeIds, merged.assigneeIds),
-    leaveOrderIds,
-  });
+  const { carry, ...ownDays } = editTimes(job, merged, context.company);
+  const replacements = replacementsBetween(job.assigneeIds, merged.assigneeIds);
+  const plan = { row: job, changes: { ...merged, ...ownDays }, carry, replacements };
+  await saveReplans(context, await previewReplans(context, [plan], leaveOrderIds));
   // The response says who has undone tasks, which is a stored figure.
   await refreshJobFigures(context.tx, zone, eq(jobs.id, job.id));
   return findVisibleJob(context.tx, context.caller, job.id);

@@ -1,20 +1,25 @@
+import { jobs } from "@concrete/database";
 import {
   centsToMoney,
+  type Commitments,
   type Day,
   dayOf,
-  type DaySpan,
+  type DayRange,
   type Forecast,
   forecastFrom,
   forecastRange,
   type ForecastWeek,
   forecastWeek,
+  freeDaysIn,
   litresToM3,
   LIVE_STATUSES,
+  OPEN_STATUSES,
   shareOut,
   weekOf,
   type WeekShares,
 } from "@concrete/domain";
 import { Injectable, type StreamableFile } from "@nestjs/common";
+import { and, gt } from "drizzle-orm";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
@@ -23,15 +28,13 @@ import { type Columns, decimalCell, tableOf } from "../../common/table-cells.js"
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
+import { readDraftTotal } from "./drafts.js";
+import { DAY_COLUMNS, isDated, onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
+import { commitmentsOf, readStaffing } from "./staffing.js";
 
-const BOOKED_COLUMNS = ["firstDay", "lastDay", "priceCents", "needLitres", "unmeasured"] as const;
+const BOOKED_COLUMNS = [...DAY_COLUMNS, "assigneeIds", "priceCents", "needLitres", "unmeasured"] as const;
 const readBookings = selectJobs(["status", ...BOOKED_COLUMNS]);
 const readBookingSummaries = selectJobs([...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
-
-function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row is Row & DaySpan {
-  return row.firstDay !== null && row.lastDay !== null;
-}
 
 const FORECAST_FILE: Columns<ForecastWeek> = {
   "Week start": (week) => week.weekStart,
@@ -39,6 +42,7 @@ const FORECAST_FILE: Columns<ForecastWeek> = {
   "Quoted value": (week) => week.quotedValue,
   "Concrete m3": (week) => decimalCell(week.concreteM3),
   "Unmeasured jobs": (week) => week.unmeasuredCount,
+  "Free days": (week) => week.freeDays,
 };
 
 @Injectable()
@@ -49,9 +53,22 @@ export class ForecastService {
   ) {}
 
   async forecast(caller: Caller, from: Day = this.today(caller)): Promise<Forecast> {
-    const where = onSchedule(caller.companyId, LIVE_STATUSES, forecastRange(from));
-    const liveJobs = await readBookings(this.database.db, { where });
-    return { today: this.today(caller), ...forecastFrom(from, liveJobs.filter(isDated)) };
+    const { db } = this.database;
+    const { companyId, company } = caller;
+    const range = forecastRange(from);
+    const [rows, drafts, laterCount] = await Promise.all([
+      readBookings(db, { where: onSchedule(companyId, LIVE_STATUSES, range) }),
+      readDraftTotal(db, companyId),
+      db.$count(jobs, and(onSchedule(companyId, OPEN_STATUSES), gt(jobs.lastDay, range.to))),
+    ]);
+    const liveJobs = rows.filter(isDated);
+    const freeDays = await this.freeCrewDays(caller, range, liveJobs);
+    return {
+      today: this.today(caller),
+      ...forecastFrom(from, liveJobs, company, freeDays),
+      drafts,
+      laterCount,
+    };
   }
 
   async file(caller: Caller, from: Day = this.today(caller)): Promise<StreamableFile> {
@@ -63,9 +80,11 @@ export class ForecastService {
     const week = weekOf(day);
     const where = onSchedule(caller.companyId, LIVE_STATUSES, week);
     const liveJobs = await readBookingSummaries(this.database.db, { where, orderBy: SCHEDULE_ORDER });
-    const shares = shareOut(liveJobs.filter(isDated))(week);
+    const dated = liveJobs.filter(isDated);
+    const shares = shareOut(dated, caller.company)(week);
+    const freeDays = await this.freeCrewDays(caller, week, dated);
     return {
-      week: forecastWeek(week.from, shares),
+      week: forecastWeek(week.from, shares, freeDays.length),
       items: shares.map(({ job, daysInRange, daysInAll, cents, litres }) =>
         toJobSummary(job, {
           daysInWeek: daysInRange,
@@ -77,6 +96,15 @@ export class ForecastService {
         }),
       ),
     };
+  }
+
+  /** A day for each active member with the Crew role who is free on it. */
+  private async freeCrewDays(caller: Caller, range: DayRange, liveJobs: Commitments["jobs"]): Promise<Day[]> {
+    const staffing = await readStaffing(this.database.db, caller.company, range, this.today(caller));
+    const freeDaysOf = freeDaysIn(range, commitmentsOf(staffing, liveJobs));
+    return staffing.roster.flatMap(({ id, role, active }) =>
+      active && role === "crew" ? freeDaysOf(id) : [],
+    );
   }
 
   private today(caller: Caller): Day {

@@ -1,106 +1,90 @@
-/** Works out where a job's changes leave it, before anything is saved. */
-import type { JobRow } from "@concrete/database";
+/** Where a job's changes leave it, before anything is saved. Each step returns a new plan. */
 import {
-  canLoseDay,
   type Carry,
-  type CrewedJob,
+  type ChangedJob,
+  type ClosedDaysFields,
   type Day,
-  endJobOn,
-  isOpen,
+  isWithin,
   jobProblems,
-  jobRef,
-  loseDay,
-  moveJob,
-  type PlanChange,
-  type PlanResult,
+  keepWorkingDays,
+  loseDays,
   type Replacements,
   type Retiming,
   showDay,
-  STATUS_LABELS,
-  swapCrew,
-  toInstant,
-  worksOn,
+  showDays,
+  STAY,
+  type WorkCalendar,
+  workingDays,
+  type ZonedCalendar,
 } from "@concrete/domain";
 
-import { refuse, requireValid } from "../../common/errors.js";
+import { requireValid } from "../../common/errors.js";
 
-export type PlacedJob = PlanResult["jobs"][number] & Pick<CrewedJob, "status">;
+export type PlacedJob = Omit<ChangedJob, "cause" | "dayCount" | "was">;
 
-export interface JobPlan {
-  row: JobRow;
-  before: PlacedJob;
-  after: PlacedJob;
-  carry: Carry;
-  replacements: Replacements;
+/** The calendar as the changes leave it, and as it was. */
+export interface Calendars {
+  calendar: ZonedCalendar;
+  calendarBefore: WorkCalendar;
+  today: Day;
 }
 
-function placeOf({ id, number, status, startAt, endAt, firstDay, lastDay, assigneeIds }: JobRow): PlacedJob {
-  const ref = jobRef(number);
-  if (!isOpen(status) || !startAt || !endAt || !firstDay || !lastDay) {
-    const state = status === "draft" ? "still a draft" : STATUS_LABELS[status].toLowerCase();
-    refuse(409, `${ref} is ${state}, so it cannot be changed on the schedule.`);
-  }
+export interface JobPlan {
+  before: PlacedJob;
+  after: PlacedJob;
+  cause: ChangedJob["cause"];
+  /** The owner chose its days, so nothing pushes it. */
+  isPinned: boolean;
+  carry: Carry;
+  replacements: Replacements;
+  /** The days that it loses to rain. */
+  lostDays: Day[];
+  /** Sentences that tell the crew why. */
+  reasons: string[];
+}
+
+export function unchanged(job: PlacedJob, cause: JobPlan["cause"]): JobPlan {
+  const nothing = { isPinned: false, carry: STAY, replacements: new Map(), lostDays: [], reasons: [] };
+  return { before: job, after: job, cause, ...nothing };
+}
+
+export function retimed(
+  plan: JobPlan,
+  { carry, ...times }: Retiming,
+  zone: string,
+  reason?: string,
+): JobPlan {
+  const problems = jobProblems(times, zone);
+  requireValid(problems.map(({ field, message }) => ({ field, message: `${plan.after.ref}: ${message}` })));
   return {
-    id,
-    ref,
-    status,
-    startAt: toInstant(startAt),
-    endAt: toInstant(endAt),
-    firstDay,
-    lastDay,
-    assigneeIds,
+    ...plan,
+    after: { ...plan.after, ...times },
+    carry: (when, item) => carry(plan.carry(when, item), item),
+    reasons: reason ? [...plan.reasons, reason] : plan.reasons,
   };
 }
 
-function withoutDay(job: PlacedJob, day: Day, zone: string): Retiming {
-  if (!worksOn(job, day)) refuse(409, `${job.ref} does not work on ${showDay(day)}.`);
-  if (!canLoseDay(job, day))
-    refuse(409, `${job.ref} ends on a weekend, so it cannot be extended. Move it instead.`);
-  return loseDay(job, day, zone);
+export function rainedOut(plan: JobPlan, day: Day, { calendar, today }: Calendars): JobPlan {
+  const reason = `Rained out: no work on ${showDay(day, today)}.`;
+  const later = retimed(plan, loseDays(plan.after, [day], calendar), calendar.timeZone, reason);
+  return { ...later, lostDays: [...plan.lostDays, day] };
 }
 
-type CrewChange = Extract<PlanChange, { swap: object } | { drop: string }>;
-
-function recrew({ ref, assigneeIds }: PlacedJob, change: CrewChange): string[] {
-  const leaving = "swap" in change ? change.swap.from : change.drop;
-  if (!assigneeIds.includes(leaving)) refuse(409, `That person is no longer on ${ref}.`);
-  if ("swap" in change) return swapCrew(assigneeIds, leaving, change.swap.to);
-  if (assigneeIds.length === 1) refuse(409, `${ref} would have no crew. Put someone in their place.`);
-  return assigneeIds.filter((id) => id !== leaving);
-}
-
-/** If A gave way to B and B now gives way to C, then C replaces them both. */
-function withSwap(replacements: Replacements, { from, to }: { from: string; to: string }): Replacements {
-  return new Map([...replacements].map(([left, by]) => [left, by === from ? to : by])).set(from, to);
-}
-
-function retime(job: PlacedJob, change: Exclude<PlanChange, CrewChange>, zone: string): Retiming {
-  if ("moveTo" in change) return moveJob(job, change.moveTo, zone);
-  return "endOn" in change ? endJobOn(job, change.endOn, zone) : withoutDay(job, change.loseDay, zone);
-}
-
-/** The changes apply in the order given, each to the outcome of the one before. */
-export function planJob(row: JobRow, changes: readonly PlanChange[], zone: string): JobPlan {
-  const before = placeOf(row);
-  const carries: Carry[] = [];
-  let replacements: Replacements = new Map();
-  let after = before;
-  for (const change of changes) {
-    if ("swap" in change || "drop" in change) {
-      after = { ...after, assigneeIds: recrew(after, change) };
-      if ("swap" in change) replacements = withSwap(replacements, change.swap);
-    } else {
-      const { carry, ...times } = retime(after, change, zone);
-      requireValid(
-        jobProblems(times, zone).map(({ field, message }) => ({
-          field,
-          message: `${before.ref}: ${message}`,
-        })),
-      );
-      after = { ...after, ...times };
-      carries.push(carry);
-    }
-  }
-  const carry: Carry = (when, item) => carries.reduce((time, step) => step(time, item), toInstant(when));
-  return { row, before, after, carry, replacements };
+/** The job loses those of its working days that these closures take. Null if there are none. */
+export function closedOut(
+  plan: JobPlan,
+  closedDays: readonly ClosedDaysFields[],
+  calendars: Calendars,
+): JobPlan | null {
+  const { calendar, calendarBefore, today } = calendars;
+  const lost = workingDays(plan.after, calendarBefore).filter((day) =>
+    closedDays.some((closed) => isWithin(day, closed)),
+  );
+  if (lost.length === 0) return null;
+  const names = closedDays
+    .filter((closed) => lost.some((day) => isWithin(day, closed)))
+    .map(({ name }) => name);
+  const whole = { ...plan.after, ...keepWorkingDays(plan.after, calendarBefore, calendar) };
+  const reason = `${[...new Set(names)].join(", ")}: no work on ${showDays(lost, today)}.`;
+  return retimed(plan, loseDays(whole, lost, calendar), calendar.timeZone, reason);
 }

@@ -3,18 +3,29 @@ import { jobs, materialOrders, type Queryable } from "@concrete/database";
 import {
   type AwaitedDelivery,
   AWAITED_ORDER_STATUSES,
+  type Day,
   type DayRange,
+  type DaySpan,
   type JobStatus,
   litresToM3,
+  LIVE_STATUSES,
+  type LostDay,
   type PlannedJob,
   toInstant,
 } from "@concrete/domain";
-import { and, eq, gte, inArray, lte, type SQL } from "drizzle-orm";
+import { and, arrayOverlaps, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
 
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
+
+/** What a job's working days are worked out from. */
+export const DAY_COLUMNS = ["firstDay", "lastDay", "skippedDays", "extraDays"] as const;
+
+export function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row): row is Row & DaySpan {
+  return row.firstDay !== null && row.lastDay !== null;
+}
 
 /** The company's jobs with these statuses, and with a day in the range if one is given. */
 export function onSchedule(
@@ -31,7 +42,8 @@ export function onSchedule(
 
 const readPlans = selectJobs([
   ...SUMMARY_COLUMNS,
-  ...(["startAt", "endAt", "firstDay", "lastDay", "assigneeIds"] as const),
+  ...DAY_COLUMNS,
+  ...(["startAt", "endAt", "assigneeIds"] as const),
   ...(["needLitres", "bookedLitres", "toOrderLitres", "unmeasured"] as const),
 ]);
 
@@ -45,6 +57,8 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
           endAt: row.endAt.toISOString(),
           firstDay: row.firstDay,
           lastDay: row.lastDay,
+          skippedDays: row.skippedDays,
+          extraDays: row.extraDays,
           assigneeIds: row.assigneeIds,
           needM3: litresToM3(row.needLitres),
           bookedM3: litresToM3(row.bookedLitres),
@@ -52,6 +66,20 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
           unmeasured: row.unmeasured,
         })
       : [],
+  );
+}
+
+const readLosses = selectJobs([...SUMMARY_COLUMNS, "lostDays", "assigneeIds"]);
+
+/** Each live job's lost days among these days. */
+export async function readLostDays(db: Queryable, companyId: string, days: Day[]): Promise<LostDay[]> {
+  // The first condition is that of the index.
+  const hasLostOne = and(sql`${jobs.lostDays} <> '{}'`, arrayOverlaps(jobs.lostDays, days));
+  const where = and(onSchedule(companyId, LIVE_STATUSES), hasLostOne);
+  return (await readLosses(db, { where, orderBy: SCHEDULE_ORDER })).flatMap((row) =>
+    row.lostDays
+      .filter((day) => days.includes(day))
+      .map((day) => toJobSummary(row, { day, assigneeIds: row.assigneeIds })),
   );
 }
 

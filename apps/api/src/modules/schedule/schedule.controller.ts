@@ -1,11 +1,12 @@
-import type { Attention, Availability, PlanResult, WeekView } from "@concrete/domain";
+import type { Attention, Availability, DraftsPage, Openings, PlanResult, WeekView } from "@concrete/domain";
 import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
 
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
 import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
+import { AvailabilityService } from "./availability.service.js";
 import { PlanDto } from "./dto/plan.dto.js";
-import { AvailabilityQuery, WeekQuery } from "./dto/schedule.dto.js";
+import { AvailabilityQuery, DraftsQuery, OpeningsQuery, WeekQuery } from "./dto/schedule.dto.js";
 import { PlanService } from "./plan.service.js";
 import { ScheduleService } from "./schedule.service.js";
 
@@ -14,6 +15,7 @@ import { ScheduleService } from "./schedule.service.js";
 export class ScheduleController {
   constructor(
     private readonly schedule: ScheduleService,
+    private readonly free: AvailabilityService,
     private readonly plans: PlanService,
   ) {}
 
@@ -24,7 +26,17 @@ export class ScheduleController {
 
   @Get("schedule/availability")
   availability(@CurrentCaller() caller: Caller, @Query() query: AvailabilityQuery): Promise<Availability> {
-    return this.schedule.availability(caller, query.jobId);
+    return this.free.availability(caller, query);
+  }
+
+  @Get("schedule/openings")
+  openings(@CurrentCaller() caller: Caller, @Query() query: OpeningsQuery): Promise<Openings> {
+    return this.free.openings(caller, query);
+  }
+
+  @Get("schedule/drafts")
+  drafts(@CurrentCaller() caller: Caller, @Query() query: DraftsQuery): Promise<DraftsPage> {
+    return this.schedule.drafts(caller, query);
   }
 
   @Post("schedule/changes")

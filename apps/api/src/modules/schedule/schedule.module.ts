@@ -1,6 +1,7 @@
 import { Module } from "@nestjs/common";
 
 import { JobCoreModule } from "../jobs/core/job-core.module.js";
+import { AvailabilityService } from "./availability.service.js";
 import { ForecastController } from "./forecast.controller.js";
 import { ForecastService } from "./forecast.service.js";
 import { PlanService } from "./plan.service.js";
@@ -10,6 +11,6 @@ import { ScheduleService } from "./schedule.service.js";
 @Module({
   imports: [JobCoreModule],
   controllers: [ScheduleController, ForecastController],
-  providers: [ScheduleService, ForecastService, PlanService],
+  providers: [ScheduleService, AvailabilityService, ForecastService, PlanService],
 })
 export class ScheduleModule {}

@@ -3,18 +3,25 @@ import {
   type Day,
   type DayRange,
   eachDay,
+  freeDaysIn,
+  isBusinessDay,
   type PlannedJob,
   type WeekJob,
   type WeekView,
-  workingDaysWithin,
+  type WorkCalendar,
+  workingDays,
 } from "@concrete/domain";
 
-import type { RosterEntry } from "../jobs/core/roster.js";
+import { commitmentsOf, type Staffing } from "./staffing.js";
 
 /** For each person, the days on which each of their jobs clashes. */
-function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): Map<string, Map<string, Set<Day>>> {
+function clashesByPerson(
+  jobs: readonly WeekJob[],
+  calendar: WorkCalendar,
+  week: DayRange,
+): Map<string, Map<string, Set<Day>>> {
   const found = new Map<string, Map<string, Set<Day>>>();
-  for (const { job, userId, day } of clashesByDay(jobs, week)) {
+  for (const { job, userId, day } of clashesByDay(jobs, calendar, week)) {
     const byJob = found.get(userId) ?? new Map<string, Set<Day>>();
     found.set(userId, byJob.set(job.id, (byJob.get(job.id) ?? new Set<Day>()).add(day)));
   }
@@ -25,26 +32,38 @@ function clashesByPerson(jobs: readonly WeekJob[], week: DayRange): Map<string, 
 export function weekView(
   week: DayRange,
   liveJobs: readonly PlannedJob[],
-  roster: readonly RosterEntry[],
-): Omit<WeekView, "today"> {
+  staffing: Staffing,
+): Omit<WeekView, "lostDays"> {
+  const { roster, leave, overdue, today, calendar } = staffing;
   const days = eachDay(week.from, week.to);
   const jobs = liveJobs
-    .map((job) => ({ workingDays: workingDaysWithin(job, week), ...job }))
+    .map((job) => ({ workingDays: workingDays(job, calendar, week), ...job }))
     .filter((job) => job.workingDays.length > 0);
-  const byPerson = clashesByPerson(jobs, week);
-  const rows = roster.map(({ id: userId, name, active }) => {
+  const byPerson = clashesByPerson(jobs, calendar, week);
+  const freeDaysOf = freeDaysIn(week, commitmentsOf(staffing, liveJobs));
+  const rows = roster.map(({ id: userId, name, role, active }) => {
+    const idsOfTheirs = (some: readonly PlannedJob[]): string[] =>
+      some.filter((job) => job.assigneeIds.includes(userId)).map((job) => job.id);
     const own = [...(byPerson.get(userId)?.values() ?? [])];
     return {
       userId,
       name,
+      role,
       active,
-      jobIds: jobs.filter((job) => job.assigneeIds.includes(userId)).map((job) => job.id),
+      jobIds: idsOfTheirs(jobs),
       clashDays: days.filter((day) => own.some((clashing) => clashing.has(day))),
+      leave: leave.filter((entry) => entry.userId === userId),
+      freeDays: active ? freeDaysOf(userId) : [],
+      overdueJobIds: idsOfTheirs(overdue),
     };
   });
   return {
+    today,
     weekStart: week.from,
     days,
+    businessDays: days.filter((day) => isBusinessDay(day, calendar)),
+    closedDays: calendar.closedDays.filter(({ from, to }) => from <= week.to && to >= week.from),
+    overdue,
     jobs,
     clashes: [...byPerson].flatMap(([userId, byJob]) =>
       [...byJob].map(([jobId, clashing]) => ({

@@ -10,6 +10,7 @@ import {
   type MaterialOrder,
   measure,
   type Measurement,
+  NO_OWN_DAYS,
   type Photo,
   type SignOff,
   type Task,
@@ -93,6 +94,7 @@ function changedJob(
         job ?? {
           ...change.fields,
           ...stamps(item, userId),
+          ...NO_OWN_DAYS,
           id: change.jobId,
           ref: UNSENT_REF,
           status: "draft",

@@ -36,7 +36,7 @@ interface OrderFormProps extends Omit<ScreenProps<"OrderForm">, "jobId"> {
 }
 
 function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormProps): ReactElement {
-  const zone = useSession().company.timeZone;
+  const { company } = useSession();
   const saved = job.materials.find(({ id }) => id === orderId);
   const usualSupplier = quantity === undefined || saved ? undefined : suppliers[0];
   const [savedDeliveryAt] = useState(saved?.deliveryAt);
@@ -44,7 +44,7 @@ function OrderForm({ job, orderId, quantity, deliveryAt, suppliers }: OrderFormP
   const [initial] = useState(() =>
     saved
       ? typedOrder(saved, deliveryAt)
-      : blankOrder(usualSupplier ?? "", deliveryAt ?? usualDelivery(job, Date.now(), zone), quantity),
+      : blankOrder(usualSupplier ?? "", deliveryAt ?? usualDelivery(job, Date.now(), company), quantity),
   );
   const { form, busy, saving } = useRecordForm(initial, (typed: TypedOrder) =>
     readOrder(typed, Date.now(), savedDeliveryAt),

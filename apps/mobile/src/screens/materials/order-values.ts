@@ -6,6 +6,7 @@ import {
   orderProblems,
   plannedSpan,
   type When,
+  type ZonedCalendar,
 } from "@concrete/domain";
 
 import { FormReader, type FormReading, typedNumber } from "../jobs/forms/form-reader";
@@ -24,9 +25,13 @@ export function typedOrder(order: OrderFields, newDeliveryAt?: Instant): TypedOr
 }
 
 /** The job's next working morning. A job with no dates is timed from its creation. */
-export function usualDelivery({ startAt, endAt, createdAt }: Job, now: When, zone: string): Instant {
-  const start = startAt ?? createdAt;
-  return nextWorkingMorning({ ...plannedSpan(start, endAt ?? start, zone), startAt: start }, now, zone);
+export function usualDelivery(job: Job, now: When, calendar: ZonedCalendar): Instant {
+  const start = job.startAt ?? job.createdAt;
+  return nextWorkingMorning(
+    { ...job, ...plannedSpan(start, job.endAt ?? start, calendar.timeZone), startAt: start },
+    now,
+    calendar,
+  );
 }
 
 /** Given a quantity, the order is for that much concrete. */

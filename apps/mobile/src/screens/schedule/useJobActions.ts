@@ -27,7 +27,7 @@ export interface JobActions {
 
 export function useJobActions(): [OpenSheet | null, JobActions] {
   const navigation = useAppNavigation();
-  const zone = useSession().company.timeZone;
+  const { company } = useSession();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const actions = useMemo((): JobActions => {
@@ -41,19 +41,19 @@ export function useJobActions(): [OpenSheet | null, JobActions] {
       openJob,
       newJob: (start) => navigation.navigate("JobEditor", start),
       moveDelivery(job, { id: orderId }) {
-        const deliveryAt = nextWorkingMorning(job, Date.now(), zone);
+        const deliveryAt = nextWorkingMorning(job, Date.now(), company);
         navigation.navigate("OrderForm", { jobId: job.id, orderId, deliveryAt });
       },
       act(action, job, personId) {
         if (action === "open") openJob(job.id);
         else if (action === "measure") navigation.navigate("MeasurementForm", { jobId: job.id });
         else if (action === "order") {
-          const deliveryAt = nextWorkingMorning(job, Date.now(), zone);
+          const deliveryAt = nextWorkingMorning(job, Date.now(), company);
           navigation.navigate("OrderForm", { jobId: job.id, quantity: job.toOrderM3, deliveryAt });
         } else show({ kind: action, job, personId });
       },
     };
-  }, [navigation, zone]);
+  }, [navigation, company]);
 
   return [sheet, actions];
 }

@@ -26,19 +26,22 @@ export async function activeAmong(db: Queryable, userIds: string[]): Promise<str
   return active.map(({ id }) => id);
 }
 
-/**
- * Alerts people about a job, by default its crew, and returns their ids.
- * Nobody is alerted to a draft or to their own change, and deactivated members get no alerts.
- */
+/** Nobody is alerted to a draft or to their own change. */
+export function mayBeAlerted({ caller }: WriteContext, job: JobRow, userId: string): boolean {
+  return userId !== caller.id && job.status !== "draft" && !job.cancelledAsDraft;
+}
+
+/** Alerts people about a job, by default its crew, and returns their ids. Deactivated members get no alerts. */
 export async function alertPeople(
-  { tx, caller, now }: WriteContext,
+  context: WriteContext,
   job: JobRow,
   kind: AlertKind,
   text: string,
   userIds: readonly string[] = job.assigneeIds,
 ): Promise<string[]> {
-  const others = userIds.filter((id) => id !== caller.id);
-  if (job.status === "draft" || job.cancelledAsDraft || others.length === 0) return [];
+  const { tx, now } = context;
+  const others = userIds.filter((id) => mayBeAlerted(context, job, id));
+  if (others.length === 0) return [];
   const active = await activeAmong(tx, others);
   if (active.length === 0) return [];
   await tx

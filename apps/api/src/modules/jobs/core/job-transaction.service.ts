@@ -9,15 +9,19 @@ import { blankDeletedResponses } from "./deleted-responses.js";
 import { companyJobsFor, refuseUnseenJob, requireEditable, visibleTo } from "./access.js";
 import { refreshJobFigures } from "./stored-figures.js";
 import { claimIdempotencyKey, saveResponse } from "./idempotency.js";
-import type { FigureSettings, WriteContext } from "./write-context.js";
+import type { WriteContext } from "./write-context.js";
 import type { WriteRequest } from "./write-request.js";
 import { admitEvidence, alertLateEvidence, type EvidenceKind, recordDepartures } from "./late-evidence.js";
 
-interface WriteTarget {
-  jobIds: readonly string[];
+/** Locks these jobs for the rest of the write, and has their stored figures refreshed at its end. */
+export type LockJobs = (ids: readonly string[]) => Promise<JobRow[]>;
+
+interface WriteOptions {
   dryRun?: boolean;
   /** The jobs that the caller may reach; by default, those that they see. */
   among?: SQL;
+  /** Keeps the company's other job writes out. */
+  isExclusive?: boolean;
 }
 
 class DryRunEnd<T> extends Error {
@@ -26,13 +30,14 @@ class DryRunEnd<T> extends Error {
   }
 }
 
-/** A shared lock, so that a change of settings and a job write cannot store figures from different settings. */
-async function lockSettings(tx: Tx, caller: Caller): Promise<FigureSettings> {
+/** At least a shared lock, so that a change of settings and a job write cannot work from different settings. */
+async function lockSettings(tx: Tx, caller: Caller, isExclusive: boolean): Promise<WriteContext["company"]> {
+  const { id, timeZone, workWeek, closedDays } = companies;
   const [settings] = await tx
-    .select({ id: companies.id, timeZone: companies.timeZone })
+    .select({ id, timeZone, workWeek, closedDays })
     .from(companies)
     .where(eq(companies.id, caller.companyId))
-    .for("share");
+    .for(isExclusive ? "no key update" : "share");
   return settings ?? caller.company;
 }
 
@@ -61,32 +66,21 @@ export class JobTransactionService {
   ) {}
 
   /** Several jobs, all or nothing. A dry run gives the same response and saves nothing, not even its key. */
-  async withJobs<T>(
+  withJobs<T>(
     request: WriteRequest,
-    { jobIds, dryRun = false, among = visibleTo(request.caller) }: WriteTarget,
+    { jobIds, ...options }: WriteOptions & { jobIds: readonly string[] },
     change: (context: WriteContext, locked: JobRow[]) => Promise<T>,
   ): Promise<T> {
-    const { caller } = request;
-    const ids = [...new Set(jobIds)];
-    try {
-      return await this.database.transaction(async (tx) => {
-        const saved = dryRun ? null : await claimIdempotencyKey<T>(tx, request, this.clock.now());
-        if (saved) return saved.value;
-        const company = await lockSettings(tx, caller);
-        const locked = await lockJobs(tx, among, ids);
-        const context = { tx, caller, company, now: this.clock.now() };
-        const response = await change(context, locked);
-        if (dryRun) throw new DryRunEnd(response);
-        await recordDepartures(context, locked);
-        if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
-        if (request.route.startsWith("DELETE ")) await blankDeletedResponses(tx, ids);
-        await saveResponse(tx, request, response);
-        return response;
-      });
-    } catch (error) {
-      if (error instanceof DryRunEnd) return error.response as T;
-      throw error;
-    }
+    return this.run(request, options, async (context, lock) => change(context, await lock(jobIds)));
+  }
+
+  /** For a change that finds its jobs as it goes. No other job of the company changes while it runs. */
+  withSchedule<T>(
+    request: WriteRequest,
+    { dryRun }: Pick<WriteOptions, "dryRun">,
+    change: (context: WriteContext, lock: LockJobs) => Promise<T>,
+  ): Promise<T> {
+    return this.run(request, { dryRun, isExclusive: true }, change);
   }
 
   /** One job in any status. The change decides what that status allows. */
@@ -125,5 +119,38 @@ export class JobTransactionService {
       requireEditable(job);
       return change(context, job);
     });
+  }
+
+  private async run<T>(
+    request: WriteRequest,
+    { dryRun = false, among = visibleTo(request.caller), isExclusive = false }: WriteOptions,
+    change: (context: WriteContext, lock: LockJobs) => Promise<T>,
+  ): Promise<T> {
+    const { caller } = request;
+    try {
+      return await this.database.transaction(async (tx) => {
+        const saved = dryRun ? null : await claimIdempotencyKey<T>(tx, request, this.clock.now());
+        if (saved) return saved.value;
+        const company = await lockSettings(tx, caller, isExclusive);
+        const locked: JobRow[] = [];
+        const lock: LockJobs = async (jobIds) => {
+          const rows = await lockJobs(tx, among, [...new Set(jobIds)]);
+          locked.push(...rows);
+          return rows;
+        };
+        const context = { tx, caller, company, now: this.clock.now() };
+        const response = await change(context, lock);
+        if (dryRun) throw new DryRunEnd(response);
+        const ids = locked.map(({ id }) => id);
+        await recordDepartures(context, locked);
+        if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
+        if (request.route.startsWith("DELETE ")) await blankDeletedResponses(tx, ids);
+        await saveResponse(tx, request, response);
+        return response;
+      });
+    } catch (error) {
+      if (error instanceof DryRunEnd) return error.response as T;
+      throw error;
+    }
   }
 }

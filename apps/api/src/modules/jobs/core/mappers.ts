@@ -12,9 +12,11 @@ import {
   type Measurement,
   type Photo,
   type Role,
+  plannedSpan,
   type SignOff,
   type Task,
   toInstant,
+  type WorkedSpan,
 } from "@concrete/domain";
 
 type ItemStamps = "id" | "jobId" | "createdBy" | "createdAt" | "updatedAt";
@@ -33,21 +35,33 @@ function stampsOf(row: Pick<TaskRow, ItemStamps>): Pick<Task, ItemStamps> {
   return { id, jobId, createdBy, createdAt: toInstant(row.createdAt), updatedAt: toInstant(row.updatedAt) };
 }
 
-export const SUMMARY_COLUMNS = ["id", "number", "status", "jobType", "client", "suburb", "address"] as const;
+export const SUMMARY_COLUMNS = [
+  "id",
+  "number",
+  "status",
+  "jobType",
+  "client",
+  "clientRef",
+  "suburb",
+  "address",
+] as const;
 
 /** With more fields. They are assigned, because a spread followed by fields is slow in Node 20. */
 export function toJobSummary<More extends object>(
   row: Pick<JobRow, (typeof SUMMARY_COLUMNS)[number]>,
   more: More,
 ): JobSummary & More {
-  const { id, status, jobType, client } = row;
-  return Object.assign({ id, ref: jobRef(row.number), status, jobType, client, place: jobPlace(row) }, more);
+  const { id, status, jobType, client, clientRef, address } = row;
+  return Object.assign(
+    { id, ref: jobRef(row.number), status, jobType, client, clientRef, address, place: jobPlace(row) },
+    more,
+  );
 }
 
 export const JOB_RECORD_COLUMNS = [
   ...SUMMARY_COLUMNS,
-  ...(["clientRef", "lat", "lng", "startAt", "endAt", "priceCents", "notes", "assigneeIds"] as const),
-  ...(["openTaskAssigneeIds", "createdBy", "createdAt", "updatedAt"] as const),
+  ...(["lat", "lng", "startAt", "endAt", "priceCents", "notes", "assigneeIds"] as const),
+  ...(["skippedDays", "extraDays", "openTaskAssigneeIds", "createdBy", "createdAt", "updatedAt"] as const),
 ];
 
 export function toJobRecord(row: Pick<JobRow, (typeof JOB_RECORD_COLUMNS)[number]>, role: Role): Job {
@@ -64,6 +78,8 @@ export function toJobRecord(row: Pick<JobRow, (typeof JOB_RECORD_COLUMNS)[number
     lng: row.lng,
     startAt: instantOrNull(row.startAt),
     endAt: instantOrNull(row.endAt),
+    skippedDays: row.skippedDays,
+    extraDays: row.extraDays,
     quotedPrice: role === "manager" ? centsToMoney(row.priceCents) : undefined,
     notes: row.notes,
     assigneeIds: row.assigneeIds,
@@ -108,4 +124,12 @@ export function toSignOffRecord(row: SignOffRow): SignOff {
   const { id, jobId, checklist, signedBy, lat, lng } = row;
   const times = { signedAt: toInstant(row.signedAt), receivedAt: toInstant(row.receivedAt) };
   return { id, jobId, checklist, signedBy, lat, lng, ...times };
+}
+
+/** From its times, because the stored days are refreshed only at the end of a write. Null without dates. */
+export function toWorkedSpan(
+  { startAt, endAt, skippedDays, extraDays }: JobRow,
+  zone: string,
+): WorkedSpan | null {
+  return startAt && endAt && { skippedDays, extraDays, ...plannedSpan(startAt, endAt, zone) };
 }

@@ -1,26 +1,28 @@
 /** The one alert that each person gets when a job is scheduled, or its days, crew or site change. */
-import { type JobRow, materialOrders, type OrderRow, type TaskRow, tasks } from "@concrete/database";
-import {
-  AWAITED_ORDER_STATUSES,
-  dayOf,
-  isOneOf,
-  plannedSpan,
-  showJobTimes,
-  showLoad,
-  showSite,
-} from "@concrete/domain";
+import type { JobRow, OrderRow, TaskRow } from "@concrete/database";
+import { dayOf, showJobTimes, showLoad, showSite, showUnevenDays } from "@concrete/domain";
 import { alertPeople, alertTime, jobTitle, taskText } from "./alerts.js";
-import { changedFields, listItems } from "./items.js";
+import { changedFields } from "./items.js";
+import { toWorkedSpan } from "./mappers.js";
 import type { WriteContext } from "./write-context.js";
+import { type PendingItems, readPendingItems } from "./pending-items.js";
 
 const MOST_LISTED = 4;
 
 type Sentence = string | false | null;
 
-interface Carried {
-  movedOrderIds: readonly string[];
-  /** Those with a new due date or a new assignee. */
-  changedTasks: readonly TaskRow[];
+export interface PersonAlert {
+  userId: string;
+  text: string;
+}
+
+/** Its orders and tasks are as they stand afterwards. */
+interface JobChange extends PendingItems {
+  before: JobRow;
+  after: JobRow;
+  reasons: readonly string[];
+  /** The orders that moved, and the tasks with a new due date or a new assignee. */
+  changedIds: readonly string[];
 }
 
 /** "Your tasks: Box up; Saw cuts." */
@@ -30,97 +32,113 @@ function listing(one: string, many: string, items: string[]): Sentence {
   return items.length > 0 && `${items.length === 1 ? one : many}: ${shown.join("; ")}.`;
 }
 
-function deliveryText({ company, now }: WriteContext, order: OrderRow): string {
-  return `${showLoad(order)}, ${alertTime(order.deliveryAt, company.timeZone, now)}`;
+function deliveriesToCome({ company, now }: WriteContext, orders: readonly OrderRow[]): string[] {
+  return orders
+    .filter((order) => order.deliveryAt >= now)
+    .map((order) => `${showLoad(order)}, ${alertTime(order.deliveryAt, company.timeZone, now)}`);
 }
 
-async function awaitedOrders({ tx, now }: WriteContext, job: JobRow): Promise<OrderRow[]> {
-  const orders = await listItems(tx, materialOrders, job.id);
-  return orders.filter((order) => isOneOf(AWAITED_ORDER_STATUSES, order.status) && order.deliveryAt >= now);
+function unevenDays({ company, now }: WriteContext, job: JobRow): Sentence {
+  const span = toWorkedSpan(job, company.timeZone);
+  const days = span && showUnevenDays(span, company, dayOf(now, company.timeZone));
+  return days && `Working days: ${days}.`;
 }
 
-/** Sends each person one alert about the job, followed by those of these tasks that are theirs. */
-async function alertEach(
+/** Gives each person the sentences about the job, followed by those of these tasks that are theirs. */
+function alertsForEach(
   context: WriteContext,
-  job: JobRow,
   userIds: readonly string[],
-  sentences: (theirTasks: string[]) => Sentence[],
+  sentences: (hasTasks: boolean) => Sentence[],
   undoneTasks: readonly TaskRow[],
-): Promise<string[]> {
-  const alertedIds: string[] = [];
-  for (const userId of userIds) {
-    const theirs = undoneTasks.filter((task) => task.assigneeId === userId);
-    const text = sentences(theirs.map((task) => taskText(context, task)))
+): PersonAlert[] {
+  return userIds.flatMap((userId) => {
+    const theirs = undoneTasks
+      .filter((task) => task.assigneeId === userId)
+      .map((task) => taskText(context, task));
+    const text = [...sentences(theirs.length > 0), listing("Your task", "Your tasks", theirs)]
       .filter(Boolean)
       .join(" ");
-    if (text) alertedIds.push(...(await alertPeople(context, job, "assignment", text, [userId])));
-  }
-  return alertedIds;
+    return text ? { userId, text } : [];
+  });
 }
 
 /** Tells people who are new to a job what they missed: when it starts, its deliveries and their tasks. */
-export async function alertNewCrew(context: WriteContext, job: JobRow, userIds: string[]): Promise<string[]> {
-  if (userIds.length === 0) return [];
-  const { tx, company, now } = context;
-  const awaited = (await awaitedOrders(context, job)).map((order) => deliveryText(context, order));
+function newCrewAlerts(
+  context: WriteContext,
+  job: JobRow,
+  userIds: string[],
+  items: PendingItems,
+): PersonAlert[] {
   const starts = job.status === "in_progress" ? "is under way, from" : "starts";
-  const sentences = (theirTasks: string[]): Sentence[] => [
+  const sentences = (): Sentence[] => [
     `You are on ${jobTitle(job)}.`,
-    job.startAt && `It ${starts} ${alertTime(job.startAt, company.timeZone, now)}.`,
-    listing("Delivery", "Deliveries", awaited),
-    listing("Your task", "Your tasks", theirTasks),
+    job.startAt && `It ${starts} ${alertTime(job.startAt, context.company.timeZone, context.now)}.`,
+    unevenDays(context, job),
+    listing("Delivery", "Deliveries", deliveriesToCome(context, items.orders)),
   ];
-  const undone = (await listItems(tx, tasks, job.id)).filter((task) => !task.done);
-  return alertEach(context, job, userIds, sentences, undone);
+  return alertsForEach(context, userIds, sentences, items.tasks);
 }
 
-/** What changed for all of the crew, each as the end of a sentence about the job. */
-function jobChanges({ company, now }: WriteContext, before: JobRow, after: JobRow): string[] {
+export async function alertNewCrew(context: WriteContext, job: JobRow, userIds: string[]): Promise<void> {
+  const itemsOf = await readPendingItems(context.tx, [job.id]);
+  for (const { userId, text } of newCrewAlerts(context, job, userIds, itemsOf(job.id))) {
+    await alertPeople(context, job, "assignment", text, [userId]);
+  }
+}
+
+function retimedText({ company, now }: WriteContext, { startAt, endAt, ...job }: JobRow): Sentence {
+  const zone = company.timeZone;
+  const span = toWorkedSpan({ startAt, endAt, ...job }, zone);
+  if (!span || !startAt || !endAt) return null;
+  const times = showJobTimes({ startAt, endAt }, zone, dayOf(now, zone));
+  return span.firstDay === span.lastDay ? `is now on ${times}` : `now runs from ${times}`;
+}
+
+function stayingCrewAlerts(context: WriteContext, change: JobChange, userIds: string[]): PersonAlert[] {
+  const { before, after, reasons, changedIds } = change;
   const changed = changedFields(before, after);
   const has = (...fields: (keyof JobRow)[]): boolean => fields.some((field) => changed.includes(field));
-  const { startAt, endAt } = after;
-  const zone = company.timeZone;
-  const changes: string[] = [];
-  if (has("startAt", "endAt") && startAt && endAt) {
-    const { firstDay, lastDay } = plannedSpan(startAt, endAt, zone);
-    const times = showJobTimes({ startAt, endAt }, zone, dayOf(now, zone));
-    changes.push(firstDay === lastDay ? `is now on ${times}` : `now runs from ${times}`);
-  }
-  if (has("address", "suburb")) changes.push(`is now at ${showSite(after)}`);
-  if (has("lat", "lng") && after.lat !== null) changes.push("has a new map pin");
-  return changes;
-}
-
-/** Returns the ids of those alerted. */
-export async function alertJobChange(
-  context: WriteContext,
-  before: JobRow,
-  after: JobRow,
-  { movedOrderIds, changedTasks }: Carried,
-): Promise<string[]> {
-  const joined = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
-  const stayed = after.assigneeIds.filter((id) => before.assigneeIds.includes(id));
-  const left = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
+  const hasNewDays = has("startAt", "endAt", "skippedDays", "extraDays");
+  const changes = [
+    hasNewDays && retimedText(context, after),
+    has("address", "suburb") && `is now at ${showSite(after)}`,
+    has("lat", "lng") && after.lat !== null && "has a new map pin",
+  ].filter(Boolean);
+  const orders = hasNewDays ? change.orders : [];
+  const deliveries = (moved: boolean): string[] =>
+    deliveriesToCome(
+      context,
+      orders.filter(({ id }) => changedIds.includes(id) === moved),
+    );
   // As its crew has known it until now.
   const title = jobTitle(before);
-  const changes = jobChanges(context, before, after).join(", and ");
-  const isRetimed = changedFields(before, after).some((field) => field === "startAt" || field === "endAt");
-  const awaited = isRetimed ? await awaitedOrders(context, after) : [];
-  const deliveries = (moved: boolean): string[] =>
-    awaited
-      .filter(({ id }) => movedOrderIds.includes(id) === moved)
-      .map((order) => deliveryText(context, order));
-  const sentences = (theirTasks: string[]): Sentence[] => [
-    changes
-      ? `${title} ${changes}.`
-      : theirTasks.length > 0 && `You take over from someone who has left ${title}.`,
+  const forAll = [
+    ...reasons,
+    changes.length > 0 && `${title} ${changes.join(", and ")}.`,
+    hasNewDays && unevenDays(context, after),
     listing("Delivery moved", "Deliveries moved", deliveries(true)),
     listing("Delivery not moved", "Deliveries not moved", deliveries(false)),
-    listing("Your task", "Your tasks", theirTasks),
   ];
+  const sentences = (hasTasks: boolean): Sentence[] =>
+    changes.length > 0 ? forAll : [hasTasks && `You take over from someone who has left ${title}.`];
+  return alertsForEach(
+    context,
+    userIds,
+    sentences,
+    change.tasks.filter(({ id }) => changedIds.includes(id)),
+  );
+}
+
+export function replanAlerts(context: WriteContext, change: JobChange): PersonAlert[] {
+  const { before, after } = change;
+  // Nobody knew of a draft.
+  const knew = before.status === "draft" ? [] : before.assigneeIds;
+  const joined = after.assigneeIds.filter((id) => !knew.includes(id));
+  const stayed = after.assigneeIds.filter((id) => knew.includes(id));
+  const left = knew.filter((id) => !after.assigneeIds.includes(id));
   return [
-    ...(await alertNewCrew(context, after, joined)),
-    ...(await alertPeople(context, after, "assignment", `You are no longer on ${title}.`, left)),
-    ...(await alertEach(context, after, stayed, sentences, changedTasks)),
+    ...newCrewAlerts(context, after, joined, change),
+    ...left.map((userId) => ({ userId, text: `You are no longer on ${jobTitle(before)}.` })),
+    ...stayingCrewAlerts(context, change, stayed),
   ];
 }

@@ -1,77 +1,129 @@
 /** The one way in which a job's days or crew change, whether from Schedule, the job editor or the API. */
-import { type JobRow, jobs, materialOrders, type TaskRow, tasks } from "@concrete/database";
+import {
+  alerts,
+  type JobRow,
+  jobs,
+  materialOrders,
+  type OrderRow,
+  type TaskRow,
+  tasks,
+} from "@concrete/database";
 import {
   type Carry,
+  type Day,
   jobRef,
   type Replacements,
   type ShiftedDelivery,
   shiftedDeliveries,
   taskHolder,
+  worksOn,
 } from "@concrete/domain";
-import { activeAmong } from "./alerts.js";
-import { alertJobChange } from "./replan-alerts.js";
-import { listItems, saveChanges } from "./items.js";
+import { activeAmong, mayBeAlerted } from "./alerts.js";
+import { changedFields, saveChanges } from "./items.js";
+import { replanAlerts, type PersonAlert } from "./replan-alerts.js";
+import { toWorkedSpan } from "./mappers.js";
 import type { WriteContext } from "./write-context.js";
+import { type PendingItems, readPendingItems } from "./pending-items.js";
 
 export interface Replan {
+  row: JobRow;
   /** The job's new columns. */
   changes: Partial<JobRow>;
   carry: Carry;
   replacements: Replacements;
-  leaveOrderIds?: readonly string[];
+  /** The days that it loses to rain. */
+  lostDays?: readonly Day[];
+  /** Sentences that tell the crew why. */
+  reasons?: readonly string[];
 }
 
-export interface Replanned {
-  job: JobRow;
+type Edit<Row> = [row: Row, changes: Partial<Row>];
+
+/** All that re-planning one job does. Nothing has been written yet. */
+export interface ReplanOutcome {
+  job: Edit<JobRow>;
+  orders: Edit<OrderRow>[];
+  tasks: Edit<TaskRow>[];
   deliveries: ShiftedDelivery[];
-  alertedUserIds: string[];
+  alerts: PersonAlert[];
+}
+
+interface Circumstances extends PendingItems {
+  activeIds: string[];
+  leaveOrderIds: readonly string[];
+}
+
+const edited = <Row>([row, changes]: Edit<Row>): Row => ({ ...row, ...changes });
+const isChange = <Row extends object>([row, changes]: Edit<Row>): boolean =>
+  changedFields(row, changes).length > 0;
+
+/** A lost day stays on record until the job is made to work it after all. */
+function lostDaysAfter({ company }: WriteContext, { row, changes, lostDays = [] }: Replan): Day[] {
+  const span = toWorkedSpan({ ...row, ...changes }, company.timeZone);
+  return [...new Set([...row.lostDays, ...lostDays])]
+    .filter((day) => !span || !worksOn(span, day, company))
+    .sort();
 }
 
 /** A moved order returns to "ordered", because the supplier has not confirmed the new time. */
-async function carryDeliveries(
-  context: WriteContext,
-  job: JobRow,
-  { carry, leaveOrderIds }: Replan,
-): Promise<ShiftedDelivery[]> {
-  const orders = await listItems(context.tx, materialOrders, job.id);
-  const label = { id: job.id, ref: jobRef(job.number) };
-  const shifted = shiftedDeliveries(label, orders, { carry, leaveOrderIds, now: context.now });
-  for (const order of orders) {
-    const moved = shifted.find(({ id, moves }) => moves && id === order.id);
-    if (!moved) continue;
-    await saveChanges(context, materialOrders, order, {
-      deliveryAt: new Date(moved.deliveryAt),
-      status: "ordered",
-    });
-  }
-  return shifted;
+function carryOrder(order: OrderRow, deliveries: readonly ShiftedDelivery[]): Edit<OrderRow> {
+  const moved = deliveries.find(({ id, moves }) => moves && id === order.id);
+  return [order, moved ? { deliveryAt: new Date(moved.deliveryAt), status: "ordered" } : {}];
 }
 
-/** Moves the undone tasks' due dates, and hands on those of people who have left. Returns those changed. */
-async function carryTasks(
-  context: WriteContext,
-  job: JobRow,
-  { carry, replacements }: Replan,
-): Promise<TaskRow[]> {
-  const undone = (await listItems(context.tx, tasks, job.id)).filter((task) => !task.done);
-  if (undone.length === 0) return [];
-  const activeIds = await activeAmong(context.tx, job.assigneeIds);
-  const changed: TaskRow[] = [];
-  for (const task of undone) {
-    const assigneeId = taskHolder(task.assigneeId, job.assigneeIds, activeIds, replacements);
-    const dueAt = task.dueAt && new Date(carry(task.dueAt, "task"));
-    const saved = await saveChanges(context, tasks, task, { assigneeId, dueAt });
-    if (saved !== task) changed.push(saved);
-  }
-  return changed;
+function outcomeOf(context: WriteContext, plan: Replan, circumstances: Circumstances): ReplanOutcome {
+  const { row, carry, replacements, reasons = [] } = plan;
+  const { activeIds, leaveOrderIds } = circumstances;
+  const job: Edit<JobRow> = [row, { ...plan.changes, lostDays: lostDaysAfter(context, plan) }];
+  const after = edited(job);
+  const label = { id: row.id, ref: jobRef(row.number) };
+  const deliveries = shiftedDeliveries(label, circumstances.orders, {
+    carry,
+    leaveOrderIds,
+    now: context.now,
+  });
+  const orders = circumstances.orders.map((order) => carryOrder(order, deliveries));
+  const undoneTasks = circumstances.tasks.map((task): Edit<TaskRow> => [
+    task,
+    {
+      assigneeId: taskHolder(task.assigneeId, after.assigneeIds, activeIds, replacements),
+      dueAt: task.dueAt && new Date(carry(task.dueAt, "task")),
+    },
+  ]);
+  const [movedOrders, changedTasks] = [orders.filter(isChange), undoneTasks.filter(isChange)];
+  const toSend = replanAlerts(context, {
+    before: row,
+    after,
+    reasons,
+    orders: orders.map(edited),
+    tasks: undoneTasks.map(edited),
+    changedIds: [...movedOrders, ...changedTasks].map(([{ id }]) => id),
+  }).filter(({ userId }) => activeIds.includes(userId) && mayBeAlerted(context, after, userId));
+  return { job, orders: movedOrders, tasks: changedTasks, deliveries, alerts: toSend };
 }
 
-/** Saves the job, takes its deliveries and undone tasks along, and gives each person affected one alert. */
-export async function replanJob(context: WriteContext, before: JobRow, plan: Replan): Promise<Replanned> {
-  const job = await saveChanges(context, jobs, before, plan.changes);
-  const deliveries = await carryDeliveries(context, job, plan);
-  const movedOrderIds = deliveries.filter(({ moves }) => moves).map(({ id }) => id);
-  const changedTasks = await carryTasks(context, job, plan);
-  const alertedUserIds = await alertJobChange(context, before, job, { movedOrderIds, changedTasks });
-  return { job, deliveries, alertedUserIds };
+/** Works out where each job's deliveries and undone tasks go, and the one alert that each person affected gets. */
+export async function previewReplans(
+  context: WriteContext,
+  plans: readonly Replan[],
+  leaveOrderIds: readonly string[] = [],
+): Promise<ReplanOutcome[]> {
+  const crews = plans.flatMap(({ row, changes }) => [...row.assigneeIds, ...(changes.assigneeIds ?? [])]);
+  const activeIds = await activeAmong(context.tx, [...new Set(crews)]);
+  const itemsOf = await readPendingItems(
+    context.tx,
+    plans.map(({ row }) => row.id),
+  );
+  return plans.map((plan) => outcomeOf(context, plan, { activeIds, leaveOrderIds, ...itemsOf(plan.row.id) }));
+}
+
+export async function saveReplans(context: WriteContext, outcomes: readonly ReplanOutcome[]): Promise<void> {
+  for (const outcome of outcomes) {
+    const job = await saveChanges(context, jobs, ...outcome.job);
+    for (const order of outcome.orders) await saveChanges(context, materialOrders, ...order);
+    for (const task of outcome.tasks) await saveChanges(context, tasks, ...task);
+    const about = { jobId: job.id, kind: "assignment", sentAt: context.now } as const;
+    const rows = outcome.alerts.map((alert) => ({ ...alert, ...about }));
+    if (rows.length > 0) await context.tx.insert(alerts).values(rows);
+  }
 }

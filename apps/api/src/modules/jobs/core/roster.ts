@@ -3,17 +3,27 @@ import { numberNamesakes } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
 
-export type RosterEntry = Pick<UserRow, "id" | "name" | "active">;
+export type RosterEntry = Pick<UserRow, "id" | "name" | "role" | "active">;
 
 /** Everyone in the company by name, the deactivated included. Those who share a name have their distinct one. */
 export async function readRoster(db: Queryable, companyId: string): Promise<RosterEntry[]> {
   const members = await db
-    .select({ id: users.id, name: users.name, active: users.active, createdAt: users.createdAt })
+    .select({
+      id: users.id,
+      name: users.name,
+      role: users.role,
+      active: users.active,
+      createdAt: users.createdAt,
+    })
     .from(users)
     .where(eq(users.companyId, companyId))
     .orderBy(sql`lower(${users.name})`, users.createdAt, users.id);
   const names = numberNamesakes(members);
-  return members.map(({ id, name, active }) => ({ id, name: names.get(id) ?? name, active }));
+  return members.map(({ id, name, role, active }) => ({ id, name: names.get(id) ?? name, role, active }));
+}
+
+export function activeIdsIn(roster: readonly RosterEntry[]): Set<string> {
+  return new Set(roster.filter(({ active }) => active).map(({ id }) => id));
 }
 
 /** The name to put in a message about what the caller did. */

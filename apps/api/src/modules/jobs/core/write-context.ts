@@ -1,5 +1,5 @@
 import type { Tx } from "@concrete/database";
-import type { Company } from "@concrete/domain";
+import type { Company, ZonedCalendar } from "@concrete/domain";
 import type { Caller } from "../../../common/caller.js";
 
 export type FigureSettings = Pick<Company, "id" | "timeZone">;
@@ -9,6 +9,6 @@ export interface WriteContext {
   tx: Tx;
   caller: Caller;
   /** As they stand under the lock, which may be newer than `caller.company`. */
-  company: FigureSettings;
+  company: FigureSettings & ZonedCalendar;
   now: Date;
 }

@@ -1,6 +1,15 @@
-import type { Day } from "@concrete/domain";
+import type { Day, Instant } from "@concrete/domain";
 
-import { DayField, IdField, OPTIONAL } from "../../../common/fields.js";
+import {
+  DayField,
+  IdField,
+  IdListTextField,
+  InstantField,
+  NumberTextField,
+  OPTIONAL,
+  TextField,
+} from "../../../common/fields.js";
+import { PageQuery } from "../../../common/paging.js";
 
 export class WeekQuery {
   @DayField(OPTIONAL) week?: Day;
@@ -11,5 +20,20 @@ export class ForecastQuery {
 }
 
 export class AvailabilityQuery {
-  @IdField() jobId!: string;
+  @IdField(OPTIONAL) jobId?: string;
+  @DayField(OPTIONAL) firstDay?: Day;
+  @NumberTextField(OPTIONAL) dayCount?: number;
+  @InstantField(OPTIONAL) startAt?: Instant;
+  @InstantField(OPTIONAL) endAt?: Instant;
+}
+
+export class OpeningsQuery {
+  @IdListTextField() assigneeIds!: string[];
+  @NumberTextField(OPTIONAL) dayCount?: number;
+  @DayField(OPTIONAL) from?: Day;
+  @IdField(OPTIONAL) jobId?: string;
+}
+
+export class DraftsQuery extends PageQuery {
+  @TextField(OPTIONAL) q?: string;
 }

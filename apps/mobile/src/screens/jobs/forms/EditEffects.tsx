@@ -1,7 +1,7 @@
 /** What saving the job editor would do besides changing the job, shown under the input that causes it. */
 import {
-  carryForEdit,
   dayOf,
+  editTimes,
   isAstray,
   isAwaitedConcrete,
   jobProblems,
@@ -53,7 +53,8 @@ export function PinQuestion({ control, opened }: EffectProps): ReactElement | nu
 }
 
 export function DateEffects({ control, job, opened }: EffectProps): ReactElement | null {
-  const zone = useSession().company.timeZone;
+  const { company } = useSession();
+  const zone = company.timeZone;
   const today = useToday();
   const showWhen = useShowWhen();
   const [typedStart, typedEnd] = useWatch({ control, name: ["startAt", "endAt"] });
@@ -63,13 +64,13 @@ export function DateEffects({ control, job, opened }: EffectProps): ReactElement
   if (Object.keys(changes).length === 0 || !startAt || !endAt) return null;
   if (jobProblems({ startAt, endAt }, zone).length > 0) return null;
 
-  const carry = carryForEdit(job, { startAt, endAt }, zone);
+  const { carry, ...ownDays } = editTimes(job, { startAt, endAt }, company);
   const deliveries = shiftedDeliveries(job, job.materials, { carry, now: new Date() });
   const moving = deliveries.filter(({ id, moves }) => moves && !left.value.includes(id));
-  const span = plannedSpan(startAt, endAt, zone);
+  const span = { ...plannedSpan(startAt, endAt, zone), ...ownDays };
   const astray = job.materials
     .filter((order) => isAwaitedConcrete(order) && !moving.some(({ id }) => id === order.id))
-    .filter((order) => isAstray(dayOf(order.deliveryAt, zone), span, today))
+    .filter((order) => isAstray(dayOf(order.deliveryAt, zone), span, today, company))
     .map((order) => `${showLoad(order)} stays on ${showWhen(order.deliveryAt)}.`);
   const dueDates = job.tasks.flatMap(({ title, done, dueAt }) => {
     const carried = dueAt && carry(dueAt, "task");

@@ -1,4 +1,12 @@
-import { isClosed, type Job, showJobTimes, showPrice, showSite } from "@concrete/domain";
+import {
+  isClosed,
+  type Job,
+  plannedSpan,
+  showJobTimes,
+  showPrice,
+  showSite,
+  showUnevenDays,
+} from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +22,7 @@ import { SyncBadge } from "../SyncBadge";
 import { jobHeading } from "../wording";
 import { NextStepButton } from "./NextStepButton";
 
-function Detail({ label, text }: { label: string; text: string | undefined }): ReactElement | null {
+function Detail({ label, text }: { label: string; text: string | null | undefined }): ReactElement | null {
   if (!text) return null;
   return (
     <View style={styles.detail}>
@@ -34,11 +42,20 @@ function useDates({ startAt, endAt }: Job): string {
   return startAt && endAt ? showJobTimes({ startAt, endAt }, zone, today) : "No date yet";
 }
 
+/** Only where the dates do not tell them: a day off, a closed day or an extra Saturday. */
+function useUnevenDays(job: Job): string | null {
+  const { company } = useSession();
+  const today = useToday();
+  if (!job.startAt || !job.endAt || isClosed(job.status)) return null;
+  return showUnevenDays({ ...job, ...plannedSpan(job.startAt, job.endAt, company.timeZone) }, company, today);
+}
+
 export const JobSummary = memo(function JobSummary({ job }: { job: ShownJob }): ReactElement {
   const navigation = useAppNavigation();
   const isManager = useSession().user.role === "manager";
   const { nameOf } = useTeam();
   const dates = useDates(job);
+  const unevenDays = useUnevenDays(job);
   return (
     <Panel>
       <AppText variant="sheetTitle" heading={2}>
@@ -51,6 +68,7 @@ export const JobSummary = memo(function JobSummary({ job }: { job: ShownJob }): 
       </View>
       <Detail label="Site" text={showSite(job)} />
       <Detail label="When" text={dates} />
+      <Detail label="Working days" text={unevenDays} />
       <Detail label="Client" text={job.client} />
       <Detail label="Client ref" text={job.clientRef} />
       <Detail label="Crew" text={job.assigneeIds.map(nameOf).join(", ") || "Nobody yet"} />

@@ -1,6 +1,6 @@
 import {
   addDays,
-  addWeekdays,
+  businessDaysAfter,
   type Day,
   type Instant,
   laterDay,
@@ -8,6 +8,7 @@ import {
   showDay,
   showDayAndTime,
   showEnd,
+  type WorkCalendar,
 } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -43,17 +44,18 @@ interface NewDaySheetProps {
   onClose: () => void;
 }
 
-/** The five weekdays after the day being replaced, none of them in the past. */
-function likelyDays(current: Day, today: Day): Day[] {
+/** The five business days after the day being replaced, none of them in the past. */
+function likelyDays(current: Day, today: Day, calendar: WorkCalendar): Day[] {
   const from = laterDay(current, addDays(today, -1));
-  return [1, 2, 3, 4, 5].map((count) => addWeekdays(from, count));
+  return businessDaysAfter(from, 5, calendar);
 }
 
 export function NewDaySheet({ mode, job, onClose }: NewDaySheetProps): ReactElement {
   const { edge, verb, heading, done, confirm } = MODES[mode];
   const today = useToday();
-  const zone = useSession().company.timeZone;
-  const likely = likelyDays(job[edge], today);
+  const { company } = useSession();
+  const zone = company.timeZone;
+  const likely = likelyDays(job[edge], today, company);
   const [day, setDay] = useState(likely[0] ?? today);
   const [picking, setPicking] = useState(false);
   const change = mode === "move" ? { jobId: job.id, moveTo: day } : { jobId: job.id, endOn: day };

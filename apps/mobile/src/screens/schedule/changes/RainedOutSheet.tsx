@@ -1,9 +1,9 @@
-import { canLoseDay, type Day, type PlannedJob, type PlanResult, showCount, showDay } from "@concrete/domain";
+import { type Day, type PlannedJob, type PlanResult, showCount, showDay, worksOn } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ActionButton, AppText, ListRow, TickRow } from "../../../components";
-import { useToday } from "../../../hooks/useSession";
+import { useSession, useToday } from "../../../hooks/useSession";
 import { jobTitle, shortDay } from "../wording";
 import { planStyles, Shift, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
@@ -41,7 +41,8 @@ function LostDay({ job, after }: { job: PlannedJob; after?: PlanResult["jobs"][n
 export function RainedOutSheet({ day, jobs, onMove, onClose }: RainedOutSheetProps): ReactElement {
   const today = useToday();
   const [goingAhead, setGoingAhead] = useState<string[]>([]);
-  const movable = jobs.filter((job) => canLoseDay(job, day));
+  const { company } = useSession();
+  const movable = jobs.filter((job) => worksOn(job, day, company));
   const apart = jobs.filter((job) => !movable.includes(job));
   const ticked = movable.filter((job) => !goingAhead.includes(job.id));
   const plan = usePlan(
