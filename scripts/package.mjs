@@ -22,8 +22,12 @@ run("npx", ["turbo", "run", "build", "--output-logs=errors-only"]);
 const dist = join(root, "dist");
 rmSync(dist, { recursive: true, force: true });
 await build({
-  entryPoints: [join(root, "apps/api/dist/cli.js")],
-  outfile: join(dist, "api/bin/cli.js"),
+  entryPoints: {
+    "api/bin/cli": join(root, "apps/api/dist/cli.js"),
+    // The server runs this one as a process of its own.
+    "modules/import/reader/main": join(root, "apps/api/dist/modules/import/reader/main.js"),
+  },
+  outdir: dist,
   bundle: true,
   keepNames: true,
   platform: "node",

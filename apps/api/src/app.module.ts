@@ -9,6 +9,7 @@ import { AuthModule } from "./modules/auth/auth.module.js";
 import { CalendarModule } from "./modules/calendar/calendar.module.js";
 import { CompanyModule } from "./modules/company/company.module.js";
 import { HealthModule } from "./modules/health/health.module.js";
+import { ImportModule } from "./modules/import/import.module.js";
 import { JobsModule } from "./modules/jobs/jobs.module.js";
 import { MaterialsModule } from "./modules/materials/materials.module.js";
 import { MeasurementsModule } from "./modules/measurements/measurements.module.js";
@@ -28,6 +29,7 @@ import type { Settings } from "./settings.js";
     CompanyModule,
     TeamModule,
     JobsModule,
+    ImportModule,
     TasksModule,
     MeasurementsModule,
     MaterialsModule,

@@ -1,6 +1,7 @@
 /** A valid call to every route, and who may make it. access.test.ts fails when a route is missing here. */
 import type { JobStatus } from "@concrete/domain";
 import { randomUUID } from "node:crypto";
+import { importForm } from "../import/files.js";
 import type { Answer, Client } from "./client.js";
 import { at, days } from "./job-book.js";
 import { photoForm, RESET_CODE, type Scene } from "./scene.js";
@@ -20,6 +21,7 @@ export interface Route {
   jobStatus?: JobStatus;
 }
 
+const ORDERS = "Type,Where,Start\nFootpath,1 High St,03/04/2027";
 const PLACE = { lat: -33.87, lng: 151.21 };
 const RANGE = { from: "2027-01-01", to: "2027-01-31", client: "", groupBy: "week" };
 const DAYS_OFF = { from: "2027-12-23", to: "2027-12-24" };
@@ -148,6 +150,13 @@ export const ROUTES: Record<string, Route> = {
   "PATCH /jobs/:id/photos/:id": { who: "crew", fields: () => ({ stage: "defect", caption: "Crack" }) },
   "DELETE /jobs/:id/photos/:id": { who: "crew" },
 
+  "POST /jobs/import": {
+    who: "manager",
+    fields: () => ({ client: "Council", dateOrder: "dmy", columns: { address: "Where" } }),
+  },
+  "GET /jobs/imports": { who: "manager" },
+  "POST /jobs/imports/:id/undo": { who: "manager" },
+
   "GET /schedule": { who: "manager", fields: () => ({ week: "2027-01-11" }) },
   "GET /schedule/availability": {
     who: "manager",
@@ -220,6 +229,7 @@ export function pathIn(
 ): string {
   const ids: Record<string, string | undefined> = {
     jobs: job.id,
+    imports: job.id,
     team: forgetful.id,
     invites: inviteCode,
     alerts: alertId,
@@ -251,6 +261,7 @@ export async function call(
   if (!fields) return client.send(method, path);
   if (method === "GET")
     return client.send(method, `${path}?${new URLSearchParams(asText(fields)).toString()}`);
+  if (route === "POST /jobs/import") return client.send(method, path, importForm(ORDERS, asText(fields)));
   if (route === "POST /jobs/:id/photos") return client.send(method, path, await photoForm(asText(fields)));
   return client.send(method, path, method === "PATCH" ? { changes: fields } : fields);
 }

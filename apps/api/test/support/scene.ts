@@ -1,6 +1,7 @@
 /** One company with a record of every kind, and the people who might ask for them. */
-import { resetCodes } from "@concrete/database";
+import { jobs, resetCodes } from "@concrete/database";
 import type { AlertPage, ClosedDays, Invite, Job, JobSheet, JobStatus, Leave } from "@concrete/domain";
+import { eq } from "drizzle-orm";
 import sharp from "sharp";
 import { hashPassword } from "../../src/modules/auth/passwords.js";
 import { days, enterJob, slab } from "./job-book.js";
@@ -76,6 +77,8 @@ export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in
     );
   }
   await author.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
+  // As if an import with the same id had made it.
+  await api.db.update(jobs).set({ importId: id }).where(eq(jobs.id, id));
   const codeHash = await (resetCodeHash ??= hashPassword(RESET_CODE));
   await api.db
     .insert(resetCodes)

@@ -8,6 +8,7 @@ import { TabHeader } from "../components";
 import { guardRecentTap } from "../components/buttons/DoubleTapGuard";
 import { useSession } from "../hooks/useSession";
 import { AlertsScreen } from "../screens/alerts/AlertsScreen";
+import { ImportScreen } from "../screens/import/ImportScreen";
 import { JobEditorScreen } from "../screens/jobs/JobEditorScreen";
 import { JobSheetScreen } from "../screens/jobs/JobSheetScreen";
 import { MeasurementFormScreen } from "../screens/measurements/MeasurementFormScreen";
@@ -109,6 +110,7 @@ export function RootStack(): ReactElement {
               <Stack.Screen name="ReportJobs" options={({ route }) => ({ title: route.params.title })}>
                 {({ route }) => <ReportJobsScreen {...route.params} />}
               </Stack.Screen>
+              <Stack.Screen name="Import" component={ImportScreen} options={{ title: "Import jobs" }} />
               <Stack.Screen name="Team" component={TeamScreen} />
             </>
           )}

@@ -39,6 +39,12 @@ export function NoJobs({ searching, mine }: { searching: boolean; mine: boolean 
       message="Jobs that you enter fill the Schedule and Reports."
     >
       <ActionButton icon="plus" label="Create a job" onPress={() => navigation.navigate("JobEditor")} />
+      <ActionButton
+        variant="outline"
+        icon="file-text"
+        label="Import a spreadsheet"
+        onPress={() => navigation.navigate("Import")}
+      />
     </EmptyState>
   );
 }

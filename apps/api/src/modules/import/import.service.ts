@@ -1,0 +1,91 @@
+import { createHash, randomUUID } from "node:crypto";
+import {
+  centsToMoney,
+  type ImportPreview,
+  type ImportResult,
+  moneyToCents,
+  showImportProblem,
+  showCount,
+} from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { bodyHash } from "../jobs/core/body-hash.js";
+import { refuse } from "../../common/errors.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import { takeJobNumbers } from "../jobs/core/new-drafts.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+import type { ImportUpload } from "./import-upload.js";
+import { insertDrafts } from "./insert-drafts.js";
+import { findNewJobs } from "./new-jobs.js";
+import { type FileContents, type JobInFile, readJobs } from "./read-jobs.js";
+import { readSheets } from "./read-sheets.js";
+
+const JOBS_PREVIEWED = 5;
+
+function refuseProblems({ problems, badRows, questions }: FileContents): void {
+  const [first] = problems;
+  if (!first) return;
+  const count = questions.length > 0 ? "" : ` ${showCount(badRows, "row has", "rows have")} a problem.`;
+  refuse(400, `Nothing was imported.${count} ${showImportProblem(first)}`, problems);
+}
+
+function toResult(
+  { jobs, problems, badRows }: FileContents,
+  fresh: JobInFile[],
+  importId: string | null,
+): ImportResult {
+  const alreadyThere = jobs.length - fresh.length;
+  return {
+    importId,
+    created: fresh.length,
+    skipped: alreadyThere + badRows,
+    alreadyThere,
+    badRows,
+    totalValue: centsToMoney(fresh.reduce((sum, { job }) => sum + moneyToCents(job.quotedPrice), 0)),
+    problems,
+  };
+}
+
+function toPreview(contents: FileContents, fresh: JobInFile[]): ImportPreview {
+  const { questions, ambiguousDate, columns, sheets, ignoredRows } = contents;
+  return {
+    ...toResult(contents, fresh, null),
+    ...{ questions, ambiguousDate, columns, sheets, ignoredRows },
+    firstJobs: fresh.slice(0, JOBS_PREVIEWED).map(({ place, job }) => ({ ...place, ...job })),
+    unpricedCount: fresh.filter(({ job }) => moneyToCents(job.quotedPrice) === 0).length,
+  };
+}
+
+/** Makes drafts from a spreadsheet. The file is read and checked before the transaction opens. */
+@Injectable()
+export class ImportService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly transactions: JobTransactionService,
+  ) {}
+
+  async import(sent: WriteRequest, { fields, bytes }: ImportUpload): Promise<ImportResult> {
+    const { company } = sent.caller;
+    const contents = readJobs(await readSheets(bytes), fields, company.timeZone);
+    const isUnsettled = contents.questions.length > 0 && !fields.dryRun;
+    if (!fields.skipBadRows || isUnsettled) refuseProblems(contents);
+    if (fields.dryRun)
+      return toPreview(contents, await findNewJobs(this.database.db, company.id, contents.jobs));
+
+    const file = createHash("sha256").update(bytes).digest("base64url");
+    const request = { ...sent, bodyHash: bodyHash({ ...fields, file }) };
+    return this.transactions.withJobs(request, { jobIds: [] }, async (context) => {
+      // This locks the company's counter, so that two people who import one file take turns.
+      await takeJobNumbers(context, 0);
+      const fresh = await findNewJobs(context.tx, company.id, contents.jobs);
+      if (fresh.length === 0) return toResult(contents, fresh, null);
+      const importId = randomUUID();
+      await insertDrafts(
+        context,
+        importId,
+        fresh.map(({ job }) => job),
+      );
+      return toResult(contents, fresh, importId);
+    });
+  }
+}

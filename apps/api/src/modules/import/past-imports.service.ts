@@ -1,0 +1,64 @@
+import { jobs, materialOrders, measurements, photos, tasks } from "@concrete/database";
+import { type Page, type RecentImport, toInstant, type UndoneImport } from "@concrete/domain";
+import { Injectable } from "@nestjs/common";
+import { and, count, desc, eq, isNotNull, max, sql } from "drizzle-orm";
+import type { Caller } from "../../common/caller.js";
+import { refuse } from "../../common/errors.js";
+import { DatabaseService } from "../../infra/database/database.service.js";
+import { visibleTo } from "../jobs/core/access.js";
+import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
+import type { WriteRequest } from "../jobs/core/write-request.js";
+
+const IMPORTS_LISTED = 5;
+
+const IS_UNTOUCHED = and(
+  eq(jobs.status, "draft"),
+  eq(jobs.updatedAt, jobs.createdAt),
+  ...[tasks, measurements, photos, materialOrders].map(
+    (table) => sql`not exists (select from ${table} where ${table.jobId} = ${jobs}.id)`,
+  ),
+);
+
+/** Lists and undoes imports. */
+@Injectable()
+export class PastImportsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly transactions: JobTransactionService,
+  ) {}
+
+  /** The latest of those that still have something to undo. */
+  async recent(caller: Caller): Promise<Page<RecentImport>> {
+    const rows = await this.database.db
+      .select({
+        id: sql<string>`${jobs.importId}`,
+        createdAt: jobs.createdAt,
+        client: sql<string>`mode() within group (order by ${jobs.client})`,
+        draftCount: count(),
+      })
+      .from(jobs)
+      .where(and(visibleTo(caller), isNotNull(jobs.importId), IS_UNTOUCHED))
+      .groupBy(jobs.importId, jobs.createdAt)
+      .orderBy(desc(max(jobs.number)))
+      .limit(IMPORTS_LISTED);
+    const items = rows.map(({ createdAt, ...row }) => ({ ...row, importedAt: toInstant(createdAt) }));
+    return { items, nextCursor: null };
+  }
+
+  undo(request: WriteRequest, importId: string): Promise<UndoneImport> {
+    return this.transactions.withJobs(request, { jobIds: [] }, async ({ tx, caller }) => {
+      const ofImport = and(visibleTo(caller), eq(jobs.importId, importId));
+      // A statement of its own, so that the delete sees what any write that it waited for has added.
+      const locked = await tx
+        .select({ id: jobs.id })
+        .from(jobs)
+        .where(ofImport)
+        .orderBy(jobs.id)
+        .for("update");
+      if (locked.length === 0)
+        refuse(404, "None of that import's jobs are left. It may have been undone already.");
+      const removed = await tx.delete(jobs).where(and(ofImport, IS_UNTOUCHED)).returning({ id: jobs.id });
+      return { removed: removed.length, kept: locked.length - removed.length };
+    });
+  }
+}
