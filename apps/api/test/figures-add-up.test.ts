@@ -207,7 +207,7 @@ it.skipIf(!CAN_READ_FILES)(
 );
 
 it("the jobs behind each figure add up to it", () =>
-  forEveryReport(async ({ totals, byStatus, qa, overruns }, query) => {
+  forEveryReport(async ({ totals, byStatus, qa, overruns, underWay }, query) => {
     const poured = { measuredM3: totals.pouredM3, bookedM3: totals.bookedM3, spoilM3: totals.spoilM3 };
     const lists: [string, Partial<ReportJobsPage["sum"]>][] = [
       ...byStatus.map(({ status, count, value }): [string, object] => [`status=${status}`, { count, value }]),
@@ -217,6 +217,10 @@ it("the jobs behind each figure add up to it", () =>
       ["shape=slab", { slabM2: totals.slabM2 }],
       ["shape=kerb", { kerbM: totals.kerbM }],
       ["shape=footing", { footingM: totals.footingM }],
+      [
+        "underWay=true",
+        { count: underWay.count, value: underWay.quotedValue, workedValue: underWay.workedValue },
+      ],
       ["qa=covered", { count: qa.covered }],
       ["qa=gaps", { count: qa.jobs - qa.covered }],
       ["qa=fixable", { count: qa.fixable }],
@@ -230,6 +234,10 @@ it("the jobs behind each figure add up to it", () =>
       expectToAddUp(
         list.items.map((job) => job.quotedPrice),
         list.sum.value,
+      );
+      expectToAddUp(
+        list.items.map((job) => job.worked?.value ?? 0),
+        list.sum.workedValue ?? 0,
       );
       for (const volume of [
         "measuredM3",

@@ -36,6 +36,22 @@ export interface Totals extends Quantities {
   spoilM3: number;
 }
 
+/** The jobs that stood unfinished at the end of a range. They are added to no other figure. */
+export interface UnderWay {
+  /** The range's last day, or today if that is earlier. */
+  day: Day;
+  count: number;
+  quotedValue: Money;
+  /** The shares of their working days up to `day`. */
+  workedValue: Money;
+}
+
+export interface WorkedShare {
+  value: Money;
+  days: number;
+  daysInAll: number;
+}
+
 export interface ReportJob extends JobSummary, Quantities, ReviewState {
   reportDay: Day;
   quotedPrice: Money;
@@ -47,6 +63,8 @@ export interface ReportJob extends JobSummary, Quantities, ReviewState {
   unmeasured: boolean;
   /** Filled for completed and in-progress jobs. */
   missingStages: QaStage[];
+  /** In the list of work under way, unless none of its working days had come. */
+  worked?: WorkedShare;
 }
 
 /** GET /reports */
@@ -70,6 +88,7 @@ export interface Report extends DayRange {
   overruns: { count: number; totalM3: number; largest: ReportJob[] };
   /** Completed jobs in the range that are unmeasured, so add nothing to concrete poured. */
   unmeasuredCount: number;
+  underWay: UnderWay;
 }
 
 /** The lists behind the QA figures. All but "fixable" are of completed jobs. */
@@ -92,6 +111,8 @@ export interface ReportJobsFilter extends DayRange {
   unmeasured?: boolean;
   /** Completed jobs with some of that shape's quantity. */
   shape?: ConcreteShape;
+  /** The jobs under way at the end of the range, whatever their report day. */
+  underWay?: boolean;
 }
 
 export interface ReportJobsPage extends Page<ReportJob> {
@@ -105,6 +126,8 @@ export interface ReportJobsPage extends Page<ReportJob> {
     bookedM3: number;
     spoilM3: number;
     overrunM3: number;
+    /** In the list of work under way. */
+    workedValue?: Money;
   };
 }
 

@@ -17,6 +17,7 @@ export type ReportFigure =
   | "unmeasured"
   | "overrun"
   | ConcreteShape
+  | "underWay"
   | "qa";
 
 export type TabRoutes = {

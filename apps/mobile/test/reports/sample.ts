@@ -1,5 +1,6 @@
 import {
   defaultGrouping,
+  earlierDay,
   type Grouping,
   JOB_STATUSES,
   periodsOf,
@@ -115,6 +116,7 @@ export function busyReport({ query: { from = "", to = "", groupBy } }: SeenCall)
     },
     overruns: { count: 0, totalM3: 0, largest: [] },
     unmeasuredCount: 0,
+    underWay: { day: earlierDay(to, "2027-03-17"), count: 1, quotedValue: "2999.50", workedValue: "1499.75" },
   };
 }
 
@@ -123,6 +125,7 @@ export function emptyReport(call: SeenCall): Report {
   return {
     ...report,
     totals: NOTHING,
+    underWay: { ...report.underWay, count: 0, quotedValue: "0.00", workedValue: "0.00" },
     previous: { ...report.previous, ...NOTHING },
     byStatus: JOB_STATUSES.map((status) => ({ status, count: 0, value: "0.00" })),
     qa: { jobs: 0, covered: 0, fixable: 0, concerns: 0, reviewed: 0, stages: [] },

@@ -15,7 +15,7 @@ import {
   type ReportJobsFilter,
   stagesToBits,
 } from "@concrete/domain";
-import { and, between, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, gt, inArray, isNotNull, isNull, lte, or, type SQL, sql } from "drizzle-orm";
 
 import { requireValid } from "../../common/errors.js";
 
@@ -58,13 +58,17 @@ function isInQaList(list: QaList, missingStageBits: SQL<number>): SQL {
   return conditions[list];
 }
 
+function inRange({ from, to, qa, underWay }: ReportJobsFilter): SQL | undefined {
+  if (qa === "fixable") return hasStatus("in_progress");
+  if (!underWay) return between(jobs.reportDay, from, to);
+  const signedOffLater = and(hasStatus("completed"), gt(jobs.reportDay, to));
+  return and(lte(jobs.firstDay, to), or(hasStatus("in_progress"), signedOffLater));
+}
+
 export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
-  const { from, to, client, status, qa, stage, photo, overrun, unmeasured, shape } = filter;
+  const { client, status, qa, stage, photo, overrun, unmeasured, shape } = filter;
   const { requiredStageBits, missingStageBits } = stageBitsIn(company);
-  const conditions = [
-    eq(jobs.companyId, company.id),
-    qa === "fixable" ? hasStatus("in_progress") : between(jobs.reportDay, from, to),
-  ];
+  const conditions = [eq(jobs.companyId, company.id), inRange(filter)];
   if (client) conditions.push(eq(jobs.clientKey, nameKey(client)));
   if (status) conditions.push(hasStatus(status));
   if (qa) conditions.push(isInQaList(qa, missingStageBits));

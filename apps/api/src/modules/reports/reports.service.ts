@@ -27,6 +27,7 @@ import {
   totalsOf,
   unmeasuredTotal,
 } from "./report-sums.js";
+import { readUnderWay, underWayFilter } from "./under-way.js";
 
 const LARGEST_OVERRUNS = 3;
 
@@ -42,10 +43,11 @@ export class ReportsService {
     const filter = readFilter(query, this.today(caller));
     const periods = periodsOf(filter, filter.groupBy);
     const previous = previousRange(filter);
-    const [bothRanges, fixable, largest] = await Promise.all([
+    const [bothRanges, fixable, largest, underWay] = await Promise.all([
       readGroups(db, caller.company, { ...filter, from: previous.from }, periods),
       db.$count(jobs, matchingJobs(caller.company, { ...filter, qa: "fixable" })),
       readReportJobs(db, caller.company, { ...filter, overrun: true }, { limit: LARGEST_OVERRUNS }),
+      readUnderWay(db, caller.company, underWayFilter(filter, this.today(caller))),
     ]);
     const groups = bothRanges.filter((group) => group.period >= 0);
     return {
@@ -60,6 +62,7 @@ export class ReportsService {
       qa: { ...qaCoverage(groups, caller.company.qaStages), fixable },
       overruns: { ...overrunTotals(groups), largest: largest.items },
       unmeasuredCount: unmeasuredTotal(groups),
+      underWay: underWay.total,
     };
   }
 
@@ -67,7 +70,9 @@ export class ReportsService {
     const { db } = this.database;
     if (query.photo && !query.stage)
       requireValid([{ field: "stage", message: "Say which stage's photo to look for." }]);
-    const filter = { ...query, ...readRange(query, this.today(caller)) };
+    const today = this.today(caller);
+    const asked = { ...query, ...readRange(query, today) };
+    const filter = query.underWay ? underWayFilter(asked, today) : asked;
     const [page, sums] = await Promise.all([
       readReportJobs(db, caller.company, filter, query),
       db
@@ -76,7 +81,13 @@ export class ReportsService {
         .where(matchingJobs(caller.company, filter))
         .groupBy(jobs.status),
     ]);
-    return { ...page, sum: listSum(sums) };
+    if (!filter.underWay) return { ...page, sum: listSum(sums) };
+    const { total, shares } = await readUnderWay(db, caller.company, filter);
+    return {
+      items: page.items.map((job) => ({ ...job, worked: shares.get(job.id) })),
+      nextCursor: page.nextCursor,
+      sum: { ...listSum(sums), workedValue: total.workedValue },
+    };
   }
 
   private today(caller: Caller): Day {

@@ -2,6 +2,7 @@ import type { Report } from "@concrete/domain";
 import { Fragment, memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { Panel } from "../../components";
 import { useLayout } from "../../hooks/useLayout";
 import { useAppNavigation } from "../../navigation/routes";
 import type { CardProps } from "./cards/card-props";
@@ -12,6 +13,8 @@ import { PhotoQaCard } from "./cards/PhotoQaCard";
 import { QuotedCard } from "./cards/QuotedCard";
 import { StatusCard } from "./cards/StatusCard";
 import { Tiles } from "./cards/Tiles";
+import { UnderWayRow } from "./cards/UnderWayRow";
+import { HOW_COUNTED } from "./counting";
 import type { ReportFilters } from "./useReport";
 import { CardWidth } from "./useWidth";
 
@@ -43,7 +46,13 @@ export const Dashboard = memo(function Dashboard({
       <>
         {tiles}
         {report.qa.fixable > 0 && photos}
-        <NothingCard filters={filters} />
+        {report.underWay.count > 0 ? (
+          <Panel flush title="Work under way" explanation={HOW_COUNTED.underWay}>
+            <UnderWayRow {...card} />
+          </Panel>
+        ) : (
+          <NothingCard filters={filters} />
+        )}
       </>
     );
   }

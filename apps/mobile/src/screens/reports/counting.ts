@@ -1,5 +1,8 @@
 /** What each card's (i) button says. */
 
+const UNDER_WAY =
+  "Work under way is the started jobs that were not signed off by the range's last day, or by today. Worked is their price, shared evenly over their planned working days up to then. It is an estimate, and is added to no other figure.";
+
 export const HOW_COUNTED = {
   tiles: [
     "A completed job counts on the day it was signed off, in the company's time zone. Its value is its quoted price, and its concrete is its measured slabs, footings and kerbs.",
@@ -12,7 +15,9 @@ export const HOW_COUNTED = {
   quoted: [
     "Quoted is the price of every scheduled, in-progress and completed job in the range. Drafts and cancelled jobs are left out.",
     "A completed job counts on its sign-off day, and an open job on its last scheduled day. Still to finish is quoted less completed. It is not profit or cash flow.",
+    UNDER_WAY,
   ],
+  underWay: UNDER_WAY,
   photos: [
     "A completed job is fully photographed when it has a photo of every stage that the company requires in Settings. A job measured as excavation only, with no concrete booked, needs before and finish. Photos count once they have reached the server.",
     "Jobs in progress can still be fixed, so they show whatever the range. They never miss finish, which sign-off asks for. Ask for photos sends their crew an alert that names the missing stages.",

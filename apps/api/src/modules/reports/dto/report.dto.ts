@@ -31,5 +31,6 @@ export class ReportJobsQuery extends PageQuery implements Partial<ReportJobsFilt
   @ChoiceField(["present", "missing"], OPTIONAL) photo?: ReportJobsFilter["photo"];
   @FlagField() overrun?: boolean;
   @FlagField() unmeasured?: boolean;
+  @FlagField() underWay?: boolean;
   @ChoiceField(CONCRETE_SHAPES, OPTIONAL) shape?: ConcreteShape;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Panel, Tappable } from "../../../components";
-import { colors, tones } from "../../../theme";
+import { colors, space, tones } from "../../../theme";
 import { ColumnChart } from "../charts/ColumnChart";
 import { type Column, periodColumn, UNFINISHED } from "../charts/columns";
 import { Meter } from "../charts/Meter";
@@ -11,6 +11,7 @@ import { HOW_COUNTED } from "../counting";
 import { abbreviateDollars, roughDollars, toDollars } from "../wording";
 import { type CardProps, COMPLETED } from "./card-props";
 import { Headline } from "./Headline";
+import { UnderWayRow } from "./UnderWayRow";
 
 const TITLE = "Quoted against completed";
 
@@ -77,11 +78,19 @@ export function QuotedCard({ report, showJobs }: CardProps): ReactElement {
         plotHeight={102}
         onOpen={({ from, to }) => showJobs(TITLE, "quoted", { status: "live", from, to })}
       />
+      <AppText variant="caption">
+        A job counts whole here, on the day it ends. Schedule shares it over its working days, so its weeks
+        differ.
+      </AppText>
+      <View style={styles.underWay}>
+        <UnderWayRow report={report} showJobs={showJobs} />
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  underWay: { marginHorizontal: -space.card, marginBottom: -space.card, marginTop: "auto" },
   total: { marginBottom: -10 },
   legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
   key: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 5 },

@@ -6,7 +6,7 @@ import { AppText, Icon, Tappable } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import { colors, statusTones } from "../../../theme";
 import { nameJob } from "../wording";
-import { describeOverrun, JOB_FIGURES, NOT_MEASURED } from "./figures";
+import { describeOverrun, describeWorked, JOB_FIGURES, NOT_MEASURED } from "./figures";
 import { rowStyles } from "./row-styles";
 
 interface FigureRowProps {
@@ -23,6 +23,7 @@ export function FigureRow({ job, figure, brief, selected, onPress }: FigureRowPr
   const today = useToday();
   const amount = JOB_FIGURES[figure](job);
   const isOverrun = figure === "overrun";
+  const working = isOverrun ? describeOverrun(job) : figure === "underWay" && describeWorked(job);
   return (
     <Tappable
       aria-current={selected}
@@ -47,8 +48,8 @@ export function FigureRow({ job, figure, brief, selected, onPress }: FigureRowPr
             {job.client} · {job.place}
           </AppText>
         )}
-        {isOverrun ? (
-          <AppText variant="supporting">{describeOverrun(job)}</AppText>
+        {working ? (
+          <AppText variant="supporting">{working}</AppText>
         ) : (
           <AppText variant="supporting">
             <AppText variant="supporting" tone={statusTones[job.status]} weight="600">

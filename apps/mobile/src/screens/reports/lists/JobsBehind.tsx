@@ -1,4 +1,11 @@
-import { type ReportJob, type ReportJobsFilter, type ReportJobsPage, showDayRange } from "@concrete/domain";
+import {
+  type Day,
+  type ReportJob,
+  type ReportJobsFilter,
+  type ReportJobsPage,
+  showDay,
+  showDayRange,
+} from "@concrete/domain";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,6 +37,11 @@ interface JobsBehindProps {
   onOpen: (job: ReportJob) => void;
 }
 
+function describeDays({ from, to, qa, underWay }: ReportJobsFilter, today: Day): string {
+  if (qa === "fixable") return "In progress now";
+  return underWay ? `Not signed off by ${showDay(to, today)}` : showDayRange(from, to, today);
+}
+
 /** The total, which stays in view, over a virtualised list of the jobs that make it. */
 export function JobsBehind({ list, filter, figure, selectedId, onOpen }: JobsBehindProps): ReactElement {
   const today = useToday();
@@ -38,7 +50,7 @@ export function JobsBehind({ list, filter, figure, selectedId, onOpen }: JobsBeh
   if (!data) return <LoadState what="these jobs" error={error} onRetry={refresh} />;
 
   const [total, words] = describeSum(figure, data.sum);
-  const days = filter.qa === "fixable" ? "In progress now" : showDayRange(filter.from, filter.to, today);
+  const days = describeDays(filter, today);
   return (
     <>
       <View accessible role="group" aria-label={`Total: ${total} ${words}`.trim()} style={styles.total}>

@@ -30,6 +30,7 @@ export const JOB_FIGURES: Record<Exclude<ReportFigure, "qa">, (job: ReportJob) =
   slab: (job) => showQuantityOf("slab", job),
   kerb: (job) => showQuantityOf("kerb", job),
   footing: (job) => showQuantityOf("footing", job),
+  underWay: (job) => showMoney(job.worked?.value ?? "0.00"),
   overrun: (job) => `+${showM3(job.overrunM3)}`,
 };
 
@@ -39,6 +40,14 @@ export function describeOverrun({ bookedM3, overrunM3 }: ReportJob): string {
   const needLitres = m3ToLitres(bookedM3) - overrunLitres;
   const pct = overrunPct({ overrunLitres, needLitres });
   return `${showM3(bookedM3)} booked, ${showVolume(litresToM3(needLitres))} needed, ${pct || "under 1"}% over`;
+}
+
+/** "19 of 30 working days · quoted $90,000" */
+export function describeWorked({ worked, quotedPrice }: ReportJob): string {
+  const days = worked
+    ? `${worked.days} of ${showCount(worked.daysInAll, "working day")}`
+    : "No working day yet";
+  return `${days} · quoted ${showMoney(quotedPrice)}`;
 }
 
 /** The total, and the words that follow it. */
@@ -64,6 +73,11 @@ export function describeSum(figure: ReportFigure, sum: Sum): [string, string] {
     case "kerb":
     case "footing":
       return [showQuantityOf(figure, sum), `of ${figure} on ${jobs}`];
+    case "underWay":
+      return [
+        showMoney(sum.workedValue ?? "0.00"),
+        `worked, of ${showMoney(sum.value)} quoted for ${jobs}, ex. tax`,
+      ];
     case "unmeasured":
       return [jobs, "with no concrete measured"];
     case "overrun":
