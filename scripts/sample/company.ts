@@ -89,11 +89,12 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
     n: number,
   ): JobPlan => {
     const jobType = TYPES[n % TYPES.length];
-    const shape = jobType === "Excavation" ? "excavation" : "slab";
+    const isKerb = jobType === "Kerb and channel";
+    const shape = jobType === "Excavation" ? "excavation" : isKerb ? "kerb" : "slab";
     const size = {
       shape,
-      lengthM: days * (12 + ((n * 7) % 15)),
-      widthM: 2,
+      lengthM: days * (12 + ((n * 7) % 15)) * (isKerb ? 4 : 1),
+      widthM: isKerb ? 0.5 : 2,
       depthM: 0.125,
       wastePct: 10,
     } as const;
@@ -116,7 +117,7 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
       assigneeIds: crew.filter((_, index) => members.includes(index)).map((member) => member.id),
       measurements: unmeasured ? [] : [{ label: "Main area", ...size }],
       materials:
-        quantity && shape === "slab"
+        quantity && shape !== "excavation"
           ? [{ supplier: "Sample Readymix", material: "Concrete", unit: "m3", quantity, ...delivery }]
           : [],
       photos,

@@ -1,5 +1,8 @@
+import { buffer } from "node:stream/consumers";
+
 import { expect, it } from "vitest";
 
+import { fileDownload } from "../src/common/file-download.js";
 import { at, days, enterJob } from "./support/job-book.js";
 import { useTestApi } from "./support/test-api.js";
 
@@ -31,4 +34,16 @@ it("lets an app on another origin read the size, and the server's time", async (
     expect.arrayContaining(["Date", "X-File-Size"]),
   );
   expect(headers.get("date")).toBe(new Date(NOW).toUTCString());
+});
+
+it("a file that is too large to hold in memory comes whole and in order", async () => {
+  const pieces = [1, 2, 3, 4].map((fill) => Buffer.alloc(1.5e6, fill));
+  async function* content() {
+    yield* pieces;
+    yield "Ō";
+  }
+  const file = await fileDownload("large.pdf", "application/pdf", content());
+  const whole = Buffer.concat([...pieces, Buffer.from("Ō")]);
+  expect(file.getHeaders().length).toBe(whole.length);
+  expect((await buffer(file.getStream())).equals(whole)).toBe(true);
 });

@@ -114,6 +114,7 @@ describe.skipIf(!CAN_READ_FILES)("read back", () => {
   });
 
   it("holds nothing private, and prices only when asked", async () => {
+    await owner.post(`/jobs/${footpath.id}/review`, { outcome: "rework", note: "Secretreview" });
     for (const path of [`${JANUARY}&client=${COUNCIL}&`, `/jobs/${footpath.id}/record.pdf?`]) {
       expect((await readPdf(owner, path)).text).not.toMatch(/Secret|\$|48.?213|77\.7|rework|overrun|price/i);
       const { text } = await readPdf(owner, `${path}prices=true`);

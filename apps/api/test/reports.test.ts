@@ -25,6 +25,9 @@ describe("GET /reports", () => {
       pouredM3: 0,
       bookedM3: 0,
       spoilM3: 0,
+      slabM2: 0,
+      kerbM: 0,
+      footingM: 0,
     });
     expect(report.byStatus.map((row) => row.count)).toEqual([0, 0, 0, 0, 0]);
     expect(report.periods.map((period) => period.completedCount)).toEqual([0, 0, 0, 0, 0]);
