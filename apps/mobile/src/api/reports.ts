@@ -12,8 +12,10 @@ export function reportJobsPath(filter: ReportJobsFilter & { limit?: number }): s
   return withQuery("/reports/jobs", filter);
 }
 
+export const QA_GROUPS = ["concerns", "fixable", "gaps"] as const;
+
 /** The first few jobs of a group, which the Photo QA card shows in place. */
-export function firstJobsPath(scope: ReportJobsFilter, qa: "fixable" | "gaps"): string {
+export function firstJobsPath(scope: ReportJobsFilter, qa: (typeof QA_GROUPS)[number]): string {
   return reportJobsPath({ ...scope, qa, limit: FIRST_JOBS });
 }
 

@@ -19,6 +19,7 @@ import { TaskFormScreen } from "../screens/tasks/TaskFormScreen";
 import { UnsentScreen } from "../screens/unsent/UnsentScreen";
 import { JobPhotosScreen } from "../screens/reports/JobPhotosScreen";
 import { ReportJobsScreen } from "../screens/reports/ReportJobsScreen";
+import { ReviewScreen } from "../screens/review/ReviewScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { TeamScreen } from "../screens/team/TeamScreen";
 import { reportCrash } from "../platform/crash-reports";
@@ -111,6 +112,9 @@ export function RootStack(): ReactElement {
                 {({ route }) => <ReportJobsScreen {...route.params} />}
               </Stack.Screen>
               <Stack.Screen name="Import" component={ImportScreen} options={{ title: "Import jobs" }} />
+              <Stack.Screen name="Review" options={{ headerShown: false }}>
+                {({ route }) => <ReviewScreen {...route.params} />}
+              </Stack.Screen>
               <Stack.Screen name="Team" component={TeamScreen} />
             </>
           )}

@@ -44,6 +44,8 @@ export type RootRoutes = {
   JobPhotos: { jobId: string };
   ReportJobs: { title: string; filter: ReportJobsFilter; figure: ReportFigure };
   Import: undefined;
+  /** Steps through the unreviewed jobs of this range and client. */
+  Review: { scope: Pick<ReportJobsFilter, "from" | "to" | "client">; firstJobId?: string };
   Unsent: undefined;
   Team: undefined;
   Alerts: undefined;

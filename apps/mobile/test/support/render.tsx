@@ -29,6 +29,7 @@ const ROUTES: (keyof RootRoutes)[] = [
   "SignOff",
   "JobPhotos",
   "ReportJobs",
+  "Review",
   "Unsent",
   "Team",
   "Alerts",

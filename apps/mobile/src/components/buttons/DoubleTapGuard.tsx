@@ -10,7 +10,7 @@ import { create } from "zustand";
 import { tapListeners } from "./tap-listeners";
 
 /** The two halves of a slow double tap are up to 0.8 s apart. */
-const DOUBLE_TAP_MS = 1000;
+export const DOUBLE_TAP_MS = 1000;
 /** Wider than a finger strays, but short of the middle of the next row. */
 const PATCH_SIZE = 56;
 

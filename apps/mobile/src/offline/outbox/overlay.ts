@@ -12,6 +12,7 @@ import {
   type Measurement,
   NO_OWN_DAYS,
   type Photo,
+  type SheetReviews,
   type SignOff,
   type Task,
   undoneTaskAssignees,
@@ -33,7 +34,7 @@ export type Shown<T> = T & SyncMark;
 export type ShownJob = Shown<Job>;
 export type ShownPhoto = Shown<Photo> & { /** From 0 to 1, while uploading. */ progress?: number };
 
-export interface ShownSheet extends ShownJob {
+export interface ShownSheet extends ShownJob, SheetReviews {
   tasks: Shown<Task>[];
   measurements: Shown<Measurement>[];
   photos: ShownPhoto[];

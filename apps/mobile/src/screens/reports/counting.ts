@@ -21,6 +21,7 @@ export const HOW_COUNTED = {
   photos: [
     "A completed job is fully photographed when it has a photo of every stage that the company requires in Settings. A job measured as excavation only, with no concrete booked, needs before and finish. Photos count once they have reached the server.",
     "Jobs in progress can still be fixed, so they show whatever the range. They never miss finish, which sign-off asks for. Ask for photos sends their crew an alert that names the missing stages.",
+    "A completed job has a concern when it has a defect photo, or a checklist item that was left unticked. A review does not clear the concern. A defect photo that arrives after a pass makes the job unreviewed again.",
   ],
   status: [
     "Every job is in exactly one range: a completed job by its sign-off day, any other by its last scheduled day, and a draft with no dates by the day it was created.",

@@ -9,7 +9,7 @@ import {
 } from "@concrete/domain";
 import { useCallback, useMemo, useState } from "react";
 
-import { firstJobsPath, reportPath } from "../../api/reports";
+import { firstJobsPath, QA_GROUPS, reportPath } from "../../api/reports";
 import { type Cached, useCached } from "../../hooks/useCached";
 import { useSession, useToday, useWorkspace } from "../../hooks/useSession";
 
@@ -56,9 +56,7 @@ export function useReport(): ReportView {
   // The jobs that a card lists under a count are fetched with it, or the two could disagree.
   const { refresh: refreshFigures } = wanted;
   const refresh = useCallback(async () => {
-    const lists = [firstJobsPath(scope, "fixable"), firstJobsPath(scope, "gaps")].filter((path) =>
-      cache.peek(path),
-    );
+    const lists = QA_GROUPS.map((group) => firstJobsPath(scope, group)).filter((path) => cache.peek(path));
     await Promise.all([refreshFigures(), ...lists.map((path) => cache.refresh(path))]);
   }, [cache, scope, refreshFigures]);
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { AppText, Icon } from "../../components";
 import type { ShownSheet } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
+import { tones } from "../../theme";
 import { layout } from "../jobs/layout";
 import { useShowWhen } from "../jobs/wording";
 import { ItemRow, SheetSection } from "../jobs/sheet/SheetSection";
@@ -33,8 +34,13 @@ export const SignOffSection = memo(function SignOffSection({
           </AppText>
           {Object.entries(signOff.checklist).map(([item, ticked]) => (
             <View key={item} style={layout.line}>
-              <Icon name={ticked ? "check" : "minus"} />
-              <AppText style={layout.fill}>{ticked ? item : `${item} (not ticked)`}</AppText>
+              <Icon
+                name={ticked ? "check" : "triangle-alert"}
+                color={ticked ? undefined : tones.error.text}
+              />
+              <AppText tone={ticked ? undefined : "error"} style={layout.fill}>
+                {ticked ? item : `${item} (not ticked)`}
+              </AppText>
             </View>
           ))}
         </ItemRow>

@@ -19,6 +19,8 @@ import { ShareRecord } from "./ShareRecord";
 import { MaterialsSection } from "../../materials/MaterialsSection";
 import { MeasurementsSection } from "../../measurements/MeasurementsSection";
 import { PhotosSection } from "../../photos/PhotosSection";
+import { ReviewSection } from "../../review/ReviewSection";
+import { ReworkLinks } from "../../review/ReworkLinks";
 import { SignOffSection } from "../../sign-off/SignOffSection";
 import { TasksSection } from "../../tasks/TasksSection";
 
@@ -68,6 +70,8 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       <BlockedNotice jobId={jobId} />
       <KeptWorkNotice jobId={jobId} />
       <JobSummary job={job} />
+      <ReworkLinks job={job} />
+      <ReviewSection job={job} />
       {isManager && job.status !== "draft" && job.status !== "scheduled" && <ShareRecord job={job} />}
       {Object.entries(SECTIONS).map(([name, Section]) => (
         <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>

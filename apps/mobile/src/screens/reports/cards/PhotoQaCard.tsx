@@ -1,12 +1,12 @@
-import type { ReportJobsPage } from "@concrete/domain";
+import { type ReportJobsPage, showCount } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { firstJobsPath } from "../../../api/reports";
-import { Group, ListRow, LoadState, Panel } from "../../../components";
+import { ActionButton, Group, ListRow, LoadState, Panel } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
 import { useAppNavigation } from "../../../navigation/routes";
-import { space } from "../../../theme";
+import { colors, space } from "../../../theme";
 import { HOW_COUNTED } from "../counting";
 import { QaRow } from "../lists/QaRow";
 import type { ReportFilters } from "../useReport";
@@ -26,7 +26,8 @@ interface PhotoQaCardProps extends CardProps {
 }
 
 export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps): ReactElement {
-  const { jobs, covered, fixable, stages } = report.qa;
+  const { jobs, covered, fixable, concerns, reviewed, stages } = report.qa;
+  const navigation = useAppNavigation();
   const gaps = jobs - covered;
   return (
     <Panel flush title="Photo QA" explanation={HOW_COUNTED.photos}>
@@ -44,6 +45,37 @@ export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps
           </View>
         )}
       </View>
+      {jobs > 0 && (
+        <View style={styles.review}>
+          <ActionButton
+            variant="link"
+            trailingIcon="chevron-right"
+            label={`${showFraction(reviewed, jobs)} reviewed`}
+            onPress={() => showJobs("Reviewed", "qa", { qa: "reviewed" })}
+          />
+          {reviewed < jobs && (
+            <ActionButton
+              icon="list-checks"
+              label={`Review ${showCount(jobs - reviewed, "job")}`}
+              onPress={() => navigation.navigate("Review", { scope })}
+            />
+          )}
+        </View>
+      )}
+      {concerns > 0 && (
+        <Group
+          flush
+          initiallyOpen
+          tone="error"
+          icon="triangle-alert"
+          title={`${showWhole(concerns)} with a concern`}
+        >
+          <FirstJobs
+            path={firstJobsPath(scope, "concerns")}
+            onSeeAll={() => showJobs("With a concern", "qa", { qa: "concerns" })}
+          />
+        </Group>
+      )}
       {fixable > 0 && (
         <Group
           flush
@@ -93,4 +125,15 @@ function FirstJobs({ path, onSeeAll }: { path: string; onSeeAll: () => void }): 
 const styles = StyleSheet.create({
   coverage: { paddingHorizontal: space.card, paddingBottom: 6 },
   stages: { marginTop: -6 },
+  review: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 8,
+    paddingHorizontal: space.card,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

@@ -61,6 +61,12 @@ function footnote(report: Report): string {
   return `Values are ex. tax. ${nameRange(report, report.today)} ${state} yet.`;
 }
 
+function qaNote({ jobs, covered, concerns }: Report["qa"]): string {
+  if (jobs === 0) return "No completed jobs";
+  const coverage = `${showWhole(covered)} of ${showCount(jobs, "job")}`;
+  return concerns > 0 ? `${coverage}, ${showWhole(concerns)} with a concern` : coverage;
+}
+
 export function Tiles({ report, showJobs, width }: CardProps & { width: number }): ReactElement {
   const { gap } = useLayout();
   const { fontScale } = useWindowDimensions();
@@ -85,9 +91,9 @@ export function Tiles({ report, showJobs, width }: CardProps & { width: number }
   tiles.push({
     title: "QA coverage",
     figure: showCoverage(qa.covered, qa.jobs),
-    note: qa.jobs === 0 ? "No completed jobs" : `${showWhole(qa.covered)} of ${showCount(qa.jobs, "job")}`,
+    note: qaNote(qa),
     trend: null,
-    edge: tones[qa.jobs > 0 && qa.covered === qa.jobs ? "good" : "warning"].solid,
+    edge: tones[qa.jobs > 0 && qa.covered === qa.jobs && qa.concerns === 0 ? "good" : "warning"].solid,
     onPress: () => openCoverage(showJobs),
   });
   const { tileWidth, fontSize } = fitTiles(

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Icon, Tappable } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import { colors, statusTones } from "../../../theme";
+import { ConcernLine } from "../../review/ConcernLine";
 import { nameJob } from "../wording";
 import { describeOverrun, describeWorked, JOB_FIGURES, NOT_MEASURED } from "./figures";
 import { rowStyles } from "./row-styles";
@@ -48,6 +49,7 @@ export function FigureRow({ job, figure, brief, selected, onPress }: FigureRowPr
             {job.client} · {job.place}
           </AppText>
         )}
+        <ConcernLine state={job} />
         {working ? (
           <AppText variant="supporting">{working}</AppText>
         ) : (

@@ -4,16 +4,19 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText, Icon, Tappable } from "../../../components";
 import { colors, space } from "../../../theme";
+import { ConcernLine } from "../../review/ConcernLine";
+import { OUTCOME_LABELS } from "../../review/review-state";
 import { AskForPhotos } from "../photos/AskForPhotos";
 import { useWidth } from "../useWidth";
-import { nameGaps, nameJob } from "../wording";
+import { nameJob } from "../wording";
+import { GapsLine } from "./GapsLine";
 import { rowStyles } from "./row-styles";
 
 /** Below this, the button's words go on two lines to leave the job's name some room. */
 const ROOM_FOR_WIDE_BUTTON = 330;
 const NARROW_BUTTON = 88;
 
-/** A job and the stages that it misses. One in progress can still be asked for them. */
+/** A job with its concerns, missing stages and review. One in progress can still be asked for photos. */
 export function QaRow({
   job,
   selected,
@@ -25,8 +28,7 @@ export function QaRow({
 }): ReactElement {
   const [width, onLayout] = useWidth(2);
   const { fontScale } = useWindowDimensions();
-  const isCovered = job.missingStages.length === 0;
-  const isFixable = job.status === "in_progress" && !isCovered;
+  const isFixable = job.status === "in_progress" && job.missingStages.length > 0;
   return (
     <View onLayout={onLayout} style={[rowStyles.row, styles.frame, selected && rowStyles.selected]}>
       <Tappable aria-current={selected} onPress={onPress} style={styles.job}>
@@ -37,13 +39,13 @@ export function QaRow({
           <AppText variant="caption" numberOfLines={1}>
             {job.client} · {job.place}
           </AppText>
-          <AppText
-            variant="supporting"
-            weight="500"
-            tone={isCovered ? "good" : isFixable ? "warning" : "error"}
-          >
-            {nameGaps(job.missingStages, job.status)}
-          </AppText>
+          <ConcernLine state={job} />
+          <GapsLine job={job} />
+          {(job.hasConcern || job.reviewOutcome) && (
+            <AppText variant="supporting">
+              {job.reviewOutcome ? OUTCOME_LABELS[job.reviewOutcome] : "Not reviewed yet"}
+            </AppText>
+          )}
         </View>
         {!isFixable && <Icon name="chevron-right" size={16} color={colors.secondary} />}
       </Tappable>
