@@ -1,14 +1,15 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
-import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Under its other name, MD3LightTheme, Paper's Babel plugin misses it and bundles the whole library.
+import { configureFonts, DefaultTheme as paperDefaults, type MD3Theme } from "react-native-paper";
 
 import { colors, radii, tones } from ".";
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...paperDefaults,
   roundness: radii.control,
   fonts: configureFonts({ config: { fontFamily: "System", letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...paperDefaults.colors,
     primary: colors.navy,
     primaryContainer: colors.selected,
     onPrimaryContainer: colors.navy,

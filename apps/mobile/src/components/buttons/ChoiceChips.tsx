@@ -26,6 +26,7 @@ export function ToggleChip({ role, label, icon, checked, onPress }: ToggleChipPr
         compact
         icon={checked ? undefined : icon}
         selected={checked}
+        showSelectedCheck={icon !== undefined}
         selectedColor={checked ? colors.onNavy : colors.navy}
         style={[styles.chip, checked && styles.checked]}
         textStyle={styles.label}
@@ -70,5 +71,14 @@ const styles = StyleSheet.create({
   target: { minWidth: space.target, maxWidth: "100%", borderRadius: radii.control },
   chip: { borderColor: colors.controlBorder, borderRadius: radii.control },
   checked: { backgroundColor: colors.navy, borderColor: colors.navy },
-  label: { flexShrink: 1, marginVertical: 11 },
+  label: {
+    flexShrink: 1,
+    minWidth: 26,
+    marginVertical: 11,
+    marginLeft: 8,
+    marginRight: 8,
+    fontSize: 13,
+    fontWeight: "600",
+    textAlign: "center",
+  },
 });
