@@ -16,7 +16,13 @@ import { readRoster } from "../jobs/core/roster.js";
 import { PhotoFiles } from "../photos/photo-files.js";
 import { matchingJobs, readRange } from "../reports/report-filter.js";
 import type { PackQuery, RecordQuery } from "./dto/record.dto.js";
-import { readJobRecord, readRecordedJobs, type RecordedJob, type RecordOptions } from "./job-record.js";
+import {
+  type JobRecord,
+  readJobRecord,
+  readRecordedJobs,
+  type RecordedJob,
+  type RecordOptions,
+} from "./job-record.js";
 import { addJobPages } from "./pdf/job-pages.js";
 import { text } from "./pdf/layout.js";
 import { addPackTable, type Pack } from "./pdf/pack-table.js";
@@ -123,20 +129,26 @@ export class RecordsService {
     options: RecordOptions,
   ): AsyncGenerator<string | Buffer> {
     const pageCells = request.pack ? await addPackTable(document, request.pack, options) : [];
-    for (const [index, job] of request.jobs.entries()) {
-      request.signal.throwIfAborted();
-      const record = await readJobRecord(this.database.db, job);
+    // The next job's pictures are reduced while this one's pages are written.
+    const prepared: AsyncIterable<[JobRecord, PrintedPhoto[]]> = Readable.from(request.jobs).map(
+      (job: RecordedJob) => this.prepare(job, request),
+      { concurrency: 2 },
+    );
+    for await (const [record, printed] of prepared) {
       const firstPage = String(document.pageNumber + 1);
-      const printed = Readable.from(record.photos).map((photo: PhotoRow) => this.print(photo, request), {
-        concurrency: PICTURES_AT_ONCE,
-      });
       await addJobPages(document, record, printed, options);
-      const cell = pageCells[index];
+      const cell = pageCells.shift();
       if (cell) document.amend(cell.pageNumber, () => document.draw([text(firstPage)], cell));
       yield document.pdf.read() ?? "";
     }
     await document.finish();
     yield* document.pdf;
+  }
+
+  private async prepare(job: RecordedJob, request: PdfRequest): Promise<[JobRecord, PrintedPhoto[]]> {
+    request.signal.throwIfAborted();
+    const record = await readJobRecord(this.database.db, job);
+    return [record, await Promise.all(record.photos.map((photo) => this.print(photo, request)))];
   }
 
   /** A store that is down fails the request. Only a file that is gone or unreadable is called missing. */

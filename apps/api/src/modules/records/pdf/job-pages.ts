@@ -90,16 +90,16 @@ async function addSignOff(
 export async function addJobPages(
   document: RecordDocument,
   record: JobRecord,
-  printed: AsyncIterable<PrintedPhoto>,
+  printed: readonly PrintedPhoto[],
   options: RecordOptions,
 ): Promise<void> {
-  const { job, photos } = record;
+  const { job } = record;
   const ref = jobRef(job.number);
   const subject = [`Job record ${ref}`, job.clientRef].filter(Boolean).join(" · ");
   document.startPart(subject, `${ref} ${job.jobType}`, showSite(job));
   await addDetails(document, job, options);
   await addMeasurements(document, record);
   await addSignOff(document, record, options);
-  if (photos.length === 0) addNothing(document, "Photos", "No photos.");
-  else await addPhotoGrid(document, photos, printed, options);
+  if (printed.length === 0) addNothing(document, "Photos", "No photos.");
+  else await addPhotoGrid(document, printed, options);
 }

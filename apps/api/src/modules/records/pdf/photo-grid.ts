@@ -1,4 +1,6 @@
 /** A job's photos, two to a row, each whole and over its own facts. */
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import type { PhotoRow } from "@concrete/database";
 import { capitalise, showDayAndTime, showPlace } from "@concrete/domain";
 
@@ -57,19 +59,17 @@ function addRow(document: RecordDocument, tiles: Tile[], heading: string | null)
   document.y = y + height + 8;
 }
 
-/** `printed` gives `photos` in their order, as their pictures become ready. */
 export async function addPhotoGrid(
   document: RecordDocument,
-  photos: readonly PhotoRow[],
-  printed: AsyncIterable<PrintedPhoto>,
+  printed: readonly PrintedPhoto[],
   options: RecordOptions,
 ): Promise<void> {
-  const tiles: Tile[] = [];
-  let heading: string | null = `Photos (${photos.length})`;
-  for await (const { photo, picture } of printed) {
-    tiles.push({ picture, facts: factsOf(photo, photos, options) });
-    if (tiles.length < 2 && photo !== photos.at(-1)) continue;
-    addRow(document, tiles.splice(0), heading);
-    heading = null;
+  const photos = printed.map(({ photo }) => photo);
+  for (let first = 0; first < printed.length; first += 2) {
+    const tiles = printed
+      .slice(first, first + 2)
+      .map(({ photo, picture }) => ({ picture, facts: factsOf(photo, photos, options) }));
+    addRow(document, tiles, first === 0 ? `Photos (${photos.length})` : null);
+    await nextTurn();
   }
 }
