@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { expect, it, onTestFinished } from "vitest";
 
+import { importForm } from "../apps/api/test/import/files.js";
 import { Account } from "../scripts/sample/client.js";
 import { emptyStores, serve } from "./processes.js";
 
@@ -26,6 +27,8 @@ it("serves the API and the web app from the installed tarball", { timeout: 900_0
   const { url } = await serve(await emptyStores("embedded"), join(folder, "node_modules/.bin/concrete-jobs"));
   const owner = await Account.register(url);
   expect((await owner.addPhoto((await owner.addJob()).id, "before")).uploadState).toBe("done");
+  const orders = importForm("Type,Client,Address\nFootpath,Council,1 High St");
+  expect((await owner.post("/jobs/import", orders)).created).toBe(1);
   const script = /src="([^"]+\.js)"/.exec(await owner.get("/app/"))[1];
   expect(await owner.get(script)).toContain("Schedule");
 });

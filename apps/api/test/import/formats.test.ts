@@ -44,6 +44,10 @@ it.each([
     "a title, semicolons and decimal commas",
     () => csvOf([["Orders, March"], [], ...rowsWith("1.317,92", "950,00")], { delimiter: ";" }),
   ],
+  [
+    "a line that names the separator",
+    () => `sep=;\n${csvOf(rowsWith("1317,92", "950,0"), { delimiter: ";" })}`,
+  ],
   ["prices with their currency", () => csvOf(rowsWith("$1,317.92 CAD", "CAD 950"))],
   [
     "a workbook with a cover sheet, formats and a calculated price",

@@ -104,7 +104,7 @@ it("undoes only that import's untouched drafts", async () => {
   );
   const [, edited, measured, cancelled] = await listed(owner);
   await owner.patch(`/jobs/${edited.id}`, { notes: "Ring first" });
-  await owner.post(`/jobs/${measured.id}/measurements`, slab(3));
+  await owner.post(`/jobs/${measured.id}/measurements`, { label: "Path", ...slab(3) });
   await owner.post(`/jobs/${cancelled.id}/cancel`);
   expect((await owner.get("/jobs/imports")).items).toMatchObject([
     { id: importId, client: "Ōtaki Council", draftCount: 1, importedAt: api.clock.now().toISOString() },

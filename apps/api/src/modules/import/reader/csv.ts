@@ -1,8 +1,9 @@
 import { CsvError, parse } from "csv-parse/sync";
-import Papa from "papaparse";
+import { detectDelimiter } from "hucre/csv";
 import { type RowCollector, type Sheet, type SheetRow, UnreadableFile } from "./sheet.js";
 
-const SAMPLE_LENGTH = 100_000;
+/** A first line that names the separator, for Excel. */
+const SEPARATOR_LINE = /^sep=(.)[\r\n]/i;
 
 /** Exports write '=x to keep a spreadsheet from running it, and ="007" to keep its zeros. */
 function unguarded(cell: string): string {
@@ -11,10 +12,7 @@ function unguarded(cell: string): string {
 
 export function readCsv(text: string, collector: RowCollector): Sheet {
   // csv-parse's own discovery throws on quotes and on any character beyond ASCII.
-  const { delimiter } = Papa.parse(text.slice(0, SAMPLE_LENGTH), {
-    preview: 1,
-    skipEmptyLines: "greedy",
-  }).meta;
+  const delimiter = SEPARATOR_LINE.exec(text)?.[1] ?? detectDelimiter(text);
   const rows: SheetRow[] = [];
   try {
     parse(text, {
