@@ -20,6 +20,7 @@ import { ReviewsModule } from "./modules/reviews/reviews.module.js";
 import { ScheduleModule } from "./modules/schedule/schedule.module.js";
 import { TasksModule } from "./modules/tasks/tasks.module.js";
 import { TeamModule } from "./modules/team/team.module.js";
+import { TodayModule } from "./modules/today/today.module.js";
 import type { Settings } from "./settings.js";
 
 @Module({
@@ -37,6 +38,7 @@ import type { Settings } from "./settings.js";
     AlertsModule,
     CalendarModule,
     ScheduleModule,
+    TodayModule,
     ReportsModule,
     ReviewsModule,
     RecordsModule,

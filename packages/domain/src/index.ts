@@ -37,3 +37,5 @@ export * from "./free-days.js";
 export * from "./plan-views.js";
 export * from "./pushing.js";
 export * from "./schedule-views.js";
+export * from "./site-day.js";
+export * from "./lists.js";

@@ -69,10 +69,14 @@ export interface ReviewFacts {
   lastReview?: Pick<Review, "outcome" | "defectCount"> | null;
 }
 
+export function countUnticked(checklist: ReviewFacts["checklist"]): number {
+  return Object.values(checklist ?? {}).filter((ticked) => !ticked).length;
+}
+
 /** A pass covers only the defect photos that had arrived by then, so a late one makes the job unreviewed again. */
 export function reviewState({ photoStages, checklist, lastReview }: ReviewFacts): ReviewState {
   const defectCount = photoStages.filter((stage) => stage === "defect").length;
-  const untickedCount = Object.values(checklist ?? {}).filter((ticked) => !ticked).length;
+  const untickedCount = countUnticked(checklist);
   const hasLapsed = lastReview?.outcome === "passed" && defectCount > lastReview.defectCount;
   return {
     defectCount,

@@ -121,7 +121,11 @@ export const ROUTES: Record<string, Route> = {
   "PATCH /jobs/:id": { who: "manager", fields: job },
   "DELETE /jobs/:id": { who: "manager", jobStatus: "draft" },
   "POST /jobs/:id/schedule": { who: "manager", jobStatus: "draft" },
-  "POST /jobs/:id/start": { who: "crew", jobStatus: "scheduled" },
+  "POST /jobs/:id/start": {
+    who: "crew",
+    jobStatus: "scheduled",
+    fields: () => ({ startedAt: at("01-11 07:05") }),
+  },
   "POST /jobs/:id/cancel": { who: "manager" },
   "POST /jobs/:id/sign-off": {
     who: "crew",
@@ -202,6 +206,8 @@ export const ROUTES: Record<string, Route> = {
   "GET /attention": { who: "manager" },
   "GET /forecast": { who: "manager", fields: () => ({ from: "2027-01-11" }) },
   "GET /forecast.csv": { who: "manager", fields: () => ({ from: "2027-01-11" }) },
+  "GET /programme.csv": { who: "manager", fields: () => ({ from: "2027-01-11", client: "" }) },
+  "GET /today": { who: "manager", fields: () => ({ day: "2027-01-11" }) },
   "GET /forecast/jobs": { who: "manager", fields: () => ({ week: "2027-01-11" }) },
   "GET /reports": { who: "manager", fields: () => RANGE },
   "GET /reports/jobs": {

@@ -123,7 +123,11 @@ function callFor({ change, savedAt }: SavedChange): Call {
     case "delete":
       return { method: "DELETE", path: withQuery(path, { updatedAt: change.updatedAt }) };
     case "command":
-      return { method: "POST", path: `${path}/${change.command}` };
+      return {
+        method: "POST",
+        path: `${path}/${change.command}`,
+        body: change.command === "start" ? { startedAt: savedAt } : undefined,
+      };
   }
 }
 

@@ -65,9 +65,10 @@ export const photos = pgTable(
     storagePath: text("storage_path").notNull(),
     takenAt: instant("taken_at").notNull(),
     late: late(),
+    defectAlerted: boolean("defect_alerted").notNull().default(false),
     ...place(),
   },
-  (table) => [index("photos_by_job").on(table.jobId)],
+  (table) => [index("photos_by_job").on(table.jobId), index("photos_by_time").on(table.takenAt)],
 );
 
 export const materialOrders = pgTable(

@@ -55,6 +55,9 @@ export const jobs = pgTable(
       .$type<Partial<Record<string, string>>>()
       .notNull()
       .default(sql`'{}'::jsonb`),
+    /** When Start was tapped, and by whom. Null also for a job that was started before these were kept. */
+    startedAt: instant("started_at"),
+    startedBy: uuid("started_by").references(() => users.id),
     /** Shared by the jobs that one import made. */
     importId: uuid("import_id"),
     createdBy: userLink("created_by"),
@@ -98,6 +101,7 @@ export const jobs = pgTable(
       .on(table.companyId)
       .where(sql`${table.lostDays} <> '{}'`),
     index("jobs_by_report_day").on(table.companyId, table.reportDay, table.number),
+    index("jobs_by_start").on(table.companyId, table.startedAt),
     index("jobs_by_status").on(table.companyId, table.status, table.number),
     index("jobs_by_client").on(table.companyId, table.clientKey, table.number),
     index("jobs_by_text")

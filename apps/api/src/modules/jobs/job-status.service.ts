@@ -16,16 +16,23 @@ import { alertPeople, jobTitle } from "./core/alerts.js";
 import { alertNewCrew } from "./core/replan-alerts.js";
 import { toJobRecord, toSignOffRecord } from "./core/mappers.js";
 import { insertedRow, listItems, saveChanges } from "./core/items.js";
+import { alertSignOff } from "./core/site-alerts.js";
 import type { WriteRequest } from "./core/write-request.js";
 import { JobTransactionService } from "./core/job-transaction.service.js";
 import type { WriteContext } from "./core/write-context.js";
 import type { SignOffDto } from "./dto/sign-off.dto.js";
+import type { StartDto } from "./dto/start.dto.js";
 
-function moveStatus(context: WriteContext, job: JobRow, command: JobCommand): Promise<JobRow> {
+function moveStatus(
+  context: WriteContext,
+  job: JobRow,
+  command: JobCommand,
+  stamp: Partial<JobRow> = {},
+): Promise<JobRow> {
   const refusal = commandRefusal(command, job.status);
   if (refusal) refuse(409, refusal);
   const cancelledAsDraft = command === "cancel" && job.status === "draft";
-  return saveChanges(context, jobs, job, { status: JOB_COMMANDS[command].to, cancelledAsDraft });
+  return saveChanges(context, jobs, job, { status: JOB_COMMANDS[command].to, cancelledAsDraft, ...stamp });
 }
 
 /** The commands that move a job from one status to the next. */
@@ -42,8 +49,13 @@ export class JobStatusService {
     });
   }
 
-  start(request: WriteRequest, id: string): Promise<Job> {
-    return this.command(request, id, "start", (context, job) => moveStatus(context, job, "start"));
+  start(request: WriteRequest, id: string, { startedAt }: StartDto): Promise<Job> {
+    return this.command(request, id, "start", (context, job) =>
+      moveStatus(context, job, "start", {
+        startedBy: context.caller.id,
+        startedAt: jobEventTime(startedAt, job, context.now),
+      }),
+    );
   }
 
   cancel(request: WriteRequest, id: string): Promise<Job> {
@@ -71,7 +83,9 @@ export class JobStatusService {
         .values({ ...sent, ...stamp, jobId, checklist })
         .onConflictDoNothing()
         .returning();
-      return toSignOffRecord(insertedRow(rows));
+      const signOff = insertedRow(rows);
+      await alertSignOff(context, job, signOff);
+      return toSignOffRecord(signOff);
     });
   }
 

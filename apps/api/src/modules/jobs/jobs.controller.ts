@@ -15,6 +15,7 @@ import { IdParam } from "../../common/id-param.js";
 import { CurrentWriteRequest, type WriteRequest } from "./core/write-request.js";
 import { JobListQuery, JobPatchDto, NewJobDto, UnclosedJobsQuery } from "./dto/job.dto.js";
 import { SignOffDto } from "./dto/sign-off.dto.js";
+import { StartDto } from "./dto/start.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
 import { JobStatusService } from "./job-status.service.js";
 import { JobsService } from "./jobs.service.js";
@@ -90,8 +91,12 @@ export class JobsController {
   @Post("jobs/:id/start")
   @Allow("member")
   @HttpCode(200)
-  start(@CurrentWriteRequest() request: WriteRequest, @IdParam() id: string): Promise<Job> {
-    return this.status.start(request, id);
+  start(
+    @CurrentWriteRequest() request: WriteRequest,
+    @IdParam() id: string,
+    @Body() dto: StartDto,
+  ): Promise<Job> {
+    return this.status.start(request, id, dto);
   }
 
   @Post("jobs/:id/cancel")

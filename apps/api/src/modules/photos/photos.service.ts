@@ -26,6 +26,7 @@ import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import type { WriteContext } from "../jobs/core/write-context.js";
 import { admitEvidence } from "../jobs/core/late-evidence.js";
 import { readMemberName } from "../jobs/core/roster.js";
+import { alertDefect } from "../jobs/core/site-alerts.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import type { NewPhotoDto, PhotoPatchDto, PhotoSize } from "./dto/photo.dto.js";
 import { PhotoFiles } from "./photo-files.js";
@@ -99,6 +100,7 @@ export class PhotosService {
       requireValid(photoProblems(changes));
       const caption = changes.caption === "" ? null : changes.caption;
       const saved = await saveChanges(context, photos, photo, { ...changes, caption });
+      if (photo.stage !== "defect") await alertDefect(context, job, saved);
       const edit = { before: photo, after: saved, seenAt: updatedAt };
       return { ...toPhotoRecord(saved), editedBy: await reportReplacedEdits(context, job, edit) };
     });
@@ -137,13 +139,19 @@ export class PhotosService {
     return this.transactions.addEvidence(
       request,
       jobId,
-      { kind: "photo", savedAt },
-      async (context, _, late) => {
+      { kind: fields.stage === "defect" ? "defect photo" : "photo", savedAt },
+      async (context, job, late) => {
         const takenAt = photoTime(fields.takenAt, context.now);
         const caption = fields.caption || null;
-        return toPhotoRecord(
-          await addItem(context, photos, jobId, { ...fields, takenAt, caption, storagePath, late }),
-        );
+        const photo = await addItem(context, photos, jobId, {
+          ...fields,
+          takenAt,
+          caption,
+          storagePath,
+          late,
+        });
+        await alertDefect(context, job, photo, late);
+        return toPhotoRecord(photo);
       },
     );
   }

@@ -5,13 +5,13 @@ import { and, eq, inArray, like, max, notExists } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
 import { refuseUnseenJob, requireEditable } from "./access.js";
-import { alertPeople, jobTitle } from "./alerts.js";
+import { jobTitle } from "./alerts.js";
 import { editsOf } from "./items.js";
+import { readMemberName } from "./roster.js";
+import { alertManagers } from "./site-alerts.js";
 import type { WriteContext } from "./write-context.js";
 
-import { readMemberName } from "./roster.js";
-
-export type EvidenceKind = "photo" | "measurement";
+export type EvidenceKind = "photo" | "defect photo" | "measurement";
 
 const WINDOW_MS = LIMITS.lateEvidenceDays * 24 * 3_600_000;
 
@@ -96,21 +96,10 @@ export async function alertLateEvidence(
     eq(alerts.read, false),
     eq(alerts.text, text),
   );
-  const managers = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        eq(users.companyId, job.companyId),
-        eq(users.role, "manager"),
-        notExists(tx.select({ id: alerts.id }).from(alerts).where(sameUnread)),
-      ),
-    );
-  await alertPeople(
+  await alertManagers(
     context,
     job,
-    "task",
     text,
-    managers.map(({ id }) => id),
+    notExists(tx.select({ id: alerts.id }).from(alerts).where(sameUnread)),
   );
 }

@@ -19,6 +19,10 @@ export class ForecastQuery {
   @DayField(OPTIONAL) from?: Day;
 }
 
+export class ProgrammeQuery extends ForecastQuery {
+  @TextField(OPTIONAL) client?: string;
+}
+
 export class AvailabilityQuery {
   @IdField(OPTIONAL) jobId?: string;
   @DayField(OPTIONAL) firstDay?: Day;
