@@ -1,20 +1,21 @@
 import { capitalise, type Photo, showPlace } from "@concrete/domain";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useCallback, useState } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { photoFileOf } from "../../api/changes";
 import { photoFilePath } from "../../api/jobs";
-import { afterSheetCloses, AppText, AttemptNotice, IconAction } from "../../components";
+import { afterSheetCloses, AppText, IconAction, ShareProgress } from "../../components";
 import { SheetModal } from "../../components/dialogs/SheetModal";
-import { useAttempt } from "../../hooks/useAttempt";
+import { type FileShare, useFileShare } from "../../hooks/useFileShare";
 import type { ShownPhoto } from "../../hooks/useJobs";
 import { useTeam } from "../../hooks/useTeam";
 import { JPEG } from "../../platform/file-types";
-import { shareDownload, shareKeptPhoto } from "../../platform/sharing";
+import { shareKeptPhoto } from "../../platform/sharing";
 import { colors, space } from "../../theme";
+import { attempt } from "../jobs/feedback";
 import { useShowWhen } from "../jobs/wording";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
@@ -28,13 +29,10 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-function sharePhoto(photo: Photo, jobRef: string): Promise<void> {
-  if (!photo.storagePath) return shareKeptPhoto(photoFileOf(photo.id));
-  return shareDownload(
-    photoFilePath(photo, "full"),
-    `${jobRef}-${photo.stage}-${photo.id.slice(0, 8)}.jpg`,
-    JPEG,
-  );
+function sharePhoto(photo: Photo, jobRef: string, share: FileShare): unknown {
+  if (!photo.storagePath) return attempt(() => shareKeptPhoto(photoFileOf(photo.id)));
+  const name = `${jobRef}-${photo.stage}-${photo.id.slice(0, 8)}.jpg`;
+  return share.start({ path: photoFilePath(photo, "full"), name, type: JPEG });
 }
 
 function Details({ photo }: { photo: ShownPhoto }): ReactElement {
@@ -65,7 +63,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactElement | null {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [shownId, setShownId] = useState(firstId);
-  const sharing = useAttempt();
+  const share = useFileShare();
   // The photo on show may be deleted from another device.
   const position = Math.max(
     0,
@@ -104,18 +102,9 @@ export function PhotoViewer({
               onPress={() => afterSheetCloses(edit)}
             />
           )}
-          {sharing.busy ? (
-            <ActivityIndicator aria-label="Getting the photo" color={colors.onNavy} style={styles.spinner} />
-          ) : (
-            <IconAction
-              icon="share"
-              label="Share photo"
-              color={colors.onNavy}
-              onPress={() => sharing.run(() => sharePhoto(photo, jobRef))}
-            />
-          )}
+          <IconAction icon="share" label="Share photo" color={colors.onNavy} onPress={() => sharePhoto(photo, jobRef, share)} />
         </View>
-        <AttemptNotice attempt={sharing} title="The photo was not shared" />
+        <ShareProgress share={share} style={styles.progress} />
         <ZoomablePhoto key={photo.id} photo={photo} onSwipe={step} />
         <Details photo={photo} />
         <View style={[styles.bar, styles.steps]}>
@@ -146,7 +135,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.photoBar },
   bar: { flexDirection: "row", alignItems: "center", gap: 4, padding: 6 },
   title: { flex: 1 },
-  spinner: { width: space.target },
+  progress: { padding: 8 },
   steps: { justifyContent: "center", gap: 40 },
   details: { flexGrow: 0, maxHeight: "22%" },
   lines: { gap: 2, paddingHorizontal: space.phone.gutter, paddingTop: 10 },

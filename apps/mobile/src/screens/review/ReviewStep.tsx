@@ -25,17 +25,6 @@ export function ReviewStep({ jobId, onNext }: { jobId: string; onNext: () => voi
   // A copy from before the sign-off lacks the work that is to be judged.
   if (!job?.signOff) return <LoadState what="this job" error={sheet.error} onRetry={sheet.refresh} />;
 
-  const summary = (
-    <>
-      <StaleNotice {...sheet} />
-      <ProofSummary job={job} />
-      {job.reviews && (
-        <Panel>
-          <ReviewHistory job={job} />
-        </Panel>
-      )}
-    </>
-  );
   const record = (
     <>
       <SignOffSection job={job} />
@@ -45,23 +34,23 @@ export function ReviewStep({ jobId, onNext }: { jobId: string; onNext: () => voi
   return (
     <>
       <Page onRefresh={sheet.refresh}>
-        {hasTwoPanes ? (
-          <View style={[styles.panes, { gap }]}>
-            <View style={[styles.words, { gap }]}>
-              {summary}
-              {record}
-            </View>
-            <View style={styles.photos}>
-              <StagePanels job={job} />
-            </View>
+        {/* The photos keep their place in both layouts, so that an open one stays open when the window changes. */}
+        <View style={[{ gap }, hasTwoPanes && styles.panes]}>
+          <View style={[{ gap }, hasTwoPanes && styles.words]}>
+            <StaleNotice {...sheet} />
+            <ProofSummary job={job} />
+            {job.reviews && (
+              <Panel>
+                <ReviewHistory job={job} />
+              </Panel>
+            )}
+            {hasTwoPanes && record}
           </View>
-        ) : (
-          <>
-            {summary}
+          <View style={hasTwoPanes && styles.photos}>
             <StagePanels job={job} />
-            {record}
-          </>
-        )}
+          </View>
+          {!hasTwoPanes && record}
+        </View>
       </Page>
       <View style={[styles.footer, { paddingBottom: bottom + 10 }]}>
         <View style={[pageStyles.column, styles.buttons, { paddingHorizontal: gutter }]}>

@@ -58,6 +58,7 @@ export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps
               icon="list-checks"
               label={`Review ${showCount(jobs - reviewed, "job")}`}
               onPress={() => navigation.navigate("Review", { scope })}
+ style={styles.start}
             />
           )}
         </View>
@@ -125,12 +126,12 @@ function FirstJobs({ path, onSeeAll }: { path: string; onSeeAll: () => void }): 
 const styles = StyleSheet.create({
   coverage: { paddingHorizontal: space.card, paddingBottom: 6 },
   stages: { marginTop: -6 },
+  start: { flexGrow: 1 },
   review: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: 8,
+    columnGap: 24,
     paddingHorizontal: space.card,
     paddingVertical: 8,
     borderTopWidth: 1,

@@ -36,11 +36,11 @@ export function QaRow({
           <AppText variant="row" numberOfLines={2}>
             {nameJob(job)}
           </AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {job.client} · {job.place}
+          <AppText variant="caption" numberOfLines={2}>
+            {[job.client, job.clientRef, job.address].filter(Boolean).join(" · ")}
           </AppText>
           <ConcernLine state={job} />
-          <GapsLine job={job} />
+          {(job.missingStages.length > 0 || !job.hasConcern) && <GapsLine job={job} />}
           {(job.hasConcern || job.reviewOutcome) && (
             <AppText variant="supporting">
               {job.reviewOutcome ? OUTCOME_LABELS[job.reviewOutcome] : "Not reviewed yet"}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, AppText, Panel, Pill } from "../../../components";
+import { useLayout } from "../../../hooks/useLayout";
 import { useTeam } from "../../../hooks/useTeam";
 import { CARD_INSET, useWidth } from "../useWidth";
 import { PhotoCard } from "./PhotoCard";
@@ -23,12 +24,14 @@ export function StagePanel({ stage, photos, onOpen }: StagePanelProps): ReactEle
   const { nameOf } = useTeam();
   const [width, onLayout] = useWidth(CARD_INSET);
   const [shown, setShown] = useState(PHOTOS_AT_A_TIME);
+  // Stages with one photo or none share a line.
+  const small = { flexGrow: 1, flexBasis: useLayout().isTablet ? 220 : 160 };
   const title = capitalise(stage);
   if (photos.length === 0)
     return (
       <Panel
         title={title}
-        style={styles.small}
+        style={small}
         aside={<Pill tone="error" icon="image-off" label="Missing" />}
       >
         <AppText variant="supporting">No {stage} photo has reached the server.</AppText>
@@ -42,7 +45,7 @@ export function StagePanel({ stage, photos, onOpen }: StagePanelProps): ReactEle
   return (
     <Panel
       title={title}
-      style={isSingle ? styles.small : styles.wide}
+      style={isSingle ? small : styles.wide}
       aside={
         <Pill
           tone={isDefect ? "error" : "good"}
@@ -74,8 +77,6 @@ export function StagePanel({ stage, photos, onOpen }: StagePanelProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  /** Stages with one photo or none share a line. */
-  small: { flexGrow: 1, flexBasis: 160 },
   wide: { width: "100%" },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
 });
