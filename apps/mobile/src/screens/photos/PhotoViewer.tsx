@@ -102,7 +102,12 @@ export function PhotoViewer({
               onPress={() => afterSheetCloses(edit)}
             />
           )}
-          <IconAction icon="share" label="Share photo" color={colors.onNavy} onPress={() => sharePhoto(photo, jobRef, share)} />
+          <IconAction
+            icon="share"
+            label="Share photo"
+            color={colors.onNavy}
+            onPress={() => sharePhoto(photo, jobRef, share)}
+          />
         </View>
         <ShareProgress share={share} style={styles.progress} />
         <ZoomablePhoto key={photo.id} photo={photo} onSwipe={step} />

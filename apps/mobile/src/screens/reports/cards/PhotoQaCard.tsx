@@ -58,7 +58,7 @@ export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps
               icon="list-checks"
               label={`Review ${showCount(jobs - reviewed, "job")}`}
               onPress={() => navigation.navigate("Review", { scope })}
- style={styles.start}
+              style={styles.start}
             />
           )}
         </View>

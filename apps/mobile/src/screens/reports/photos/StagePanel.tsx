@@ -29,11 +29,7 @@ export function StagePanel({ stage, photos, onOpen }: StagePanelProps): ReactEle
   const title = capitalise(stage);
   if (photos.length === 0)
     return (
-      <Panel
-        title={title}
-        style={small}
-        aside={<Pill tone="error" icon="image-off" label="Missing" />}
-      >
+      <Panel title={title} style={small} aside={<Pill tone="error" icon="image-off" label="Missing" />}>
         <AppText variant="supporting">No {stage} photo has reached the server.</AppText>
       </Panel>
     );
