@@ -12,7 +12,7 @@ const MAX_HELD_BYTES = 4e6;
 export async function fileDownload(
   fileName: string,
   type: string,
-  content: AsyncIterable<string | Buffer>,
+  content: AsyncIterable<string | Buffer> | Buffer[],
 ): Promise<StreamableFile> {
   const held: Buffer[] = [];
   let spool: FileHandle | undefined;

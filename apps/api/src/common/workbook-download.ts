@@ -6,6 +6,7 @@ import type { Cell as ExcelCell } from "write-excel-file/node";
 import { refuse } from "./errors.js";
 import { fileDownload } from "./file-download.js";
 import { type Cell, cellText, type Table } from "./table-cells.js";
+import { type PackedSheet, packRows, writeWorkbook } from "./workbook-thread.js";
 
 const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const HEADING_STYLE = { fontWeight: "bold", textColor: "#ffffff", backgroundColor: "#1e3a8a" } as const;
@@ -22,40 +23,33 @@ function toExcel(cell: Cell): ExcelCell {
 }
 
 /** Wide enough that no number or date shows as ####. */
-function widthOf(heading: string, column: number, rows: Cell[][]): number {
-  const lengthIn = (row: Cell[]): number => String(cellText(row[column] ?? null) ?? "").length;
-  const longest = rows.reduce((most, row) => Math.max(most, lengthIn(row)), heading.length);
-  return Math.min(WIDEST_COLUMN, Math.ceil(longest * 1.2) + 2);
+function widthFor(cell: Cell): number {
+  return Math.min(WIDEST_COLUMN, Math.ceil(String(cellText(cell) ?? "").length * 1.2) + 2);
 }
 
-/** The library writes a whole workbook in one step, during which the server answers nobody, so its rows are limited. */
+function refuseTooLong(): never {
+  const most = showCount(LIMITS.workbookRows, "row");
+  refuse(400, `A workbook holds up to ${most}. Choose a shorter range or one client, or share the CSV files.`);
+}
+
+/** The library holds every cell in memory, so the rows are limited. */
 export async function workbookDownload(
   name: string,
   { from, to }: DayRange,
   tables: Record<string, Table>,
 ): Promise<StreamableFile> {
-  const sheets = [];
+  const sheets: PackedSheet[] = [];
   let rowCount = 0;
   for (const [sheet, { headings, pages }] of Object.entries(tables)) {
-    const rows: Cell[][] = [];
-    for await (const page of pages) {
-      rowCount += page.length;
-      if (rowCount > LIMITS.workbookRows) {
-        const most = showCount(LIMITS.workbookRows, "row");
-        refuse(
-          400,
-          `A workbook holds up to ${most}. Choose a shorter range or one client, or share the CSV files.`,
-        );
-      }
-      for (const row of page) rows.push(row);
+    let widths = headings.map(widthFor);
+    const packed = [packRows([headings.map((value) => ({ value, ...HEADING_STYLE }))])];
+    for await (const rows of pages) {
+      rowCount += rows.length;
+      if (rowCount > LIMITS.workbookRows) refuseTooLong();
+      for (const row of rows) widths = row.map((cell, column) => Math.max(widths[column] ?? 0, widthFor(cell)));
+      packed.push(packRows(rows.map((row) => row.map(toExcel))));
     }
-    sheets.push({
-      sheet,
-      stickyRowsCount: 1,
-      columns: headings.map((heading, column) => ({ width: widthOf(heading, column, rows) })),
-      data: [headings.map((value) => ({ value, ...HEADING_STYLE })), ...rows.map((row) => row.map(toExcel))],
-    });
+    sheets.push({ sheet, stickyRowsCount: 1, columns: widths.map((width) => ({ width })), packed });
   }
-  const { default: writeExcelFile } = await import("write-excel-file/node");
-  return fileDownload(`${name}-${from}-to-${to}.xlsx`, XLSX, await writeExcelFile(sheets).toStream());
+  return fileDownload(`${name}-${from}-to-${to}.xlsx`, XLSX, [await writeWorkbook(sheets)]);
 }

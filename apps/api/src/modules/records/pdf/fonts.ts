@@ -11,12 +11,16 @@ export const UNPRINTABLE = "\uFFFD";
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const SPACE_BETWEEN_RIGHT_TO_LEFT = /(?<=[\p{sc=Arabic}\p{sc=Hebrew}]) (?=[\p{sc=Arabic}\p{sc=Hebrew}])/gu;
 
-/** Opened for each document: a font remembers its glyphs' characters, and one user's must not reach another's file. */
+/** Opened for each document, because embedding a font spoils the characters that it remembers for its glyphs. */
 export async function openFonts(): Promise<Fonts> {
   const { open } = await import("fontkit");
   const { resolve } = createRequire(import.meta.url);
-  const face = (name: string): Promise<Font> =>
-    open(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`)) as Promise<Font>;
+  const face = async (name: string): Promise<Font> => {
+    const font = (await open(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`))) as Font;
+    // A font's first layout parses its tables. Done one by one, that holds other requests up for less.
+    font.layout("a");
+    return font;
+  };
   return { regular: await face("DejaVuSansCondensed"), bold: await face("DejaVuSansCondensed-Bold") };
 }
 

@@ -133,6 +133,8 @@ export class RecordDocument {
       });
       await nextTurn();
     }
+    this.pdf.flushPages();
+    await nextTurn();
     this.pdf.end();
   }
 
