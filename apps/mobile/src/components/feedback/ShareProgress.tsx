@@ -33,10 +33,10 @@ function ShareNotice({
   if (failure) {
     return (
       <Notice tone="error" title="The file was not shared" lines={[failure]}>
-        <ButtonRow>
+        <View style={styles.buttons}><ButtonRow>
           <ActionButton variant="outline" icon="refresh-cw" label="Try again" onPress={() => start(file)} />
           <ActionButton variant="outline" label="Dismiss" onPress={dismiss} />
-        </ButtonRow>
+        </ButtonRow></View>
       </Notice>
     );
   }
@@ -54,6 +54,7 @@ function ShareNotice({
 }
 
 const styles = StyleSheet.create({
+  buttons: { marginTop: 4 },
   line: { flexDirection: "row", alignItems: "center", gap: 12 },
   track: { flex: 1, height: 4 },
 });

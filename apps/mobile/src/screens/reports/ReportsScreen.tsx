@@ -55,7 +55,7 @@ export function ReportsScreen(): ReactElement {
         <ShareButton filter={{ ...scope, groupBy: report?.groupBy }} covers={covers} share={share} />
       </TabHeader>
       <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Sharing needs a connection." />
-      <ShareProgress share={share} style={{ marginHorizontal: gutter, marginTop: gap }} />
+      <ShareProgress share={share} style={{ marginHorizontal: gutter, marginVertical: gap }} />
       <Body {...toLoadResult(view)} filters={filters} withPickers={!inHeader} />
     </View>
   );

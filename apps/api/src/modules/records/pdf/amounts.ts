@@ -3,6 +3,7 @@ import type { JobRow } from "@concrete/database";
 import { type ClaimAmounts, litresToM3, showDecimal, toQuantities } from "@concrete/domain";
 
 import { type Block, type Paragraph, text } from "./layout.js";
+import type { RecordDocument } from "./record-document.js";
 import type { Column } from "./table.js";
 
 export const AMOUNT_COLUMNS: (Column & { name: keyof ClaimAmounts; decimals: number })[] = [
@@ -13,8 +14,14 @@ export const AMOUNT_COLUMNS: (Column & { name: keyof ClaimAmounts; decimals: num
   { heading: "Spoil", unit: "m³", name: "spoilM3", decimals: 3 },
 ];
 
-export const AMOUNTS_NOTE =
+const NOTE =
   "Poured is the measured volume of concrete, without waste. Spoil is the volume dug out, with bulking.";
+
+/** Goes above its table, where it cannot be left alone on a page. */
+export function addAmountsNote(document: RecordDocument): void {
+  document.add([text(NOTE, "note")]);
+  document.y += 3;
+}
 
 /** A dash where there is none. */
 export function amountCells(amounts: ClaimAmounts | null, style?: Paragraph["style"]): Block[] {

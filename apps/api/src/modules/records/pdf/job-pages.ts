@@ -12,7 +12,7 @@ import {
 } from "@concrete/domain";
 
 import type { JobRecord, RecordedJob, RecordOptions } from "../job-record.js";
-import { AMOUNT_COLUMNS, amountCells, AMOUNTS_NOTE, amountsOf, showCents } from "./amounts.js";
+import { addAmountsNote, AMOUNT_COLUMNS, amountCells, amountsOf, showCents } from "./amounts.js";
 import { type Block, text } from "./layout.js";
 import { addPhotoGrid, type PrintedPhoto } from "./photo-grid.js";
 import type { RecordDocument } from "./record-document.js";
@@ -58,13 +58,12 @@ function measurementRow(part: MeasurementRow): Row {
 async function addMeasurements(document: RecordDocument, { job, measurements }: JobRecord): Promise<void> {
   if (measurements.length === 0) return addNothing(document, "Measurements", "Not measured.");
   document.addHeading("Measurements", LEAST_TABLE_HEIGHT);
+  addAmountsNote(document);
   const total = {
     tinted: true,
     cells: [[text("Total", "label")], [], ...amountCells(amountsOf([job]), "label")],
   };
   await addTable(document, MEASUREMENT_COLUMNS, [...measurements.map(measurementRow), total]);
-  document.y += 4;
-  document.add([text(AMOUNTS_NOTE, "note")]);
 }
 
 async function addSignOff(

@@ -2,7 +2,7 @@
 import { type DayRange, jobRef, showCount, showDayRange, showSite } from "@concrete/domain";
 
 import type { RecordedJob, RecordOptions } from "../job-record.js";
-import { AMOUNT_COLUMNS, amountCells, AMOUNTS_NOTE, amountsOf, showCents } from "./amounts.js";
+import { addAmountsNote, AMOUNT_COLUMNS, amountCells, amountsOf, showCents } from "./amounts.js";
 import { type Block, type Paragraph, text } from "./layout.js";
 import type { RecordDocument } from "./record-document.js";
 import { addTable, type CellPlace, type Row } from "./table.js";
@@ -54,8 +54,6 @@ export async function addPackTable(
     ...(prices ? [{ heading: "Price", unit: "ex. tax" }] : []),
     { heading: "Page" },
   ];
-  const places = await addTable(document, columns, [...jobs.map(jobRow), total]);
-  document.y += 4;
-  document.add([text(AMOUNTS_NOTE, "note")]);
-  return places;
+  addAmountsNote(document);
+  return addTable(document, columns, [...jobs.map(jobRow), total]);
 }

@@ -13,7 +13,7 @@ export interface Column {
 
 export interface Row {
   cells: Block[];
-  /** A totals row. */
+  /** A totals row. It stays with the row above it. */
   tinted?: boolean;
 }
 
@@ -22,8 +22,8 @@ export interface CellPlace extends Box {
   pageNumber: number;
 }
 
-/** The headings and one short row. */
-export const LEAST_TABLE_HEIGHT = 60;
+/** The headings and a couple of short rows. */
+export const LEAST_TABLE_HEIGHT = 90;
 const PAD_X = 4;
 const PAD_Y = 4;
 /** However large the figures are, the words keep this much. */
@@ -74,10 +74,11 @@ export async function addTable(
   const headings = columns.map(headingOf);
   const headingsHeight = columns.some(({ heading }) => heading) ? heightOf(headings) : 0;
   const places: CellPlace[] = [];
-  for (const { cells, tinted } of rows) {
+  for (const [index, { cells, tinted }] of rows.entries()) {
     const height = heightOf(cells);
-    const isFirst = places.length === 0;
-    if (document.makeRoom(height + (isFirst ? headingsHeight : 0)) || isFirst) {
+    const next = rows[index + 1];
+    const needed = height + (index === 0 ? headingsHeight : 0) + (next?.tinted ? heightOf(next.cells) : 0);
+    if (document.makeRoom(needed) || index === 0) {
       if (headingsHeight > 0) drawRow(headings, headingsHeight, COLORS.navy);
       else document.rule(document.y, COLORS.border);
     }

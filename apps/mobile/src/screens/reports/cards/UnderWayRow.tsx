@@ -1,7 +1,8 @@
 import { showCount, showDay, showMoney } from "@concrete/domain";
 import type { ReactElement } from "react";
 
-import { AppText, ListRow } from "../../../components";
+import { AppText, Icon, ListRow } from "../../../components";
+import { colors } from "../../../theme";
 import { rowStyles } from "../lists/row-styles";
 import type { CardProps } from "./card-props";
 
@@ -17,10 +18,10 @@ export function UnderWayRow({ report: { underWay, today }, showJobs }: CardProps
       detail={detail}
       aria-label={`${title}: ${worked}. ${detail}`}
       trailing={
-        <AppText variant="supporting" align="right" style={rowStyles.figure}>
+        <><AppText variant="supporting" align="right" style={rowStyles.figure}>
           <AppText variant="section">{showMoney(workedValue)}</AppText>
           {"\nworked"}
-        </AppText>
+        </AppText><Icon name="chevron-right" size={16} color={colors.secondary} /></>
       }
       onPress={() => showJobs("Work under way", "underWay", { underWay: true, from: day, to: day })}
     />
