@@ -29,7 +29,10 @@ function widthFor(cell: Cell): number {
 
 function refuseTooLong(): never {
   const most = showCount(LIMITS.workbookRows, "row");
-  refuse(400, `A workbook holds up to ${most}. Choose a shorter range or one client, or share the CSV files.`);
+  refuse(
+    400,
+    `A workbook holds up to ${most}. Choose a shorter range or one client, or share the CSV files.`,
+  );
 }
 
 /** The library holds every cell in memory, so the rows are limited. */
@@ -46,7 +49,8 @@ export async function workbookDownload(
     for await (const rows of pages) {
       rowCount += rows.length;
       if (rowCount > LIMITS.workbookRows) refuseTooLong();
-      for (const row of rows) widths = row.map((cell, column) => Math.max(widths[column] ?? 0, widthFor(cell)));
+      for (const row of rows)
+        widths = row.map((cell, column) => Math.max(widths[column] ?? 0, widthFor(cell)));
       packed.push(packRows(rows.map((row) => row.map(toExcel))));
     }
     sheets.push({ sheet, stickyRowsCount: 1, columns: widths.map((width) => ({ width })), packed });

@@ -33,10 +33,12 @@ function ShareNotice({
   if (failure) {
     return (
       <Notice tone="error" title="The file was not shared" lines={[failure]}>
-        <View style={styles.buttons}><ButtonRow>
-          <ActionButton variant="outline" icon="refresh-cw" label="Try again" onPress={() => start(file)} />
-          <ActionButton variant="outline" label="Dismiss" onPress={dismiss} />
-        </ButtonRow></View>
+        <View style={styles.buttons}>
+          <ButtonRow>
+            <ActionButton variant="outline" icon="refresh-cw" label="Try again" onPress={() => start(file)} />
+            <ActionButton variant="outline" label="Dismiss" onPress={dismiss} />
+          </ButtonRow>
+        </View>
       </Notice>
     );
   }

@@ -18,10 +18,13 @@ export function UnderWayRow({ report: { underWay, today }, showJobs }: CardProps
       detail={detail}
       aria-label={`${title}: ${worked}. ${detail}`}
       trailing={
-        <><AppText variant="supporting" align="right" style={rowStyles.figure}>
-          <AppText variant="section">{showMoney(workedValue)}</AppText>
-          {"\nworked"}
-        </AppText><Icon name="chevron-right" size={16} color={colors.secondary} /></>
+        <>
+          <AppText variant="supporting" align="right" style={rowStyles.figure}>
+            <AppText variant="section">{showMoney(workedValue)}</AppText>
+            {"\nworked"}
+          </AppText>
+          <Icon name="chevron-right" size={16} color={colors.secondary} />
+        </>
       }
       onPress={() => showJobs("Work under way", "underWay", { underWay: true, from: day, to: day })}
     />
