@@ -31,7 +31,6 @@ async function ownerWithJob(details, tab) {
 test("after a move's reply is lost, another day can be confirmed, and that day is saved", async () => {
   const { owner, job, page } = await ownerWithJob(days(18), "Schedule");
   await button(page, /^Crew A, Thu 18 Mar/).click();
-  await button(page, /^J-0001 Footpath Scheduled/).click();
   await button(page, /^Move Start/).click();
   await sees(page, "Alerts go to 1 person.");
   await loseNextReply(page, "/schedule/changes");
@@ -49,6 +48,7 @@ test("after a move's reply is lost, another day can be confirmed, and that day i
 
 test("a rained-out day that may have been saved cannot be sent again with other jobs", async () => {
   const { page } = await ownerWithJob({ ...days(15, 17), status: "in_progress" }, "Schedule");
+  await button(page, "Today 17 March").click();
   await button(page, "Rained out").click();
   await sees(page, "Alerts go to 1 person.");
   await loseNextReply(page, "/schedule/changes");

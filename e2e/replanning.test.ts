@@ -92,7 +92,6 @@ test("an end at midnight is shown as the day before, and is saved as it was", as
   const page = await app.open(manager);
   await openTab(page, "Schedule");
   await button(page, new RegExp(`^${crew.name}, Thu 18 Mar`)).click();
-  await button(page, new RegExp(`^${job.ref} Footpath Scheduled`)).click();
   await page.getByRole("dialog").getByRole("button", { name: /^Move/ }).click();
   await sees(page, /^Ends Fri 19 Mar → Mon 22 Mar$/);
 

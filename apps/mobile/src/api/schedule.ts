@@ -1,19 +1,44 @@
-import type { Day, PlanRequest, PlanResult } from "@concrete/domain";
+import type { BookedLeave, Day, Instant, LeaveFields, PlanRequest, PlanResult } from "@concrete/domain";
 
 import { callApi, write } from "./client";
-import { withQuery } from "./http";
+import { ApiError, hasStatus, withQuery } from "./http";
 
 type Plan = Omit<PlanRequest, "dryRun">;
 
 export const ATTENTION_PATH = "/attention";
+export const LEAVE_PATH = "/leave";
+/** The few drafts that the tab lists by itself. */
+export const FIRST_DRAFTS_PATH = draftsPath({ limit: 3 });
 const CHANGES_PATH = "/schedule/changes";
+
+/** A job's own times, unless whole days or other times are given. The job itself never makes anyone busy. */
+export interface AvailabilityQuery {
+  jobId?: string;
+  firstDay?: Day;
+  dayCount?: number;
+  startAt?: Instant;
+  endAt?: Instant;
+}
 
 export function weekPath(week: Day): string {
   return withQuery("/schedule", { week });
 }
 
-export function availabilityPath(jobId: string): string {
-  return withQuery("/schedule/availability", { jobId });
+export function availabilityPath(query: AvailabilityQuery): string {
+  return withQuery("/schedule/availability", query);
+}
+
+export function openingsPath(query: {
+  jobId: string;
+  assigneeIds: string[];
+  dayCount: number;
+  from: Day;
+}): string {
+  return withQuery("/schedule/openings", { ...query, assigneeIds: query.assigneeIds.join() });
+}
+
+export function draftsPath(query: { q?: string; limit?: number }): string {
+  return withQuery("/schedule/drafts", query);
 }
 
 export function forecastPath(from?: Day): string {
@@ -28,10 +53,26 @@ export function forecastCsvPath(from?: Day): string {
   return withQuery("/forecast.csv", { from });
 }
 
-export function previewPlan(plan: Plan): Promise<PlanResult> {
-  return callApi({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true } });
+export function previewPlan(plan: Plan, timeoutMs?: number): Promise<PlanResult> {
+  return callApi({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true }, timeoutMs });
 }
 
 export function applyPlan(plan: Plan, idempotencyKey: string): Promise<PlanResult> {
   return write({ method: "POST", path: CHANGES_PATH, body: plan, idempotencyKey });
+}
+
+/** The server refused a plan because it would no longer do what its preview showed. */
+export function isOutdatedPreview(error: unknown): boolean {
+  return error instanceof ApiError && error.problems.some(({ field }) => field === "previewTag");
+}
+
+export function bookLeave(fields: LeaveFields): Promise<BookedLeave> {
+  return write({ method: "POST", path: LEAVE_PATH, body: fields });
+}
+
+/** Leave that is already gone, as after a lost reply, counts as removed. */
+export async function removeLeave(id: string): Promise<void> {
+  await write({ method: "DELETE", path: `${LEAVE_PATH}/${id}` }).catch((error: unknown) => {
+    if (!hasStatus(error, 404)) throw error;
+  });
 }

@@ -3,7 +3,7 @@ import { addDays, type Day, dayOf, endOfDay, type Job, mondayOf, presetRange } f
 
 import { getSheetTags, jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs, SUGGESTIONS_PATH } from "../api/jobs";
 import { reportPath } from "../api/reports";
-import { ATTENTION_PATH, forecastPath, weekPath } from "../api/schedule";
+import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, weekPath } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
 import type { ReadCache } from "../offline/cache/read-cache";
 import type { Account } from "./state";
@@ -49,7 +49,14 @@ function tabPaths(account: Account): string[] {
   const today = todayOf(account);
   const weeks = [0, 7].map((days) => weekPath(addDays(mondayOf(today), days)));
   const { from, to } = presetRange("this_month", today, account.company.financialYearStartMonth);
-  return [ATTENTION_PATH, forecastPath(), ...weeks, reportPath({ from, to }), SUGGESTIONS_PATH];
+  return [
+    ATTENTION_PATH,
+    forecastPath(),
+    ...weeks,
+    FIRST_DRAFTS_PATH,
+    reportPath({ from, to }),
+    SUGGESTIONS_PATH,
+  ];
 }
 
 export function prefetchPaths(account: Account): string[] {

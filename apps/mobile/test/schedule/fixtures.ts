@@ -3,8 +3,11 @@ import {
   addDays,
   type AttentionItem,
   type AttentionKind,
+  type ChangedJob,
   type Day,
   DEFAULT_CALENDAR,
+  type DraftJob,
+  type DraftsPage,
   eachDay,
   type Forecast,
   HOUR_MS,
@@ -54,11 +57,14 @@ export function job(number: number, first: number, last: number, more: Partial<W
 }
 
 export function weekWith(jobs: WeekJob[], weekStart = MONDAY): WeekView {
+  const businessDays = eachDay(weekStart, addDays(weekStart, 4));
+  const isFree = (userId: string, day: Day): boolean =>
+    day >= TODAY && !jobs.some((each) => each.assigneeIds.includes(userId) && each.workingDays.includes(day));
   return {
     today: TODAY,
     weekStart,
     days: eachDay(weekStart, addDays(weekStart, 6)),
-    businessDays: eachDay(weekStart, addDays(weekStart, 4)),
+    businessDays,
     closedDays: [],
     lostDays: [],
     overdue: [],
@@ -71,7 +77,7 @@ export function weekWith(jobs: WeekJob[], weekStart = MONDAY): WeekView {
       clashDays: [],
       role: "crew",
       leave: [],
-      freeDays: [],
+      freeDays: businessDays.filter((day) => isFree(userId, day)),
       overdueJobIds: [],
     })),
     clashes: [],
@@ -106,10 +112,19 @@ export function trouble(kind: AttentionKind, subject: WeekJob, other?: WeekJob):
   return { kind, jobId: subject.id, ref: subject.ref, job: subject, clash };
 }
 
-export function resultWith(jobs: WeekJob[], more: Partial<PlanResult> = {}): PlanResult {
-  const changed = jobs.map((each) => ({ ...each, cause: "asked" as const, dayCount: 1, was: null }));
+export function changed(
+  was: WeekJob,
+  first: number,
+  last: number,
+  cause: ChangedJob["cause"] = "asked",
+): ChangedJob {
+  const { startAt, endAt, firstDay, lastDay } = job(0, first, last);
+  return { ...was, startAt, endAt, firstDay, lastDay, cause, dayCount: 1, was: { ...was, dayCount: 1 } };
+}
+
+export function resultWith(jobs: ChangedJob[], more: Partial<PlanResult> = {}): PlanResult {
   return {
-    jobs: changed,
+    jobs,
     stayed: [],
     warnings: [],
     tag: "tag",
@@ -119,3 +134,31 @@ export function resultWith(jobs: WeekJob[], more: Partial<PlanResult> = {}): Pla
     ...more,
   };
 }
+
+export function draft(number: number): DraftJob {
+  return {
+    ...job(number, 15, 15),
+    status: "draft",
+    quotedPrice: "900.00",
+    assigneeIds: [],
+    firstDay: null,
+    dayCount: null,
+  };
+}
+
+export function draftsPage(items: DraftJob[]): DraftsPage {
+  return { items, nextCursor: null, sum: { count: items.length, value: `${900 * items.length}.00` } };
+}
+
+export const DELIVERY = {
+  id: "order",
+  jobId: "job2",
+  ref: "J-0002",
+  supplier: "Sample Readymix",
+  material: "Concrete",
+  quantity: 2,
+  unit: "m3",
+  wasAt: at(18, 8),
+  deliveryAt: at(19, 8),
+  moves: true,
+} as const;

@@ -1,135 +1,127 @@
-import { type Day, mondayOf } from "@concrete/domain";
+import type { Day } from "@concrete/domain";
 import { memo, type ReactElement, useCallback } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import { LoadState, Page, Panel } from "../../components";
+import { LoadState, Panel } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
-import { useToday } from "../../hooks/useSession";
 import { isEqualData } from "../../offline/cache/structural-sharing";
+import { space } from "../../theme";
 import { AttentionGroup } from "./attention/AttentionGroup";
 import { ConcretePanel } from "./concrete/ConcretePanel";
-import { DraftsGroup } from "./DraftsGroup";
+import { DraftsPanel } from "./drafts/DraftsPanel";
 import { ForecastPanel } from "./forecast/ForecastPanel";
 import { NothingBooked, RefreshFailure } from "./ScheduleNotices";
 import type { JobActions } from "./useJobActions";
-import { useRevealDayList } from "./useRevealDayList";
 import type { ScheduleData } from "./useScheduleData";
-import { openingDay } from "./week/week-layout";
-import type { DaySelection } from "./week/WeekGrid";
-import { WeekSection } from "./week/WeekSection";
+import { WeekList } from "./week/WeekList";
 
 const SIDE_PANEL_FROM = 880;
 const SIDE_PANEL_WIDTH = 300;
 
 interface ScheduleBodyProps {
   data: ScheduleData;
-  selection: DaySelection;
-  onSelect: (selection: DaySelection) => void;
+  weekStart: Day;
+  onSelectWeek: (weekStart: Day) => void;
   actions: JobActions;
 }
 
+/** One column, or on a wide tablet the forecast and the week beside a panel of the rest. */
 export const ScheduleBody = memo(function ScheduleBody({
   data,
-  selection,
-  onSelect,
+  weekStart,
+  onSelectWeek,
   actions,
 }: ScheduleBodyProps): ReactElement {
-  const { attention, forecast, week, nameOf } = data;
-  const today = useToday();
+  const { attention, forecast, week, drafts, nameOf } = data;
   const online = useOnline();
   const { isTablet, contentWidth, gutter, gap } = useLayout();
-  const { pageRef, setHeight, reveal } = useRevealDayList(gap);
   const hasSidePanel = isTablet && contentWidth >= SIDE_PANEL_FROM;
   const mainWidth = contentWidth - 2 * gutter - (hasSidePanel ? SIDE_PANEL_WIDTH + gap : 0);
-  const selectWeek = useCallback(
-    (monday: Day) => onSelect({ day: openingDay(monday, today) }),
-    [onSelect, today],
+  const seeJobs = useCallback(
+    (monday: Day) => actions.show({ kind: "shares", weekStart: monday }),
+    [actions],
   );
-  const seeJobs = useCallback((weekStart: Day) => actions.show({ kind: "shares", weekStart }), [actions]);
-  const setGridHeight = useCallback((height: number) => setHeight("grid", height), [setHeight]);
 
-  const staleError = [attention, forecast, week].find((result) => result.data && result.error)?.error;
+  const staleError = [attention, forecast, week].find((part) => part.data && part.error)?.error;
   const nothingBooked =
-    attention.data?.items.length === 0 && forecast.data?.weeks.every(({ jobCount }) => jobCount === 0);
+    attention.data?.items.length === 0 &&
+    forecast.data?.laterCount === 0 &&
+    forecast.data.weeks.every(({ jobCount }) => jobCount === 0);
 
-  const needs = nothingBooked ? (
-    <NothingBooked alone={week.data?.rows.length === 1} />
-  ) : attention.data ? (
-    <AttentionGroup
-      attention={attention.data}
-      initiallyOpen={hasSidePanel}
-      nameOf={nameOf}
-      actions={actions}
-    />
-  ) : (
-    <Panel>
-      <LoadState what="what needs attention" error={attention.error} onRetry={attention.refresh} />
-    </Panel>
+  const news = (
+    <>
+      {nothingBooked ? (
+        <NothingBooked alone={week.data?.rows.length === 1} />
+      ) : attention.data ? (
+        <AttentionGroup
+          attention={attention.data}
+          initiallyOpen={hasSidePanel}
+          nameOf={nameOf}
+          actions={actions}
+        />
+      ) : (
+        <Panel>
+          <LoadState what="what needs attention" error={attention.error} onRetry={attention.refresh} />
+        </Panel>
+      )}
+    </>
+  );
+  const above = (
+    <>
+      {online && staleError && <RefreshFailure error={staleError} onRetry={data.refresh} />}
+      {!hasSidePanel && news}
+      {forecast.data ? (
+        <ForecastPanel
+          forecast={forecast.data}
+          width={mainWidth}
+          weekStart={weekStart}
+          onSelectWeek={onSelectWeek}
+          onSeeJobs={seeJobs}
+        />
+      ) : (
+        <Panel>
+          <LoadState what="the forecast" error={forecast.error} onRetry={forecast.refresh} />
+        </Panel>
+      )}
+    </>
   );
   const followUps = (
     <>
       {week.data && <ConcretePanel week={week.data} actions={actions} />}
-      <DraftsGroup drafts={data.drafts} nameOf={nameOf} />
+      <DraftsPanel drafts={drafts} actions={actions} />
     </>
   );
 
   return (
-    <Page
-      ref={pageRef}
-      onRefresh={data.refresh}
-      onLayout={({ nativeEvent }) => setHeight("page", nativeEvent.layout.height)}
-    >
-      <View style={[styles.columns, { gap }]}>
-        <View style={[styles.main, { gap }]}>
-          <View
-            style={{ gap }}
-            onLayout={({ nativeEvent }) => setHeight("aboveGrid", nativeEvent.layout.height)}
-          >
-            {online && staleError && <RefreshFailure error={staleError} onRetry={data.refresh} />}
-            {!hasSidePanel && needs}
-            {forecast.data ? (
-              <ForecastPanel
-                forecast={forecast.data}
-                width={mainWidth}
-                weekStart={mondayOf(selection.day)}
-                onSelectWeek={selectWeek}
-                onSeeJobs={seeJobs}
-              />
-            ) : (
-              <Panel>
-                <LoadState what="the forecast" error={forecast.error} onRetry={forecast.refresh} />
-              </Panel>
-            )}
-          </View>
-          <WeekSection
-            week={week.data}
-            error={week.error}
-            onRetry={week.refresh}
-            width={isTablet ? mainWidth : contentWidth}
-            selection={selection}
-            nameOf={nameOf}
-            actions={actions}
-            onSelect={onSelect}
-            onSelectWeek={selectWeek}
-            onGridHeight={setGridHeight}
-            onListDay={reveal}
-          />
-          {!hasSidePanel && followUps}
-        </View>
-        {hasSidePanel && (
-          <View style={[styles.side, { gap }]}>
-            {needs}
-            {followUps}
-          </View>
-        )}
+    <View style={[styles.columns, isTablet && { gap, paddingHorizontal: gutter }]}>
+      <View style={styles.main}>
+        <WeekList
+          week={week}
+          weekStart={weekStart}
+          width={isTablet ? mainWidth : contentWidth}
+          actions={actions}
+          onSelectWeek={onSelectWeek}
+          onRefresh={data.refresh}
+          above={above}
+          below={!hasSidePanel && followUps}
+        />
       </View>
-    </Page>
+      {hasSidePanel && (
+        <View style={styles.side}>
+          <ScrollView contentContainerStyle={styles.cards}>
+            {news}
+            {followUps}
+          </ScrollView>
+        </View>
+      )}
+    </View>
   );
 }, isEqualData);
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row" },
+  columns: { flex: 1, flexDirection: "row" },
   main: { flex: 1 },
   side: { width: SIDE_PANEL_WIDTH },
+  cards: { gap: space.phone.gap, paddingVertical: space.phone.gap },
 });

@@ -1,5 +1,5 @@
 import { type Day, dayOf, type Instant, mondayOf, showDay, showDayAndTime, showTime } from "@concrete/domain";
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, LoadState, TabHeader } from "../../components";
@@ -9,7 +9,6 @@ import { ScheduleBody } from "./ScheduleBody";
 import { ScheduleSheets } from "./ScheduleSheets";
 import { useJobActions } from "./useJobActions";
 import { useScheduleData } from "./useScheduleData";
-import type { DaySelection } from "./week/WeekGrid";
 import { dotted } from "./wording";
 import { ConnectionStrip } from "../unsent/ConnectionStrip";
 
@@ -20,14 +19,12 @@ function updatedText(fetchedAt: Instant, zone: string, today: Day): string {
 export function ScheduleScreen(): ReactElement {
   const today = useToday();
   const zone = useSession().company.timeZone;
-  const [chosen, setChosen] = useState<DaySelection | null>(null);
-  const selection = useMemo(() => chosen ?? { day: today }, [chosen, today]);
-  // Choosing today clears the choice, so that a tab left open overnight moves on with the date.
-  const select = useCallback(
-    (next: DaySelection) => setChosen(next.day === today && !next.personId ? null : next),
-    [today],
-  );
-  const { fetchedAt, loading, error, ...data } = useScheduleData(mondayOf(selection.day));
+  const thisWeek = mondayOf(today);
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const weekStart = chosen ?? thisWeek;
+  // Choosing this week clears the choice, so that a tab left open over the weekend moves on with the date.
+  const selectWeek = useCallback((monday: Day) => setChosen(monday === thisWeek ? null : monday), [thisWeek]);
+  const { fetchedAt, loading, error, ...data } = useScheduleData(weekStart);
   const [sheet, actions] = useJobActions();
 
   return (
@@ -39,13 +36,13 @@ export function ScheduleScreen(): ReactElement {
       >
         <ActionButton variant="outline" icon="plus" label="New job" onPress={() => actions.newJob()} />
       </TabHeader>
-      <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Moving work and sharing need a connection." />
+      <ConnectionStrip fetchedAt={fetchedAt} offlineNote="Changing the plan and sharing need a connection." />
       {fetchedAt ? (
-        <ScheduleBody data={data} selection={selection} onSelect={select} actions={actions} />
+        <ScheduleBody data={data} weekStart={weekStart} onSelectWeek={selectWeek} actions={actions} />
       ) : (
         <LoadState what="the schedule" error={loading ? null : error} onRetry={data.refresh} />
       )}
-      {sheet && <ScheduleSheets sheet={sheet} week={data.week.data} nameOf={data.nameOf} actions={actions} />}
+      {sheet && <ScheduleSheets sheet={sheet} week={data.week.data} actions={actions} />}
     </View>
   );
 }

@@ -1,99 +1,57 @@
-import { isOpen, type PlannedJob, showDayRange, type WeekView } from "@concrete/domain";
+import type { WeekView } from "@concrete/domain";
 import type { ReactElement } from "react";
 
-import { type Choice, ChoiceSheet, Sheet } from "../../components";
-import { useToday } from "../../hooks/useSession";
 import { ChangeCrewSheet } from "./changes/ChangeCrewSheet";
+import { CloseDaysSheet } from "./changes/CloseDaysSheet";
+import { DaysSheet } from "./changes/DaysSheet";
 import { GoAheadSheet } from "./changes/GoAheadSheet";
 import { NewDaySheet } from "./changes/NewDaySheet";
 import { RainedOutSheet } from "./changes/RainedOutSheet";
+import { usualCrews } from "./crew/usual-crews";
+import { DraftsSheet } from "./drafts/DraftsSheet";
+import { PlaceSheet } from "./drafts/PlaceSheet";
 import { WeekSharesSheet } from "./forecast/WeekSharesSheet";
-import type { JobAction, JobActions, OpenSheet } from "./useJobActions";
-import { DayJobs, daySummary, RainedOutButton } from "./week/DayJobs";
-import { isOverdue, openJobsOfDay } from "./week/week-layout";
-import { dotted, jobTitle, listOf, longDay, type NameOf } from "./wording";
+import { LeaveSheet } from "./leave/LeaveSheet";
+import type { JobActions, OpenSheet } from "./useJobActions";
+import { CellSheet, JobActionsSheet } from "./week/ActionSheets";
+import { DaySheet } from "./week/DaySheet";
 
 interface ScheduleSheetsProps {
   sheet: OpenSheet;
   week: WeekView | undefined;
-  nameOf: NameOf;
   actions: JobActions;
 }
 
-/** A job in progress that is overdue gets a new end; its start is history. */
-function choicesFor(job: PlannedJob, overdue: boolean, nameOf: NameOf): Choice<JobAction>[] {
-  const open = isOpen(job.status);
-  const started = job.status === "in_progress";
-  const choices: (Choice<JobAction> | false)[] = [
-    { value: "open", label: "Open", detail: "The job sheet", icon: "clipboard-list" },
-    open &&
-      !(started && overdue) && {
-        value: "move",
-        label: "Move",
-        detail: "Start it on another day",
-        icon: "calendar-days",
-      },
-    started && { value: "newEnd", label: "New end", detail: "Finish it on another day", icon: "alarm-clock" },
-    open && {
-      value: "changeCrew",
-      label: "Change crew",
-      detail: listOf(job.assigneeIds.map(nameOf)),
-      icon: "users",
-    },
-  ];
-  return choices.filter((choice) => choice !== false);
-}
-
 /** Whichever of the tab's sheets is open. */
-export function ScheduleSheets({ sheet, week, nameOf, actions }: ScheduleSheetsProps): ReactElement | null {
-  const today = useToday();
-  const close = (): void => actions.show(null);
+export function ScheduleSheets({ sheet, week, actions }: ScheduleSheetsProps): ReactElement | null {
+  const onClose = (): void => actions.show(null);
   switch (sheet.kind) {
-    case "choose": {
-      const { job, personId } = sheet;
-      return (
-        <ChoiceSheet
-          title={jobTitle(job)}
-          subtitle={dotted(showDayRange(job.firstDay, job.lastDay, today), job.client, job.place)}
-          choices={choicesFor(job, isOverdue(job, today), nameOf)}
-          onChoose={(action) => actions.act(action, job, personId)}
-          onClose={close}
-        />
-      );
-    }
+    case "cell":
+      return <CellSheet {...sheet} actions={actions} onClose={onClose} />;
+    case "choose":
+      return <JobActionsSheet {...sheet} actions={actions} onClose={onClose} />;
     case "move":
     case "newEnd":
-      return <NewDaySheet mode={sheet.kind} job={sheet.job} onClose={close} />;
+      return <NewDaySheet mode={sheet.kind} job={sheet.job} onClose={onClose} />;
     case "changeCrew":
-      return <ChangeCrewSheet job={sheet.job} personId={sheet.personId} onClose={close} />;
+      return <ChangeCrewSheet {...sheet} onClose={onClose} />;
+    case "days":
+      return <DaysSheet {...sheet} onClose={onClose} />;
     case "goAhead":
-      return <GoAheadSheet job={sheet.job} absentIds={sheet.absentIds} onClose={close} />;
+      return <GoAheadSheet {...sheet} onClose={onClose} />;
+    case "day":
+      return week ? <DaySheet {...sheet} week={week} actions={actions} onClose={onClose} /> : null;
     case "rainedOut":
-      return (
-        <RainedOutSheet
-          day={sheet.day}
-          jobs={sheet.jobs}
-          onMove={(job) => actions.act(job.status === "in_progress" ? "newEnd" : "move", job)}
-          onClose={close}
-        />
-      );
+      return <RainedOutSheet {...sheet} onClose={onClose} />;
+    case "close":
+      return <CloseDaysSheet {...sheet} onClose={onClose} />;
+    case "leave":
+      return <LeaveSheet {...sheet} onClose={onClose} />;
+    case "drafts":
+      return <DraftsSheet {...sheet} actions={actions} onClose={onClose} />;
+    case "place":
+      return <PlaceSheet {...sheet} crews={week ? usualCrews(week) : []} onClose={onClose} />;
     case "shares":
-      return <WeekSharesSheet weekStart={sheet.weekStart} onOpenJob={actions.openJob} onClose={close} />;
-    case "day": {
-      if (!week) return null;
-      const { day, personId } = sheet;
-      const list = { week, day, personId, nameOf, actions };
-      const canRainOut = !personId && openJobsOfDay(week, day).length > 0;
-      return (
-        <Sheet
-          title={longDay(day)}
-          subtitle={daySummary(list)}
-          footer={canRainOut && <RainedOutButton week={week} day={day} actions={actions} />}
-          onClose={close}
-        >
-          <DayJobs {...list} />
-        </Sheet>
-      );
-    }
+      return <WeekSharesSheet {...sheet} onOpenJob={actions.openJob} onClose={onClose} />;
   }
 }

@@ -1,18 +1,36 @@
-import { type AwaitedDelivery, type Day, nextWorkingMorning, type PlannedJob } from "@concrete/domain";
+import {
+  type AwaitedDelivery,
+  type Day,
+  type DraftJob,
+  type Leave,
+  nextWorkingMorning,
+  type PlannedJob,
+} from "@concrete/domain";
 import { useMemo, useState } from "react";
 
 import { afterSheetCloses } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
+import type { LaidOutRow, WeekCell } from "./week/week-layout";
 
-export type JobAction = "open" | "choose" | "move" | "newEnd" | "changeCrew" | "order" | "measure";
+type JobSheetKind = "choose" | "move" | "newEnd" | "changeCrew" | "days";
+export type JobAction = JobSheetKind | "open" | "order" | "measure";
+
+/** The day and the person that a job is wanted for. */
+export interface JobStart {
+  day: Day;
+  assigneeId: string;
+}
 
 /** A sheet keeps the jobs as they were when it opened, so a refresh cannot alter a plan under the owner's thumb. */
 export type OpenSheet =
-  | { kind: "choose" | "move" | "newEnd" | "changeCrew"; job: PlannedJob; personId?: string }
+  | { kind: JobSheetKind; job: PlannedJob; personId?: string }
   | { kind: "goAhead"; job: PlannedJob; absentIds: string[] }
-  | { kind: "rainedOut"; day: Day; jobs: PlannedJob[] }
-  | { kind: "day"; day: Day; personId?: string }
+  | { kind: "cell"; row: LaidOutRow; cell: WeekCell }
+  | { kind: "day" | "rainedOut" | "close"; day: Day }
+  | { kind: "leave"; personId: string; day: Day; booked?: Leave }
+  | { kind: "drafts"; start?: JobStart }
+  | { kind: "place"; draft: DraftJob; start?: JobStart }
   | { kind: "shares"; weekStart: Day };
 
 export interface JobActions {
@@ -21,7 +39,7 @@ export interface JobActions {
   /** Opens the order's form with a time on one of the job's days. */
   moveDelivery: (job: PlannedJob, delivery: AwaitedDelivery) => void;
   openJob: (jobId: string) => void;
-  newJob: (start?: { day: Day; assigneeId: string }) => void;
+  newJob: (start?: JobStart) => void;
   show: (sheet: OpenSheet | null) => void;
 }
 

@@ -2,18 +2,17 @@ import {
   addDays,
   type Attention,
   type Day,
+  type DraftsPage,
   type Forecast,
   type Instant,
   type WeekView,
 } from "@concrete/domain";
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect } from "react";
 
-import { UNCLOSED_JOBS_PATH } from "../../api/jobs";
-import { ATTENTION_PATH, forecastPath, weekPath } from "../../api/schedule";
+import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, weekPath } from "../../api/schedule";
 import { TEAM_PATH } from "../../api/team";
 import { type LoadResult, toLoadResult, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
-import { type ShownJob, useUnclosedJobs } from "../../hooks/useJobs";
 import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import type { NameOf } from "./wording";
@@ -22,7 +21,7 @@ export interface ScheduleData extends Pick<LoadStatus, "refresh"> {
   attention: LoadResult<Attention>;
   forecast: LoadResult<Forecast>;
   week: LoadResult<WeekView>;
-  drafts: ShownJob[];
+  drafts: LoadResult<DraftsPage>;
   nameOf: NameOf;
 }
 
@@ -35,10 +34,9 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const attention = useCached<Attention>(ATTENTION_PATH);
   const forecast = useCached<Forecast>(forecastPath());
   const week = useCached<WeekView>(weekPath(weekStart));
-  const jobs = useUnclosedJobs();
+  const drafts = useCached<DraftsPage>(FIRST_DRAFTS_PATH);
   const team = useTeam();
   const figures = [attention, forecast, week];
-  const drafts = useMemo(() => jobs.data?.filter((job) => job.status === "draft") ?? [], [jobs.data]);
   const { isInView } = useScreenFocus();
 
   useEffect(() => {
@@ -48,7 +46,7 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
 
   const { cache } = useWorkspace();
   const refresh = useCallback(async () => {
-    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), UNCLOSED_JOBS_PATH, TEAM_PATH];
+    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), FIRST_DRAFTS_PATH, TEAM_PATH];
     await Promise.all(paths.map((path) => cache.refresh(path)));
   }, [cache, weekStart]);
 
@@ -56,7 +54,7 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
     attention: toLoadResult(attention),
     forecast: toLoadResult(forecast),
     week: toLoadResult(week),
-    drafts,
+    drafts: toLoadResult(drafts),
     nameOf: team.nameOf,
     fetchedAt: oldest(figures.map((result) => result.fetchedAt)),
     loading: figures.some((result) => result.loading),

@@ -7,6 +7,7 @@ import {
   type JobSummary,
   monthName,
   showDay,
+  showSite,
   weekdayName,
 } from "@concrete/domain";
 
@@ -14,6 +15,25 @@ export type NameOf = (userId: string) => string;
 
 export function jobTitle(job: Pick<JobSummary, "ref" | "jobType">): string {
   return `${job.ref} ${job.jobType}`;
+}
+
+/** "12 King St, Ryde · WO-77": what an owner knows a job by. */
+export function jobSite({
+  address,
+  place,
+  clientRef,
+}: Pick<JobSummary, "address" | "place" | "clientRef">): string {
+  return dotted(showSite({ address, suburb: place === address ? "" : place }), clientRef);
+}
+
+/** Names the overdue jobs that a person has not finished, if there are any. */
+export function stillOn(overdueRefs: readonly string[]): string | false {
+  return overdueRefs.length > 0 && `Still on ${listOf(overdueRefs)} (overdue)`;
+}
+
+/** "Ana is", "Ana and Ben are". */
+export function whoIs(names: readonly string[]): string {
+  return `${listOf(names)} ${names.length === 1 ? "is" : "are"}`;
 }
 
 /** "Thu 18" */

@@ -1,32 +1,30 @@
+import { jobProblems } from "@concrete/domain";
 import type { ReactElement } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, useController, useWatch } from "react-hook-form";
 
-import { FieldFrame, LoadState, Panel, TickRow } from "../../../components";
-import { useTeam } from "../../../hooks/useTeam";
-import type { TypedJob } from "./job-values";
+import { FieldFrame, Panel } from "../../../components";
+import { isUnfinishedDate } from "../../../components/form/problems";
+import { useSession } from "../../../hooks/useSession";
+import { CrewTicks } from "../../schedule/crew/CrewTicks";
+import { readTimes, type TypedJob } from "./job-values";
 
-/** A deactivated member is listed only if the job has them, so that they can be taken off it. */
-export function CrewField({ control }: { control: Control<TypedJob> }): ReactElement {
-  const { field, fieldState, formState } = useController({ control, name: "assigneeIds" });
-  const team = useTeam();
-  const offered = team.members.filter(
-    ({ id, active }) => active || formState.defaultValues?.assigneeIds?.includes(id),
-  );
-  const tick = (id: string, checked: boolean): void =>
-    field.onChange(checked ? [...field.value, id] : field.value.filter((other) => other !== id));
+/** Once the job has times, each person is marked free, busy or away for them. */
+export function CrewField({ control, jobId }: { control: Control<TypedJob>; jobId?: string }): ReactElement {
+  const zone = useSession().company.timeZone;
+  const { field, fieldState } = useController({ control, name: "assigneeIds" });
+  const typed = useWatch({ control, name: ["startAt", "endAt"] });
+  const { startAt, endAt } = typed.some(isUnfinishedDate)
+    ? {}
+    : readTimes({ startAt: typed[0], endAt: typed[1] }, zone);
+  const hasTimes = startAt && endAt && jobProblems({ startAt, endAt }, zone).length === 0;
   return (
     <FieldFrame label="Crew" error={fieldState.error?.message}>
       <Panel>
-        {!team.data && <LoadState what="the team" error={team.error} onRetry={team.refresh} />}
-        {offered.map(({ id, name, active }) => (
-          <TickRow
-            key={id}
-            label={name}
-            detail={active ? undefined : "Deactivated"}
-            checked={field.value.includes(id)}
-            onChange={(checked) => tick(id, checked)}
-          />
-        ))}
+        <CrewTicks
+          chosen={field.value}
+          when={hasTimes ? { jobId, startAt, endAt } : null}
+          onChange={field.onChange}
+        />
       </Panel>
     </FieldFrame>
   );

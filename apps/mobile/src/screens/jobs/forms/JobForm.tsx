@@ -6,6 +6,7 @@ import type { ShownSheet } from "../../../hooks/useJobs";
 import { useSession } from "../../../hooks/useSession";
 import { changedFields, type SaveOutcome, submitChange } from "../../../session/writes";
 import { newId } from "../../../platform/ids";
+import { useSchedulingCheck } from "../../schedule/changes/useSchedulingCheck";
 import { showSavedToast } from "../feedback";
 import { EndJobButton } from "../sheet/EndJobButton";
 import { blankJob, readJob, type TypedJob, typedJob } from "./job-values";
@@ -23,6 +24,7 @@ interface JobFormProps {
 
 export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactElement {
   const leave = useLeave();
+  const checkScheduling = useSchedulingCheck();
   const zone = useSession().company.timeZone;
   const [{ jobId, opened }] = useState(() => ({ jobId: job?.id ?? newId(), opened: job }));
   const { updatedAt, status = "draft" } = opened ?? {};
@@ -61,9 +63,10 @@ export function JobForm({ job, day, assigneeId, onEnded }: JobFormProps): ReactE
 
   /** The draft is saved first, so that a refusal to schedule loses nothing. */
   const schedule = saving(async (fields) => {
-    await store(fields);
+    const outcome = await store(fields);
     const problems = schedulingProblems(fields);
-    if (problems.length === 0) {
+    // The server can only check a draft that has reached it.
+    if (problems.length === 0 && (outcome !== "sent" || (await checkScheduling(jobId)))) {
       return close(
         "Job scheduled",
         await submitChange({ entity: "job", jobId, op: "command", command: "schedule" }),

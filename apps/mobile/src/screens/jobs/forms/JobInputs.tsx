@@ -106,7 +106,7 @@ export function JobInputs({
       </View>
       {edited && <DateEffects control={control} {...edited} />}
       <TextField control={control} name="quotedPrice" label="Quoted price ($)" keyboardType="decimal-pad" />
-      <CrewField control={control} />
+      <CrewField control={control} jobId={edited?.job.id} />
       {edited && <CrewEffects control={control} {...edited} />}
       <TextField control={control} name="notes" label="Notes" multiline />
       <PinInputs form={form} />

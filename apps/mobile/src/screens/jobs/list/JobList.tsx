@@ -1,5 +1,5 @@
 import { isClosed, type JobStatus, STATUS_LABELS } from "@concrete/domain";
-import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import {
@@ -15,6 +15,7 @@ import {
   ToggleChip,
 } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
+import { useDebounced } from "../../../hooks/useDebounced";
 import { type ShownJob, useIsMine, useJobList } from "../../../hooks/useJobs";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
@@ -25,19 +26,6 @@ import { type ListRow, listRows } from "./job-rows";
 import { JobCard } from "./JobCard";
 import { NoJobs } from "./NoJobs";
 import { ConnectionStrip } from "../../unsent/ConnectionStrip";
-
-const TYPING_PAUSE_MS = 250;
-
-/** The text as it stood when typing last paused. */
-function useDebounced(text: string): string {
-  const [debounced, setDebounced] = useState(text);
-  useEffect(() => {
-    if (text === debounced) return undefined;
-    const timer = setTimeout(() => setDebounced(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text, debounced]);
-  return debounced;
-}
 
 interface JobListProps {
   selectedId: string | null;

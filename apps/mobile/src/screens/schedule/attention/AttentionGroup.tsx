@@ -9,7 +9,7 @@ import { OrderLine } from "../concrete/OrderLine";
 import { Flag } from "../Flag";
 import { JobLine, type LineAction } from "../JobLine";
 import type { JobActions } from "../useJobActions";
-import type { NameOf } from "../wording";
+import { jobSite, type NameOf } from "../wording";
 import { attentionEntries, type AttentionEntry, attentionSummary, type Fix } from "./attention-entries";
 
 const FIRST_OF_EACH_KIND = 4;
@@ -39,17 +39,18 @@ const FIX_LABELS: Record<Fix, string> = {
 };
 
 function fixesOf(
-  { job, fix, personId, absentIds, delivery }: AttentionEntry,
+  { job, fix, otherFix, personId, absentIds, delivery }: AttentionEntry,
   actions: JobActions,
 ): { action?: LineAction; otherAction?: LineAction } {
   if (delivery)
     return { action: { label: "Move delivery", onPress: () => actions.moveDelivery(job, delivery) } };
+  const lineAction = (which?: Fix): LineAction | undefined =>
+    which && { label: FIX_LABELS[which], onPress: () => actions.act(which, job, personId) };
   return {
-    action: fix && { label: FIX_LABELS[fix], onPress: () => actions.act(fix, job, personId) },
-    otherAction: absentIds && {
-      label: "Go ahead without",
-      onPress: () => actions.show({ kind: "goAhead", job, absentIds }),
-    },
+    action: lineAction(fix),
+    otherAction: absentIds
+      ? { label: "Go ahead without", onPress: () => actions.show({ kind: "goAhead", job, absentIds }) }
+      : lineAction(otherFix),
   };
 }
 
@@ -61,6 +62,9 @@ function EntryLine({ entry, actions }: { entry: AttentionEntry; actions: JobActi
       <Flag icon={icon} label={label} tone={tone} />
       <AppText variant="row" numberOfLines={2}>
         {title}
+      </AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {jobSite(job)}
       </AppText>
       <AppText variant="supporting" numberOfLines={3}>
         {detail}

@@ -10,14 +10,15 @@ import {
   type PlannedJob,
   showCount,
   showDay,
+  showDays,
   showDayRange,
   showM3,
 } from "@concrete/domain";
 
 import type { JobAction } from "../useJobActions";
-import { dotted, jobTitle, listOf, type NameOf, nearDay } from "../wording";
+import { dotted, jobTitle, listOf, type NameOf, nearDay, whoIs } from "../wording";
 
-export type Fix = Exclude<JobAction, "open" | "choose">;
+export type Fix = Exclude<JobAction, "open" | "choose" | "days">;
 
 export interface AttentionEntry {
   key: string;
@@ -26,6 +27,8 @@ export interface AttentionEntry {
   title: string;
   detail: string;
   fix?: Fix;
+  /** Another way to settle it. */
+  otherFix?: Fix;
   /** The person whom Change crew offers to replace. */
   personId?: string;
   /** Those whom the job can go ahead without. */
@@ -53,7 +56,7 @@ function timing(job: PlannedJob, today: Day): string {
 }
 
 function troubleOf(
-  { kind, job, clash, absentIds = [], delivery }: AttentionItem,
+  { kind, job, clash, absentIds = [], away = [], delivery }: AttentionItem,
   today: Day,
   nameOf: NameOf,
   zone: string,
@@ -70,9 +73,10 @@ function troubleOf(
     case "clash":
       return {
         detail: clash
-          ? `${listOf(clash.userIds.map(nameOf))} ${clash.userIds.length === 1 ? "is" : "are"} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
+          ? `${whoIs(clash.userIds.map(nameOf))} also on ${clash.otherRef}, ${nearDay(clash.day, today)}`
           : "Its crew is on another job at the same time",
-        fix: "changeCrew",
+        fix: "move",
+        otherFix: "changeCrew",
         personId: clash?.userIds[0],
       };
     case "concrete_short":
@@ -81,13 +85,20 @@ function troubleOf(
       return { detail: capitalise(timing(job, today)), fix: "measure" };
     case "no_crew":
       return { detail: `Nobody on it is active, ${timing(job, today)}`, fix: "changeCrew" };
-    case "short_crew":
+    case "short_crew": {
+      const gone = absentIds.filter((id) => away.every(({ userId }) => userId !== id));
+      const reasons = [
+        ...away.map(({ userId, days }) => `${nameOf(userId)} is on leave ${showDays(days, today)}`),
+        ...(gone.length > 0 ? [`${listOf(gone.map(nameOf))} will not be there`] : []),
+      ];
+      const isAnyoneLeft = job.assigneeIds.some((id) => !absentIds.includes(id));
       return {
-        detail: `${listOf(absentIds.map(nameOf))} will not be there. ${capitalise(timing(job, today))}`,
+        detail: [...reasons, capitalise(timing(job, today))].join(". "),
         fix: "changeCrew",
         personId: absentIds[0],
-        absentIds,
+        ...(isAnyoneLeft ? { absentIds } : { otherFix: newDays }),
       };
+    }
     case "delivery_astray": {
       const comes = delivery ? nearDay(dayOf(delivery.deliveryAt, zone), today) : "on another day";
       const detail = `Concrete comes ${comes}, but the job works ${showDayRange(job.firstDay, job.lastDay, today)}`;

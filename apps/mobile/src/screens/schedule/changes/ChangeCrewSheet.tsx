@@ -1,18 +1,20 @@
-import { type Availability, type PlannedJob, showDayRange } from "@concrete/domain";
+import { type Availability, type MemberAvailability, type PlannedJob, showDayRange } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { availabilityPath } from "../../../api/schedule";
-import { ActionButton, AppText, ChoiceChips, ListRow, LoadState, Pill } from "../../../components";
+import { ActionButton, AppText, ChoiceChips, ListRow, LoadState } from "../../../components";
 import { useCached } from "../../../hooks/useCached";
 import { useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
+import { Capped } from "../Capped";
+import { availabilityMark } from "../crew/availability-mark";
 import { dotted, jobTitle, listOf } from "../wording";
 import { planStyles, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
 
-type Candidate = Availability["items"][number];
+const STATES = ["free", "busy", "away"] as const;
 
 interface ChangeCrewSheetProps {
   job: PlannedJob;
@@ -21,19 +23,19 @@ interface ChangeCrewSheetProps {
   onClose: () => void;
 }
 
-function CandidateRow({ person, onPress }: { person: Candidate; onPress?: () => void }): ReactElement {
-  const free = person.busyRefs.length === 0;
+function CandidateRow({
+  person,
+  onPress,
+}: {
+  person: MemberAvailability;
+  onPress?: () => void;
+}): ReactElement {
+  const { label, icon } = availabilityMark(person, useToday());
   return (
     <ListRow
       title={person.name}
-      detail={free ? undefined : `On ${listOf(person.busyRefs)} at the same time`}
-      trailing={
-        free ? (
-          <Pill label="Free" tone="good" icon="check" />
-        ) : (
-          <Pill label="Busy" tone="warning" icon="triangle-alert" />
-        )
-      }
+      detail={label}
+      icon={icon}
       onPress={onPress}
       style={[planStyles.bare, planStyles.divided]}
     />
@@ -43,20 +45,19 @@ function CandidateRow({ person, onPress }: { person: Candidate; onPress?: () => 
 export function ChangeCrewSheet({ job, personId, onClose }: ChangeCrewSheetProps): ReactElement {
   const today = useToday();
   const { nameOf } = useTeam();
-  const availability = useCached<Availability>(availabilityPath(job.id));
+  const availability = useCached<Availability>(availabilityPath({ jobId: job.id }));
   const [from, setFrom] = useState(
     personId ?? (job.assigneeIds.length === 1 ? job.assigneeIds[0] : undefined),
   );
-  const [to, setTo] = useState<Candidate>();
-  const plan = usePlan(
-    from && to ? [{ jobId: job.id, swap: { from, to: to.userId } }] : [],
-    ({ jobs }) =>
+  const [to, setTo] = useState<MemberAvailability>();
+  const plan = usePlan(from && to ? { changes: [{ jobId: job.id, swap: { from, to: to.userId } }] } : null, {
+    describe: ({ jobs }) =>
       `${job.ref} is now with ${listOf(jobs.flatMap(({ assigneeIds }) => assigneeIds.map(nameOf)))}.`,
-    onClose,
-  );
+    onSaved: onClose,
+  });
   const candidates = availability.data?.items
     .filter(({ userId }) => !job.assigneeIds.includes(userId))
-    .sort((a, b) => a.busyRefs.length - b.busyRefs.length);
+    .sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state));
 
   return (
     <PlanSheet
@@ -88,9 +89,9 @@ export function ChangeCrewSheet({ job, personId, onClose }: ChangeCrewSheetProps
             />
           </>
         ) : (
-          candidates?.map((person) => (
-            <CandidateRow key={person.userId} person={person} onPress={() => setTo(person)} />
-          ))
+          <Capped items={candidates ?? []} first={15} what="people">
+            {(person) => <CandidateRow key={person.userId} person={person} onPress={() => setTo(person)} />}
+          </Capped>
         )}
         {candidates?.length === 0 && (
           <AppText variant="supporting">

@@ -21,9 +21,8 @@ export function GoAheadSheet({ job, absentIds, onClose }: GoAheadSheetProps): Re
   const absent = listOf(absentIds.map(nameOf));
   const remaining = job.assigneeIds.filter((id) => !absentIds.includes(id)).map(nameOf);
   const plan = usePlan(
-    absentIds.map((drop) => ({ jobId: job.id, drop })),
-    () => `${job.ref} goes ahead without ${absent}.`,
-    onClose,
+    { changes: absentIds.map((drop) => ({ jobId: job.id, drop })) },
+    { describe: () => `${job.ref} goes ahead without ${absent}.`, onSaved: onClose },
   );
   return (
     <PlanSheet
@@ -36,7 +35,8 @@ export function GoAheadSheet({ job, absentIds, onClose }: GoAheadSheetProps): Re
       onClose={onClose}
     >
       <AppText>
-        The job stays with {listOf(remaining)}. {remaining[0]} takes over any open tasks of {absent}.
+        This takes {absent} off all of the job’s days. It stays with {listOf(remaining)}, and {remaining[0]}{" "}
+        takes over their open tasks.
       </AppText>
     </PlanSheet>
   );

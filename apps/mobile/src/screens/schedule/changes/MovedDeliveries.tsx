@@ -1,4 +1,10 @@
-import { type ShiftedDelivery, showCount, showDayAndTime, showQuantity } from "@concrete/domain";
+import {
+  type ShiftedDelivery,
+  showCount,
+  showDayAndTime,
+  showQuantity,
+  suppliersToRing,
+} from "@concrete/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -25,7 +31,7 @@ export function MovedDeliveries({
   const zone = useSession().company.timeZone;
   const willMove = ({ id, moves }: ShiftedDelivery): boolean => moves && !leftOrderIds.includes(id);
   const moving = deliveries.filter(willMove);
-  const suppliers = [...new Set(moving.map(({ supplier }) => supplier))];
+  const suppliers = suppliersToRing(moving);
   return (
     <>
       <View>
@@ -57,7 +63,7 @@ export function MovedDeliveries({
         })}
       </View>
       {moving.length > 0 && (
-        <Notice tone="warning" icon="phone" title={`Ring ${listOf(suppliers)}`}>
+        <Notice tone="warning" icon="phone" title={`Ring ${listOf(suppliers, suppliers.length)}`}>
           <AppText variant="supporting" tone="warning">
             A moved delivery goes back to “ordered”. The app does not tell the supplier.
           </AppText>

@@ -1,21 +1,22 @@
 import {
   addDays,
   businessDaysAfter,
-  type Day,
   type Instant,
   laterDay,
   type PlannedJob,
   showDay,
   showDayAndTime,
   showEnd,
-  type WorkCalendar,
+  workingDays,
 } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ChoiceChips, DayPickerSheet, PickerButton } from "../../../components";
+import { ActionButton, ChoiceChips } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
-import { jobTitle, shortDay } from "../wording";
+import { useOpenings } from "../crew/useOpenings";
+import { jobSite, jobTitle, shortDay } from "../wording";
+import { DayButton } from "./DayButton";
 import { Shift, Subheading } from "./plan-layout";
 import { PlanSheet } from "./PlanSheet";
 import { usePlan } from "./usePlan";
@@ -44,34 +45,32 @@ interface NewDaySheetProps {
   onClose: () => void;
 }
 
-/** The five business days after the day being replaced, none of them in the past. */
-function likelyDays(current: Day, today: Day, calendar: WorkCalendar): Day[] {
-  const from = laterDay(current, addDays(today, -1));
-  return businessDaysAfter(from, 5, calendar);
-}
-
 export function NewDaySheet({ mode, job, onClose }: NewDaySheetProps): ReactElement {
   const { edge, verb, heading, done, confirm } = MODES[mode];
   const today = useToday();
   const { company } = useSession();
   const zone = company.timeZone;
-  const likely = likelyDays(job[edge], today, company);
+  // The business days after the one being replaced, none of them in the past.
+  const likely = businessDaysAfter(laterDay(job[edge], addDays(today, -1)), 4, company);
   const [day, setDay] = useState(likely[0] ?? today);
-  const [picking, setPicking] = useState(false);
   const change = mode === "move" ? { jobId: job.id, moveTo: day } : { jobId: job.id, endOn: day };
-  const plan = usePlan(
-    day === job[edge] ? [] : [change],
-    ({ jobs }) => `${job.ref} ${done} ${showDay(jobs[0]?.[edge] ?? day, today)}.`,
-    onClose,
-  );
-  const after = plan.preview?.jobs[0];
+  const plan = usePlan(day === job[edge] ? null : { changes: [change], pushLater: true }, {
+    describe: ({ jobs }) => `${job.ref} ${done} ${showDay(jobs[0]?.[edge] ?? day, today)}.`,
+    onSaved: onClose,
+  });
+  const opening = useOpenings({
+    jobId: job.id,
+    assigneeIds: mode === "move" ? job.assigneeIds : [],
+    dayCount: workingDays(job, company).length,
+  }).days?.find((first) => first !== job.firstDay);
+  const after = plan.previewError ? undefined : plan.preview?.jobs.find(({ id }) => id === job.id);
   const shown = (time: Instant): string => showDayAndTime(time, zone, today);
 
   return (
     <PlanSheet
       icon="calendar-days"
       title={`${verb} ${jobTitle(job)}`}
-      subtitle={job.place}
+      subtitle={jobSite(job)}
       plan={plan}
       confirmLabel={confirm}
       prompt="Choose a different day."
@@ -84,23 +83,19 @@ export function NewDaySheet({ mode, job, onClose }: NewDaySheetProps): ReactElem
         chosen={day}
         onChoose={setDay}
       />
-      <PickerButton
-        icon="calendar"
-        label={showDay(day, today)}
-        aria-label={`${showDay(day, today)}. Choose another day`}
-        onPress={() => setPicking(true)}
-      />
+      <DayButton label={heading} day={day} onPick={setDay} />
+      {opening && (
+        <ActionButton
+          variant="link"
+          icon="users"
+          label={`Its crew is free from ${showDay(opening, today)}`}
+          onPress={() => setDay(opening)}
+        />
+      )}
       <View style={styles.times}>
         <Shift from={`Starts ${shown(job.startAt)}`} to={mode === "move" && after && shown(after.startAt)} />
         <Shift from={`Ends ${showEnd(job, zone, today)}`} to={after && showEnd(after, zone, today)} />
       </View>
-      <DayPickerSheet
-        visible={picking}
-        title={heading}
-        value={day}
-        onPick={setDay}
-        onClose={() => setPicking(false)}
-      />
     </PlanSheet>
   );
 }

@@ -1,8 +1,11 @@
-import { showCount } from "@concrete/domain";
+import { type PlanResult, showCount, suppliersToRing } from "@concrete/domain";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton, AppText, AttemptNotice, type IconName, Notice, Sheet } from "../../../components";
+import { Flag } from "../Flag";
+import { NeedsConnection } from "./plan-layout";
+import { clashVerdict } from "./plan-wording";
 import { PlanEffects } from "./PlanEffects";
 import type { Plan } from "./usePlan";
 
@@ -12,38 +15,63 @@ interface PlanSheetProps {
   icon: IconName;
   plan: Plan;
   confirmLabel: string;
-  /** Shown under the buttons while there is no change to preview. */
+  /** Shown above the buttons while there is nothing to save. */
   prompt: string;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-function footnote(plan: Plan, prompt: string): string {
-  if (plan.checking) return "Checking clashes and deliveries…";
-  if (!plan.preview) return prompt;
-  const count = plan.preview.alertedUserIds.length;
-  return count === 0 ? "Nobody needs an alert." : `Alerts go to ${showCount(count, "person", "people")}.`;
+/** The preview in a line, since a long one runs out of sight. */
+function Verdict({ preview }: { preview: PlanResult }): ReactElement {
+  const { jobs, clashes, warnings, deliveries, alertedUserIds } = preview;
+  const { words, isBad } = clashVerdict(clashes);
+  const pushed = jobs.filter(({ cause }) => cause === "pushed").length;
+  const suppliers = suppliersToRing(deliveries);
+  const told = alertedUserIds.length;
+  return (
+    <>
+      <Flag icon={isBad ? "triangle-alert" : "circle-check"} tone={isBad ? "error" : "good"} label={words} />
+      {pushed > 0 && <Flag icon="arrow-right" tone="info" label={`${pushed} pushed`} />}
+      {warnings.length > 0 && (
+        <Flag icon="triangle-alert" tone="warning" label={showCount(warnings.length, "warning")} />
+      )}
+      {suppliers.length > 0 && (
+        <Flag icon="phone" tone="warning" label={`${showCount(suppliers.length, "supplier")} to ring`} />
+      )}
+      <AppText variant="caption">
+        {told === 0 ? "Nobody needs an alert." : `Alerts go to ${showCount(told, "person", "people")}.`}
+      </AppText>
+    </>
+  );
 }
 
-function Obstacle({ plan }: { plan: Plan }): ReactElement | null {
-  if (!plan.online)
-    return (
-      <Notice
-        tone="warning"
-        icon="wifi-off"
-        title="This needs a connection"
-        lines={["Offline, you can still open a job and edit it."]}
-      />
-    );
-  return plan.previewError ? <Notice tone="error" title={plan.previewError} /> : null;
+function Status({ plan, prompt }: Pick<PlanSheetProps, "plan" | "prompt">): ReactElement {
+  if (!plan.online) return <NeedsConnection />;
+  if (plan.previewError) return <Notice tone="error" title={plan.previewError} />;
+  return (
+    <View aria-live="polite" style={styles.status}>
+      {plan.ready && plan.preview ? (
+        <Verdict preview={plan.preview} />
+      ) : (
+        <AppText variant="caption">{plan.checking ? "Checking clashes and deliveries…" : prompt}</AppText>
+      )}
+    </View>
+  );
 }
 
 /** The frame of every change to the plan: its choices, its effects, and buttons that stay in view. */
 export function PlanSheet({ plan, confirmLabel, prompt, children, ...sheet }: PlanSheetProps): ReactElement {
   const footer = (
     <>
+      {plan.outdated && (
+        <Notice
+          tone="warning"
+          title="The jobs changed meanwhile"
+          lines={["Nothing was saved. This is a fresh preview: check it, and confirm again."]}
+        />
+      )}
       <AttemptNotice attempt={plan.lastSave} title="Could not save" />
-      <Obstacle plan={plan} />
+      <Status plan={plan} prompt={prompt} />
       <View style={styles.buttons}>
         <ActionButton variant="outline" label="Cancel" onPress={sheet.onClose} />
         {plan.previewError && plan.online ? (
@@ -58,19 +86,18 @@ export function PlanSheet({ plan, confirmLabel, prompt, children, ...sheet }: Pl
           />
         )}
       </View>
-      {plan.online && !plan.previewError && (
-        <AppText variant="caption" align="center" aria-live="polite">
-          {footnote(plan, prompt)}
-        </AppText>
-      )}
     </>
   );
   return (
     <Sheet {...sheet} footer={footer}>
       {children}
-      <PlanEffects plan={plan} />
+      {!plan.previewError && <PlanEffects plan={plan} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: "row", gap: 8 }, main: { flex: 1 } });
+const styles = StyleSheet.create({
+  status: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 10, rowGap: 2 },
+  buttons: { flexDirection: "row", gap: 8 },
+  main: { flex: 1 },
+});

@@ -2,7 +2,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "../../../components";
+import { AppText, Notice } from "../../../components";
 import { colors } from "../../../theme";
 
 export function Subheading({ children }: { children: string }): ReactElement {
@@ -25,6 +25,17 @@ export function Shift({ from, to }: { from: string; to?: string | false }): Reac
         </AppText>
       )}
     </AppText>
+  );
+}
+
+export function NeedsConnection(): ReactElement {
+  return (
+    <Notice
+      tone="warning"
+      icon="wifi-off"
+      title="This needs a connection"
+      lines={["Offline, you can still open a job and edit it."]}
+    />
   );
 }
 

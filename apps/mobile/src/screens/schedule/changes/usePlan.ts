@@ -1,10 +1,24 @@
-import { type PlanChange, type PlanResult, showCount } from "@concrete/domain";
+import type { PlanRequest, PlanResult } from "@concrete/domain";
 import { useEffect, useState } from "react";
 
-import { applyPlan, previewPlan } from "../../../api/schedule";
-import { errorText, toast } from "../../../components";
+import { applyPlan, isOutdatedPreview, previewPlan } from "../../../api/schedule";
+import { confirm, errorText, toast, useDoubleTapGuard } from "../../../components";
 import { type AttemptFailure, useAttempt } from "../../../hooks/useAttempt";
 import { useOnline } from "../../../hooks/useConnection";
+import { useToday } from "../../../hooks/useSession";
+import { refreshIdentity } from "../../../session/session";
+import { followUps, pastLine } from "./plan-wording";
+
+/** What a sheet asks for. The ticks are added to it. */
+export type PlanAsk = Pick<PlanRequest, "changes" | "rainedOut" | "close" | "pushLater">;
+
+interface PlanOptions {
+  /** Words the confirmation. */
+  describe: (result: PlanResult) => string;
+  onSaved: () => void;
+  /** Laid over the request on saving: what is typed, and has no bearing on the preview. */
+  savedWith?: PlanAsk;
+}
 
 export interface Plan {
   online: boolean;
@@ -13,9 +27,13 @@ export interface Plan {
   checking: boolean;
   previewError: string | undefined;
   checkAgain: () => void;
+  /** The jobs changed between the preview and the save, so this preview is a fresh one. */
+  outdated: boolean;
+  leftJobIds: string[];
+  setJobMoves: (jobId: string, moves: boolean) => void;
   leftOrderIds: string[];
   setOrderMoves: (orderId: string, moves: boolean) => void;
-  /** The preview on screen is of these very changes. */
+  /** The preview on screen is of these very changes, and there is something to save. */
   ready: boolean;
   saving: boolean;
   /** These changes are being saved, or may have been. A variant of them could move the same work twice. */
@@ -24,80 +42,106 @@ export interface Plan {
   save: () => Promise<void>;
 }
 
-interface PreviewState {
-  requestJson: string;
+interface PreviewResult {
+  asked: string;
   attempt: number;
   result?: PlanResult;
   error?: string;
 }
 
-function followUps({ alertedUserIds, deliveries }: PlanResult): string[] {
-  const told = alertedUserIds.length;
-  const moved = deliveries.filter(({ moves }) => moves).length;
+function useUnticked(): [string[], (id: string, ticked: boolean) => void] {
+  const [ids, setIds] = useState<string[]>([]);
   return [
-    told > 0 && `${showCount(told, "person", "people")} told.`,
-    moved > 0 && `Ring the supplier about ${showCount(moved, "delivery", "deliveries")}.`,
-  ].filter((sentence) => sentence !== false);
+    ids,
+    (id, ticked) => setIds((held) => [...held.filter((other) => other !== id), ...(ticked ? [] : [id])]),
+  ];
 }
 
-/** Previews changes as they are edited, and saves them whole. `describe` words the confirmation. */
-export function usePlan(
-  changes: PlanChange[],
-  describe: (result: PlanResult) => string,
-  onSaved: () => void,
-): Plan {
-  const online = useOnline();
-  const { busy: saving, run, ...lastSave } = useAttempt();
-  const [latest, setLatest] = useState<PreviewState>();
-  const [attempt, setAttempt] = useState(0);
-  const [leftOrderIds, setLeftOrderIds] = useState<string[]>([]);
-  const [sent, setSent] = useState<string>();
+/** In the preview `moves` says whether a delivery can move, so that an unticked one can be ticked again. */
+async function fetchPreview(request: PlanRequest): Promise<PlanResult> {
+  const result = await previewPlan(request);
+  const deliveries = result.deliveries.map((delivery) =>
+    request.leaveOrderIds?.includes(delivery.id) ? { ...delivery, moves: true } : delivery,
+  );
+  return { ...result, deliveries };
+}
 
-  const requestJson = JSON.stringify(changes);
-  const isEmpty = changes.length === 0;
-  const current = latest?.requestJson === requestJson && latest.attempt === attempt ? latest : undefined;
-  const checking = online && !isEmpty && !current;
+/** Previews changes as they are edited, and saves them whole, as they were previewed. */
+export function usePlan(ask: PlanAsk | null, { describe, onSaved, savedWith }: PlanOptions): Plan {
+  const online = useOnline();
+  const today = useToday();
+  const { busy: saving, run, ...lastSave } = useAttempt();
+  const [fetched, setFetched] = useState<PreviewResult>();
+  const [attempt, setAttempt] = useState(0);
+  const [leftJobIds, setJobMoves] = useUnticked();
+  const [leftOrderIds, setOrderMoves] = useUnticked();
+  const [sent, setSent] = useState<string>();
+  const [outdated, setOutdated] = useState(false);
+  useDoubleTapGuard(attempt);
+
+  const request = { ...ask, leaveJobIds: leftJobIds, leaveOrderIds: leftOrderIds };
+  const asked = JSON.stringify(request);
+  const current = ask && fetched?.asked === asked && fetched.attempt === attempt ? fetched : undefined;
+  const checking = online && ask !== null && !current;
+  const shown = current?.result;
 
   useEffect(() => {
     if (!checking) return undefined;
     let isWanted = true;
-    void previewPlan({ changes: JSON.parse(requestJson) as PlanChange[] })
+    void fetchPreview(JSON.parse(asked) as PlanRequest)
       .then(
         (result) => ({ result }),
         (error: unknown) => ({ error: errorText(error) }),
       )
-      .then((outcome) => isWanted && setLatest({ requestJson, attempt, ...outcome }));
+      .then(
+        (outcome) => isWanted && setFetched((last) => ({ result: last?.result, asked, attempt, ...outcome })),
+      );
     return () => {
       isWanted = false;
     };
-  }, [requestJson, attempt, checking]);
+  }, [asked, attempt, checking]);
 
-  function save(): Promise<void> {
-    const listed = new Set(current?.result?.deliveries.map(({ id }) => id));
-    const request = { changes, leaveOrderIds: leftOrderIds.filter((id) => listed.has(id)) };
-    setSent(requestJson);
-    return run(
+  async function save(): Promise<void> {
+    if (!shown) return;
+    const past = shown.warnings.find(({ kind }) => kind === "past");
+    const question = past && { title: "Use a day in the past?", message: pastLine(past, today) };
+    if (question && !(await confirm({ ...question, confirmLabel: "Use that day" }))) return;
+    const whole = { ...request, ...savedWith, previewTag: shown.tag };
+    setSent(asked);
+    setOutdated(false);
+    await run(
       async (idempotencyKey) => {
-        const result = await applyPlan(request, idempotencyKey);
-        toast([describe(result), ...followUps(result)].join(" "));
-        onSaved();
+        try {
+          const result = await applyPlan(whole, idempotencyKey);
+          // The session's company holds the calendar. If this fails, the next poll brings it.
+          if (whole.close) refreshIdentity().catch(() => undefined);
+          toast([describe(result), ...followUps(result)].join(" "));
+          onSaved();
+        } catch (error) {
+          if (!isOutdatedPreview(error)) throw error;
+          setOutdated(true);
+          setAttempt(attempt + 1);
+        }
       },
-      { request },
+      { request: whole },
     );
   }
 
+  const hasEffect = shown !== undefined && (shown.jobs.length > 0 || ask?.close !== undefined);
   return {
     online,
-    preview: isEmpty ? undefined : latest?.result,
+    preview: ask ? fetched?.result : undefined,
     checking,
     previewError: current?.error,
     checkAgain: () => setAttempt(attempt + 1),
+    outdated,
+    leftJobIds,
+    setJobMoves,
     leftOrderIds,
-    setOrderMoves: (orderId, moves) =>
-      setLeftOrderIds((ids) => (moves ? ids.filter((id) => id !== orderId) : [...ids, orderId])),
-    ready: online && current?.result !== undefined,
+    setOrderMoves,
+    ready: online && hasEffect && !current?.error,
     saving,
-    locked: saving || (lastSave.unconfirmed && sent === requestJson),
+    locked: saving || (lastSave.unconfirmed && sent === asked),
     lastSave,
     save,
   };

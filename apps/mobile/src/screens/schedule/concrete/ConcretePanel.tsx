@@ -9,7 +9,7 @@ import { Capped } from "../Capped";
 import { Flag } from "../Flag";
 import { JobLine } from "../JobLine";
 import type { JobActions } from "../useJobActions";
-import { jobTitle, weekDates } from "../wording";
+import { jobSite, jobTitle, weekDates } from "../wording";
 import { OrderLine } from "./OrderLine";
 import { weekConcrete } from "./week-concrete";
 
@@ -38,6 +38,9 @@ function ConcreteLine({ job, actions }: { job: WeekJob; actions: JobActions }): 
     <>
       <AppText variant="row" numberOfLines={2}>
         {jobTitle(job)}
+      </AppText>
+      <AppText variant="supporting" numberOfLines={1}>
+        {jobSite(job)}
       </AppText>
       {job.unmeasured ? (
         <Flag icon="ruler" label="Unmeasured" tone="warning" />

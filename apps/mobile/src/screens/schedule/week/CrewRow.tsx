@@ -1,35 +1,21 @@
-import { type Day, isWeekend, showCount, showDay, STATUS_LABELS } from "@concrete/domain";
+import type { Day } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Icon, Tappable } from "../../../components";
+import { AppText, Tappable } from "../../../components";
 import { isEqualData } from "../../../offline/cache/structural-sharing";
 import { colors, tones } from "../../../theme";
-import { jobTitle } from "../wording";
-import { type GridMetrics, spanShare } from "./grid-metrics";
-import { JobBar } from "./JobBar";
-import { isOverdue, type LaidOutRow, MOST_LANES, type WeekCell } from "./week-layout";
+import { cellLabel } from "./cell-wording";
+import { CellMark } from "./CellMark";
+import { type GridMetrics, gridStyles, spanShare } from "./grid-metrics";
+import { WeekBar } from "./WeekBar";
+import type { LaidOutRow, WeekCell } from "./week-layout";
 
 interface CrewRowProps {
   row: LaidOutRow;
   metrics: GridMetrics;
   today: Day;
-  selectedDay: Day;
-  /** This row's person is the selected one. */
-  selected: boolean;
   onPressCell: (row: LaidOutRow, cell: WeekCell) => void;
-}
-
-function cellLabel(row: LaidOutRow, { day, jobs, clash, hiddenCount }: WeekCell, today: Day): string {
-  const work =
-    jobs.length > MOST_LANES
-      ? [showCount(jobs.length, "job")]
-      : jobs.map(
-          (job) => `${jobTitle(job)}, ${isOverdue(job, today) ? "Overdue" : STATUS_LABELS[job.status]}`,
-        );
-  if (hiddenCount > 0) work.push(`+${hiddenCount} without a bar`);
-  const idle = row.active ? "Free. Add a job" : "Deactivated";
-  return `${row.name}, ${showDay(day, today)}: ${work.join("; ") || idle}${clash ? ". Clash" : ""}`;
 }
 
 /** Cells and bars are keyed by position, so that another week changes them instead of replacing them. */
@@ -37,15 +23,12 @@ export const CrewRow = memo(function CrewRow({
   row,
   metrics,
   today,
-  selectedDay,
-  selected,
   onPressCell,
 }: CrewRowProps): ReactElement {
   const namesAbove = metrics.nameWidth === 0;
-  const selectedColumn = selected ? row.cells.findIndex((cell) => cell.day === selectedDay) : -1;
   const barsHeight = row.laneCount * metrics.laneHeight;
   return (
-    <View style={[styles.row, !namesAbove && styles.beside]}>
+    <View style={[gridStyles.band, metrics.roomy && gridStyles.sides, !namesAbove && styles.beside]}>
       <View style={namesAbove ? styles.nameAbove : [styles.nameBeside, { width: metrics.nameWidth }]}>
         <AppText
           variant="supporting"
@@ -67,7 +50,7 @@ export const CrewRow = memo(function CrewRow({
           </AppText>
         )}
       </View>
-      <View style={[styles.cells, !namesAbove && styles.grow, { minHeight: barsHeight }]}>
+      <View style={[styles.beside, !namesAbove && styles.grow, { minHeight: barsHeight }]}>
         {row.cells.map((cell, column) => (
           <Tappable
             key={column}
@@ -76,19 +59,12 @@ export const CrewRow = memo(function CrewRow({
             style={[
               styles.cell,
               { width: spanShare(metrics, column, column + 1) },
-              isWeekend(cell.day) && styles.weekend,
-              cell.day === selectedDay && styles.selectedDay,
+              cell.day === today && styles.today,
+              !cell.isBusinessDay && styles.dayOff,
               cell.clash && styles.clash,
             ]}
           >
-            {row.active && cell.jobs.length === 0 && cell.day >= today && !isWeekend(cell.day) && (
-              <View style={[styles.free, { height: metrics.laneHeight - 6 }]}>
-                {metrics.roomy && <Icon name="plus" size={12} color={colors.secondary} />}
-                <AppText variant="caption" numberOfLines={1}>
-                  Free
-                </AppText>
-              </View>
-            )}
+            <CellMark cell={cell} metrics={metrics} />
             {cell.hiddenCount > 0 && (
               <AppText
                 variant="label"
@@ -103,19 +79,8 @@ export const CrewRow = memo(function CrewRow({
         ))}
         <View aria-hidden style={styles.bars}>
           {row.bars.map((bar, index) => (
-            <JobBar key={index} bar={bar} metrics={metrics} />
+            <WeekBar key={index} bar={bar} metrics={metrics} today={today} />
           ))}
-          {selectedColumn >= 0 && (
-            <View
-              style={[
-                styles.selectedCell,
-                {
-                  left: spanShare(metrics, 0, selectedColumn),
-                  width: spanShare(metrics, selectedColumn, selectedColumn + 1),
-                },
-              ]}
-            />
-          )}
         </View>
       </View>
     </View>
@@ -123,7 +88,6 @@ export const CrewRow = memo(function CrewRow({
 }, isEqualData);
 
 const styles = StyleSheet.create({
-  row: { borderTopWidth: 1, borderTopColor: colors.divider },
   beside: { flexDirection: "row" },
   nameAbove: {
     flexDirection: "row",
@@ -135,33 +99,11 @@ const styles = StyleSheet.create({
   },
   nameBeside: { justifyContent: "center", paddingLeft: 12, paddingRight: 2, paddingVertical: 2 },
   name: { flexShrink: 1 },
-  cells: { flexDirection: "row" },
   grow: { flex: 1 },
   cell: { borderLeftWidth: 1, borderLeftColor: colors.muted },
-  weekend: { backgroundColor: colors.muted },
-  selectedDay: { backgroundColor: colors.selected },
+  today: { backgroundColor: colors.selected },
+  dayOff: { backgroundColor: colors.muted },
   clash: { backgroundColor: tones.error.fill },
-  selectedCell: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    borderTopWidth: 3,
-    borderBottomWidth: 3,
-    borderColor: colors.navy,
-  },
-  free: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    marginVertical: 3,
-    marginLeft: 1,
-    marginRight: 2,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.axis,
-    borderRadius: 6,
-  },
   more: {
     marginHorizontal: 2,
     marginBottom: 3,

@@ -1,4 +1,4 @@
-import { addDays, type Day, showDayRange, weekOf } from "@concrete/domain";
+import { addDays, type Day, mondayOf, showDayRange } from "@concrete/domain";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,27 +11,26 @@ import { weekDates } from "../wording";
 const ICON_FROM_WIDTH = 360;
 
 interface WeekControlsProps {
-  day: Day;
-  onSelectDay: (day: Day) => void;
+  weekStart: Day;
   onSelectWeek: (weekStart: Day) => void;
   /** Sits at the far end, on a tablet. */
   children?: ReactNode;
 }
 
-export function WeekControls({ day, onSelectDay, onSelectWeek, children }: WeekControlsProps): ReactElement {
+export function WeekControls({ weekStart, onSelectWeek, children }: WeekControlsProps): ReactElement {
   const today = useToday();
   const { isTablet, width, gutter } = useLayout();
   const [picking, setPicking] = useState(false);
-  const { from, to } = weekOf(day);
-  const isThisYear = [from, to].some((end) => end.slice(0, 4) === today.slice(0, 4));
-  const dates = isThisYear ? weekDates(from) : showDayRange(from, to);
+  const weekEnd = addDays(weekStart, 6);
+  const isThisYear = [weekStart, weekEnd].some((end) => end.slice(0, 4) === today.slice(0, 4));
+  const dates = isThisYear ? weekDates(weekStart) : showDayRange(weekStart, weekEnd);
   return (
     <View style={[styles.bar, { paddingHorizontal: isTablet ? space.card : gutter }]}>
       <IconAction
         outlined
         icon="chevron-left"
         label="Previous week"
-        onPress={() => onSelectWeek(addDays(from, -7))}
+        onPress={() => onSelectWeek(addDays(weekStart, -7))}
       />
       <PickerButton
         centred
@@ -39,21 +38,21 @@ export function WeekControls({ day, onSelectDay, onSelectWeek, children }: WeekC
         label={dates}
         aria-label={`${dates}. Go to a date`}
         onPress={() => setPicking(true)}
-        style={isTablet ? styles.shrink : styles.grow}
+        style={isTablet ? styles.steady : styles.grow}
       />
       <IconAction
         outlined
         icon="chevron-right"
         label="Next week"
-        onPress={() => onSelectWeek(addDays(from, 7))}
+        onPress={() => onSelectWeek(addDays(weekStart, 7))}
       />
-      <ActionButton variant="outline" label="Today" onPress={() => onSelectDay(today)} />
+      <ActionButton variant="outline" label="Today" onPress={() => onSelectWeek(mondayOf(today))} />
       {children && <View style={styles.end}>{children}</View>}
       <DayPickerSheet
         visible={picking}
         title="Go to a date"
-        value={day}
-        onPick={onSelectDay}
+        value={weekStart === mondayOf(today) ? today : weekStart}
+        onPick={(day) => onSelectWeek(mondayOf(day))}
         onClose={() => setPicking(false)}
       />
     </View>
@@ -61,8 +60,9 @@ export function WeekControls({ day, onSelectDay, onSelectWeek, children }: WeekC
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 8, paddingBottom: 6 },
+  bar: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 6, paddingBottom: 4 },
   grow: { flex: 1, paddingHorizontal: 4 },
-  shrink: { flexShrink: 1 },
+  // Wide enough for any week of this year, so that Next week stays under the finger.
+  steady: { minWidth: 172, flexShrink: 1 },
   end: { flexShrink: 1, marginLeft: "auto" },
 });
