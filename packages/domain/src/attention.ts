@@ -8,7 +8,7 @@ import type { Day } from "./records.js";
 import type { Absence, AttentionItem, AwaitedDelivery, PlannedJob } from "./schedule-views.js";
 import { isOpen } from "./status.js";
 import type { DayRange } from "./views.js";
-import { ATTENTION_KINDS, type AttentionKind } from "./vocabulary.js";
+import { OPEN_ATTENTION_KINDS } from "./vocabulary.js";
 import { type WorkedSpan, worksOn } from "./working-days.js";
 import { dayOf } from "./zone.js";
 
@@ -68,7 +68,7 @@ export function attentionItems(jobs: readonly PlannedJob[], facts: AttentionFact
   ];
   const hasCrew = (job: PlannedJob): boolean => job.assigneeIds.some((id) => activeUserIds.has(id));
   const soon = addDays(today, SOON_DAYS);
-  const applies: Record<AttentionKind, (job: PlannedJob) => boolean> = {
+  const applies: Record<(typeof OPEN_ATTENTION_KINDS)[number], (job: PlannedJob) => boolean> = {
     overdue: (job) => job.lastDay < today,
     not_started: (job) => job.status === "scheduled" && job.firstDay < today && job.lastDay >= today,
     clash: (job) => clashes.has(job.id),
@@ -79,7 +79,7 @@ export function attentionItems(jobs: readonly PlannedJob[], facts: AttentionFact
     delivery_astray: (job) => astray.has(job.id),
   };
   return open.flatMap((job) =>
-    ATTENTION_KINDS.filter((kind) => applies[kind](job)).map((kind) => ({
+    OPEN_ATTENTION_KINDS.filter((kind) => applies[kind](job)).map((kind) => ({
       kind,
       jobId: job.id,
       ref: job.ref,

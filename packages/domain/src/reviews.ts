@@ -1,12 +1,13 @@
 /** Concerns about a completed job, and the managers' reviews of it. */
-import type { Instant } from "./records.js";
+import { addDays } from "./days.js";
+import type { Day, Instant } from "./records.js";
+import type { DayRange } from "./views.js";
 import type { JobStatus, PhotoStage } from "./vocabulary.js";
 
 export const REVIEW_OUTCOMES = ["passed", "rework"] as const;
 export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
 
-/** For how long after its sign-off an unreviewed concern needs attention. */
-export const REVIEW_REMINDER_DAYS = 30;
+const REMINDER_DAYS = 30;
 
 export interface Review {
   id: string;
@@ -84,6 +85,11 @@ export function reviewState({ photoStages, checklist, lastReview }: ReviewFacts)
     hasConcern: Boolean(checklist) && defectCount + untickedCount > 0,
     reviewOutcome: lastReview && !hasLapsed ? lastReview.outcome : null,
   };
+}
+
+/** The sign-off days on which an unreviewed concern still needs attention. */
+export function reviewReminderRange(today: Day): DayRange {
+  return { from: addDays(today, -REMINDER_DAYS), to: today };
 }
 
 /** While its rework stands, a job can neither be passed nor get a second draft. */

@@ -2,6 +2,7 @@
 import type { ClosedDays, Leave } from "./calendar.js";
 import type { DaySpan } from "./job-figures.js";
 import type { Day, Instant, Money, Page } from "./records.js";
+import type { Concerns } from "./reviews.js";
 import type { JobSummary } from "./views.js";
 import type { AttentionKind, Role, Unit } from "./vocabulary.js";
 import type { OwnDays } from "./working-days.js";
@@ -139,9 +140,12 @@ export interface AttentionItem {
   away?: Absence[];
   /** For delivery_astray: the earliest such delivery. */
   delivery?: AwaitedDelivery;
+  /** For to_review. */
+  concerns?: Concerns;
+  signedDay?: Day;
 }
 
-/** GET /attention: one item per job and kind, by the job's first day. */
+/** GET /attention: one item per job and kind, by the job's first day, with to_review last. */
 export interface Attention {
   today: Day;
   items: AttentionItem[];

@@ -43,7 +43,8 @@ export const AWAITED_ORDER_STATUSES = ["ordered", "confirmed"] as const;
 export const ALERT_KINDS = ["material", "task", "assignment"] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
-export const ATTENTION_KINDS = [
+/** The troubles that an open job can have. */
+export const OPEN_ATTENTION_KINDS = [
   "overdue",
   "not_started",
   "clash",
@@ -53,6 +54,7 @@ export const ATTENTION_KINDS = [
   "short_crew",
   "delivery_astray",
 ] as const;
+export const ATTENTION_KINDS = [...OPEN_ATTENTION_KINDS, "to_review"] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 export const GROUPINGS = ["week", "month"] as const;

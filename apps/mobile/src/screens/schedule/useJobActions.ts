@@ -3,7 +3,9 @@ import {
   type Day,
   type DraftJob,
   type Leave,
+  dayOf,
   nextWorkingMorning,
+  reviewReminderRange,
   type PlannedJob,
 } from "@concrete/domain";
 import { useMemo, useState } from "react";
@@ -14,7 +16,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import type { LaidOutRow, WeekCell } from "./week/week-layout";
 
 type JobSheetKind = "choose" | "move" | "newEnd" | "changeCrew" | "days";
-export type JobAction = JobSheetKind | "open" | "order" | "measure";
+export type JobAction = JobSheetKind | "open" | "order" | "measure" | "review";
 
 /** The day and the person that a job is wanted for. */
 export interface JobStart {
@@ -65,7 +67,10 @@ export function useJobActions(): [OpenSheet | null, JobActions] {
       act(action, job, personId) {
         if (action === "open") openJob(job.id);
         else if (action === "measure") navigation.navigate("MeasurementForm", { jobId: job.id });
-        else if (action === "order") {
+        else if (action === "review") {
+          const scope = reviewReminderRange(dayOf(Date.now(), company.timeZone));
+          navigation.navigate("Review", { scope, firstJobId: job.id });
+        } else if (action === "order") {
           const deliveryAt = nextWorkingMorning(job, Date.now(), company);
           navigation.navigate("OrderForm", { jobId: job.id, quantity: job.toOrderM3, deliveryAt });
         } else show({ kind: action, job, personId });

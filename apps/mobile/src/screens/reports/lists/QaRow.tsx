@@ -6,6 +6,7 @@ import { AppText, Icon, Tappable } from "../../../components";
 import { colors, space } from "../../../theme";
 import { ConcernLine } from "../../review/ConcernLine";
 import { OUTCOME_LABELS } from "../../review/review-state";
+import { jobSite } from "../../schedule/wording";
 import { AskForPhotos } from "../photos/AskForPhotos";
 import { useWidth } from "../useWidth";
 import { nameJob } from "../wording";
@@ -37,7 +38,7 @@ export function QaRow({
             {nameJob(job)}
           </AppText>
           <AppText variant="caption" numberOfLines={2}>
-            {[job.client, job.clientRef, job.address].filter(Boolean).join(" · ")}
+            {job.client} · {jobSite(job)}
           </AppText>
           <ConcernLine state={job} />
           {(job.missingStages.length > 0 || !job.hasConcern) && <GapsLine job={job} />}

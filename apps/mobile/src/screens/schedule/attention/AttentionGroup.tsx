@@ -28,6 +28,7 @@ const KINDS: Record<AttentionKind, { label: string; icon: IconName; tone: Tone; 
     tone: "error",
     many: "wrong-day deliveries",
   },
+  to_review: { label: "To review", icon: "list-checks", tone: "warning", many: "to review" },
 };
 
 const FIX_LABELS: Record<Fix, string> = {
@@ -36,6 +37,7 @@ const FIX_LABELS: Record<Fix, string> = {
   changeCrew: "Change crew",
   order: "Order",
   measure: "Measure",
+  review: "Review",
 };
 
 function fixesOf(

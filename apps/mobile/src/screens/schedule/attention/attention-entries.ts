@@ -15,6 +15,7 @@ import {
   showM3,
 } from "@concrete/domain";
 
+import { showConcerns } from "../../review/review-state";
 import type { JobAction } from "../useJobActions";
 import { dotted, jobTitle, listOf, type NameOf, nearDay, whoIs } from "../wording";
 
@@ -48,6 +49,7 @@ const COUNTED: Record<AttentionKind, [one: string, many: string]> = {
   no_crew: ["without crew", "without crew"],
   short_crew: ["short of crew", "short of crew"],
   delivery_astray: ["wrong-day delivery", "wrong-day deliveries"],
+  to_review: ["to review", "to review"],
 };
 
 function timing(job: PlannedJob, today: Day): string {
@@ -56,7 +58,7 @@ function timing(job: PlannedJob, today: Day): string {
 }
 
 function troubleOf(
-  { kind, job, clash, absentIds = [], away = [], delivery }: AttentionItem,
+  { kind, job, clash, absentIds = [], away = [], delivery, concerns, signedDay }: AttentionItem,
   today: Day,
   nameOf: NameOf,
   zone: string,
@@ -105,6 +107,14 @@ function troubleOf(
       // An overdue job has no day left to move a delivery to.
       return job.lastDay < today ? { detail, fix: newDays } : { detail, delivery };
     }
+    case "to_review":
+      return {
+        detail: dotted(
+          concerns && showConcerns(concerns),
+          signedDay && `signed off ${nearDay(signedDay, today)}`,
+        ),
+        fix: "review",
+      };
   }
 }
 
