@@ -41,6 +41,8 @@ export const companies = pgTable("companies", {
   closedDays: jsonb("closed_days").$type<ClosedDays[]>().notNull().default([]),
   /** The `FIGURES_VERSION` that its jobs' figures were computed by. Data that names none has the first. */
   figuresVersion: integer("figures_version").notNull().default(1),
+  /** While the time zone changes, the jobs up to this number may still have their days in the old one. */
+  staleDaysThrough: integer("stale_days_through").notNull().default(0),
   createdAt: instant("created_at").notNull().defaultNow(),
 });
 

@@ -1,0 +1,1 @@
+ALTER TABLE "companies" ADD COLUMN "stale_days_through" integer DEFAULT 0 NOT NULL;
