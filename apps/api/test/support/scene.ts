@@ -56,12 +56,12 @@ export async function gatherCast(api: TestApi): Promise<Cast> {
   return { owner, assigned, unassigned, forgetful, deactivated, outsider, outsiderJob };
 }
 
-/** A fresh job that is ready for sign-off, but misses two QA stages. */
+/** A fresh job that is ready for sign-off, or has had it, but misses two QA stages. */
 export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in_progress"): Promise<Scene> {
   const { owner, assigned } = cast;
   const { id } = await enterJob(owner, {
     ...days("01-11", "01-12"),
-    status,
+    status: status === "completed" ? "in_progress" : status,
     client: `${PRIVATE_WORD} Shire`,
     address: `1 ${PRIVATE_WORD} Rd`,
     quotedPrice: PRIVATE_PRICE,
@@ -77,6 +77,7 @@ export async function setScene(api: TestApi, cast: Cast, status: JobStatus = "in
     );
   }
   await author.post(`/jobs/${id}/tasks`, { title: "Saw cuts", assigneeId: assigned.id, done: true });
+  if (status === "completed") await author.post(`/jobs/${id}/sign-off`, { checklist: {} });
   // As if an import with the same id had made it.
   await api.db.update(jobs).set({ importId: id }).where(eq(jobs.id, id));
   const codeHash = await (resetCodeHash ??= hashPassword(RESET_CODE));

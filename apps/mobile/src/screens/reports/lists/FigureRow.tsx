@@ -6,6 +6,7 @@ import { AppText, Icon, Tappable } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
 import { colors, statusTones } from "../../../theme";
 import { ConcernLine } from "../../review/ConcernLine";
+import { jobSite } from "../../schedule/wording";
 import { nameJob } from "../wording";
 import { describeOverrun, describeWorked, JOB_FIGURES, NOT_MEASURED } from "./figures";
 import { rowStyles } from "./row-styles";
@@ -45,8 +46,8 @@ export function FigureRow({ job, figure, brief, selected, onPress }: FigureRowPr
           </AppText>
         </View>
         {!brief && (
-          <AppText variant="supporting" numberOfLines={1}>
-            {job.client} · {job.place}
+          <AppText variant="supporting" numberOfLines={2}>
+            {job.client} · {jobSite(job)}
           </AppText>
         )}
         <ConcernLine state={job} />
