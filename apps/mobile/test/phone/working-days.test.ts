@@ -1,3 +1,5 @@
+import type { JobSheet } from "@concrete/domain";
+
 import { signedInAs } from "../offline/fixtures";
 import { killAndRelaunch, loseSignal, runPhone, shows, signIn } from "../support/phone";
 import { JOB, openJob } from "./site";
@@ -8,8 +10,8 @@ runPhone();
 const LONG_JOB = { ...JOB, startAt: "2027-03-21T20:00:00.000Z", endAt: "2027-03-30T04:00:00.000Z" };
 const SIGNED_IN = signedInAs("crew");
 
-async function openWithNoSignal(job, company): Promise<void> {
-  await signIn("crew", job, { "POST /auth/login": { ...SIGNED_IN, company }, "GET /company": company });
+async function openWithNoSignal(job: Partial<JobSheet>, company: object): Promise<void> {
+  await signIn("crew", job as JobSheet, { "POST /auth/login": { ...SIGNED_IN, company }, "GET /company": company });
   await loseSignal();
   await killAndRelaunch();
   await openJob();
