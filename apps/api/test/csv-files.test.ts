@@ -89,7 +89,7 @@ it("writes the summary and the forecast with no totals row", async () => {
     "\uFEFFWeek start,Jobs,Quoted value,Concrete m3,Unmeasured jobs,Free days",
     "2027-03-01,1,100.00,3.400,0,0",
     "2027-03-08,1,200.00,0.000,1,0",
-    ...["03-15", "03-22", "03-29"].map((day) => `2027-${day},0,0.00,0.000,0`),
+    ...["03-15", "03-22", "03-29"].map((day) => `2027-${day},0,0.00,0.000,0,0`),
     "",
   ]);
 });

@@ -11,7 +11,10 @@ const LONG_JOB = { ...JOB, startAt: "2027-03-21T20:00:00.000Z", endAt: "2027-03-
 const SIGNED_IN = signedInAs("crew");
 
 async function openWithNoSignal(job: Partial<JobSheet>, company: object): Promise<void> {
-  await signIn("crew", job as JobSheet, { "POST /auth/login": { ...SIGNED_IN, company }, "GET /company": company });
+  await signIn("crew", job as JobSheet, {
+    "POST /auth/login": { ...SIGNED_IN, company },
+    "GET /company": company,
+  });
   await loseSignal();
   await killAndRelaunch();
   await openJob();

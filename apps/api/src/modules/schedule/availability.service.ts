@@ -11,6 +11,7 @@ import {
   endOfDay,
   findOpenings,
   instantAt,
+  isRunningLate,
   jobProblems,
   laterDay,
   layOutDays,
@@ -36,8 +37,8 @@ import { DatabaseService } from "../../infra/database/database.service.js";
 import { findVisibleJob } from "../jobs/core/access.js";
 import type { RosterEntry } from "../jobs/core/roster.js";
 import type { AvailabilityQuery, OpeningsQuery } from "./dto/schedule.dto.js";
-import { onSchedule, readPlannedJobs } from "./planned-jobs.js";
-import { commitmentsOf, readStaffing, type Staffing } from "./staffing.js";
+import { readPlannedJobs } from "./planned-jobs.js";
+import { onScheduleOrLate, readStaffing, type Staffing } from "./staffing.js";
 
 const OPENINGS_OFFERED = 3;
 
@@ -61,8 +62,8 @@ function describedWork(
 
 function availabilityOf(
   { id: userId, name, role }: RosterEntry,
-  { days, overlapping }: { days: Day[]; overlapping: PlannedJob[] },
-  { leave, overdue, today }: Staffing,
+  { days, overlapping, overdue }: { days: Day[]; overlapping: PlannedJob[]; overdue: PlannedJob[] },
+  { leave, today }: Staffing,
 ): MemberAvailability {
   const refsAmong = (some: PlannedJob[]): string[] =>
     some.filter(({ assigneeIds }) => assigneeIds.includes(userId)).map(({ ref }) => ref);
@@ -100,8 +101,9 @@ export class AvailabilityService {
     const overlapping = others.filter(
       (job) => slot && overlapDays(slot, slotOf(job, company, range)).length > 0,
     );
+    const asked = { days, overlapping, overdue: others.filter((job) => isRunningLate(job, today)) };
     const active = staffing.roster.filter((member) => member.active);
-    return { days, items: active.map((member) => availabilityOf(member, { days, overlapping }, staffing)) };
+    return { days, items: active.map((member) => availabilityOf(member, asked, staffing)) };
   }
 
   async openings(
@@ -116,7 +118,7 @@ export class AvailabilityService {
       refuseField(404, "assigneeIds", "Choose the crew from your own team.");
     }
     const theirs = others.filter((job) => job.assigneeIds.some((id) => assigneeIds.includes(id)));
-    const openings = findOpenings({ assigneeIds, dayCount }, range, commitmentsOf(staffing, theirs));
+    const openings = findOpenings({ assigneeIds, dayCount }, range, { ...staffing, jobs: theirs });
     return { items: openings.slice(0, OPENINGS_OFFERED) };
   }
 
@@ -128,19 +130,19 @@ export class AvailabilityService {
     return job;
   }
 
-  /** The open jobs of the range and the staffing, without the job that is being planned. */
+  /** The staffing, and the jobs that hold people in the range, without the one that is being planned. */
   private async readOthers(
     caller: Caller,
     range: DayRange,
     jobId?: string,
   ): Promise<[PlannedJob[], Staffing]> {
     const { db } = this.database;
+    const today = this.today(caller);
     const [openJobs, staffing] = await Promise.all([
-      readPlannedJobs(db, onSchedule(caller.companyId, OPEN_STATUSES, range)),
-      readStaffing(db, caller.company, range, this.today(caller)),
+      readPlannedJobs(db, onScheduleOrLate(caller.companyId, OPEN_STATUSES, range, today)),
+      readStaffing(db, caller.company, range, today),
     ]);
-    const isOther = ({ id }: PlannedJob): boolean => id !== jobId;
-    return [openJobs.filter(isOther), { ...staffing, overdue: staffing.overdue.filter(isOther) }];
+    return [openJobs.filter(({ id }) => id !== jobId), staffing];
   }
 
   private today(caller: Caller): Day {

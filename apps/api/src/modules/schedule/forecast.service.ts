@@ -30,7 +30,7 @@ import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { readDraftTotal } from "./drafts.js";
 import { DAY_COLUMNS, isDated, onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
-import { commitmentsOf, readStaffing } from "./staffing.js";
+import { onScheduleOrLate, readStaffing } from "./staffing.js";
 
 const BOOKED_COLUMNS = [...DAY_COLUMNS, "assigneeIds", "priceCents", "needLitres", "unmeasured"] as const;
 const readBookings = selectJobs(["status", ...BOOKED_COLUMNS]);
@@ -56,15 +56,16 @@ export class ForecastService {
     const { db } = this.database;
     const { companyId, company } = caller;
     const range = forecastRange(from);
+    const today = this.today(caller);
     const [rows, drafts, laterCount] = await Promise.all([
-      readBookings(db, { where: onSchedule(companyId, LIVE_STATUSES, range) }),
+      readBookings(db, { where: onScheduleOrLate(companyId, LIVE_STATUSES, range, today) }),
       readDraftTotal(db, companyId),
       db.$count(jobs, and(onSchedule(companyId, OPEN_STATUSES), gt(jobs.lastDay, range.to))),
     ]);
     const liveJobs = rows.filter(isDated);
     const freeDays = await this.freeCrewDays(caller, range, liveJobs);
     return {
-      today: this.today(caller),
+      today,
       ...forecastFrom(from, liveJobs, company, freeDays),
       drafts,
       laterCount,
@@ -78,7 +79,7 @@ export class ForecastService {
 
   async shares(caller: Caller, day: Day = this.today(caller)): Promise<WeekShares> {
     const week = weekOf(day);
-    const where = onSchedule(caller.companyId, LIVE_STATUSES, week);
+    const where = onScheduleOrLate(caller.companyId, LIVE_STATUSES, week, this.today(caller));
     const liveJobs = await readBookingSummaries(this.database.db, { where, orderBy: SCHEDULE_ORDER });
     const dated = liveJobs.filter(isDated);
     const shares = shareOut(dated, caller.company)(week);
@@ -101,7 +102,7 @@ export class ForecastService {
   /** A day for each active member with the Crew role who is free on it. */
   private async freeCrewDays(caller: Caller, range: DayRange, liveJobs: Commitments["jobs"]): Promise<Day[]> {
     const staffing = await readStaffing(this.database.db, caller.company, range, this.today(caller));
-    const freeDaysOf = freeDaysIn(range, commitmentsOf(staffing, liveJobs));
+    const freeDaysOf = freeDaysIn(range, { ...staffing, jobs: liveJobs });
     return staffing.roster.flatMap(({ id, role, active }) =>
       active && role === "crew" ? freeDaysOf(id) : [],
     );

@@ -22,7 +22,7 @@ import { DatabaseService } from "../../infra/database/database.service.js";
 import { readDraftsPage } from "./drafts.js";
 import type { DraftsQuery } from "./dto/schedule.dto.js";
 import { onSchedule, readAwaitedConcrete, readLostDays, readPlannedJobs } from "./planned-jobs.js";
-import { readStaffing } from "./staffing.js";
+import { onScheduleOrLate, readStaffing } from "./staffing.js";
 import { weekView } from "./week-view.js";
 
 @Injectable()
@@ -37,7 +37,7 @@ export class ScheduleService {
     const today = dayOf(this.clock.now(), company.timeZone);
     const week = weekOf(day ?? today);
     const [liveJobs, staffing, lostDays] = await Promise.all([
-      readPlannedJobs(db, onSchedule(companyId, LIVE_STATUSES, week)),
+      readPlannedJobs(db, onScheduleOrLate(companyId, LIVE_STATUSES, week, today)),
       readStaffing(db, company, week, today),
       readLostDays(db, companyId, eachDay(week.from, week.to)),
     ]);

@@ -1,18 +1,16 @@
-/** Who is there to work: the team, its leave, and the overdue jobs that still hold some of it. */
+/** Who is there to work, and which jobs hold them. */
 import { jobs, type Queryable } from "@concrete/database";
-import type { Commitments, Company, Day, DayRange, Leave, PlannedJob } from "@concrete/domain";
-import { and, lt } from "drizzle-orm";
+import type { Commitments, Company, Day, DayRange, JobStatus, Leave } from "@concrete/domain";
+import { and, lt, or, type SQL } from "drizzle-orm";
 
 import { readLeave } from "../calendar/read-leave.js";
 import { readRoster, type RosterEntry } from "../jobs/core/roster.js";
-import { onSchedule, readPlannedJobs } from "./planned-jobs.js";
+import { onSchedule } from "./planned-jobs.js";
 
 export interface Staffing extends Omit<Commitments, "jobs"> {
   roster: RosterEntry[];
   /** That which touches the range. */
   leave: Leave[];
-  /** In progress, with a last day before today. */
-  overdue: PlannedJob[];
 }
 
 export async function readStaffing(
@@ -21,14 +19,17 @@ export async function readStaffing(
   range: DayRange,
   today: Day,
 ): Promise<Staffing> {
-  const [roster, leave, overdue] = await Promise.all([
-    readRoster(db, company.id),
-    readLeave(db, company.id, range),
-    readPlannedJobs(db, and(onSchedule(company.id, ["in_progress"]), lt(jobs.lastDay, today))),
-  ]);
-  return { roster, leave, overdue, today, calendar: company };
+  const [roster, leave] = await Promise.all([readRoster(db, company.id), readLeave(db, company.id, range)]);
+  return { roster, leave, today, calendar: company };
 }
 
-export function commitmentsOf(staffing: Staffing, jobsInRange: Commitments["jobs"]): Commitments {
-  return { ...staffing, jobs: [...jobsInRange, ...staffing.overdue] };
+/** The jobs of the range, and the overdue ones in progress, which still hold their crews. */
+export function onScheduleOrLate(
+  companyId: string,
+  statuses: readonly JobStatus[],
+  range: DayRange,
+  today: Day,
+): SQL | undefined {
+  const isLate = and(onSchedule(companyId, ["in_progress"]), lt(jobs.lastDay, today));
+  return or(onSchedule(companyId, statuses, range), isLate);
 }

@@ -5,6 +5,7 @@ import {
   eachDay,
   freeDaysIn,
   isBusinessDay,
+  isRunningLate,
   type PlannedJob,
   type WeekJob,
   type WeekView,
@@ -12,7 +13,7 @@ import {
   workingDays,
 } from "@concrete/domain";
 
-import { commitmentsOf, type Staffing } from "./staffing.js";
+import type { Staffing } from "./staffing.js";
 
 /** For each person, the days on which each of their jobs clashes. */
 function clashesByPerson(
@@ -34,13 +35,14 @@ export function weekView(
   liveJobs: readonly PlannedJob[],
   staffing: Staffing,
 ): Omit<WeekView, "lostDays"> {
-  const { roster, leave, overdue, today, calendar } = staffing;
+  const { roster, leave, today, calendar } = staffing;
+  const overdue = liveJobs.filter((job) => isRunningLate(job, today));
   const days = eachDay(week.from, week.to);
   const jobs = liveJobs
     .map((job) => ({ workingDays: workingDays(job, calendar, week), ...job }))
     .filter((job) => job.workingDays.length > 0);
   const byPerson = clashesByPerson(jobs, calendar, week);
-  const freeDaysOf = freeDaysIn(week, commitmentsOf(staffing, liveJobs));
+  const freeDaysOf = freeDaysIn(week, { ...staffing, jobs: liveJobs });
   const rows = roster.map(({ id: userId, name, role, active }) => {
     const idsOfTheirs = (some: readonly PlannedJob[]): string[] =>
       some.filter((job) => job.assigneeIds.includes(userId)).map((job) => job.id);
