@@ -23,6 +23,7 @@ import { readDraftsPage } from "./drafts.js";
 import type { DraftsQuery } from "./dto/schedule.dto.js";
 import { onSchedule, readAwaitedConcrete, readLostDays, readPlannedJobs } from "./planned-jobs.js";
 import { onScheduleOrLate, readStaffing } from "./staffing.js";
+import { readReviewAttention } from "./review-attention.js";
 import { weekView } from "./week-view.js";
 
 @Injectable()
@@ -49,14 +50,15 @@ export class ScheduleService {
     const zone = company.timeZone;
     const today = dayOf(this.clock.now(), zone);
     const open = onSchedule(companyId, OPEN_STATUSES);
-    const [openJobs, deliveries, roster, leave] = await Promise.all([
+    const [openJobs, deliveries, roster, leave, toReview] = await Promise.all([
       readPlannedJobs(db, open),
       readAwaitedConcrete(db, open, new Date(instantAt(today, 0, zone))),
       readRoster(db, companyId),
       readLeave(db, companyId, forecastRange(today)),
+      readReviewAttention(db, companyId, today),
     ]);
     const facts = { activeUserIds: activeIdsIn(roster), deliveries, leave, today, calendar: company };
-    return { today, items: attentionItems(openJobs, facts) };
+    return { today, items: [...attentionItems(openJobs, facts), ...toReview] };
   }
 
   drafts(caller: Caller, query: DraftsQuery): Promise<DraftsPage> {
