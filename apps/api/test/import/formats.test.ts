@@ -1,7 +1,7 @@
 /** Files as they are really saved, through the route. */
 import { centsToMoney, dayFromNumber, endOfDay, HOUR_MS, instantAt, LIMITS } from "@concrete/domain";
 import fc from "fast-check";
-import { zipSync } from "fflate";
+import { unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import sharp from "sharp";
 import { beforeAll, expect, it } from "vitest";
@@ -80,6 +80,12 @@ it("numbers rows as a spreadsheet does", async () => {
 });
 
 const tooMany = [HEADER, ...Array(LIMITS.importRows + 1).fill(ROWS[2])];
+/** A workbook whose sheet is this row, over and over. */
+async function repeating(row, bytes) {
+  const sheet = `<worksheet><sheetData>${row.repeat(bytes / row.length)}</sheetData></worksheet>`;
+  const parts = unzipSync(await workbookOf({ Orders: ROWS }));
+  return zipSync({ ...parts, "xl/worksheets/sheet1.xml": Buffer.from(sheet) }, { level: 1 });
+}
 const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "grey" } });
 
 it.each([
@@ -92,6 +98,13 @@ it.each([
   ["an empty file", () => "", 400, /no jobs/],
   ["headings alone", () => csvOf([HEADER]), 400, /no jobs/],
   ["one row too many", () => csvOf(tooMany), 413, /10,000 rows/],
+  ["a workbook of 500,000 rows", () => repeating("<row><c><v>12345</v></c></row>", 17e6), 413, /10,000 rows/],
+  [
+    "a workbook that unzips too large",
+    () => repeating("<row/>", LIMITS.importUnzippedBytes),
+    413,
+    /100 MB unzipped/,
+  ],
   ["one byte too many", () => Buffer.alloc(LIMITS.importBytes + 1, "a"), 413, /10 MB/],
 ])("refuses %s, and says why", async (_, save, statusCode, message) => {
   expect((await preview(await save())).body).toMatchObject({

@@ -85,10 +85,11 @@ describe("rows", () => {
       "2||Total service station, High St|50",
       "|||150",
       "||Total (ex GST)|150",
+      "-----|-----|-----|-----",
     ]);
     expect(problems).toEqual([]);
     expect(jobs.map(({ place }) => place.row)).toEqual([5, 8]);
-    expect(ignoredRows.map(({ row }) => row)).toEqual([1, 2, 4, 6, 7, 9, 10]);
+    expect(ignoredRows.map(({ row }) => row)).toEqual([1, 2, 4, 6, 7, 9, 10, 11]);
   });
 
   it("names each problem by row and column", () => {
@@ -145,6 +146,17 @@ describe("values", () => {
     expect(pricesIn("1.200", "5").problems).toMatchObject([
       { row: 2, message: expect.stringMatching(/1.2 or 1200/) },
     ]);
+  });
+
+  it("rounds a price that a program left unrounded, but not one that may be mistyped", () => {
+    const { jobs, problems } = pricesIn(
+      "1317.9199999999998",
+      "$1,317.9200000000001",
+      "33,333333333",
+      "10.005",
+    );
+    expect(jobs.map(({ job }) => job.quotedPrice)).toEqual(["1317.92", "1317.92", "33.33"]);
+    expect(problems).toMatchObject([{ row: 5, field: "quotedPrice" }]);
   });
 
   it.each([

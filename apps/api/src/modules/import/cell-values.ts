@@ -22,12 +22,14 @@ import type { Cell } from "./reader/sheet.js";
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#+)$/;
 const EXPONENT = /^\d(\.\d+)?E[+-]\d\d?$/i;
+/** The tail of 1317.9199999999998, as programs write a calculated price. Nobody types so many. */
+const UNROUNDED = /(?<=[.,]\d\d)\d{7,}/;
 /** Accounting formats show zero as a dash. */
 const NOTHING = /^[$£€ ]*[-–—]?$/;
 
 export function readText(text: string): Reading<string> {
   if (SPREADSHEET_ERROR.test(text)) return { error: "The spreadsheet has an error in this cell." };
-  return { value: text.replace(/\s*\n\s*/g, " ") };
+  return { value: text.replace(/\n\s*/g, " ") };
 }
 
 export function readRef(text: string): Reading<string> {
@@ -40,14 +42,20 @@ export function hasDecimalComma(cell: Cell): boolean {
   return typeof cell === "string" && /\d,\d\d?\D*$/.test(cell);
 }
 
+/** A calculated price can have fractions of a cent, which a spreadsheet shows rounded. */
+function readCalculated(amount: number): Reading<Money> {
+  return readMoney(centsToMoney(Math.round(Number((amount * 100).toPrecision(15)))));
+}
+
 /** Where the file's prices have decimal commas, "1.200" is twelve hundred. */
 export function readPrice(cell: Cell, decimalCommas: boolean): Reading<Money> {
-  // A calculated price can have fractions of a cent, which the spreadsheet shows rounded.
-  if (typeof cell !== "string")
-    return readMoney(centsToMoney(Math.round(Number((cell.number * 100).toPrecision(15)))));
+  if (typeof cell !== "string") return readCalculated(cell.number);
   if (NOTHING.test(cell)) return { value: "0.00" };
   if (EXPONENT.test(cell)) return readMoney(String(Number(cell)));
-  return readMoney(decimalCommas ? cell.replace(/(?<=^\D*\d{1,3})\.(?=\d{3}\D*$)/, "") : cell);
+  const [beyondCents] = UNROUNDED.exec(cell) ?? [];
+  const text = decimalCommas ? cell.replace(/(?<=^\D*\d{1,3})\.(?=\d{3}\D*$)/, "") : cell;
+  const price = readMoney(text.replace(UNROUNDED, ""));
+  return price.value && beyondCents ? readCalculated(Number(price.value + beyondCents)) : price;
 }
 
 /** A workbook's number in a date column is a date that has lost its format. */

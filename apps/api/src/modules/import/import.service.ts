@@ -22,8 +22,10 @@ import { readSheets } from "./read-sheets.js";
 
 const JOBS_PREVIEWED = 5;
 
-function refuseProblems({ problems, badRows, questions }: FileContents): void {
-  const [first] = problems;
+/** The message leads with what the whole file leaves open, because leaving out rows will not mend that. */
+function refuseProblems({ problems, badRows, questions, ambiguousDate }: FileContents): void {
+  const isDateOpen = ambiguousDate !== null && questions[0] === "dateOrder";
+  const first = problems.find(({ message }) => isDateOpen && message.includes(ambiguousDate)) ?? problems[0];
   if (!first) return;
   const count = questions.length > 0 ? "" : ` ${showCount(badRows, "row has", "rows have")} a problem.`;
   refuse(400, `Nothing was imported.${count} ${showImportProblem(first)}`, problems);

@@ -9,7 +9,7 @@ const ONLY_TOTAL =
   /^(grand |sub[- ]?)?totals?( (cost|price|value|amount))?( ?\(.*\)| (ex|inc)\w*\.? \w+)?:?$/i;
 const FIGURE = /^[^\p{L}]*([A-Z]{1,3}[^\p{L}]*)?$/u;
 /** Such as $, (m), AUD or dd/mm/yyyy. */
-const UNIT = /^[^\p{L}\d]*(\p{L}{1,3}[23²³]?|[dmy/.-]+)?[^\p{L}\d]*$/iu;
+const UNIT = /^[^\p{L}\d]{0,3}(\p{L}{1,3}[23²³]?|[dmy/.-]{6,10})?[^\p{L}\d]{0,3}$/iu;
 
 export function splitRows(table: Table): { jobs: TableRow[]; others: TableRow[] } {
   const jobs: TableRow[] = [];
@@ -29,7 +29,8 @@ export function splitRows(table: Table): { jobs: TableRow[]; others: TableRow[] 
     const isUnits = jobs.length === 0 && !address && texts.every((text) => UNIT.test(text));
     const isHeaderAgain =
       address.length === firstHeading.length && nameKey(address) === nameKey(firstHeading);
-    if (isUnits || isHeaderAgain || isTotal()) {
+    const isRuledLine = !texts.some((text) => /[\p{L}\d]/u.test(text));
+    if (isUnits || isRuledLine || isHeaderAgain || isTotal()) {
       others.push(row);
     } else {
       jobs.push(row);
