@@ -22,6 +22,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False when the body is a list that scrolls itself; the body then has no padding. */
   scroll?: boolean;
+  /** Takes all the height there is, so that its controls stay put while what follows them changes. */
+  tall?: boolean;
   children?: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Sheet({
   onClose,
   footer,
   scroll = true,
+  tall,
   children,
 }: SheetProps): ReactElement | null {
   const { isTablet } = useLayout();
@@ -48,7 +51,7 @@ export function Sheet({
             onDismiss={onClose}
             overlayAccessibilityLabel="Dismiss"
             style={isTablet ? styles.centred : styles.atBottom}
-            contentContainerStyle={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}
+            contentContainerStyle={[styles.sheet, tall && styles.tall, isTablet ? styles.dialog : { paddingBottom: bottom }]}
           >
             <View style={styles.header}>
               {icon && (
@@ -100,6 +103,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  tall: { flexGrow: 1 },
   dialog: { width: 520, borderRadius: radii.sheet },
   header: {
     flexDirection: "row",
@@ -120,7 +124,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   body: { gap, paddingHorizontal: gutter, paddingBottom: gutter },
-  ownScroll: { flexShrink: 1 },
+  ownScroll: { flexGrow: 1, flexShrink: 1 },
   footer: {
     gap: 8,
     paddingHorizontal: gutter,

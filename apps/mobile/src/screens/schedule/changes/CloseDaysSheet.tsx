@@ -17,7 +17,7 @@ export function CloseDaysSheet({ day, onClose }: { day: Day; onClose: () => void
   const [problem] = closedDaysProblems(closure);
   const plan = usePlan(problem ? null : { close: [closure], pushLater: true }, {
     savedWith: { close: [{ ...range, name: name.trim() || USUAL_NAME }] },
-    describe: () => `${showDayRange(range.from, range.to, today)} is closed.`,
+    describe: () => `Closed on ${showDayRange(range.from, range.to, today)}.`,
     onSaved: onClose,
   });
   const count = plan.preview?.jobs.length;
@@ -25,7 +25,7 @@ export function CloseDaysSheet({ day, onClose }: { day: Day; onClose: () => void
     <PlanSheet
       icon="lock"
       title={range.from === range.to ? "Close this day" : "Close these days"}
-      subtitle="Ticked jobs keep their number of working days."
+      subtitle="Ticked jobs make up the time afterwards."
       plan={plan}
       confirmLabel={count ? `Close and move ${showCount(count, "job")}` : "Save as closed"}
       prompt="Choose the days to close."

@@ -26,6 +26,7 @@ export function GoAheadSheet({ job, absentIds, onClose }: GoAheadSheetProps): Re
   );
   return (
     <PlanSheet
+      tall={false}
       icon="users"
       title={`Go ahead without ${absent}`}
       subtitle={dotted(jobTitle(job), showDayRange(job.firstDay, job.lastDay, today))}

@@ -17,6 +17,8 @@ interface PlanSheetProps {
   confirmLabel: string;
   /** Shown above the buttons while there is nothing to save. */
   prompt: string;
+  /** False where there is nothing to choose, so that no control can shift as the preview comes. */
+  tall?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -89,7 +91,7 @@ export function PlanSheet({ plan, confirmLabel, prompt, children, ...sheet }: Pl
     </>
   );
   return (
-    <Sheet {...sheet} footer={footer}>
+    <Sheet tall {...sheet} footer={footer}>
       {children}
       {!plan.previewError && <PlanEffects plan={plan} />}
     </Sheet>

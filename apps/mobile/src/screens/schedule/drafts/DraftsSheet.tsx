@@ -5,7 +5,6 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { draftsPath } from "../../../api/schedule";
 import { EmptyState, LoadState, Sheet, TextBox } from "../../../components";
 import { usePaged } from "../../../hooks/useCached";
-import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
 import { useDebounced } from "../../../hooks/useDebounced";
 import { useTeam } from "../../../hooks/useTeam";
@@ -27,7 +26,6 @@ interface DraftsSheetProps {
 export function DraftsSheet({ start, actions, onClose }: DraftsSheetProps): ReactElement {
   const today = useToday();
   const { nameOf } = useTeam();
-  const { height } = useLayout();
   const [search, setSearch] = useState("");
   const q = useDebounced(search).trim();
   const drafts = usePaged<DraftJob, DraftsPage>(draftsPath({ q }));
@@ -46,6 +44,7 @@ export function DraftsSheet({ start, actions, onClose }: DraftsSheetProps): Reac
         data ? `${showCount(data.sum.count, "draft")}, ${showMoney(data.sum.value)} ex. tax` : "Drafts",
       )}
       scroll={false}
+      tall
       onClose={onClose}
     >
       <View style={styles.search}>
@@ -67,8 +66,6 @@ export function DraftsSheet({ start, actions, onClose }: DraftsSheetProps): Reac
         onEndReached={drafts.loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        // As tall as the sheet can be, so that the search box stays put while the matches change.
-        style={{ height }}
         ListEmptyComponent={
           data ? nothing : <LoadState what="the drafts" error={error} onRetry={drafts.refresh} />
         }
