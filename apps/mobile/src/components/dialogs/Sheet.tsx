@@ -51,7 +51,11 @@ export function Sheet({
             onDismiss={onClose}
             overlayAccessibilityLabel="Dismiss"
             style={isTablet ? styles.centred : styles.atBottom}
-            contentContainerStyle={[styles.sheet, tall && styles.tall, isTablet ? styles.dialog : { paddingBottom: bottom }]}
+            contentContainerStyle={[
+              styles.sheet,
+              tall && styles.tall,
+              isTablet ? styles.dialog : { paddingBottom: bottom },
+            ]}
           >
             <View style={styles.header}>
               {icon && (

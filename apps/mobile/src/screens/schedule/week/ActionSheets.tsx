@@ -105,7 +105,12 @@ export function CellSheet({
   return (
     <ChoiceSheet
       title={`${row.name}, ${showDay(cell.day, today)}`}
-      subtitle={dotted(!row.active && "Deactivated", cell.clash && "Clash", ...cellStates(cell), cell.free && stillOn(row.overdueRefs))}
+      subtitle={dotted(
+        !row.active && "Deactivated",
+        cell.clash && "Clash",
+        ...cellStates(cell),
+        cell.free && stillOn(row.overdueRefs),
+      )}
       choices={[...jobs, ...more]}
       onChoose={take}
       onClose={onClose}
