@@ -1,6 +1,6 @@
 /** The one alert that each person gets when a job is scheduled, or its days, crew or site change. */
 import type { JobRow, OrderRow, TaskRow } from "@concrete/database";
-import { dayOf, showJobTimes, showLoad, showSite, showUnevenDays } from "@concrete/domain";
+import { dayOf, plannedSpan, showJobTimes, showLoad, showSite, showUnevenDays } from "@concrete/domain";
 import { alertPeople, alertTime, jobTitle, taskText } from "./alerts.js";
 import { changedFields } from "./items.js";
 import { toWorkedSpan } from "./mappers.js";
@@ -86,10 +86,10 @@ export async function alertNewCrew(context: WriteContext, job: JobRow, userIds: 
   }
 }
 
-function retimedText({ company, now }: WriteContext, { startAt, endAt, ...job }: JobRow): Sentence {
+function retimedText({ company, now }: WriteContext, { startAt, endAt }: JobRow): Sentence {
+  if (!startAt || !endAt) return null;
   const zone = company.timeZone;
-  const span = toWorkedSpan({ startAt, endAt, ...job }, zone);
-  if (!span || !startAt || !endAt) return null;
+  const span = plannedSpan(startAt, endAt, zone);
   const times = showJobTimes({ startAt, endAt }, zone, dayOf(now, zone));
   return span.firstDay === span.lastDay ? `is now on ${times}` : `now runs from ${times}`;
 }
