@@ -35,7 +35,7 @@ function button(page, name) {
 }
 
 /** The buttons with a number that open no list of jobs. */
-const NOT_A_FIGURE = /J-\d|^\d+ (in progress|completed with gaps)/;
+const NOT_A_FIGURE = /J-\d|^Review \d|^\d+ (in progress|completed with gaps)/;
 /** Where a button's name holds the figure that it stands for. The first that fits counts. */
 const FIGURE_IN_NAME = [
   /^QA coverage: \S+ (\d+) of/,
