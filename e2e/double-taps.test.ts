@@ -86,7 +86,7 @@ test("quick taps on Next week all count, and so does a quick tap elsewhere in a 
   const page = await app.open(owner, { hasTouch: true });
   await openTab(page, "Schedule");
   await button(page, "Today 17 March").first().waitFor();
-  await button(page, "Share CSV").waitFor();
+  await button(page, /^Share the forecast/).waitFor();
   const next = await middleOf(button(page, "Next week"));
   for (let taps = 0; taps < 3; taps += 1) await page.touchscreen.tap(...next);
   await button(page, "Mon 5 April").first().waitFor();

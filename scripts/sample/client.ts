@@ -13,6 +13,7 @@ export interface JobPlan extends Partial<JobFields> {
   tasks?: object[];
   /** A completed job that names none gets a before and a finish photo. */
   photos?: PhotoStage[];
+  startedAt?: string;
   signedAt?: string;
 }
 
@@ -133,6 +134,7 @@ export class Account {
       materials = [],
       tasks = [],
       photos,
+      startedAt,
       signedAt,
       ...fields
     } = plan;
@@ -149,7 +151,7 @@ export class Account {
     }
     if (status === "cancelled") await this.post(`${path}/cancel`);
     else if (status !== "draft") await this.post(`${path}/schedule`);
-    if (status === "in_progress" || status === "completed") await this.post(`${path}/start`);
+    if (status === "in_progress" || status === "completed") await this.post(`${path}/start`, { startedAt });
     for (const stage of photos ?? (status === "completed" ? (["before", "finish"] as const) : [])) {
       await this.addPhoto(job.id, stage, job.startAt ?? undefined);
     }

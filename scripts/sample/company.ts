@@ -1,7 +1,6 @@
 import {
   addDays,
   type Day,
-  dayOf,
   HOUR_MS,
   instantAt,
   isWeekend,
@@ -9,9 +8,11 @@ import {
   measure,
   type PhotoStage,
   QA_STAGES,
+  wallTime,
 } from "@concrete/domain";
 
 import type { Account, JobPlan } from "./client.js";
+import { addTimeOff, loseLastWeekday, type SampleDays, type Shift, workShift } from "./recent-days.js";
 
 const CLIENTS = ["Northside Council", "Riverbend Council", "Ridgeline Homes"];
 const SUBURBS = ["Epping", "Ryde", "Eastwood", "Hornsby", "Galston", "Putney", "Dural"];
@@ -36,12 +37,16 @@ interface Booking {
   /** The part of the order quantity that is booked. */
   booked?: number;
   photos?: PhotoStage[];
+  /** What the first of its crew has done today. */
+  shift?: Shift;
+  /** It lost the last weekday to rain. */
+  wet?: boolean;
 }
 
 /** The weeks around today, with one of most kinds of trouble in them. */
 const CURRENT: Booking[] = [
-  { first: -2, days: 4, crew: [0, 1], status: "in_progress", booked: 1, photos: ["before", "pour"] },
-  { first: 0, days: 3, crew: [2], status: "in_progress", booked: 0.7, photos: ["before", "boxing"] },
+  { first: -2, days: 3, crew: [0, 1], status: "in_progress", booked: 1, photos: ["before"], wet: true, shift: { photos: [["finish", 11.5]] } },
+  { first: 0, days: 3, crew: [2], status: "scheduled", booked: 0.7, shift: { start: 7.1, photos: [["before", 7.3], ["defect", 8], ["boxing", 9.5]] } },
   { first: -2, days: 2, crew: [3], status: "in_progress", booked: 1, photos: ["before", "boxing", "pour"] },
   { first: 1, days: 1, crew: [2], status: "scheduled", booked: 1 },
   { first: 1, days: 2, crew: [3], status: "scheduled" },
@@ -57,6 +62,7 @@ const CURRENT: Booking[] = [
   { first: 5, days: 2, crew: [], status: "draft" },
   { first: 12, days: 1, crew: [], status: "draft", unmeasured: true },
   { first: -1, days: 1, crew: [5], status: "cancelled" },
+  { first: -1, days: 2, crew: [4], status: "in_progress", booked: 1, photos: ["before", "boxing", "pour"], shift: { photos: [["finish", 10.5]], signOff: 11 } },
 ];
 
 const FINISHED: Booking[] = Array.from({ length: 44 }, (_, n) => ({
@@ -76,16 +82,26 @@ function weekdayFrom(day: Day, count: number): Day {
   return weekdayFrom(next, isWeekend(next) ? count : count - Math.sign(count));
 }
 
+function sampleDays(now: Date, zone: string): SampleDays {
+  const { day: today, clockMs } = wallTime(now, zone);
+  const end = Math.min(12, clockMs / HOUR_MS);
+  const start = Math.min(7, end * 0.85);
+  return {
+    day: (offset) => weekdayFrom(today, offset),
+    earlierToday: (hour) => instantAt(today, Math.floor((start + ((hour - 7) / 5) * (end - start)) * HOUR_MS), zone),
+  };
+}
+
 /** Fills an empty company with six crew and two months of invented jobs around `now`. Answers with the crew. */
 export async function fillSampleCompany(owner: Account, zone: string, now = new Date()): Promise<Account[]> {
-  const today = dayOf(now, zone);
+  const calendar = sampleDays(now, zone);
   const at = (offset: number, hour: number): string =>
-    instantAt(weekdayFrom(today, offset), hour * HOUR_MS, zone);
+    instantAt(calendar.day(offset), hour * HOUR_MS, zone);
   const crew: Account[] = [];
   for (const letter of "ABCDEF") crew.push(await owner.hire(`Crew ${letter}`));
 
   const plan = (
-    { first, days, crew: members, status, unmeasured, booked, photos }: Booking,
+    { first, days, crew: members, status, unmeasured, booked, photos, shift }: Booking,
     n: number,
   ): JobPlan => {
     const jobType = TYPES[n % TYPES.length];
@@ -101,7 +117,7 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
     const quantity = Math.round(measure({ ...size, bulking: null }).orderM3 * (booked ?? 0) * 5) / 5;
     const delivery = {
       deliveryAt: at(Math.max(1, first), 7.5),
-      status: status === "completed" ? "delivered" : "confirmed",
+      status: status === "completed" || shift?.signOff ? "delivered" : "confirmed",
     };
     return {
       status,
@@ -112,6 +128,7 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
       suburb: SUBURBS[n % SUBURBS.length],
       startAt: at(first, 7),
       endAt: at(first + days - 1, 15),
+      startedAt: at(first, 7),
       signedAt: at(first + days - 1, 15),
       quotedPrice: String(days * (3200 + ((n * 370) % 2600))),
       assigneeIds: crew.filter((_, index) => members.includes(index)).map((member) => member.id),
@@ -123,6 +140,11 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
       photos,
     };
   };
-  for (const [n, booking] of [...FINISHED, ...CURRENT].entries()) await owner.addJob(plan(booking, n));
+  for (const [n, booking] of [...FINISHED, ...CURRENT].entries()) {
+    const job = await owner.addJob(plan(booking, n));
+    if (booking.wet) await loseLastWeekday(owner, job, calendar);
+    if (booking.shift) await workShift(crew[booking.crew[0]], job, booking.shift, calendar);
+  }
+  await addTimeOff(owner, crew[4], calendar);
   return crew;
 }

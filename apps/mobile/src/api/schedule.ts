@@ -53,6 +53,15 @@ export function forecastCsvPath(from?: Day): string {
   return withQuery("/forecast.csv", { from });
 }
 
+export function programmePath(from: Day, client: string): string {
+  return withQuery("/programme.csv", { from, client });
+}
+
+/** Always with its day, so that yesterday's cached response never passes for today's. */
+export function siteDayPath(day: Day): string {
+  return withQuery("/today", { day });
+}
+
 export function previewPlan(plan: Plan, timeoutMs?: number): Promise<PlanResult> {
   return callApi({ method: "POST", path: CHANGES_PATH, body: { ...plan, dryRun: true }, timeoutMs });
 }

@@ -3,7 +3,7 @@ import { addDays, type Day, dayOf, endOfDay, type Job, mondayOf, presetRange } f
 
 import { getSheetTags, jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs, SUGGESTIONS_PATH } from "../api/jobs";
 import { reportPath } from "../api/reports";
-import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, weekPath } from "../api/schedule";
+import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, siteDayPath, weekPath } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
 import type { ReadCache } from "../offline/cache/read-cache";
 import type { Account } from "./state";
@@ -51,6 +51,7 @@ function tabPaths(account: Account): string[] {
   const { from, to } = presetRange("this_month", today, account.company.financialYearStartMonth);
   return [
     ATTENTION_PATH,
+    siteDayPath(today),
     forecastPath(),
     ...weeks,
     FIRST_DRAFTS_PATH,

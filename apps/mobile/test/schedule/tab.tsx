@@ -32,6 +32,7 @@ export function show(responses: Responses = {}, size?: Setting["size"]): Promise
       "GET /schedule": ({ query }) =>
         weekWith(query.week === MONDAY ? [OVERDUE, SHORT, TO_SATURDAY, STARTED] : [], query.week),
       "GET /schedule/drafts": draftsPage([]),
+      "GET /today": { day: TODAY, jobs: [] },
       ...responses,
     },
   });

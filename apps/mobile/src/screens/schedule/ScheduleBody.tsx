@@ -12,6 +12,7 @@ import { ConcretePanel } from "./concrete/ConcretePanel";
 import { DraftsPanel } from "./drafts/DraftsPanel";
 import { ForecastPanel } from "./forecast/ForecastPanel";
 import { NothingBooked, RefreshFailure } from "./ScheduleNotices";
+import { TodayGroup } from "./today/TodayGroup";
 import type { JobActions } from "./useJobActions";
 import type { ScheduleData } from "./useScheduleData";
 import { WeekList } from "./week/WeekList";
@@ -49,8 +50,10 @@ export const ScheduleBody = memo(function ScheduleBody({
     forecast.data?.laterCount === 0 &&
     forecast.data.weeks.every(({ jobCount }) => jobCount === 0);
 
+  const today = <TodayGroup onOpenJob={actions.openJob} />;
   const news = (
     <>
+      {hasSidePanel && today}
       {nothingBooked ? (
         <NothingBooked alone={week.data?.rows.length === 1} />
       ) : attention.data ? (
@@ -65,6 +68,7 @@ export const ScheduleBody = memo(function ScheduleBody({
           <LoadState what="what needs attention" error={attention.error} onRetry={attention.refresh} />
         </Panel>
       )}
+      {!hasSidePanel && today}
     </>
   );
   const above = (

@@ -9,11 +9,11 @@ import {
 } from "@concrete/domain";
 import { useCallback, useEffect } from "react";
 
-import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, weekPath } from "../../api/schedule";
+import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, siteDayPath, weekPath } from "../../api/schedule";
 import { TEAM_PATH } from "../../api/team";
 import { type LoadResult, toLoadResult, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
-import { useWorkspace } from "../../hooks/useSession";
+import { useToday, useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import type { NameOf } from "./wording";
 
@@ -44,11 +44,12 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
       for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
   }, [weekStart, week.fetchedAt, isInView]);
 
+  const today = useToday();
   const { cache } = useWorkspace();
   const refresh = useCallback(async () => {
-    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), FIRST_DRAFTS_PATH, TEAM_PATH];
+    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), FIRST_DRAFTS_PATH, TEAM_PATH, siteDayPath(today)];
     await Promise.all(paths.map((path) => cache.refresh(path)));
-  }, [cache, weekStart]);
+  }, [cache, weekStart, today]);
 
   return {
     attention: toLoadResult(attention),

@@ -6,6 +6,7 @@ import { ActionButton, AppText, confirm, Page } from "../../components";
 import { useConnection } from "../../hooks/useConnection";
 import { useSession } from "../../hooks/useSession";
 import { signOut } from "../../session/session";
+import { CalendarPanel } from "./CalendarPanel";
 import { CompanyPanel, QaStagesPanel } from "./CompanyPanels";
 import { ProfilePanel } from "./ProfilePanel";
 import { ConnectionStrip } from "../unsent/ConnectionStrip";
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         {user.role === "manager" && (
           <>
             <CompanyPanel />
+            <CalendarPanel />
             <QaStagesPanel />
           </>
         )}

@@ -49,7 +49,7 @@ export const SPREADSHEETS: readonly Spreadsheet[] = [
 const CLIENT_IN_NAME_LENGTH = 24;
 
 /** "jobs.csv" becomes "jobs-ryde-council-2027-02-01-to-2027-02-28.csv". */
-function fileName(route: string, { from, to, client = "" }: ReportFilter): string {
+export function fileName(route: string, { from, to, client = "" }: ReportFilter): string {
   const whose = client
     .toLowerCase()
     .normalize("NFD")

@@ -1,156 +1,114 @@
-import { type Day, type ForecastWeek, moneyToCents, showCount, showM3, showMoney } from "@concrete/domain";
+import { type Day, dayOfMonth, type ForecastWeek, monthName } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Tappable } from "../../../components";
 import { useToday } from "../../../hooks/useSession";
-import { colors, radii, space, type Tone } from "../../../theme";
-import { dotted, weekDates, weekFromNow } from "../wording";
+import { colors, radii } from "../../../theme";
+import { dotted } from "../wording";
+import { weekWords } from "./forecast-wording";
 import { ValueBar } from "./ValueBar";
 
-/** Tiles sit side by side. A row has three columns; a stacked row gives the bar a line of its own. */
-export type WeekShape = "tile" | "row" | "stacked";
+/** Side by side, a tile has its bar beside its words and a column has it above. Rows are for when neither fits. */
+export type WeekShape = "tile" | "column" | "row";
+
+const BAR_SIZES = { tile: { width: 10, height: 62 }, column: { width: 34, height: 30 }, row: { height: 6 } };
 
 interface ForecastWeekButtonProps {
   week: ForecastWeek;
   shape: WeekShape;
   mostCents: number;
-  /** The same in every row, so that the bars share one scale. */
-  valueWidth: number;
   selected: boolean;
   onSelect: (weekStart: Day) => void;
-}
-
-function notesOf(week: ForecastWeek): { text: string; tone: Tone }[] {
-  const notes: { text: string; tone: Tone }[] = [];
-  if (moneyToCents(week.doneValue) > 0)
-    notes.push({ text: `${showMoney(week.doneValue)} done`, tone: "good" });
-  if (week.unmeasuredCount > 0) notes.push({ text: `${week.unmeasuredCount} unmeasured`, tone: "warning" });
-  return notes;
 }
 
 export const ForecastWeekButton = memo(function ForecastWeekButton({
   week,
   shape,
   mostCents,
-  valueWidth,
   selected,
   onSelect,
 }: ForecastWeekButtonProps): ReactElement {
-  const today = useToday();
-  const dates = weekDates(week.weekStart);
-  const when = weekFromNow(week.weekStart, today);
-  const value = showMoney(week.quotedValue);
-  const volume = showM3(week.concreteM3);
-  const jobs = week.jobCount === 0 ? "No jobs" : showCount(week.jobCount, "job");
-  const notes = notesOf(week);
-  const bar = <ValueBar week={week} mostCents={mostCents} selected={selected} />;
-  const button = {
-    "aria-current": selected,
-    accessibilityState: { selected },
-    onPress: () => onSelect(week.weekStart),
-  };
-  const noteTexts = notes.map(({ text, tone }) => (
-    <AppText key={tone} variant="label" weight="600" tone={tone}>
-      {text}
+  const { weekStart } = week;
+  const words = weekWords(week, useToday());
+  const dates = shape === "column" ? `${dayOfMonth(weekStart)} ${monthName(weekStart)}` : words.dates;
+
+  const heading = (
+    <AppText variant="label" color={colors.navy}>
+      {words.when === "This week" ? words.when : dates}
     </AppText>
-  ));
-
-  if (shape === "tile") {
-    return (
-      <Tappable {...button} style={[styles.tile, selected && styles.selectedTile]}>
-        <AppText variant="label" color={colors.navy}>
-          {when === "This week" ? when : dates}
-        </AppText>
-        <AppText variant="section" weight="800">
-          {value}
-        </AppText>
-        {bar}
-        <View>
-          <AppText variant="caption">{volume}</AppText>
-          <AppText variant="caption">{jobs}</AppText>
-          {noteTexts}
-        </View>
-      </Tappable>
-    );
-  }
-
-  const rowStyle = [styles.row, selected && styles.selectedRow];
-  if (shape === "stacked") {
-    return (
-      <Tappable {...button} style={rowStyle}>
-        <View style={[styles.notes, styles.spread]}>
-          <AppText variant="row">{dates}</AppText>
-          <AppText variant="section">{value}</AppText>
-        </View>
-        {bar}
-        <View style={styles.notes}>
-          <AppText variant="caption">{dotted(when, jobs)}</AppText>
-          {noteTexts}
-          <AppText variant="caption" style={styles.last}>
-            {volume}
-          </AppText>
-        </View>
-      </Tappable>
-    );
-  }
+  );
+  const bar = <ValueBar week={week} mostCents={mostCents} selected={selected} size={BAR_SIZES[shape]} />;
+  const value = (
+    <AppText variant={shape === "column" ? "label" : "section"} weight="800" color={colors.navy}>
+      {words.value}
+    </AppText>
+  );
+  const concrete = (
+    <AppText variant="caption" tone={week.unmeasuredCount > 0 ? "warning" : undefined}>
+      {words.concrete}
+    </AppText>
+  );
+  const counts = <AppText variant="caption">{dotted(words.jobs, words.free)}</AppText>;
 
   return (
-    <Tappable {...button} style={[rowStyle, styles.columns]}>
-      <View style={styles.dates}>
-        <AppText variant="supporting" weight="700" color={colors.navy} style={styles.firstLine}>
-          {dates}
-        </AppText>
-        <AppText variant="caption">{when}</AppText>
-      </View>
-      <View style={styles.middle}>
-        <View style={styles.barLine}>{bar}</View>
-        <View style={styles.notes}>
-          <AppText variant="caption">{jobs}</AppText>
-          {noteTexts}
-        </View>
-      </View>
-      <View style={{ width: valueWidth }}>
-        <AppText variant="section" align="right" style={styles.firstLine}>
+    <Tappable
+      aria-label={words.whole}
+      aria-current={selected}
+      accessibilityState={{ selected }}
+      onPress={() => onSelect(weekStart)}
+      style={[styles.button, styles[shape], selected && styles.selected]}
+    >
+      {shape === "tile" && (
+        <>
+          {bar}
+          <View style={styles.words}>
+            {heading}
+            {value}
+            {concrete}
+            {counts}
+          </View>
+        </>
+      )}
+      {shape === "column" && (
+        <>
+          {heading}
+          {bar}
           {value}
-        </AppText>
-        <AppText variant="caption" align="right">
-          {volume}
-        </AppText>
-      </View>
+          {concrete}
+          <AppText variant="caption">{words.jobs}</AppText>
+          <AppText variant="caption">{words.free}</AppText>
+        </>
+      )}
+      {shape === "row" && (
+        <>
+          <View style={styles.line}>
+            {heading}
+            {value}
+          </View>
+          {bar}
+          <View style={styles.line}>
+            {counts}
+            {concrete}
+          </View>
+        </>
+      )}
     </Tappable>
   );
 });
 
-const LINE = 20;
-
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    gap: 4,
-    padding: 7,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radii.control,
+  button: { paddingVertical: 4, borderWidth: 1, borderColor: colors.card, borderRadius: radii.control },
+  selected: { backgroundColor: colors.selected, borderColor: colors.navy },
+  tile: { flex: 1, flexDirection: "row", alignItems: "flex-end", gap: 6, paddingLeft: 5 },
+  column: { flex: 1, alignItems: "center", gap: 1 },
+  row: { gap: 2, paddingHorizontal: 7 },
+  words: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 6,
   },
-  selectedTile: { backgroundColor: colors.selected, borderColor: colors.navy },
-  row: {
-    gap: 4,
-    paddingVertical: 7,
-    paddingLeft: space.card - 4,
-    paddingRight: space.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    borderLeftWidth: 4,
-    borderLeftColor: colors.card,
-  },
-  selectedRow: { backgroundColor: colors.selected, borderLeftColor: colors.navy },
-  columns: { flexDirection: "row", gap: 6 },
-  dates: { width: 96 },
-  middle: { flex: 1 },
-  firstLine: { lineHeight: LINE },
-  barLine: { height: LINE, justifyContent: "center" },
-  notes: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  spread: { justifyContent: "space-between" },
-  last: { marginLeft: "auto" },
 });

@@ -6,19 +6,20 @@ import Svg, { Rect } from "react-native-svg";
 
 import { colors, tones } from "../../../theme";
 
-const HEIGHT = 10;
 /** Keeps a small week in sight beside a very large one. */
-const LEAST_PERCENT = 2;
+const LEAST_PERCENT = 4;
 
 interface ValueBarProps {
   week: ForecastWeek;
-  /** The value that fills the whole width. */
+  /** The value that fills the whole length. */
   mostCents: number;
   selected: boolean;
+  /** A bar with a width stands upright. One without lies across its row. */
+  size: { width?: number; height: number };
 }
 
 /** A week's value, with the part that is signed off in green. The words beside it give the same figures. */
-export function ValueBar({ week, mostCents, selected }: ValueBarProps): ReactElement {
+export function ValueBar({ week, mostCents, selected, size }: ValueBarProps): ReactElement {
   const percent = scaleLinear([0, Math.max(1, mostCents)], [0, 100]);
   const segments = [
     { cents: moneyToCents(week.quotedValue), fill: selected ? colors.navy : tones.info.solid },
@@ -26,17 +27,14 @@ export function ValueBar({ week, mostCents, selected }: ValueBarProps): ReactEle
   ].filter(({ cents }) => cents > 0);
   return (
     <View aria-hidden>
-      <Svg width="100%" height={HEIGHT}>
-        {segments.length === 0 && <Rect width="100%" height={HEIGHT} rx={3} fill={colors.divider} />}
-        {segments.map(({ cents, fill }) => (
-          <Rect
-            key={fill}
-            width={`${Math.max(LEAST_PERCENT, percent(cents))}%`}
-            height={HEIGHT}
-            rx={3}
-            fill={fill}
-          />
-        ))}
+      <Svg width="100%" {...size}>
+        {(segments.length > 0 ? segments : [{ cents: 0, fill: colors.axis }]).map(({ cents, fill }) => {
+          const length = Math.max(LEAST_PERCENT, percent(cents));
+          const extent = size.width
+            ? { y: `${100 - length}%`, width: "100%", height: `${length}%` }
+            : { width: `${length}%`, height: "100%" };
+          return <Rect key={fill} {...extent} rx={3} fill={fill} />;
+        })}
       </Svg>
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Tappable } from "../../../components";
 import { colors, space, tones } from "../../../theme";
 import { Flag } from "../Flag";
-import { dotted, jobTitle } from "../wording";
+import { jobSite, jobTitle } from "../wording";
 import { eventLines, showDefects, SITE_LOOKS, type SiteSetting } from "./site-wording";
 import { SitePhotos } from "./SitePhotos";
 
@@ -42,7 +42,7 @@ export function SiteJobRow({ job, setting, onOpen, onView }: SiteJobRowProps): R
             {jobTitle(job)}
           </AppText>
           <AppText variant="supporting" numberOfLines={2}>
-            {dotted(job.address, job.place !== job.address && job.place, job.clientRef)}
+            {jobSite(job)}
           </AppText>
           {eventLines(job, setting).map((line) => (
             <AppText key={line} variant="supporting" color={colors.text}>

@@ -37,7 +37,7 @@ export const TodayGroup = memo(function TodayGroup({
     <Panel flush>
       <GroupHeader
         title={dotted(capitalise(nearDay(day, today)), defects > 0 && showDefects(defects))}
-        tone={defects > 0 ? "error" : "info"}
+        tone="info"
         icon={defects > 0 ? "triangle-alert" : "hammer"}
         summary={summary}
         open={open}
@@ -47,14 +47,9 @@ export const TodayGroup = memo(function TodayGroup({
         <>
           <View style={styles.stepper}>
             <IconAction icon="chevron-left" label="Previous day" onPress={() => step(-1)} />
-            <View aria-live="polite" style={styles.day}>
-              <AppText variant="row" align="center">
+            <AppText aria-live="polite" variant="row" align="center" style={styles.day}>
                 {showDay(day, today)}
               </AppText>
-              <AppText variant="caption" align="center">
-                {summary}
-              </AppText>
-            </View>
             <IconAction
               icon="chevron-right"
               label="Next day"
@@ -62,6 +57,7 @@ export const TodayGroup = memo(function TodayGroup({
               onPress={() => step(1)}
             />
           </View>
+          <AppText variant="supporting" align="center" style={styles.summary}>{summary}</AppText>
           <SiteDayList key={day} day={day} loaded={loaded} onOpenJob={onOpenJob} />
         </>
       )}
@@ -70,6 +66,7 @@ export const TodayGroup = memo(function TodayGroup({
 });
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
+  stepper: { flexDirection: "row", alignItems: "center" },
+  summary: { marginTop: -8, paddingHorizontal: 8, paddingBottom: 8, pointerEvents: "none" },
   day: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { Day, SiteDay } from "@concrete/domain";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { siteDayPath } from "../../../api/today";
+import { siteDayPath } from "../../../api/schedule";
 import { type Cached, useCached } from "../../../hooks/useCached";
 import { useOnline } from "../../../hooks/useConnection";
 import { useScreenFocus } from "../../../hooks/useInView";
