@@ -88,7 +88,12 @@ test("Settings adds a state's holidays and moves the work off them, and the prog
   await openTab(page, "Schedule");
   await button(page, /^Share the forecast/).click();
   await button(page, /^Client's programme/).click();
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Northside Council").click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    button(page, "Northside Council").click(),
+  ]);
   const [, ...rows] = (await readFile(await download.path(), "utf8")).trim().split("\r\n");
-  expect(rows).toEqual(["J-0001,Northside Council,,Footpath,1 Sample Street,,2027-03-30,2027-03-30,1,scheduled"]);
+  expect(rows).toEqual([
+    "J-0001,Northside Council,,Footpath,1 Sample Street,,2027-03-30,2027-03-30,1,scheduled",
+  ]);
 });

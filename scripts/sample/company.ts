@@ -45,8 +45,31 @@ interface Booking {
 
 /** The weeks around today, with one of most kinds of trouble in them. */
 const CURRENT: Booking[] = [
-  { first: -2, days: 3, crew: [0, 1], status: "in_progress", booked: 1, photos: ["before"], wet: true, shift: { photos: [["finish", 11.5]] } },
-  { first: 0, days: 3, crew: [2], status: "scheduled", booked: 0.7, shift: { start: 7.1, photos: [["before", 7.3], ["defect", 8], ["boxing", 9.5]] } },
+  {
+    first: -2,
+    days: 3,
+    crew: [0, 1],
+    status: "in_progress",
+    booked: 1,
+    photos: ["before"],
+    wet: true,
+    shift: { photos: [["finish", 11.5]] },
+  },
+  {
+    first: 0,
+    days: 3,
+    crew: [2],
+    status: "scheduled",
+    booked: 0.7,
+    shift: {
+      start: 7.1,
+      photos: [
+        ["before", 7.3],
+        ["defect", 8],
+        ["boxing", 9.5],
+      ],
+    },
+  },
   { first: -2, days: 2, crew: [3], status: "in_progress", booked: 1, photos: ["before", "boxing", "pour"] },
   { first: 1, days: 1, crew: [2], status: "scheduled", booked: 1 },
   { first: 1, days: 2, crew: [3], status: "scheduled" },
@@ -62,7 +85,15 @@ const CURRENT: Booking[] = [
   { first: 5, days: 2, crew: [], status: "draft" },
   { first: 12, days: 1, crew: [], status: "draft", unmeasured: true },
   { first: -1, days: 1, crew: [5], status: "cancelled" },
-  { first: -1, days: 2, crew: [4], status: "in_progress", booked: 1, photos: ["before", "boxing", "pour"], shift: { photos: [["finish", 10.5]], signOff: 11 } },
+  {
+    first: -1,
+    days: 2,
+    crew: [4],
+    status: "in_progress",
+    booked: 1,
+    photos: ["before", "boxing", "pour"],
+    shift: { photos: [["finish", 10.5]], signOff: 11 },
+  },
 ];
 
 const FINISHED: Booking[] = Array.from({ length: 44 }, (_, n) => ({
@@ -88,15 +119,15 @@ function sampleDays(now: Date, zone: string): SampleDays {
   const start = Math.min(7, end * 0.85);
   return {
     day: (offset) => weekdayFrom(today, offset),
-    earlierToday: (hour) => instantAt(today, Math.floor((start + ((hour - 7) / 5) * (end - start)) * HOUR_MS), zone),
+    earlierToday: (hour) =>
+      instantAt(today, Math.floor((start + ((hour - 7) / 5) * (end - start)) * HOUR_MS), zone),
   };
 }
 
 /** Fills an empty company with six crew and two months of invented jobs around `now`. Answers with the crew. */
 export async function fillSampleCompany(owner: Account, zone: string, now = new Date()): Promise<Account[]> {
   const calendar = sampleDays(now, zone);
-  const at = (offset: number, hour: number): string =>
-    instantAt(calendar.day(offset), hour * HOUR_MS, zone);
+  const at = (offset: number, hour: number): string => instantAt(calendar.day(offset), hour * HOUR_MS, zone);
   const crew: Account[] = [];
   for (const letter of "ABCDEF") crew.push(await owner.hire(`Crew ${letter}`));
 
@@ -143,8 +174,9 @@ export async function fillSampleCompany(owner: Account, zone: string, now = new 
   for (const [n, booking] of [...FINISHED, ...CURRENT].entries()) {
     const job = await owner.addJob(plan(booking, n));
     if (booking.wet) await loseLastWeekday(owner, job, calendar);
-    if (booking.shift) await workShift(crew[booking.crew[0]], job, booking.shift, calendar);
+    const worker = crew.find(({ id }) => job.assigneeIds.includes(id));
+    if (booking.shift && worker) await workShift(worker, job, booking.shift, calendar);
   }
-  await addTimeOff(owner, crew[4], calendar);
+  await addTimeOff(owner, crew[4] ?? owner, calendar);
   return crew;
 }

@@ -30,7 +30,12 @@ export interface Shift {
   signOff?: number;
 }
 
-export async function workShift(worker: Account, job: Job, shift: Shift, { earlierToday }: SampleDays): Promise<void> {
+export async function workShift(
+  worker: Account,
+  job: Job,
+  shift: Shift,
+  { earlierToday }: SampleDays,
+): Promise<void> {
   const path = `/jobs/${job.id}`;
   if (shift.start) await worker.post(`${path}/start`, { startedAt: earlierToday(shift.start) });
   for (const [stage, hour] of shift.photos) await worker.addPhoto(job.id, stage, earlierToday(hour));

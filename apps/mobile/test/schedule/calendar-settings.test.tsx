@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CalendarPanel } from "../../src/screens/settings/CalendarPanel";
 import { answerDialogsWith, renderScreen } from "../support/render";
@@ -14,10 +14,10 @@ test("an empty work week is refused, and a six-day one is saved", async () => {
   });
   const weekdays = ["Friday", "Monday", "Tuesday", "Wednesday", "Thursday"];
   await tap(/^Work week/);
-  for (const day of weekdays) await tap(day, "checkbox");
+  for (const day of weekdays) fireEvent.press(screen.getByText(day));
   await tap("Save");
   expect(await screen.findByText(/at least one/i)).toBeOnTheScreen();
-  for (const day of ["Saturday", ...weekdays]) await tap(day, "checkbox");
+  for (const day of ["Saturday", ...weekdays]) fireEvent.press(screen.getByText(day));
   await tap("Save");
   expect(await screen.findByText("Mon, Tue, Wed, Thu, Fri, Sat")).toBeOnTheScreen();
   expect(app.callsTo("PATCH /company").map(({ body }) => body)).toEqual([

@@ -28,7 +28,12 @@ test("last week's forecast does not call this week one of the next 4", async () 
 
 test.each([
   ["forecast", [/^Forecast CSV/], {}, "forecast"],
-  ["programme", [/^Client's programme/, "Ryde Council"], { client: "Ryde Council" }, "programme-ryde-council"],
+  [
+    "programme",
+    [/^Client's programme/, "Ryde Council"],
+    { client: "Ryde Council" },
+    "programme-ryde-council",
+  ],
 ])("Share hands over the %s", async (route, choices, query, name) => {
   jest.mocked(shareAsync).mockClear();
   const app = await show({
@@ -37,6 +42,9 @@ test.each([
   });
   for (const button of [/^Share the forecast/, ...choices]) await tap(button);
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining(`/${name}-2027-03-15-to-2027-04-18.csv`), expect.objectContaining({ mimeType: "text/csv" }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringContaining(`/${name}-2027-03-15-to-2027-04-18.csv`),
+    expect.objectContaining({ mimeType: "text/csv" }),
+  );
   expect(app.callsTo(`GET /${route}.csv`)[0]?.query).toEqual({ from: MONDAY, ...query });
 });

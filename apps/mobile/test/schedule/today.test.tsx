@@ -11,7 +11,11 @@ function siteJob(number: number, more: Partial<SiteJob>): SiteJob {
   return { ...job(number, 17, 17), state: "not_started", ...idle, ...more };
 }
 
-const shot = (stage: PhotoStage, id: string, hour: number) => ({ ...photo(stage), id, takenAt: at(17, hour) });
+const shot = (stage: PhotoStage, id: string, hour: number) => ({
+  ...photo(stage),
+  id,
+  takenAt: at(17, hour),
+});
 const PHOTOS = [
   ...[12, 11, 10, 9].map((hour) => shot("pour", `pour-${hour}`, hour)),
   { ...shot("defect", "defect", 8), caption: "Crack in bay 2" },

@@ -47,7 +47,14 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const today = useToday();
   const { cache } = useWorkspace();
   const refresh = useCallback(async () => {
-    const paths = [ATTENTION_PATH, forecastPath(), weekPath(weekStart), FIRST_DRAFTS_PATH, TEAM_PATH, siteDayPath(today)];
+    const paths = [
+      ATTENTION_PATH,
+      forecastPath(),
+      weekPath(weekStart),
+      FIRST_DRAFTS_PATH,
+      TEAM_PATH,
+      siteDayPath(today),
+    ];
     await Promise.all(paths.map((path) => cache.refresh(path)));
   }, [cache, weekStart, today]);
 

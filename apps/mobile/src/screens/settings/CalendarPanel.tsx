@@ -61,7 +61,11 @@ export function CalendarPanel(): ReactElement {
           title={closure.name}
           detail={dates}
           trailing={
-            <IconAction icon="trash-2" label={`Remove ${closure.name}, ${dates}`} onPress={() => remove(closure)} />
+            <IconAction
+              icon="trash-2"
+              label={`Remove ${closure.name}, ${dates}`}
+              onPress={() => remove(closure)}
+            />
           }
         />
         {refs.length > 0 && (
@@ -86,7 +90,12 @@ export function CalendarPanel(): ReactElement {
       <Panel flush title="Work week and closed days">
         <WorkWeekRow />
         <ListRow icon="plus" title="Add public holidays" onPress={() => setSheet("holidays")} />
-        <ListRow icon="plus" title="Add closed days" detail="A shutdown or a day off for everyone" onPress={() => setSheet("close")} />
+        <ListRow
+          icon="plus"
+          title="Add closed days"
+          detail="A shutdown or a day off for everyone"
+          onPress={() => setSheet("close")}
+        />
         <Capped items={coming} first={FIRST_CLOSURES} what="closed days">
           {row}
         </Capped>
@@ -116,6 +125,13 @@ export function CalendarPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  work: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: -8, paddingLeft: 44, paddingRight: 12 },
+  work: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    marginTop: -8,
+    paddingLeft: 44,
+    paddingRight: 12,
+  },
   words: { flex: 1 },
 });

@@ -17,8 +17,16 @@ interface ClosingSheetProps {
 }
 
 /** Closes days through Schedule's preview, so that work on them is seen and moved. */
-export function ClosingSheet({ closures, confirmLabel, savedText, ...sheet }: ClosingSheetProps): ReactElement {
-  const ask = closures.length > 0 ? { close: closures.map(({ from, to, name }) => ({ from, to, name })), pushLater: true } : null;
+export function ClosingSheet({
+  closures,
+  confirmLabel,
+  savedText,
+  ...sheet
+}: ClosingSheetProps): ReactElement {
+  const ask =
+    closures.length > 0
+      ? { close: closures.map(({ from, to, name }) => ({ from, to, name })), pushLater: true }
+      : null;
   const plan = usePlan(ask, { describe: () => savedText, onSaved: sheet.onClose });
   const moved = plan.preview?.jobs.length ?? 0;
   return (

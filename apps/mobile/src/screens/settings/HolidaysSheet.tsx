@@ -21,7 +21,12 @@ function RegionPicker({ label, regions, chosen, onChoose }: RegionPickerProps): 
   const name = regions.find(({ code }) => code === chosen)?.name ?? "Not chosen";
   return (
     <FieldFrame label={label}>
-      <PickerButton icon="map-pin" label={name} aria-label={`${label}: ${name}`} onPress={() => setOpen(true)} />
+      <PickerButton
+        icon="map-pin"
+        label={name}
+        aria-label={`${label}: ${name}`}
+        onPress={() => setOpen(true)}
+      />
       <ChoiceSheet
         visible={open}
         title={label}
@@ -45,7 +50,9 @@ export function HolidaysSheet({ onClose }: { onClose: () => void }): ReactElemen
       title="Public holidays"
       closures={items}
       prompt={data ? "These holidays are all closed already." : "Finding the holidays…"}
-      confirmLabel={(jobs) => (jobs ? `Add and move ${jobs}` : `Add ${items.length > 0 ? counted : "holidays"}`)}
+      confirmLabel={(jobs) =>
+        jobs ? `Add and move ${jobs}` : `Add ${items.length > 0 ? counted : "holidays"}`
+      }
       savedText={`${counted} added.`}
       onClose={onClose}
     >
@@ -69,11 +76,19 @@ export function HolidaysSheet({ onClose }: { onClose: () => void }): ReactElemen
             <Group
               tone="info"
               title={`${counted}, to the end of next year`}
-              summary={data.states.length > 0 && !data.state ? "National ones only, until you choose a state" : undefined}
+              summary={
+                data.states.length > 0 && !data.state
+                  ? "National ones only, until you choose a state"
+                  : undefined
+              }
             >
               <View>
                 {items.map((holiday) => (
-                  <ListRow key={holiday.from + holiday.name} title={holiday.name} detail={showClosure(holiday, today)} />
+                  <ListRow
+                    key={holiday.from + holiday.name}
+                    title={holiday.name}
+                    detail={showClosure(holiday, today)}
+                  />
                 ))}
               </View>
             </Group>

@@ -33,7 +33,9 @@ function WorkWeekSheet({ workWeek, onClose }: { workWeek: number[]; onClose: () 
   });
   const { field, fieldState } = useController({ control: form.control, name: "workWeek" });
   const tick = (weekday: number, isWorked: boolean): void =>
-    field.onChange(isWorked ? [...field.value, weekday].sort() : field.value.filter((day) => day !== weekday));
+    field.onChange(
+      isWorked ? [...field.value, weekday].sort() : field.value.filter((day) => day !== weekday),
+    );
   return (
     <FormSheet
       title="Work week"

@@ -48,8 +48,8 @@ export const TodayGroup = memo(function TodayGroup({
           <View style={styles.stepper}>
             <IconAction icon="chevron-left" label="Previous day" onPress={() => step(-1)} />
             <AppText aria-live="polite" variant="row" align="center" style={styles.day}>
-                {showDay(day, today)}
-              </AppText>
+              {showDay(day, today)}
+            </AppText>
             <IconAction
               icon="chevron-right"
               label="Next day"
@@ -57,7 +57,9 @@ export const TodayGroup = memo(function TodayGroup({
               onPress={() => step(1)}
             />
           </View>
-          <AppText variant="supporting" align="center" style={styles.summary}>{summary}</AppText>
+          <AppText variant="supporting" align="center" style={styles.summary}>
+            {summary}
+          </AppText>
           <SiteDayList key={day} day={day} loaded={loaded} onOpenJob={onOpenJob} />
         </>
       )}
