@@ -77,7 +77,7 @@ test.skipIf(!hasFileReaders())(
 
 test("work under way opens its jobs, with the days that they had worked", async () => {
   const page = await openLastMonth();
-  await button(page, "Under way on Sun 28 Feb: $5,000 worked. 1 job quoted at $10,000").click();
+  await button(page, "Under way on Sun 28 Feb: 1 job quoted at $10,000. $5,000 worked").click();
   await page.getByLabel("Total: $5,000 worked, of $10,000 quoted for 1 job, ex. tax").waitFor();
   await sees(page, "5 of 10 working days · quoted $10,000");
 });

@@ -53,7 +53,7 @@ test.each([
   ["Still to finish: $2,999.50", { ...MARCH, status: "open" }],
   ["Slab area: 135 m²", { ...MARCH, shape: "slab" }],
   ["Kerb length: 12.345 m", { ...MARCH, shape: "kerb" }],
-  ["Under way today: $1,499.75 worked. 1 job quoted at $2,999.50", { to: "2027-03-17", underWay: true }],
+  ["Under way today: 1 job quoted at $2,999.50. $1,499.75 worked", { to: "2027-03-17", underWay: true }],
   ["Boxing: 2 of 3 photographed", { ...MARCH, stage: "boxing", photo: "present" }],
   ["Boxing: 1 missing", { ...MARCH, stage: "boxing", photo: "missing" }],
   ["Completed jobs in February: 5", { from: "2027-02-01", to: "2027-02-28", status: "completed" }],

@@ -16,7 +16,7 @@ export function UnderWayRow({ report: { underWay, today }, showJobs }: CardProps
     <ListRow
       title={title}
       detail={detail}
-      aria-label={`${title}: ${worked}. ${detail}`}
+      aria-label={`${title}: ${detail}. ${worked}`}
       trailing={
         <>
           <AppText variant="supporting" align="right" style={rowStyles.figure}>
