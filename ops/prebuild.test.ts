@@ -65,3 +65,8 @@ it("allows no plain HTTP in a release, except to the local network on iOS", () =
   expect(infoPlist()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   expect(infoPlist()).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 });
+
+it("stays light when the phone is dark, system dialogs included", () => {
+  expect(infoPlist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light</);
+  expect(read("android/app/src/main/res/values/strings.xml")).toMatch(/user_interface_style"[^>]*>light</);
+});
