@@ -33,6 +33,9 @@ const ZONES = [
   { target: "packages", from: "apps", message: "The apps import the packages, not the reverse." },
 ];
 
+const PAPER = "react-native-paper";
+const BUNDLES_ALL_OF_PAPER = "Paper's Babel plugin misses this, and the whole library would be bundled.";
+
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.turbo/", "data/"]),
   {
@@ -71,6 +74,19 @@ export default defineConfig(
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }],
+    },
+  },
+  {
+    files: ["apps/mobile/{App.tsx,src/**}"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          `ImportDeclaration[source.value="${PAPER}"] > ImportNamespaceSpecifier`,
+          `ImportDeclaration[source.value="${PAPER}"] > [imported.name=/^MD[23](Light|Dark)Theme$/]`,
+          `:matches(ExportNamedDeclaration, ExportAllDeclaration)[source.value="${PAPER}"]`,
+        ].map((selector) => ({ selector, message: BUNDLES_ALL_OF_PAPER })),
+      ],
     },
   },
   forbidImports(
