@@ -37,12 +37,6 @@ export interface Page<T> {
   nextCursor: string | null;
 }
 
-export interface PatchBody<T> {
-  changes: Partial<T>;
-  /** The record's `updatedAt` as the sender last saw it. */
-  updatedAt?: Instant;
-}
-
 export type Patched<T> = T & { editedBy: string | null };
 
 export interface CompanySettings {
