@@ -1,7 +1,7 @@
-import type { JobSheet } from "@concrete/domain";
+import type { JobSheet, Role } from "@concrete/domain";
 
 import { signedInAs } from "../offline/fixtures";
-import { killAndRelaunch, loseSignal, runPhone, shows, signIn } from "../support/phone";
+import { killAndRelaunch, loseSignal, runPhone, shows, signIn, tap } from "../support/phone";
 import { JOB, openJob } from "./site";
 
 runPhone();
@@ -9,10 +9,12 @@ runPhone();
 /** Monday 22 to Tuesday 30 March, in Sydney. */
 const LONG_JOB = { ...JOB, startAt: "2027-03-21T20:00:00.000Z", endAt: "2027-03-30T04:00:00.000Z" };
 const SIGNED_IN = signedInAs("crew");
+const { skippedDays, extraDays, ...OLD_JOB } = LONG_JOB;
+const { workWeek, closedDays, ...OLD_COMPANY } = SIGNED_IN.company;
 
-async function openWithNoSignal(job: Partial<JobSheet>, company: object): Promise<void> {
-  await signIn("crew", job as JobSheet, {
-    "POST /auth/login": { ...SIGNED_IN, company },
+async function openWithNoSignal(job: Partial<JobSheet>, company: object, role: Role = "crew"): Promise<void> {
+  await signIn(role, job as JobSheet, {
+    "POST /auth/login": { ...signedInAs(role), company },
     "GET /company": company,
   });
   await loseSignal();
@@ -27,8 +29,16 @@ test("with no signal, the job sheet lists the days left by rain and by closed da
 });
 
 test("a job and a company that were stored before there was a calendar still open", async () => {
-  const { skippedDays, extraDays, ...job } = LONG_JOB;
-  const { workWeek, closedDays, ...company } = SIGNED_IN.company;
-  await openWithNoSignal(job, company);
+  await openWithNoSignal(OLD_JOB, OLD_COMPANY);
   expect([shows("When"), shows("Working days")]).toEqual([true, false]);
+});
+
+test("so do a manager's forms for that job", async () => {
+  await openWithNoSignal(OLD_JOB, OLD_COMPANY, "manager");
+  await tap("Add order");
+  expect(shows("Save order")).toBe(true);
+  await killAndRelaunch();
+  await openJob();
+  await tap("Edit job");
+  expect(shows(/^Save/)).toBe(true);
 });
