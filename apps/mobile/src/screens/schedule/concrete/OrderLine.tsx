@@ -1,28 +1,46 @@
-import { jobConcrete, type JobSheet, litresToM3, type PlannedJob, showM3 } from "@concrete/domain";
+import {
+  jobConcrete,
+  type JobSheet,
+  litresToM3,
+  m3ToLitres,
+  type PlannedJob,
+  showM3,
+} from "@concrete/domain";
 import type { ReactElement, ReactNode } from "react";
 
 import { jobPath } from "../../../api/jobs";
+import { useCached } from "../../../hooks/useCached";
 import { useUnsentItems } from "../../../hooks/useConnection";
+import { useStoreInView } from "../../../hooks/useInView";
 import { useSession, useWorkspace } from "../../../hooks/useSession";
 import { overlaySheet } from "../../../offline/outbox/overlay";
-import { Flag } from "../Flag";
+import { Flag, type FlagProps } from "../Flag";
 import { JobLine } from "../JobLine";
 import type { JobActions } from "../useJobActions";
 
-/** The concrete that this device has ordered and not yet sent, and what is left to order after it. */
-function useUnsentConcrete(job: PlannedJob): { unsentM3: number; toOrderM3: number } {
+/** What is left to order, counting the orders that this device knows of and the schedule's figures do not. */
+function useShortfall(job: PlannedJob): { toOrderM3: number; note?: Omit<FlagProps, "tone"> } {
   const { cache } = useWorkspace();
   const userId = useSession().user.id;
   const items = useUnsentItems().filter(({ change }) => change.jobId === job.id);
-  const served = cache.peek<JobSheet>(jobPath(job.id));
-  const shown = overlaySheet(served, items, userId);
-  const nothing = { unsentM3: 0, toOrderM3: job.toOrderM3 };
-  if (!served || !shown) return nothing;
+  const path = jobPath(job.id);
+  const served = useStoreInView(cache.store, () => cache.peek<JobSheet>(path));
+  const sentLitres = jobConcrete([], served?.materials ?? []).bookedLitres;
+  const hasMoreOnSheet = sentLitres > m3ToLitres(job.bookedM3);
+  // The sheet may be the one that is out of date, so it is fetched again while the two disagree.
+  useCached(hasMoreOnSheet ? path : null);
+
+  const shown = served && overlaySheet(served, items, userId);
+  if (!shown) return { toOrderM3: job.toOrderM3 };
   const { bookedLitres, toOrderLitres } = jobConcrete(shown.measurements, shown.materials);
-  const unsentLitres = bookedLitres - jobConcrete([], served.materials).bookedLitres;
-  return unsentLitres > 0
-    ? { unsentM3: litresToM3(unsentLitres), toOrderM3: litresToM3(toOrderLitres) }
-    : nothing;
+  const toOrderM3 = litresToM3(toOrderLitres);
+  if (bookedLitres > sentLitres) {
+    const label = `${showM3(litresToM3(bookedLitres - sentLitres))} order not sent yet`;
+    return { toOrderM3, note: { icon: "cloud-upload", label } };
+  }
+  if (!hasMoreOnSheet) return { toOrderM3: job.toOrderM3 };
+  const label = `Its job sheet has ${showM3(litresToM3(bookedLitres))} booked`;
+  return { toOrderM3, note: { icon: "truck", label } };
 }
 
 interface OrderLineProps {
@@ -32,9 +50,9 @@ interface OrderLineProps {
   children: ReactNode;
 }
 
-/** The row of a job that is short of concrete. The server's figures do not count an unsent order, so it does. */
+/** The row of a job that is short of concrete. */
 export function OrderLine({ job, actions, primary, children }: OrderLineProps): ReactElement {
-  const { unsentM3, toOrderM3 } = useUnsentConcrete(job);
+  const { toOrderM3, note } = useShortfall(job);
   const order = { label: "Order", primary, onPress: () => actions.act("order", { ...job, toOrderM3 }) };
   return (
     <JobLine
@@ -43,9 +61,7 @@ export function OrderLine({ job, actions, primary, children }: OrderLineProps): 
       action={toOrderM3 > 0 ? order : undefined}
     >
       {children}
-      {unsentM3 > 0 && (
-        <Flag icon="cloud-upload" tone="info" label={`${showM3(unsentM3)} order not sent yet`} />
-      )}
+      {note && <Flag tone="info" {...note} />}
     </JobLine>
   );
 }
