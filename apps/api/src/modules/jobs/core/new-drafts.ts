@@ -44,13 +44,8 @@ export function newDraftRow(
   number: number,
   columns: JobColumns,
 ): typeof jobs.$inferInsert {
-  const row = {
-    number,
-    companyId: company.id,
-    createdBy: caller.id,
-    createdAt: now,
-    updatedAt: now,
-    ...columns,
-  };
-  return { status: "draft", ...row, ...jobFigures({ ...NO_ITEMS, ...row }, company.timeZone) };
+  const stamps = { number, companyId: company.id, createdBy: caller.id, createdAt: now, updatedAt: now };
+  // An import calls this for every row, and spreads take several times as long.
+  const row = Object.assign({ status: "draft" as const }, stamps, columns);
+  return Object.assign(row, jobFigures(Object.assign({}, NO_ITEMS, row), company.timeZone));
 }
