@@ -48,8 +48,12 @@ for (const [name, value] of Object.entries({ ...datePickerModules, RNCNetInfo: n
   Object.defineProperty(NativeModules, name, { value });
 
 // A phone has React Native's FormData with Expo's additions, which takes a file that is no Blob. Jest has Node.js's.
-const { default: PhoneFormData } = jest.requireActual<{ default: unknown }>("react-native/Libraries/Network/FormData");
-jest.requireActual<{ installFormDataPatch: (form: unknown) => void }>("expo/src/winter/FormData").installFormDataPatch(PhoneFormData);
+const { default: PhoneFormData } = jest.requireActual<{ default: unknown }>(
+  "react-native/Libraries/Network/FormData",
+);
+jest
+  .requireActual<{ installFormDataPatch: (form: unknown) => void }>("expo/src/winter/FormData")
+  .installFormDataPatch(PhoneFormData);
 Object.assign(globalThis, { FormData: PhoneFormData });
 
 // The real function, which tests can watch.
