@@ -1,9 +1,10 @@
 import { companies, type JobRow, jobs } from "@concrete/database";
-import { FIGURES_VERSION, type PhotoRequestResult, stagesToBits } from "@concrete/domain";
+import { type Company, FIGURES_VERSION, type PhotoRequestResult, stagesToBits } from "@concrete/domain";
 import { eq, sql } from "drizzle-orm";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 
+import { beginZoneChange } from "../src/modules/jobs/core/company-figures.js";
 import { refreshJobFigures } from "../src/modules/jobs/core/stored-figures.js";
 import { PhotoStore } from "../src/infra/storage/photo-store.js";
 import { backUp } from "../src/operator/backup.js";
@@ -51,6 +52,33 @@ it("gives a new time zone the days that recomputing everything gives, in that co
   }
   await owner.patch("/company", { timeZone: "Australia/Sydney" });
   expect(await rowsOf(owner)).toEqual(inSydney);
+});
+
+async function expectDaysOfItsZone(owner: Person): Promise<void> {
+  const stored = await rowsOf(owner);
+  const { timeZone } = await owner.get<Company>("/company");
+  await api.db.transaction((tx) => refreshJobFigures(tx, timeZone, eq(jobs.companyId, owner.company.id)));
+  expect(stored).toEqual(await rowsOf(owner));
+}
+
+it("finishes at start a change of time zone that was killed after its first transaction", async () => {
+  const owner = await ownerWithJobs();
+  const { id } = owner.company;
+  await api.db.transaction(async (tx) => {
+    await tx.update(companies).set({ timeZone: "America/Chicago" }).where(eq(companies.id, id));
+    await beginZoneChange(tx, id);
+  });
+  const halfDone = await rowsOf(owner);
+  await api.restart();
+  expect(await rowsOf(owner)).not.toEqual(halfDone);
+  await expectDaysOfItsZone(owner);
+});
+
+it("leaves every job in the company's last zone when changes overlap", async () => {
+  const owner = await ownerWithJobs();
+  const zones = ["America/Chicago", "Pacific/Auckland", "Europe/London"];
+  await Promise.all(zones.map((timeZone) => owner.patch("/company", { timeZone })));
+  await expectDaysOfItsZone(owner);
 });
 
 it("follows a change of the QA stages without writing to a job", async () => {

@@ -2,7 +2,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { companies, jobs, type Tx } from "@concrete/database";
 import { FIGURES_VERSION } from "@concrete/domain";
-import { between, eq, lt, max, sql } from "drizzle-orm";
+import { between, eq, lt, max, type SQL, sql } from "drizzle-orm";
 import { blankDeletedResponses } from "./deleted-responses.js";
 import { refreshJobDays, refreshJobFigures } from "./stored-figures.js";
 import type { FigureSettings } from "./write-context.js";
@@ -11,29 +11,47 @@ import { correctStoredTimes } from "./stored-times.js";
 
 const JOBS_PER_BATCH = 500;
 
-async function refreshEveryJob(
-  tx: Tx,
-  company: FigureSettings,
-  refresh: typeof refreshJobFigures,
-): Promise<void> {
-  const own = eq(jobs.companyId, company.id);
-  const { last } = onlyRow(
-    await tx
-      .select({ last: max(jobs.number) })
-      .from(jobs)
-      .where(own),
-  );
-  for (let first = 1; first <= (last ?? 0); first += JOBS_PER_BATCH) {
-    const batch = between(jobs.number, first, first + JOBS_PER_BATCH - 1);
-    await refresh(tx, company.timeZone, sql`${own} and ${batch}`);
+async function lastJobNumber(tx: Tx, companyId: string): Promise<number> {
+  const rows = await tx
+    .select({ last: max(jobs.number) })
+    .from(jobs)
+    .where(eq(jobs.companyId, companyId));
+  return onlyRow(rows).last ?? 0;
+}
+
+function batchThrough(last: number, companyId: string): SQL {
+  return sql`${eq(jobs.companyId, companyId)} and ${between(jobs.number, last - JOBS_PER_BATCH + 1, last)}`;
+}
+
+async function refreshEveryJob(tx: Tx, company: FigureSettings): Promise<void> {
+  for (let last = await lastJobNumber(tx, company.id); last > 0; last -= JOBS_PER_BATCH) {
+    await refreshJobFigures(tx, company.timeZone, batchThrough(last, company.id));
     // The embedded database runs on this thread, so timers and signals need a turn.
     await nextTurn();
   }
 }
 
-/** Call it after updating the company's row: that row's lock keeps job writes out until the commit. */
-export function refreshCompanyDays(tx: Tx, company: FigureSettings): Promise<void> {
-  return refreshEveryJob(tx, company, refreshJobDays);
+/**
+ * Moves the newest batch of stale jobs to the company's zone, and tells whether more are left. The lock on the
+ * company's row keeps out job writes, and a further change of zone, until the commit.
+ */
+export async function refreshSomeStaleDays(tx: Tx, companyId: string): Promise<boolean> {
+  const own = eq(companies.id, companyId);
+  const { timeZone, staleDaysThrough } = onlyRow(
+    await tx.select().from(companies).where(own).for("no key update"),
+  );
+  if (staleDaysThrough === 0) return false;
+  await refreshJobDays(tx, timeZone, batchThrough(staleDaysThrough, companyId));
+  const left = Math.max(staleDaysThrough - JOBS_PER_BATCH, 0);
+  await tx.update(companies).set({ staleDaysThrough: left }).where(own);
+  return left > 0;
+}
+
+/** Call it in the transaction that changes the zone. The newest jobs move with it, and `ZoneChanges` moves the rest. */
+export async function beginZoneChange(tx: Tx, companyId: string): Promise<void> {
+  const staleDaysThrough = await lastJobNumber(tx, companyId);
+  await tx.update(companies).set({ staleDaysThrough }).where(eq(companies.id, companyId));
+  await refreshSomeStaleDays(tx, companyId);
 }
 
 /** Brings up to date the data that an earlier release wrote, whether it was found at start or came from a backup. */
@@ -48,5 +66,5 @@ export async function refreshOutdatedFigures(tx: Tx): Promise<void> {
     .returning();
   await correctStoredTimes(tx);
   await blankDeletedResponses(tx);
-  for (const company of outdated) await refreshEveryJob(tx, company, refreshJobFigures);
+  for (const company of outdated) await refreshEveryJob(tx, company);
 }
