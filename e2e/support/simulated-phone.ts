@@ -208,6 +208,8 @@ export class SimulatedPhone {
         throw error;
       },
       retryDelayMs: () => 1,
+      // The machine's speed must not decide which items a crash sends again.
+      batchMs: Infinity,
     });
     await outbox.load();
     const end = (): void => {

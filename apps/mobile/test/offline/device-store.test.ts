@@ -20,7 +20,7 @@ describe.each([
     for (const id of ["z", "a", "m"]) await ana.append(item(id));
     await ben.append(item("b"));
     await ana.replace(item("z", 3));
-    await ana.remove("a");
+    await ana.remove(["a"]);
     await ana.replace(item("a", 1));
     expect(await ana.list()).toEqual([item("z", 3), item("m")]);
     expect(await ben.list()).toEqual([item("b")]);

@@ -128,3 +128,18 @@ test.each([
     NetworkError,
   );
 });
+
+test("items that were sent leave the Outbox before a later one's failure, or a photo's upload", async () => {
+  const { outbox, sender, storage } = await rig([], (change) => {
+    waiting.push(outbox.store.getState().items.length);
+    return recordId(change) === "d" && new NetworkError();
+  });
+  const waiting: number[] = [];
+  const changes = [newMeasurement("a"), newMeasurement("b"), newPhoto("photo"), newMeasurement("c")];
+  for (const change of [...changes, newMeasurement("d")]) await outbox.add(change, "Job");
+  await sender.send();
+  expect(waiting).toEqual([5, 5, 3, 2, 2]);
+  expect((await storage.list()).map(({ change, attempts }) => [recordId(change), attempts])).toEqual([
+    ["d", 1],
+  ]);
+});

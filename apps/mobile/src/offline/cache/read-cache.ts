@@ -22,8 +22,6 @@ export interface CacheStorage {
 export interface CacheEntry {
   data?: unknown;
   fetchedAt?: Instant;
-  /** The length of its JSON. */
-  size?: number;
   /** The cache's revision when it was requested. One read from the disk has none. */
   revision?: number;
   /** Differs for each response, even an equal one. */
@@ -76,6 +74,9 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
   const pendingRequests = new Map<string, { requestId: number; revision: number; done: Promise<void> }>();
   /** The request that gave each path its data. A response to an earlier request is late, and is ignored. */
   const storedRequestIds = new Map<string, number>();
+  const pendingWrites = new Map<string, Promise<void>>();
+  /** The length of each path's JSON on disk. */
+  const sizes = new Map<string, number>();
   const watched: string[] = [];
   let lastRequestId = 0;
   let clearedAt = 0;
@@ -91,35 +92,48 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
   async function evict(): Promise<void> {
     const all = Object.entries(entries());
     let count = all.length;
-    let size = all.reduce((sum, [, entry]) => sum + (entry.size ?? 0), 0);
+    let size = all.reduce((sum, [path]) => sum + (sizes.get(path) ?? 0), 0);
     const fits = (): boolean => count <= bounds.entries && size <= bounds.size;
     if (fits()) return;
     const spared = new Set([...dependencies.keptPaths(), ...watched, ...pendingRequests.keys()]);
     const gone = new Set<string>();
     all.sort(([, a], [, b]) => (a.fetchedAt ?? "").localeCompare(b.fetchedAt ?? ""));
-    for (const [path, entry] of all) {
+    for (const [path] of all) {
       if (fits() || spared.has(path)) continue;
       gone.add(path);
       storedRequestIds.delete(path);
       count -= 1;
-      size -= entry.size ?? 0;
+      size -= sizes.get(path) ?? 0;
+      sizes.delete(path);
     }
     store.setState({ entries: Object.fromEntries(all.filter(([path]) => !gone.has(path))) });
     await Promise.all([...gone].map((path) => storage.remove(path).catch(onError)));
   }
 
-  async function storeResponse(path: string, response: unknown, age: Age, requestId: number): Promise<void> {
-    const json = JSON.stringify(response);
+  async function writeEntry(path: string): Promise<void> {
+    pendingWrites.delete(path);
+    const { data, fetchedAt } = entries()[path] ?? IDLE;
+    if (!fetchedAt) return;
+    const json = JSON.stringify(data);
+    sizes.set(path, json.length);
+    await storage.put({ path, json, fetchedAt }).catch(onError);
+    await evict();
+  }
+
+  /** Changes that are made to a path in one go share one write to the disk. */
+  function storeResponse(path: string, response: unknown, age: Age, requestId: number): Promise<void> {
     const data = shareEqualValues(entries()[path]?.data, response);
     storedRequestIds.set(path, requestId);
-    patch(path, { data, ...age, requestId, size: json.length, error: null, denied: undefined });
-    await storage.put({ path, json, fetchedAt: age.fetchedAt }).catch(onError);
-    await evict();
+    patch(path, { data, ...age, requestId, error: null, denied: undefined });
+    const written = pendingWrites.get(path) ?? Promise.resolve(path).then(writeEntry);
+    pendingWrites.set(path, written);
+    return written;
   }
 
   async function drop(path: string, requestId: number): Promise<void> {
     storedRequestIds.set(path, requestId);
-    patch(path, { data: undefined, fetchedAt: undefined, revision: undefined, size: 0 });
+    patch(path, { data: undefined, fetchedAt: undefined, revision: undefined });
+    sizes.delete(path);
     await storage.remove(path).catch(onError);
   }
 
@@ -147,10 +161,10 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
     store,
     peek: <T>(path: string) => entries()[path]?.data as T | undefined,
     async load() {
-      const stored = (await storage.list()).map(({ path, json, fetchedAt }): [string, CacheEntry] => [
-        path,
-        { ...IDLE, data: JSON.parse(json) as unknown, fetchedAt, size: json.length },
-      ]);
+      const stored = (await storage.list()).map(({ path, json, fetchedAt }): [string, CacheEntry] => {
+        sizes.set(path, json.length);
+        return [path, { ...IDLE, data: JSON.parse(json) as unknown, fetchedAt }];
+      });
       store.setState({ entries: { ...Object.fromEntries(stored), ...entries() } });
     },
     refresh(path) {
@@ -184,6 +198,7 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
       clearedAt = ++lastRequestId;
       pendingRequests.clear();
       storedRequestIds.clear();
+      sizes.clear();
       store.setState(({ revision }) => ({ entries: {}, revision: revision + 1 }));
       await storage.clear().catch(onError);
     },

@@ -36,7 +36,7 @@ export interface OutboxStorage {
   append(item: OutboxItem): Promise<void>;
   /** Does nothing if the item is gone. */
   replace(item: OutboxItem): Promise<void>;
-  remove(id: string): Promise<void>;
+  remove(ids: string[]): Promise<void>;
 }
 
 /** A 404 may also mean that the user has left the job's crew, and then the record is still there. */

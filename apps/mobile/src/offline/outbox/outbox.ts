@@ -39,8 +39,8 @@ export interface Outbox {
     id: string,
     state: Partial<Pick<OutboxItem, "attempts" | "flag" | "change" | "format">>,
   ): Promise<void>;
-  /** Forgets an item that need not be sent any more. */
-  remove(id: string): Promise<void>;
+  /** Forgets items that need not be sent any more. */
+  remove(...ids: string[]): Promise<void>;
   /** Forgets an item, and the later ones that are about a record that it would have made. */
   discard(id: string): Promise<void>;
 }
@@ -57,11 +57,13 @@ export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDe
     return result;
   }
 
-  /** The row goes first: a stray file costs space, while a row without its file could never be sent. */
-  async function removeItem({ id, change }: OutboxItem): Promise<void> {
-    await storage.remove(id);
-    store.setState({ items: items().filter((item) => item.id !== id) });
-    if (isNewPhoto(change)) await removeFile(photoFileOf(change.id)).catch(() => undefined);
+  /** The rows go first: a stray file costs space, while a row without its file could never be sent. */
+  async function removeItems(gone: OutboxItem[]): Promise<void> {
+    if (gone.length === 0) return;
+    await storage.remove(gone.map(({ id }) => id));
+    store.setState({ items: items().filter((item) => !gone.includes(item)) });
+    for (const { change } of gone)
+      if (isNewPhoto(change)) await removeFile(photoFileOf(change.id)).catch(() => undefined);
   }
 
   function withItem(id: string, step: (item: OutboxItem) => Promise<void>): Promise<void> {
@@ -101,12 +103,12 @@ export function createOutbox({ storage, removeFile, newId, readClock }: OutboxDe
         await storage.replace(amended);
         store.setState({ items: items().map((other) => (other.id === id ? amended : other)) });
       }),
-    remove: (id) => withItem(id, removeItem),
+    remove: (...ids) => runSerially(() => removeItems(items().filter(({ id }) => ids.includes(id)))),
     discard: (id) =>
       withItem(id, async (item) => {
         const later = items().slice(items().indexOf(item) + 1);
         const orphans = later.filter(({ change }) => needsRecordOf(change, item.change));
-        for (const gone of [...orphans, item]) await removeItem(gone);
+        await removeItems([...orphans, item]);
       }),
   };
 }

@@ -1,11 +1,13 @@
 /** Sends one Outbox in order, one item at a time. It knows nothing of React or the device. */
-import type { SavedRecord } from "../../api/changes";
+import { isNewPhoto, type SavedRecord } from "../../api/changes";
 import { ApiError, errorMessage, hasStatus } from "../../api/http";
 import { dropReplaced } from "./corrections";
 import type { Outbox, SendResult } from "./outbox";
 import { type Flag, isRecordGone, type OutboxItem, sendableItems } from "./outbox-item";
 
 export const MAX_RETRIES = 5;
+/** The items that are sent within this time, up to this many, leave the Outbox together. */
+const BATCH = { ms: 1000, items: 50 };
 
 export interface SenderDependencies {
   outbox: Outbox;
@@ -19,6 +21,7 @@ export interface SenderDependencies {
   /** Told of a disk failure. The item stays, and the next `send` tries it again. */
   onError(error: unknown): void;
   retryDelayMs?(attempts: number): number;
+  batchMs?: number;
 }
 
 export interface Sender {
@@ -30,6 +33,11 @@ export interface Sender {
   /** Sends, and tells what became of this item: "queued" if it has to wait, or takes longer than `waitMs`. */
   sendAndWait(id: string, waitMs: number): Promise<SendResult>;
   stop(): void;
+}
+
+interface SentItem {
+  item: OutboxItem;
+  savedRecord: SavedRecord;
 }
 
 function doublingDelay(attempts: number): number {
@@ -47,7 +55,7 @@ function flagFor(error: unknown, attempts: number): Flag | null {
 }
 
 export function createSender(dependencies: SenderDependencies): Sender {
-  const { outbox, retryDelayMs = doublingDelay } = dependencies;
+  const { outbox, retryDelayMs = doublingDelay, batchMs = BATCH.ms } = dependencies;
   const listeners = new Map<string, (result: SendResult) => void>();
   let running: Promise<void> | null = null;
   let isRerunRequested = false;
@@ -84,30 +92,52 @@ export function createSender(dependencies: SenderDependencies): Sender {
     }
   }
 
-  async function attempt(item: OutboxItem): Promise<void> {
+  async function deliver(item: OutboxItem): Promise<SavedRecord> {
     const showProgress = (progress: number): void =>
       outbox.store.setState({ sending: { id: item.id, progress } });
-    let savedRecord: SavedRecord;
     showProgress(0);
     try {
-      savedRecord = await dependencies.deliver(item, showProgress);
+      return await dependencies.deliver(item, showProgress);
     } catch (error) {
       // A delete whose record is already gone has what it wanted.
       const isGone = error instanceof ApiError && isRecordGone(item.change, error);
-      if (item.change.op !== "delete" || !isGone) return recordFailure(item, error);
-      savedRecord = null;
+      if (item.change.op === "delete" && isGone) return null;
+      throw error;
     }
-    if (stopped) return;
-    await dependencies.onSent(item, savedRecord);
-    await outbox.remove(item.id);
-    hasResponded = true;
-    listeners.get(item.id)?.({ outcome: "sent", savedRecord });
   }
 
-  function nextItem(): OutboxItem | undefined {
-    return stopped || backOff || !dependencies.isOnline()
-      ? undefined
-      : sendableItems(outbox.store.getState().items)[0];
+  /** If the app is killed first, these are sent again, and their keys make that change nothing. */
+  async function recordSent(sent: SentItem[]): Promise<void> {
+    if (stopped || sent.length === 0) return;
+    await Promise.all(sent.map(({ item, savedRecord }) => dependencies.onSent(item, savedRecord)));
+    await outbox.remove(...sent.map(({ item }) => item.id));
+    hasResponded = true;
+    for (const { item, savedRecord } of sent) listeners.get(item.id)?.({ outcome: "sent", savedRecord });
+  }
+
+  function nextItem(sent: SentItem[] = []): OutboxItem | undefined {
+    if (stopped || backOff || !dependencies.isOnline()) return undefined;
+    const sentIds = new Set(sent.map(({ item }) => item.id));
+    return sendableItems(outbox.store.getState().items).find(({ id }) => !sentIds.has(id));
+  }
+
+  /** Writing to the disk after each item would cost more than sending it. A photo is slow, so it goes alone. */
+  async function sendBatch(first: OutboxItem): Promise<void> {
+    const sent: SentItem[] = [];
+    const endsAt = Date.now() + batchMs;
+    let item: OutboxItem | undefined = first;
+    do {
+      try {
+        sent.push({ item, savedRecord: await deliver(item) });
+      } catch (error) {
+        await recordSent(sent);
+        return recordFailure(item, error);
+      }
+      const isFull = sent.length === BATCH.items || Date.now() >= endsAt;
+      const isAwaited: boolean = listeners.has(item.id);
+      item = isFull || isAwaited || isNewPhoto(first.change) ? undefined : nextItem(sent);
+    } while (item && !isNewPhoto(item.change));
+    await recordSent(sent);
   }
 
   async function drain(): Promise<void> {
@@ -116,7 +146,7 @@ export function createSender(dependencies: SenderDependencies): Sender {
         isRerunRequested = false;
         await outbox.load();
         await dropReplaced(outbox);
-        for (let item = nextItem(); item; item = nextItem()) await attempt(item);
+        for (let item = nextItem(); item; item = nextItem()) await sendBatch(item);
       } while (isRerunRequested);
     } catch (error) {
       dependencies.onError(error);

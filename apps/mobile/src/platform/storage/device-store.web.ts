@@ -20,9 +20,13 @@ export async function openDeviceStore(): Promise<DeviceStore> {
         const row = await store.index("id").openCursor(item.id);
         await Promise.all([row?.update({ owner, item }), done]);
       },
-      async remove(id) {
-        const key = await db.getKeyFromIndex("unsent", "id", id);
-        if (key !== undefined) await db.delete("unsent", key);
+      async remove(ids) {
+        const { store, done } = db.transaction("unsent", "readwrite");
+        const removals = ids.map(async (id) => {
+          const key = await store.index("id").getKey(id);
+          if (key !== undefined) await store.delete(key);
+        });
+        await Promise.all([...removals, done]);
       },
     }),
     cacheOf: (owner) => ({

@@ -66,7 +66,7 @@ export async function createSqlStore(db: SqlDatabase): Promise<DeviceStore> {
       append: (item) =>
         run("INSERT INTO unsent (id, owner, json) VALUES (?, ?, ?)", item.id, owner, JSON.stringify(item)),
       replace: (item) => run("UPDATE unsent SET json = ? WHERE id = ?", JSON.stringify(item), item.id),
-      remove: (id) => run("DELETE FROM unsent WHERE id = ?", id),
+      remove: (ids) => run(`DELETE FROM unsent WHERE id IN (${ids.map(() => "?").join()})`, ...ids),
     }),
     cacheOf: (owner) => ({
       list: () =>
