@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -15,21 +14,19 @@ import { paperTheme } from "./src/theme/library-themes";
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <DoubleTapGuard>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <CrashBoundary>
-              <SessionGate />
-            </CrashBoundary>
-            <ToastHost />
-            <ConfirmHost />
-          </PaperProvider>
-        </DoubleTapGuard>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider style={styles.root}>
+      <DoubleTapGuard>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="dark" />
+          <CrashBoundary>
+            <SessionGate />
+          </CrashBoundary>
+          <ToastHost />
+          <ConfirmHost />
+        </PaperProvider>
+      </DoubleTapGuard>
+    </SafeAreaProvider>
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });
+const styles = StyleSheet.create({ root: { backgroundColor: colors.page } });

@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     ? { type: "sourceFile", filePath: require.resolve("./src/components/display/PaperIcon.tsx") }
     : context.resolveRequest(context, moduleName, platform);
 
+// A module runs when it is first used, so a launch pays only for its first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

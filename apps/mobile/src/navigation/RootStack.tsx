@@ -94,9 +94,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="JobPhotos" options={{ title: "Photos" }}>
             {({ route }) => <JobPhotosScreen {...route.params} />}
           </Stack.Screen>
-          <Stack.Screen name="Unsent" component={UnsentScreen} options={{ title: "Unsent items" }} />
-          <Stack.Screen name="Alerts" component={AlertsScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Unsent" getComponent={() => UnsentScreen} options={{ title: "Unsent items" }} />
+          <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           {isManager && (
             <>
               <Stack.Screen name="JobEditor" options={({ route }) => formTitle("job", route.params?.jobId)}>
@@ -111,11 +111,15 @@ export function RootStack(): ReactElement {
               <Stack.Screen name="ReportJobs" options={({ route }) => ({ title: route.params.title })}>
                 {({ route }) => <ReportJobsScreen {...route.params} />}
               </Stack.Screen>
-              <Stack.Screen name="Import" component={ImportScreen} options={{ title: "Import jobs" }} />
+              <Stack.Screen
+                name="Import"
+                getComponent={() => ImportScreen}
+                options={{ title: "Import jobs" }}
+              />
               <Stack.Screen name="Review" options={{ headerShown: false }}>
                 {({ route }) => <ReviewScreen {...route.params} />}
               </Stack.Screen>
-              <Stack.Screen name="Team" component={TeamScreen} />
+              <Stack.Screen name="Team" getComponent={() => TeamScreen} />
             </>
           )}
         </Stack.Navigator>

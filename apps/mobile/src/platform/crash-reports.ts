@@ -1,50 +1,16 @@
-import { captureException, type ErrorEvent, init } from "@sentry/react-native";
+import type * as Sentry from "./sentry";
 
-/** Keeps where it broke and on what. Messages are dropped too, as they may quote what a user typed. */
-export function withoutUserContent(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta } = event;
-  const values = event.exception?.values?.map((exception) => ({
-    type: exception.type,
-    mechanism: exception.mechanism && {
-      type: exception.mechanism.type,
-      handled: exception.mechanism.handled,
-    },
-    stacktrace: {
-      frames: exception.stacktrace?.frames?.map(({ filename, function: name, lineno, colno, in_app }) => ({
-        filename,
-        function: name,
-        lineno,
-        colno,
-        in_app,
-      })),
-    },
-  }));
-  const os = event.contexts?.os;
-  return {
-    ...{ type, event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta },
-    exception: { values },
-    contexts: {
-      os: { name: os?.name, version: os?.version },
-      device: { model: event.contexts?.device?.model },
-    },
-  };
-}
+let sentry: typeof Sentry | undefined;
 
-/** Without a DSN, Sentry is never started and nothing leaves the device. */
-export function startCrashReports(dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN): void {
-  if (!dsn) return;
-  init({
-    dsn,
-    sendDefaultPii: false,
-    attachScreenshot: false,
-    attachViewHierarchy: false,
-    enableCaptureFailedRequests: false,
-    maxBreadcrumbs: 0,
-    beforeBreadcrumb: () => null,
-    beforeSend: withoutUserContent,
-  });
+/** Without a DSN nothing leaves the device, and Metro leaves Sentry's JavaScript out of the bundle. */
+export function startCrashReports(): void {
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would always be bundled.
+    sentry = require("./sentry") as typeof Sentry;
+    sentry.startSentry(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  }
 }
 
 export function reportCrash(error: unknown): void {
-  captureException(error);
+  sentry?.captureException(error);
 }

@@ -34,6 +34,7 @@ type Identity = Omit<SignedIn, "token">;
 
 const SERVER_SETTING = "server";
 const IDENTITY_SETTING = "identity";
+const TAB_SETTING = "last tab";
 
 function isCurrent(workspace: Workspace): boolean {
   return signedInAccount()?.workspace === workspace;
@@ -79,14 +80,22 @@ const host: ClientHost = {
   afterWrite: () => signedInAccount()?.workspace.cache.invalidate(),
 };
 
-async function activateWorkspace({ token, user, company }: SignedIn): Promise<void> {
+async function activateWorkspace(
+  { token, user, company }: SignedIn,
+  lastTab: string | null = null,
+): Promise<void> {
   const { serverUrl } = sessionStore.getState();
   const workspace: Workspace = await openWorkspace({ serverUrl, token }, user.id, () =>
     onRejectedToken(workspace),
   );
   signedInAccount()?.workspace.sender.stop();
   setClientHost(host);
-  sessionStore.setState({ status: "signedIn", account: { user, company, workspace }, signOutNotice: null });
+  sessionStore.setState({
+    status: "signedIn",
+    account: { user, company, workspace },
+    signOutNotice: null,
+    lastTab,
+  });
 }
 
 /** Remembers a sign-in on this device, and enters it. */
@@ -100,17 +109,27 @@ export async function openSession({ token, ...identity }: SignedIn): Promise<voi
 /** Picks up the last sign-in without asking the server, so that the app opens with no signal. */
 export async function restoreSession(): Promise<void> {
   const device = await openDeviceStore();
-  const [serverUrl, identity, token] = await Promise.all([
+  const [serverUrl, identity, lastTab, token] = await Promise.all([
     device.readSetting<string>(SERVER_SETTING),
     device.readSetting<Identity>(IDENTITY_SETTING),
+    device.readSetting<string>(TAB_SETTING),
     readToken().catch(() => null),
   ]);
   sendPendingSignOuts();
   sessionStore.setState({ serverUrl: serverUrl ?? defaultServerUrl() });
   // A company that an earlier release stored has no calendar.
   if (identity && token)
-    await activateWorkspace({ ...identity, token, company: { ...DEFAULT_CALENDAR, ...identity.company } });
+    await activateWorkspace(
+      { ...identity, token, company: { ...DEFAULT_CALENDAR, ...identity.company } },
+      lastTab,
+    );
   else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
+}
+
+export function rememberTab(name: string): void {
+  openDeviceStore()
+    .then((device) => device.writeSetting(TAB_SETTING, name))
+    .catch(reportCrash);
 }
 
 function checkedServerUrl(text = sessionStore.getState().serverUrl): string {

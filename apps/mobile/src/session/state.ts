@@ -33,6 +33,8 @@ export interface SessionState {
   account: Account | null;
   /** For the sign-in screen: why the user was signed out, and what is still unsent. */
   signOutNotice: string | null;
+  /** The tab that was open when the app last closed. A sign-in has none. */
+  lastTab: string | null;
 }
 
 export const sessionStore = createStore<SessionState>(() => ({
@@ -40,6 +42,7 @@ export const sessionStore = createStore<SessionState>(() => ({
   serverUrl: "",
   account: null,
   signOutNotice: null,
+  lastTab: null,
 }));
 
 export const networkStore = createStore<{ online: boolean }>(() => ({ online: true }));

@@ -1,9 +1,9 @@
-import { type ErrorEvent, init } from "@sentry/react-native";
+import { captureException, type ErrorEvent, init } from "@sentry/react-native";
 import { renderHook } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
 import { readServerUrl } from "../../src/session/server-address";
-import { startCrashReports } from "../../src/platform/crash-reports";
+import { reportCrash, startCrashReports } from "../../src/platform/crash-reports";
 import { newId as newWebId } from "../../src/platform/ids.web";
 import { openInMaps } from "../../src/platform/maps";
 import { usePhotoSource } from "../../src/hooks/usePhotoSource";
@@ -38,12 +38,17 @@ test("maps get the pin, or else the address", async () => {
 });
 
 test("Sentry is off without a DSN", () => {
-  startCrashReports("");
+  startCrashReports();
   expect(init).not.toHaveBeenCalled();
 });
 
 test("what Sentry sends says where it broke, and nothing that a user typed", () => {
-  startCrashReports("http://key@127.0.0.1/1");
+  process.env.EXPO_PUBLIC_SENTRY_DSN = "http://key@127.0.0.1/1";
+  startCrashReports();
+  delete process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const crash = new Error("SECRET");
+  reportCrash(crash);
+  expect(captureException).toHaveBeenCalledWith(crash);
   const { beforeSend, sendDefaultPii } = jest.mocked(init).mock.calls[0]![0];
   expect(sendDefaultPii).toBe(false);
   const frames = [{ filename: "app.js", lineno: 7, vars: { notes: "SECRET" } }];

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 /** How many screens of a long list's rows stay mounted. */
-export const MOUNTED_SCREENS = 5;
+export const MOUNTED_SCREENS = 3;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
