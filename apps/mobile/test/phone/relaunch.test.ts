@@ -26,3 +26,14 @@ test("a sign-in leads to Jobs, wherever the last user was, and so does the launc
   await killAndRelaunch();
   expect(isOn("Jobs")).toBe(true);
 });
+
+test("a launch fetches ahead only the sheets whose tags have changed", async () => {
+  const server = await signIn("crew", JOB, { "GET /jobs/sheet-tags": { job: "first" } });
+  const fetches = (): number => server.callsTo("GET /jobs/job").length;
+  expect(fetches()).toBe(1);
+  await killAndRelaunch();
+  expect(fetches()).toBe(1);
+  server.responses["GET /jobs/sheet-tags"] = { job: "second" };
+  await killAndRelaunch();
+  expect(fetches()).toBe(2);
+});
