@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ComponentType, type ReactElement, useEffect, useRef } from "react";
+import { type ComponentType, type ReactElement, useDeferredValue, useEffect, useRef } from "react";
 import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -32,6 +32,9 @@ const SECTIONS: Record<JobSection, ComponentType<{ job: ShownSheet }>> = {
   signOff: SignOffSection,
 };
 
+/** The summary and these fill a phone's screen, so the rest are drawn just after them. */
+const FIRST_SECTIONS = 2;
+
 /** Looking at a job reads its alerts, which clears its dot in the list. */
 function useReadAlerts(jobId: string): void {
   const { unreadJobIds, markJobRead } = useAlerts();
@@ -53,6 +56,7 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
   const { bottom } = useSafeAreaInsets();
   const page = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
+  const isWhole = useDeferredValue(true, section !== undefined);
   useReadAlerts(jobId);
 
   const job = sheet.data;
@@ -73,12 +77,12 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       <ReworkLinks job={job} />
       <ReviewSection job={job} />
       {isManager && job.status !== "draft" && job.status !== "scheduled" && <ShareRecord job={job} />}
-      {Object.entries(SECTIONS).map(([name, Section]) => (
+      {Object.entries(SECTIONS).slice(0, isWhole ? undefined : FIRST_SECTIONS).map(([name, Section]) => (
         <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
           <Section job={job} />
         </View>
       ))}
-      {isManager && <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />}
+      {isManager && isWhole && <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />}
     </Page>
   );
 }
