@@ -38,7 +38,12 @@ function companyOf({ people, openJobs }: Size): Responses {
   const overdue = numbers.slice(0, openJobs / 2).map((number) => job(number + 100, 15, 16));
   const drafts = numbers.slice(0, openJobs / 2).map((number) => draft(number + 5000));
   const week = weekWith(thisWeek);
-  const rows = team.map(({ id, name }, n) => ({ ...week.rows[0], userId: id, name, jobIds: [`job${n + 1}`] }));
+  const rows = team.map(({ id, name }, n) => ({
+    ...week.rows[0],
+    userId: id,
+    name,
+    jobIds: [`job${n + 1}`],
+  }));
   return {
     ...BUSY,
     "GET /team": { items: team, nextCursor: null },
@@ -66,7 +71,6 @@ describe.each(["phone", "tablet"] as const)("on a %s", (size) => {
     async (tab) => {
       const small = await countMounted(tab, size, SMALL);
       const large = await countMounted(tab, size, { people: 60, openJobs: 2500 });
-      console.log(tab, size, small, large);
       expect(large).toBeLessThanOrEqual(small * 1.2);
     },
   );

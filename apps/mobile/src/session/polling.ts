@@ -34,7 +34,11 @@ export async function createPoller(workspace: Workspace, userId: string): Promis
 
   const isCurrent = (): boolean => signedInAccount()?.workspace === workspace;
   const canFetch = (): boolean => isCurrent() && networkStore.getState().online;
-  const prefetch = createPrefetcher(cache, canFetch);
+  const tagsSetting = `sheet tags ${workspace.owner}`;
+  const prefetch = createPrefetcher(cache, canFetch, {
+    tags: (await device.readSetting(tagsSetting)) ?? {},
+    save: (tags) => device.writeSetting(tagsSetting, tags),
+  });
 
   async function remember(next: SeenAlerts): Promise<void> {
     if (JSON.stringify(next) === JSON.stringify(seen)) return;

@@ -1,11 +1,13 @@
 /** What must open with no signal, and the fetching of it while there is one. */
 import { addDays, type Day, dayOf, endOfDay, type Job, mondayOf, presetRange } from "@concrete/domain";
 
+import type { Tagged } from "../api/client";
 import { getSheetTags, jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs, SUGGESTIONS_PATH } from "../api/jobs";
 import { reportPath } from "../api/reports";
 import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, siteDayPath, weekPath } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
 import type { ReadCache } from "../offline/cache/read-cache";
+import { isEqualData } from "../offline/cache/structural-sharing";
 import type { Account } from "./state";
 
 const MAX_OWN_SHEETS = 60;
@@ -64,12 +66,19 @@ export function prefetchPaths(account: Account): string[] {
   return [...prefetchJobIds(account).map(jobPath), ...tabPaths(account)];
 }
 
+/** By job id, the tag that its cached sheet was fetched under. Without these, each launch would fetch every sheet. */
+export interface KeptSheetTags {
+  tags: Record<string, string>;
+  save(tags: Record<string, string>): Promise<void>;
+}
+
 /** Gives the function that brings it all up to date. A sheet is fetched only when its tag has changed. */
 export function createPrefetcher(
   cache: ReadCache,
   canFetch: () => boolean,
+  kept: KeptSheetTags,
 ): (account: Account) => Promise<void> {
-  const cachedTags = new Map<string, string | undefined>();
+  let cachedTags = kept.tags;
   let last = { at: 0, revision: -1 };
 
   const isRecent = (at: number): boolean => Date.now() - at < PREFETCH_INTERVAL_MS;
@@ -86,13 +95,19 @@ export function createPrefetcher(
     const jobIds = prefetchJobIds(account);
     if (jobIds.length === 0 || !canFetch()) return [jobIds.length === 0];
     const tags = await getSheetTags(endOfNextWeek(account)).catch(() => null);
+    // The ETag ties the tag to one copy, in case the disk kept an older one.
+    const tagOf = (id: string): string => `${tags?.[id]} ${cache.peek<Tagged>(jobPath(id))?.etag}`;
     const outcomes = [];
+    const current: Record<string, string> = {};
     for (const id of jobIds) {
-      const tag = tags?.[id];
-      if (tag && tag === cachedTags.get(id) && cache.peek(jobPath(id))) continue;
-      const isFetched = await fetched(jobPath(id));
-      if (isFetched) cachedTags.set(id, tag);
-      outcomes.push(isFetched);
+      const isUnchanged = tags?.[id] && tagOf(id) === cachedTags[id] && cache.peek(jobPath(id));
+      const isCurrent = Boolean(isUnchanged) || (await fetched(jobPath(id)));
+      if (isCurrent) current[id] = tagOf(id);
+      outcomes.push(isCurrent);
+    }
+    if (tags && !isEqualData(cachedTags, current)) {
+      cachedTags = current;
+      await kept.save(current);
     }
     return outcomes;
   }

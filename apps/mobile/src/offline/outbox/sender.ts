@@ -7,7 +7,7 @@ import { type Flag, isRecordGone, type OutboxItem, sendableItems } from "./outbo
 
 export const MAX_RETRIES = 5;
 /** The items that are sent within this time, up to this many, leave the Outbox together. */
-const BATCH = { ms: 1000, items: 50 };
+const BATCH = { ms: 2000, items: 50 };
 
 export interface SenderDependencies {
   outbox: Outbox;

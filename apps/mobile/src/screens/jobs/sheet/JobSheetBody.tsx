@@ -77,12 +77,16 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       <ReworkLinks job={job} />
       <ReviewSection job={job} />
       {isManager && job.status !== "draft" && job.status !== "scheduled" && <ShareRecord job={job} />}
-      {Object.entries(SECTIONS).slice(0, isWhole ? undefined : FIRST_SECTIONS).map(([name, Section]) => (
-        <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
-          <Section job={job} />
-        </View>
-      ))}
-      {isManager && isWhole && <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />}
+      {Object.entries(SECTIONS)
+        .slice(0, isWhole ? undefined : FIRST_SECTIONS)
+        .map(([name, Section]) => (
+          <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
+            <Section job={job} />
+          </View>
+        ))}
+      {isManager && isWhole && (
+        <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />
+      )}
     </Page>
   );
 }
