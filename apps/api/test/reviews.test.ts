@@ -2,6 +2,7 @@ import { companies, jobs } from "@concrete/database";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 
+import { csvOf, importForm } from "./import/files.js";
 import { at, days, enterJob, readCsv } from "./support/job-book.js";
 import { photoForm } from "./support/scene.js";
 import { useTestApi } from "./support/test-api.js";
@@ -234,4 +235,19 @@ describe("a review", () => {
     expect(await sheet(both, reworkJobId)).toMatchObject({ reworkOf: { id: job.id } });
     expect(await sheet(fresh, reworkJobId)).not.toHaveProperty("reworkOf");
   });
+});
+
+it("imports a new site under a client ref that a rework draft shares", async () => {
+  const owner = await api.newOwner();
+  const first = { client: "Shire", clientRef: "WO-7", jobType: "Footpath", address: "1 King St" };
+  await review(owner, await signOff(owner, { ...first, quotedPrice: "100" }), { outcome: "rework" });
+  const file = csvOf([
+    ["Client", "Client ref", "Job type", "Address", "Price"],
+    ["Shire", "WO-7", "Footpath", "1 King St", "100"],
+    ["Shire", "WO-7", "Footpath", "9 Queen St", "250"],
+  ]);
+  const send = () => owner.post("/jobs/import", importForm(file));
+
+  expect(await send()).toMatchObject({ created: 1, skipped: 1, totalValue: "250.00" });
+  expect(await send()).toMatchObject({ created: 0, skipped: 2 });
 });

@@ -1,6 +1,6 @@
 /** Which of a file's jobs the company does not have yet. */
-import { jobs, type JobRow, type Queryable } from "@concrete/database";
-import { moneyToCents, nameKey } from "@concrete/domain";
+import { jobs, type JobRow, type Queryable, reviews } from "@concrete/database";
+import { listAt, moneyToCents, nameKey } from "@concrete/domain";
 import { and, eq, sql } from "drizzle-orm";
 import memoize from "lodash/memoize.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
@@ -8,6 +8,8 @@ import type { JobInFile } from "./read-jobs.js";
 
 const COMPARED = ["client", "clientRef", "jobType", "address", "priceCents"] as const;
 const selectCompared = selectJobs(COMPARED);
+/** A rework job has the ref and site of the job that it puts right, but no row of any file stands for it. */
+const IS_NOT_REWORK = sql`not exists (select from ${reviews} where ${reviews.reworkJobId} = ${jobs.id})`;
 
 interface Identity {
   /** Null when it has no client ref. */
@@ -34,7 +36,7 @@ export async function findNewJobs(
   const key = memoize(nameKey);
   const clientKeys = [...new Set(inFile.map(({ job }) => key(job.client)))];
   const stored = await selectCompared(db, {
-    where: and(eq(jobs.companyId, companyId), sql`${jobs.clientKey} = any(${sql.param(clientKeys)}::text[])`),
+    where: and(eq(jobs.companyId, companyId), sql`${jobs.clientKey} = any(${sql.param(clientKeys)}::text[])`, IS_NOT_REWORK),
   });
   if (stored.length === 0) return inFile;
 
@@ -51,7 +53,7 @@ export async function findNewJobs(
     const candidates = new Map<string | null, Identity[]>();
     for (const job of unmatched) {
       const name = match.stored(job);
-      if (name && !candidates.get(name)?.push(job)) candidates.set(name, [job]);
+      if (name) listAt(candidates, name).push(job);
     }
     rows = rows.filter(({ identity }) => {
       const twin = candidates.get(match.row(identity))?.pop();
