@@ -57,6 +57,21 @@ describe("an edit that replaces one that its sender had not seen", () => {
     expect(await noticesOf(owner, job)).toHaveLength(2);
     expect([await noticesOf(cam, job), await noticesOf(dee, job)]).toEqual([[], []]);
   });
+
+  it("takes its notice, which may quote a price, from a manager who is made crew", async () => {
+    const { owner } = firm;
+    const other = await api.newCrew(owner, "Max");
+    await owner.patch(`/team/${other.id}`, { role: "manager" });
+    const job = await firm.started();
+    await other.patch(`/jobs/${job.id}`, { quotedPrice: "5" });
+    await owner.patch(`/jobs/${job.id}`, { quotedPrice: "6" }, job.updatedAt);
+    expect(await noticesOf(other, job)).toEqual([expect.stringContaining("$6")]);
+
+    await owner.patch(`/team/${other.id}`, { role: "crew" });
+
+    expect(await noticesOf(other, job)).toEqual([]);
+    expect(await noticesOf(owner, job)).toHaveLength(1);
+  });
 });
 
 describe("a delete that names the version that its sender saw", () => {

@@ -1,5 +1,5 @@
 /** What ends when a member's password or standing changes. */
-import { invites, resetCodes, signIns, type Tx, type UserRow, users } from "@concrete/database";
+import { alerts, invites, resetCodes, signIns, type Tx, type UserRow, users } from "@concrete/database";
 import { and, eq, isNull, or } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
@@ -35,6 +35,11 @@ export async function endInvites(tx: Tx, { id, companyId }: UserRow): Promise<vo
     .update(invites)
     .set(WITHDRAWN)
     .where(and(eq(invites.companyId, companyId), theirs));
+}
+
+/** For a manager who is made crew, because a notice may quote a price or a draft. The other editor keeps theirs. */
+export async function deleteEditNotices(tx: Tx, userId: string): Promise<void> {
+  await tx.delete(alerts).where(and(eq(alerts.userId, userId), eq(alerts.isEditNotice, true)));
 }
 
 /** Whoever had the account before keeps no way back into it. */

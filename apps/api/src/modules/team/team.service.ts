@@ -8,7 +8,7 @@ import { refuse } from "../../common/errors.js";
 import { isId } from "../../common/fields.js";
 import { readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { endInvites, endResetCodes, endSignIns, isActiveManager } from "../auth/access-changes.js";
+import { deleteEditNotices, endInvites, endResetCodes, endSignIns, isActiveManager } from "../auth/access-changes.js";
 import type { MemberChangesDto, TeamQuery } from "./dto/team.dto.js";
 
 /** Sorted here because the two database engines order text differently. */
@@ -55,6 +55,7 @@ export class TeamService {
       if (!active) await endSignIns(tx, memberId);
       if (!active || stopsManaging) await endResetCodes(tx, memberId);
       if (stopsManaging) await endInvites(tx, member);
+      if (before.role === "manager" && role !== "manager") await deleteEditNotices(tx, memberId);
       return { ...toMember(member, caller.role), editedBy: null };
     });
   }

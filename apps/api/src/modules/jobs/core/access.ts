@@ -6,6 +6,10 @@ import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
 import { readRoster } from "./roster.js";
 
+export function isHiddenFromCrew(job: JobRow): boolean {
+  return job.status === "draft" || job.cancelledAsDraft;
+}
+
 /** The company's jobs, whoever is on them. Drafts are for managers only. */
 export function companyJobsFor(caller: Caller): SQL {
   const inCompany = eq(jobs.companyId, caller.companyId);

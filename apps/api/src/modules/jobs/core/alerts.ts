@@ -1,6 +1,7 @@
 import { alerts, type JobRow, type Queryable, type TaskRow, users } from "@concrete/database";
 import { type AlertKind, dayOf, jobPlace, jobRef, showDayAndTime, type When } from "@concrete/domain";
 import { and, eq, inArray } from "drizzle-orm";
+import { isHiddenFromCrew } from "./access.js";
 import type { WriteContext } from "./write-context.js";
 
 /** "J-0012 Footpath, Newtown" */
@@ -28,7 +29,7 @@ export async function activeAmong(db: Queryable, userIds: string[]): Promise<str
 
 /** Nobody is alerted to a draft or to their own change. */
 export function mayBeAlerted({ caller }: WriteContext, job: JobRow, userId: string): boolean {
-  return userId !== caller.id && job.status !== "draft" && !job.cancelledAsDraft;
+  return userId !== caller.id && !isHiddenFromCrew(job);
 }
 
 /** Alerts people about a job, by default its crew, and returns their ids. Deactivated members get no alerts. */

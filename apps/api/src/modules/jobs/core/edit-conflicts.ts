@@ -12,6 +12,7 @@ import {
 import { eq } from "drizzle-orm";
 import { refuseField } from "../../../common/errors.js";
 import { InstantField, OPTIONAL } from "../../../common/fields.js";
+import { isHiddenFromCrew } from "./access.js";
 import { jobTitle } from "./alerts.js";
 import { changedFields, editsOf, type ItemTable } from "./items.js";
 import type { WriteContext } from "./write-context.js";
@@ -61,7 +62,7 @@ async function mayRead(
     .from(users)
     .where(eq(users.id, userId));
   const isForCrew =
-    job.status !== "draft" && job.assigneeIds.includes(userId) && !fields.includes("priceCents");
+    !isHiddenFromCrew(job) && job.assigneeIds.includes(userId) && !fields.includes("priceCents");
   return user?.active === true && (user.role === "manager" || isForCrew);
 }
 
