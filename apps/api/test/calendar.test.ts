@@ -126,6 +126,21 @@ describe("room for more work", () => {
     ]);
   });
 
+  it("offers no run of days that takes in a rained-out one, though that day still counts as free", async () => {
+    const owner = await api.newOwner();
+    const [ann, bob] = [await api.newCrew(owner, "Ann"), await api.newCrew(owner, "Bob")];
+    await enterJob(owner, { ...days("01-12"), assigneeIds: [ann.id] });
+    await owner.post("/schedule/changes", { rainedOut: "2027-01-12" });
+    const firstDays = async ({ id }, dayCount) =>
+      (await owner.get(`/schedule/openings?assigneeIds=${id}&dayCount=${dayCount}`)).items.map(
+        ({ firstDay }) => firstDay,
+      );
+
+    expect(await firstDays(ann, 1)).toEqual(jan(11, 14, 15));
+    expect(await firstDays(bob, 2)).toEqual(jan(13, 15, 19));
+    expect((await owner.get("/forecast")).weeks[0].freeDays).toBe(9);
+  });
+
   it("does not call someone on an overdue job free today, and names the job for later days", async () => {
     const owner = await api.newOwner();
     const job = await enterJob(owner, { ...days("01-07", "01-08"), status: "in_progress" });

@@ -44,18 +44,22 @@ export function freeDaysIn(range: DayRange, commitments: Commitments): (userId: 
   };
 }
 
-/** The runs of this many business days in a row on which the whole crew is free, earliest first and none overlapping. */
+/**
+ * The runs of this many business days in a row on which the whole crew is free, earliest first and none overlapping.
+ * None takes in one of `lostDays`: rain that stopped one job is likely to stop the next.
+ */
 export function findOpenings(
   { assigneeIds, dayCount }: { assigneeIds: readonly string[]; dayCount: number },
   range: DayRange,
   commitments: Commitments,
+  lostDays: readonly Day[],
 ): DaySpan[] {
   const freeDaysOf = freeDaysIn(range, commitments);
   const crew = assigneeIds.map((userId) => new Set(freeDaysOf(userId)));
   const openings: DaySpan[] = [];
   let run: Day[] = [];
   for (const day of businessDaysAhead(range, commitments)) {
-    run = crew.every((free) => free.has(day)) ? [...run, day] : [];
+    run = !lostDays.includes(day) && crew.every((free) => free.has(day)) ? [...run, day] : [];
     if (run.length < dayCount) continue;
     openings.push({ firstDay: run[0] ?? day, lastDay: day });
     run = [];

@@ -37,7 +37,7 @@ it("finds the runs of business days on which a whole crew is free", () => {
     leave: [{ userId: "bob", from: jan(20), to: jan(21) }],
   });
   expect(
-    findOpenings({ assigneeIds: ["ann", "bob"], dayCount: 3 }, { from: jan(1), to: jan(31) }, busy),
+    findOpenings({ assigneeIds: ["ann", "bob"], dayCount: 3 }, { from: jan(1), to: jan(31) }, busy, []),
   ).toEqual([
     { firstDay: jan(15), lastDay: jan(19) },
     { firstDay: jan(22), lastDay: jan(27) },

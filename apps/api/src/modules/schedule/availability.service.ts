@@ -7,6 +7,7 @@ import {
   dayOf,
   type DayRange,
   daysOnLeave,
+  eachDay,
   earlierDay,
   endOfDay,
   findOpenings,
@@ -37,7 +38,7 @@ import { DatabaseService } from "../../infra/database/database.service.js";
 import { findVisibleJob } from "../jobs/core/access.js";
 import type { RosterEntry } from "../jobs/core/roster.js";
 import type { AvailabilityQuery, OpeningsQuery } from "./dto/schedule.dto.js";
-import { readPlannedJobs } from "./planned-jobs.js";
+import { readLostDays, readPlannedJobs } from "./planned-jobs.js";
 import { onScheduleOrLate, readStaffing, type Staffing } from "./staffing.js";
 
 const OPENINGS_OFFERED = 3;
@@ -118,7 +119,9 @@ export class AvailabilityService {
       refuseField(404, "assigneeIds", "Choose the crew from your own team.");
     }
     const theirs = others.filter((job) => job.assigneeIds.some((id) => assigneeIds.includes(id)));
-    const openings = findOpenings({ assigneeIds, dayCount }, range, { ...staffing, jobs: theirs });
+    const lost = await readLostDays(this.database.db, caller.companyId, eachDay(range.from, range.to));
+    const lostDays = lost.map(({ day }) => day);
+    const openings = findOpenings({ assigneeIds, dayCount }, range, { ...staffing, jobs: theirs }, lostDays);
     return { items: openings.slice(0, OPENINGS_OFFERED) };
   }
 

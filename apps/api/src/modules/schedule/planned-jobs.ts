@@ -69,13 +69,16 @@ export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Pr
   );
 }
 
+/** The first condition is that of the index. */
+export function hasLostOneOf(days: Day[]): SQL | undefined {
+  return and(sql`${jobs.lostDays} <> '{}'`, arrayOverlaps(jobs.lostDays, days));
+}
+
 const readLosses = selectJobs([...SUMMARY_COLUMNS, "lostDays", "assigneeIds"]);
 
 /** Each live job's lost days among these days. */
 export async function readLostDays(db: Queryable, companyId: string, days: Day[]): Promise<LostDay[]> {
-  // The first condition is that of the index.
-  const hasLostOne = and(sql`${jobs.lostDays} <> '{}'`, arrayOverlaps(jobs.lostDays, days));
-  const where = and(onSchedule(companyId, LIVE_STATUSES), hasLostOne);
+  const where = and(onSchedule(companyId, LIVE_STATUSES), hasLostOneOf(days));
   return (await readLosses(db, { where, orderBy: SCHEDULE_ORDER })).flatMap((row) =>
     row.lostDays
       .filter((day) => days.includes(day))
