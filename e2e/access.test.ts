@@ -89,7 +89,7 @@ test("deactivating one of two namesakes names their jobs, marks them, and stops 
   await openTab(page, "Team");
   await press(page, /^Crew A \(1\)/);
   await press(page, /^Deactivate/);
-  await sees(page, new RegExp(`1 open job.*\\s${job.ref}`));
+  await sees(page, new RegExp(`1 unfinished job.*\\s${job.ref}`));
   await press(page, "Deactivate");
   await sees(page, "Deactivated (1)");
 

@@ -33,7 +33,7 @@ async function call<T>(url: string, method: string, body?: object, token?: strin
     body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
   });
   const text = await response.text();
-  if (!response.ok) throw new Error(`${method} ${url} answered ${response.status}: ${text}`);
+  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
   return (response.headers.get("content-type")?.includes("json") ? JSON.parse(text) : text) as T;
 }
 
@@ -61,7 +61,7 @@ export class Account {
     this.companyId = company.id;
   }
 
-  /** Creates a company, and answers with its manager. */
+  /** Creates a company, and returns its manager. */
   static async register(
     url: string,
     details: { companyName?: string; name?: string; email?: string; timeZone?: string } = {},

@@ -124,7 +124,7 @@ function sampleDays(now: Date, zone: string): SampleDays {
   };
 }
 
-/** Fills an empty company with six crew and two months of invented jobs around `now`. Answers with the crew. */
+/** Fills an empty company with six crew and two months of invented jobs around `now`. Returns the crew. */
 export async function fillSampleCompany(owner: Account, zone: string, now = new Date()): Promise<Account[]> {
   const calendar = sampleDays(now, zone);
   const at = (offset: number, hour: number): string => instantAt(calendar.day(offset), hour * HOUR_MS, zone);

@@ -3,7 +3,7 @@ import { NestFactory } from "@nestjs/core";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { AddressInfo } from "node:net";
 import { AppModule } from "./app.module.js";
-import type { Clock } from "./common/clock.js";
+import { Clock } from "./common/clock.js";
 import { refreshOutdatedFigures } from "./modules/jobs/core/company-figures.js";
 import { createAdapter } from "./http/create-adapter.js";
 import { configureBodyParsers } from "./http/configure-body-parsers.js";
@@ -77,7 +77,7 @@ export async function startServer({ env, now = Date.now }: ServerOptions): Promi
   const stores = await openStores(settings, snapshotBeforeMigration);
   try {
     await stores.database.db.transaction(refreshOutdatedFigures);
-    const app = await createApp(settings, stores, { now: () => new Date(now()) });
+    const app = await createApp(settings, stores, new Clock(now));
     const url = await listen(app, settings);
     let closing: Promise<void> | undefined;
     return { url, app, close: () => (closing ??= drain(app).finally(() => stores.database.close())) };

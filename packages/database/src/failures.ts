@@ -13,10 +13,6 @@ export function causeChain(error: unknown): NodeJS.ErrnoException[] {
   return error instanceof Error ? [error, ...causeChain(error.cause)] : [];
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return causeChain(error).some(({ code }) => code === "23505");
-}
-
 /** PostgreSQL is a standby or was set so; the embedded engine's disk is nearly full. */
 export function isReadOnly(error: unknown): boolean {
   return causeChain(error).some(({ code }) => code === "25006");

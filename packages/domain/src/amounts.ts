@@ -13,6 +13,10 @@ export function moneyToCents(money: Money): number {
   return Number(money.replace(".", ""));
 }
 
+export function sumAsMoney(cents: readonly (number | string)[]): Money {
+  return centsToMoney(cents.reduce<bigint>((sum, amount) => sum + BigInt(amount), 0n));
+}
+
 export function subtractMoney(a: Money, b: Money): Money {
   return centsToMoney(BigInt(a.replace(".", "")) - BigInt(b.replace(".", "")));
 }

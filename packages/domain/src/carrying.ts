@@ -1,4 +1,4 @@
-/** What follows a change of a job's days or crew: its deliveries, and its open tasks. */
+/** What follows a change of a job's days or crew: its deliveries, and its undone tasks. */
 import { addBusinessDays, businessDaysBetween, type ZonedCalendar } from "./calendar.js";
 import type { ShiftedDelivery } from "./plan-views.js";
 import type { Day, Instant, OrderFields } from "./records.js";
@@ -73,7 +73,7 @@ export function replacementsBetween(before: readonly string[], after: readonly s
 }
 
 /**
- * Who holds an open task: its assignee while on the crew, else whoever replaced them, else the first of the crew,
+ * Who holds an undone task: its assignee while on the crew, else whoever replaced them, else the first of the crew,
  * passing over deactivated members. Only a draft can have no crew, and there the task waits for one.
  */
 export function taskHolder(

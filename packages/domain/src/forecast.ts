@@ -1,5 +1,5 @@
 /** Booked work by week: each job's price and concrete, shared over its working days. */
-import { centsToMoney, litresToM3 } from "./amounts.js";
+import { litresToM3, sumAsMoney } from "./amounts.js";
 import { isWithin, type WorkCalendar } from "./calendar.js";
 import { addDays, dayNumber, mondayOf } from "./days.js";
 import type { Day } from "./records.js";
@@ -52,7 +52,7 @@ function shareOf<Job extends BookedJob>(
   };
 }
 
-/** Answers, for any range, with the shares of the jobs that have a working day in it. */
+/** Gives, for any range, the shares of the jobs that have a working day in it. */
 export function shareOut<Job extends BookedJob>(
   jobs: readonly Job[],
   calendar: WorkCalendar,
@@ -67,7 +67,7 @@ export function shareOut<Job extends BookedJob>(
 }
 
 function valueOf(shares: readonly JobShare[]): string {
-  return centsToMoney(shares.reduce((sum, share) => sum + BigInt(share.cents), 0n));
+  return sumAsMoney(shares.map((share) => share.cents));
 }
 
 function concreteOf(shares: readonly JobShare[]): number {

@@ -1,4 +1,4 @@
-/** What the import routes take and answer. */
+/** What the import routes take and return. */
 import type { Instant, JobFields, Money, Problem } from "./records.js";
 import type { DateOrder } from "./typed-date.js";
 
@@ -17,7 +17,7 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 export type ImportedJob = Pick<JobFields, ImportField> & { quotedPrice: Money };
 
-/** The owner's answers and corrections. What is not given is worked out from the file. */
+/** The owner's choices and corrections. What is not given is worked out from the file. */
 export interface ImportChoices {
   /** For rows without one. */
   client?: string;
@@ -67,7 +67,7 @@ export interface ImportColumn {
   inNotes: boolean;
 }
 
-/** What must be settled for the whole file. Leaving out rows is no answer to it. */
+/** What must be settled for the whole file. Leaving out rows does not settle it. */
 export type ImportQuestion = "address" | "client" | "jobType" | "dateOrder";
 
 /** POST /jobs/import with dryRun */

@@ -31,9 +31,9 @@ function areaDm2({ lengthM, widthM }: Dimensions): number {
 }
 
 export function jobQuantities(recorded: readonly (Dimensions & { uncounted?: boolean })[]): StoredQuantities {
-  const total = (shape: Shape, amount: (part: Dimensions) => number): number =>
-    recorded.reduce((sum, part) => sum + (part.shape === shape && !part.uncounted ? amount(part) : 0), 0);
-  const length = (part: Dimensions): number => toMm(part.lengthM);
+  const total = (shape: Shape, amount: (size: Dimensions) => number): number =>
+    recorded.reduce((sum, size) => sum + (size.shape === shape && !size.uncounted ? amount(size) : 0), 0);
+  const length = (size: Dimensions): number => toMm(size.lengthM);
   return {
     slabDm2: total("slab", areaDm2),
     kerbMm: total("kerb", length),

@@ -1,5 +1,5 @@
 import { companies } from "@concrete/database";
-import { type ClosedDays, type ClosedDaysFields, dayOf, type Holidays } from "@concrete/domain";
+import { type ClosedDays, type ClosedDaysFields, type Holidays } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
@@ -24,7 +24,7 @@ export class ClosedDaysService {
   }
 
   holidays({ company }: Caller, region: RegionDto): Promise<Holidays> {
-    return findHolidays(region, company, dayOf(this.clock.now(), company.timeZone));
+    return findHolidays(region, company, this.clock.today(company));
   }
 
   async addHolidays(caller: Caller, region: RegionDto): Promise<{ items: ClosedDays[] }> {

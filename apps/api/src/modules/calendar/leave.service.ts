@@ -2,7 +2,6 @@ import { leave, users } from "@concrete/database";
 import {
   type BookedLeave,
   crewOnLeave,
-  dayOf,
   type Leave,
   type LeaveFields,
   leaveProblems,
@@ -27,7 +26,7 @@ export class LeaveService {
   ) {}
 
   async list({ companyId, company }: Caller): Promise<{ items: Leave[] }> {
-    const fromToday = { from: dayOf(this.clock.now(), company.timeZone), to: LIMITS.lastDay };
+    const fromToday = { from: this.clock.today(company), to: LIMITS.lastDay };
     return { items: await readLeave(this.database.db, companyId, fromToday) };
   }
 

@@ -22,10 +22,11 @@ import { readSheets } from "./read-sheets.js";
 
 const JOBS_PREVIEWED = 5;
 
-/** The message leads with what the whole file leaves open, because leaving out rows will not mend that. */
+/** The message leads with what the whole file leaves unsettled, because leaving out rows will not mend that. */
 function refuseProblems({ problems, badRows, questions, ambiguousDate }: FileContents): void {
-  const isDateOpen = ambiguousDate !== null && questions[0] === "dateOrder";
-  const first = problems.find(({ message }) => isDateOpen && message.includes(ambiguousDate)) ?? problems[0];
+  const isDateUnsettled = ambiguousDate !== null && questions[0] === "dateOrder";
+  const first =
+    problems.find(({ message }) => isDateUnsettled && message.includes(ambiguousDate)) ?? problems[0];
   if (!first) return;
   const count = questions.length > 0 ? "" : ` ${showCount(badRows, "row has", "rows have")} a problem.`;
   refuse(400, `Nothing was imported.${count} ${showImportProblem(first)}`, problems);

@@ -36,7 +36,11 @@ export async function findNewJobs(
   const key = memoize(nameKey);
   const clientKeys = [...new Set(inFile.map(({ job }) => key(job.client)))];
   const stored = await selectCompared(db, {
-    where: and(eq(jobs.companyId, companyId), sql`${jobs.clientKey} = any(${sql.param(clientKeys)}::text[])`, IS_NOT_REWORK),
+    where: and(
+      eq(jobs.companyId, companyId),
+      sql`${jobs.clientKey} = any(${sql.param(clientKeys)}::text[])`,
+      IS_NOT_REWORK,
+    ),
   });
   if (stored.length === 0) return inFile;
 

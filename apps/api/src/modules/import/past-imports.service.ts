@@ -1,4 +1,4 @@
-import { jobs, materialOrders, measurements, photos, tasks } from "@concrete/database";
+import { jobs } from "@concrete/database";
 import { type Page, type RecentImport, toInstant, type UndoneImport } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, count, desc, eq, isNotNull, max, sql } from "drizzle-orm";
@@ -6,6 +6,7 @@ import type { Caller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { visibleTo } from "../jobs/core/access.js";
+import { ITEM_TABLES } from "../jobs/core/items.js";
 import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
 
@@ -14,7 +15,7 @@ const IMPORTS_LISTED = 5;
 const IS_UNTOUCHED = and(
   eq(jobs.status, "draft"),
   eq(jobs.updatedAt, jobs.createdAt),
-  ...[tasks, measurements, photos, materialOrders].map(
+  ...Object.values(ITEM_TABLES).map(
     (table) => sql`not exists (select from ${table} where ${table.jobId} = ${jobs}.id)`,
   ),
 );

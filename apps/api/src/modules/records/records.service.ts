@@ -74,7 +74,7 @@ export class RecordsService {
   async clientPack(caller: Caller, query: PackQuery, signal: AbortSignal): Promise<StreamableFile> {
     const { client, prices = false } = query;
     if (!client) refuseField(400, "client", "Choose a client. A pack holds one client's jobs only.");
-    const range = readRange(query, dayOf(this.clock.now(), caller.company.timeZone));
+    const range = readRange(query, this.clock.today(caller.company));
     const days = showDayRange(range.from, range.to);
     const found = await readRecordedJobs(this.database.db, {
       where: matchingJobs(caller.company, { ...range, client, status: "completed" }),

@@ -3,7 +3,7 @@ import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
-import type { Company, Day, ReportJobsFilter } from "@concrete/domain";
+import { type Company, type Day, listAt, type ReportJobsFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import { type JobSelector, selectJobs } from "../jobs/core/select-jobs.js";
@@ -39,11 +39,7 @@ async function chooseJobs(db: Queryable, company: Company, filter: ReportJobsFil
       orderBy: [jobs.number],
       limit: NUMBERS_PER_SCAN,
     });
-    for (const { number, reportDay } of found) {
-      const sameDay = byDay.get(reportDay) ?? [];
-      byDay.set(reportDay, sameDay);
-      sameDay.push(number);
-    }
+    for (const { number, reportDay } of found) listAt(byDay, reportDay).push(number);
     after = found[NUMBERS_PER_SCAN - 1]?.number;
     await nextTurn();
   }

@@ -16,7 +16,7 @@ const JOB_COLUMNS = ["id", "number", "client", "clientRef", "address", "reportDa
 
 export interface MeasurementLine {
   job: Pick<JobRow, (typeof JOB_COLUMNS)[number]>;
-  part: MeasurementFields;
+  measurement: MeasurementFields;
   amounts: ClaimAmounts;
 }
 
@@ -30,15 +30,15 @@ export async function* measurementLinePages(
   const { jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking } = measurements;
   for await (const page of jobPages(db, company, { ...filter, status: "completed" }, readJobs)) {
     const ids = `{${page.map(({ id }) => id).join()}}`;
-    const parts = await db
+    const counted = await db
       .select({ jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking })
       .from(measurements)
       .where(and(sql`${jobId} = any(${ids}::uuid[])`, eq(measurements.uncounted, false)))
       .orderBy(measurements.seq);
     const byJob = new Map(page.map((job) => [job.id, { job, own: [] as MeasurementFields[] }]));
-    for (const part of parts) byJob.get(part.jobId)?.own.push(part);
+    for (const measurement of counted) byJob.get(measurement.jobId)?.own.push(measurement);
     yield [...byJob.values()].flatMap(({ job, own }) =>
-      own.map((part) => ({ job, part, amounts: measurementAmounts(part) })),
+      own.map((measurement) => ({ job, measurement, amounts: measurementAmounts(measurement) })),
     );
   }
 }

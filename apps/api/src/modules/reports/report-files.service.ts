@@ -1,4 +1,4 @@
-import { dayOf, periodsOf, type ReportFilter } from "@concrete/domain";
+import { periodsOf, type ReportFilter } from "@concrete/domain";
 import { Injectable, type StreamableFile } from "@nestjs/common";
 
 import type { Caller } from "../../common/caller.js";
@@ -55,6 +55,6 @@ export class ReportFilesService {
   }
 
   private filterOf({ company }: Caller, query: ReportQuery): Required<ReportFilter> {
-    return readFilter(query, dayOf(this.clock.now(), company.timeZone));
+    return readFilter(query, this.clock.today(company));
   }
 }

@@ -1,7 +1,6 @@
 /** A report's figures, from one query that sums the jobs' stored figures in small groups. */
 import { jobs, type Queryable } from "@concrete/database";
 import {
-  centsToMoney,
   type Company,
   type DayRange,
   isLive,
@@ -14,6 +13,7 @@ import {
   type ReportFilter,
   type ReportJobsPage,
   stagesToBits,
+  sumAsMoney,
   toQuantities,
   type Totals,
 } from "@concrete/domain";
@@ -86,7 +86,7 @@ function addUp(groups: readonly Sums[]): Sum {
     groups.reduce((sum, group) => sum + group[key], 0);
   return {
     count: total("count"),
-    value: centsToMoney(groups.reduce((sum, group) => sum + BigInt(group.cents), 0n)),
+    value: sumAsMoney(groups.map((group) => group.cents)),
     measuredM3: litresToM3(total("measuredLitres")),
     bookedM3: litresToM3(total("bookedLitres")),
     spoilM3: litresToM3(total("spoilLitres")),

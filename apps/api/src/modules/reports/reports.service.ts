@@ -1,12 +1,5 @@
 import { jobs } from "@concrete/database";
-import {
-  type Day,
-  dayOf,
-  periodsOf,
-  previousRange,
-  type Report,
-  type ReportJobsPage,
-} from "@concrete/domain";
+import { periodsOf, previousRange, type Report, type ReportJobsPage } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 
 import type { Caller } from "../../common/caller.js";
@@ -40,18 +33,19 @@ export class ReportsService {
 
   async report(caller: Caller, query: ReportQuery): Promise<Report> {
     const { db } = this.database;
-    const filter = readFilter(query, this.today(caller));
+    const today = this.clock.today(caller.company);
+    const filter = readFilter(query, today);
     const periods = periodsOf(filter, filter.groupBy);
     const previous = previousRange(filter);
     const [bothRanges, fixable, largest, underWay] = await Promise.all([
       readGroups(db, caller.company, { ...filter, from: previous.from }, periods),
       db.$count(jobs, matchingJobs(caller.company, { ...filter, qa: "fixable" })),
       readReportJobs(db, caller.company, { ...filter, overrun: true }, { limit: LARGEST_OVERRUNS }),
-      readUnderWay(db, caller.company, underWayFilter(filter, this.today(caller))),
+      readUnderWay(db, caller.company, underWayFilter(filter, today)),
     ]);
     const groups = bothRanges.filter((group) => group.period >= 0);
     return {
-      today: this.today(caller),
+      today,
       from: filter.from,
       to: filter.to,
       groupBy: filter.groupBy,
@@ -70,7 +64,7 @@ export class ReportsService {
     const { db } = this.database;
     if (query.photo && !query.stage)
       requireValid([{ field: "stage", message: "Say which stage's photo to look for." }]);
-    const today = this.today(caller);
+    const today = this.clock.today(caller.company);
     const asked = { ...query, ...readRange(query, today) };
     const filter = query.underWay ? underWayFilter(asked, today) : asked;
     const [page, sums] = await Promise.all([
@@ -88,9 +82,5 @@ export class ReportsService {
       nextCursor: page.nextCursor,
       sum: { ...listSum(sums), workedValue: total.workedValue },
     };
-  }
-
-  private today(caller: Caller): Day {
-    return dayOf(this.clock.now(), caller.company.timeZone);
   }
 }

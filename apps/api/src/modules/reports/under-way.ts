@@ -9,6 +9,7 @@ import {
   LIMITS,
   type ReportJobsFilter,
   shareOut,
+  sumAsMoney,
   type UnderWay,
   type WorkedShare,
 } from "@concrete/domain";
@@ -29,10 +30,6 @@ function toWorkedShare({ cents, daysInRange, daysInAll }: JobShare): WorkedShare
   return { value: centsToMoney(cents), days: daysInRange, daysInAll };
 }
 
-function sumOf(cents: number[]): string {
-  return centsToMoney(cents.reduce((sum, amount) => sum + BigInt(amount), 0n));
-}
-
 /** Days still to come have not been worked, so a range that is not over stops at today. */
 export function underWayFilter(filter: ReportJobsFilter, today: Day): ReportJobsFilter {
   return { ...filter, to: earlierDay(filter.to, today), underWay: true };
@@ -50,8 +47,8 @@ export async function readUnderWay(
     total: {
       day,
       count: rows.length,
-      quotedValue: sumOf(rows.map((job) => job.priceCents)),
-      workedValue: sumOf(worked.map((share) => share.cents)),
+      quotedValue: sumAsMoney(rows.map((job) => job.priceCents)),
+      workedValue: sumAsMoney(worked.map((share) => share.cents)),
     },
     shares: new Map(worked.map((share) => [share.job.id, toWorkedShare(share)])),
   };

@@ -94,7 +94,7 @@ export class AvailabilityService {
   async availability(caller: Caller, query: AvailabilityQuery): Promise<Availability> {
     const { company } = caller;
     const work = describedWork(caller, query) ?? (await this.workOfJob(caller, query.jobId));
-    const today = this.today(caller);
+    const today = this.clock.today(caller.company);
     const range = { from: work?.firstDay ?? today, to: work?.lastDay ?? today };
     const [others, staffing] = await this.readOthers(caller, range, query.jobId);
     const slot = work && slotOf(work, company);
@@ -112,7 +112,7 @@ export class AvailabilityService {
     { assigneeIds, dayCount = 1, from, jobId }: OpeningsQuery,
   ): Promise<Openings> {
     requireValid(dayCountProblems(dayCount));
-    const first = laterDay(from ?? LIMITS.firstDay, this.today(caller));
+    const first = laterDay(from ?? LIMITS.firstDay, this.clock.today(caller.company));
     const range = { from: first, to: earlierDay(addYears(first, 1), LIMITS.lastDay) };
     const [others, staffing] = await this.readOthers(caller, range, jobId);
     if (!assigneeIds.every((userId) => staffing.roster.some(({ id }) => id === userId))) {
@@ -140,15 +140,11 @@ export class AvailabilityService {
     jobId?: string,
   ): Promise<[PlannedJob[], Staffing]> {
     const { db } = this.database;
-    const today = this.today(caller);
+    const today = this.clock.today(caller.company);
     const [openJobs, staffing] = await Promise.all([
       readPlannedJobs(db, onScheduleOrLate(caller.companyId, OPEN_STATUSES, range, today)),
       readStaffing(db, caller.company, range, today),
     ]);
     return [openJobs.filter(({ id }) => id !== jobId), staffing];
-  }
-
-  private today(caller: Caller): Day {
-    return dayOf(this.clock.now(), caller.company.timeZone);
   }
 }

@@ -3,7 +3,6 @@ import {
   centsToMoney,
   type Commitments,
   type Day,
-  dayOf,
   type DayRange,
   type Forecast,
   forecastFrom,
@@ -52,11 +51,11 @@ export class ForecastService {
     private readonly clock: Clock,
   ) {}
 
-  async forecast(caller: Caller, from: Day = this.today(caller)): Promise<Forecast> {
+  async forecast(caller: Caller, from: Day = this.clock.today(caller.company)): Promise<Forecast> {
     const { db } = this.database;
     const { companyId, company } = caller;
     const range = forecastRange(from);
-    const today = this.today(caller);
+    const today = this.clock.today(caller.company);
     const [rows, drafts, laterCount] = await Promise.all([
       readBookings(db, { where: onScheduleOrLate(companyId, LIVE_STATUSES, range, today) }),
       readDraftTotal(db, companyId),
@@ -72,14 +71,14 @@ export class ForecastService {
     };
   }
 
-  async file(caller: Caller, from: Day = this.today(caller)): Promise<StreamableFile> {
+  async file(caller: Caller, from: Day = this.clock.today(caller.company)): Promise<StreamableFile> {
     const { weeks } = await this.forecast(caller, from);
     return csvDownload("forecast", forecastRange(from), tableOf(FORECAST_FILE, [weeks]));
   }
 
-  async shares(caller: Caller, day: Day = this.today(caller)): Promise<WeekShares> {
+  async shares(caller: Caller, day: Day = this.clock.today(caller.company)): Promise<WeekShares> {
     const week = weekOf(day);
-    const where = onScheduleOrLate(caller.companyId, LIVE_STATUSES, week, this.today(caller));
+    const where = onScheduleOrLate(caller.companyId, LIVE_STATUSES, week, this.clock.today(caller.company));
     const liveJobs = await readBookingSummaries(this.database.db, { where, orderBy: SCHEDULE_ORDER });
     const dated = liveJobs.filter(isDated);
     const shares = shareOut(dated, caller.company)(week);
@@ -101,14 +100,15 @@ export class ForecastService {
 
   /** A day for each active member with the Crew role who is free on it. */
   private async freeCrewDays(caller: Caller, range: DayRange, liveJobs: Commitments["jobs"]): Promise<Day[]> {
-    const staffing = await readStaffing(this.database.db, caller.company, range, this.today(caller));
+    const staffing = await readStaffing(
+      this.database.db,
+      caller.company,
+      range,
+      this.clock.today(caller.company),
+    );
     const freeDaysOf = freeDaysIn(range, { ...staffing, jobs: liveJobs });
     return staffing.roster.flatMap(({ id, role, active }) =>
       active && role === "crew" ? freeDaysOf(id) : [],
     );
-  }
-
-  private today(caller: Caller): Day {
-    return dayOf(this.clock.now(), caller.company.timeZone);
   }
 }

@@ -1,5 +1,5 @@
 import { jobs } from "@concrete/database";
-import { dayOf, forecastRange, jobRef, nameKey, OPEN_STATUSES, workingDayNumbers } from "@concrete/domain";
+import { forecastRange, jobRef, nameKey, OPEN_STATUSES, workingDayNumbers } from "@concrete/domain";
 import { Injectable, type StreamableFile } from "@nestjs/common";
 import { and, eq } from "drizzle-orm";
 
@@ -24,7 +24,7 @@ export class ProgrammeService {
   ) {}
 
   async file({ company }: Caller, { from, client }: ProgrammeQuery): Promise<StreamableFile> {
-    const range = forecastRange(from ?? dayOf(this.clock.now(), company.timeZone));
+    const range = forecastRange(from ?? this.clock.today(company));
     const where = and(
       onSchedule(company.id, OPEN_STATUSES, range),
       client ? eq(jobs.clientKey, nameKey(client)) : undefined,

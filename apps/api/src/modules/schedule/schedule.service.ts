@@ -2,7 +2,6 @@ import {
   type Attention,
   attentionItems,
   type Day,
-  dayOf,
   type DraftsPage,
   eachDay,
   forecastRange,
@@ -35,7 +34,7 @@ export class ScheduleService {
 
   async week({ companyId, company }: Caller, day?: Day): Promise<WeekView> {
     const { db } = this.database;
-    const today = dayOf(this.clock.now(), company.timeZone);
+    const today = this.clock.today(company);
     const week = weekOf(day ?? today);
     const [liveJobs, staffing, lostDays] = await Promise.all([
       readPlannedJobs(db, onScheduleOrLate(companyId, LIVE_STATUSES, week, today)),
@@ -48,7 +47,7 @@ export class ScheduleService {
   async attention({ companyId, company }: Caller): Promise<Attention> {
     const { db } = this.database;
     const zone = company.timeZone;
-    const today = dayOf(this.clock.now(), zone);
+    const today = this.clock.today(company);
     const open = onSchedule(companyId, OPEN_STATUSES);
     const [openJobs, deliveries, roster, leave, toReview] = await Promise.all([
       readPlannedJobs(db, open),

@@ -8,7 +8,13 @@ import { refuse } from "../../common/errors.js";
 import { isId } from "../../common/fields.js";
 import { readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { deleteEditNotices, endInvites, endResetCodes, endSignIns, isActiveManager } from "../auth/access-changes.js";
+import {
+  deleteEditNotices,
+  endInvites,
+  endResetCodes,
+  endSignIns,
+  isActiveManager,
+} from "../auth/access-changes.js";
 import type { MemberChangesDto, TeamQuery } from "./dto/team.dto.js";
 
 /** Sorted here because the two database engines order text differently. */

@@ -1,13 +1,13 @@
 /** Reads what one day's view is made from. */
 import { jobs, type PhotoRow, photos, type Queryable, type SignOffRow, signOffs } from "@concrete/database";
 import { addDays, type Company, type Day, endOfDay, LIVE_STATUSES } from "@concrete/domain";
-import { and, arrayContains, type Column, desc, eq, gte, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
+import { and, type Column, desc, eq, gte, inArray, lt, lte, type SQL } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 
 import { isAmong } from "../../common/is-among.js";
 import { SUMMARY_COLUMNS } from "../jobs/core/mappers.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
-import { DAY_COLUMNS, onSchedule, SCHEDULE_ORDER } from "../schedule/planned-jobs.js";
+import { DAY_COLUMNS, hasLostOneOf, onSchedule, SCHEDULE_ORDER } from "../schedule/planned-jobs.js";
 
 const readJobs = selectJobs([
   ...SUMMARY_COLUMNS,
@@ -32,13 +32,13 @@ export async function readDayFacts(db: Queryable, company: Company, day: Day): P
   const live = onSchedule(company.id, LIVE_STATUSES);
   const idsOf = (which: SQL | undefined) => db.select({ id: jobs.id }).from(jobs).where(and(live, which));
 
-  // Each part has an index of its own, which one condition joined by OR would not use.
+  // Each query has an index of its own, which one condition joined by OR would not use.
   const ids = union(
     idsOf(and(gte(jobs.lastDay, day), lte(jobs.firstDay, day))),
     idsOf(eq(jobs.reportDay, day)),
     idsOf(eq(jobs.status, "in_progress")),
     idsOf(onDay(jobs.startedAt)),
-    idsOf(and(sql`${jobs.lostDays} <> '{}'`, arrayContains(jobs.lostDays, [day]))),
+    idsOf(hasLostOneOf([day])),
     db.select({ id: photos.jobId }).from(photos).where(onDay(photos.takenAt)),
   );
   const candidates = await readJobs(db, { where: and(isAmong(jobs.id, ids), live), orderBy: SCHEDULE_ORDER });

@@ -39,7 +39,7 @@ export class TodayService {
   ) {}
 
   async read({ company }: Caller, asked?: Day): Promise<SiteDay> {
-    const today = dayOf(this.clock.now(), company.timeZone);
+    const today = this.clock.today(company);
     const day = asked ?? today;
     const { candidates, taken, signed } = await readDayFacts(this.database.db, company, day);
     const photosOf = new Map<string, PhotoRow[]>();

@@ -20,7 +20,7 @@ import { FirstJobsPanel, IgnoredRowsPanel, ProblemsPanel, SummaryNotices } from 
 import { usePreview } from "./usePreview";
 import { WholeFileInputs, type WholeFileValues } from "./WholeFileInputs";
 
-const NO_ANSWERS: WholeFileValues = { client: "", jobType: "", dateOrder: "", skipBadRows: false };
+const NO_CHOICES: WholeFileValues = { client: "", jobType: "", dateOrder: "", skipBadRows: false };
 
 const QUESTIONS: Record<ImportQuestion, string> = {
   address: "Under Columns, tap the one that holds the addresses.",
@@ -39,7 +39,7 @@ interface ImportFormProps {
 export function ImportForm({ file, onChooseAnother, onImported }: ImportFormProps): ReactElement {
   const online = useOnline();
   const attempt = useAttempt();
-  const { control } = useForm({ defaultValues: NO_ANSWERS });
+  const { control } = useForm({ defaultValues: NO_CHOICES });
   const { client, jobType, dateOrder, skipBadRows } = useWatch({ control });
   const [corrections, setCorrections] = useState<ImportChoices>({});
   const choices = {

@@ -32,8 +32,8 @@ export function usePreview(file: PickedFile, choices: ImportChoices): Preview {
   const [last, setLast] = useState<Outcome>();
   const outcome = last?.file === file ? last : undefined;
   const asked = JSON.stringify(choices);
-  const isAnswered = outcome?.asked === asked;
-  const checking = online && !isAnswered;
+  const isChecked = outcome?.asked === asked;
+  const checking = online && !isChecked;
   const data = outcome?.data;
 
   useEffect(() => {
@@ -53,10 +53,10 @@ export function usePreview(file: PickedFile, choices: ImportChoices): Preview {
     };
   }, [file, asked, checking, data]);
 
-  const error = isAnswered ? outcome.error : undefined;
+  const error = isChecked ? outcome.error : undefined;
   return {
     data,
-    current: isAnswered && !error,
+    current: isChecked && !error,
     checking,
     error: error ? errorText(error) : undefined,
     retry: hasStatus(error, 400, 413) ? null : () => setLast({ file, asked: null, data }),

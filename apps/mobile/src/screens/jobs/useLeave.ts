@@ -1,6 +1,6 @@
 import { useAppNavigation } from "../../navigation/routes";
 
-/** Closes the screen after a save, unless the user has left it while the server was answering. */
+/** Closes the screen after a save, unless the user has left it while it waited for the server. */
 export function useLeave(): () => void {
   const navigation = useAppNavigation();
   return () => {

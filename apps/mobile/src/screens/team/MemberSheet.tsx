@@ -46,7 +46,7 @@ function IssuedCode({ member, issued }: { member: Member; issued: ResetCode }): 
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const { user } = useSession();
-  const openJobs = useUnclosedJobs();
+  const unclosedJobs = useUnclosedJobs();
   const attempt = useAttempt();
   const [issued, setIssued] = useState<ResetCode | null>(null);
   const { busy, run } = attempt;
@@ -109,9 +109,9 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
               icon="user-x"
               title="Deactivate"
               detail="Ends their access. Their work stays on the jobs."
-              disabled={busy || (openJobs.loading && !openJobs.data)}
+              disabled={busy || (unclosedJobs.loading && !unclosedJobs.data)}
               onPress={() =>
-                void apply({ active: false }, "is deactivated", deactivateQuestion(member, openJobs.data))
+                void apply({ active: false }, "is deactivated", deactivateQuestion(member, unclosedJobs.data))
               }
             />
           ) : (

@@ -6,27 +6,27 @@ import type { Question } from "../../components/dialogs/confirm";
 const MAX_JOBS_NAMED = 6;
 const CODES_END = "Invite and reset codes that they made stop working.";
 
-function jobsLeftBehind(memberId: string, openJobs: Job[] | undefined): string | false {
-  if (!openJobs) return "Their open jobs could not be loaded, so check Schedule afterwards.";
-  const theirs = openJobs.filter(({ assigneeIds }) => assigneeIds.includes(memberId));
+function jobsLeftBehind(memberId: string, unclosedJobs: Job[] | undefined): string | false {
+  if (!unclosedJobs) return "Their jobs could not be loaded, so check Schedule afterwards.";
+  const theirs = unclosedJobs.filter(({ assigneeIds }) => assigneeIds.includes(memberId));
   const unnamed = theirs.length - MAX_JOBS_NAMED;
   return (
     theirs.length > 0 &&
     [
-      `They stay on ${showCount(theirs.length, "open job")}, with their tasks, until you change the crew:`,
+      `They stay on ${showCount(theirs.length, "unfinished job")}, with their tasks, until you change the crew:`,
       ...theirs.slice(0, MAX_JOBS_NAMED).map((job) => `${job.ref} ${job.jobType}, ${jobPlace(job)}`),
       ...(unnamed > 0 ? [`and ${unnamed} more`] : []),
     ].join("\n")
   );
 }
 
-export function deactivateQuestion({ id, name, role }: Member, openJobs: Job[] | undefined): Question {
+export function deactivateQuestion({ id, name, role }: Member, unclosedJobs: Job[] | undefined): Question {
   return {
     title: `Deactivate ${name}?`,
     message: [
       "They are signed out at once. You can reactivate them later.",
       role === "manager" && CODES_END,
-      jobsLeftBehind(id, openJobs),
+      jobsLeftBehind(id, unclosedJobs),
     ]
       .filter(Boolean)
       .join("\n\n"),

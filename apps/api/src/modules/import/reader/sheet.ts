@@ -1,4 +1,4 @@
-/** What the reading process is asked, and what it answers. */
+/** What the reading process is asked, and what it returns. */
 
 /** A workbook's number comes with the text that its format shows, such as 00123 or $1,317.92. */
 export type Cell = string | { text: string; number: number };

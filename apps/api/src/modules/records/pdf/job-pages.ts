@@ -40,8 +40,8 @@ function addDetails(document: RecordDocument, job: RecordedJob, options: RecordO
   ]);
 }
 
-function measurementRow(part: MeasurementRow): Row {
-  const { label, shape, lengthM, widthM, depthM, bulking, late, uncounted } = part;
+function measurementRow(measurement: MeasurementRow): Row {
+  const { label, shape, lengthM, widthM, depthM, bulking, late, uncounted } = measurement;
   const lateness = uncounted ? "Late: received after the job closed, and not counted" : "Late";
   return {
     cells: [
@@ -50,7 +50,7 @@ function measurementRow(part: MeasurementRow): Row {
         text(`${lengthM} × ${widthM} × ${depthM} m`),
         text(capitalise(shape) + (bulking === null ? "" : `, bulking ${bulking}`), "note"),
       ],
-      ...amountCells(uncounted ? null : measurementAmounts(part)),
+      ...amountCells(uncounted ? null : measurementAmounts(measurement)),
     ],
   };
 }

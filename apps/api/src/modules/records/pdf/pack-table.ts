@@ -21,7 +21,7 @@ function shortened(words: string): string {
   return letters.length > LONGEST_TEXT ? `${letters.slice(0, LONGEST_TEXT).join("")}…` : words;
 }
 
-/** Answers with the place left in each job's row for the number of its page. */
+/** Returns the place left in each job's row for the number of its page. */
 export async function addPackTable(
   document: RecordDocument,
   { client, range, jobs }: Pack,

@@ -84,8 +84,8 @@ export class RecordDocument {
 
   heightOf(block: Block, width: number): number {
     return block.reduce(
-      (sum, part) =>
-        sum + (part.text ? this.pdf.heightOfString(this.set(part), { width }) + PARAGRAPH_GAP : 0),
+      (sum, paragraph) =>
+        sum + (paragraph.text ? this.pdf.heightOfString(this.set(paragraph), { width }) + PARAGRAPH_GAP : 0),
       0,
     );
   }
@@ -94,11 +94,11 @@ export class RecordDocument {
     return this.pdf.widthOfString(this.set(paragraph));
   }
 
-  /** Answers with where the block ends. */
+  /** Returns where the block ends. */
   draw(block: Block, { x, y, width, align }: Box): number {
-    return block.reduce((top, part) => {
-      if (!part.text) return top;
-      this.pdf.text(this.ink(part), x, top, { width, align, height: Infinity });
+    return block.reduce((top, paragraph) => {
+      if (!paragraph.text) return top;
+      this.pdf.text(this.ink(paragraph), x, top, { width, align, height: Infinity });
       return this.pdf.y + PARAGRAPH_GAP;
     }, y);
   }
@@ -149,7 +149,7 @@ export class RecordDocument {
     this.rule(HEAD_Y + 19, COLORS.navy, 1.5);
   }
 
-  /** Chooses the paragraph's type, and answers with its text as that can print it. */
+  /** Chooses the paragraph's type, and returns its text as that can print it. */
   private set({ text: words, style }: Paragraph): string {
     const { font, size } = TEXT_STYLES[style];
     this.pdf.font(font).fontSize(size);

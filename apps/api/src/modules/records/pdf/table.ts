@@ -37,7 +37,9 @@ function widthsOf(document: RecordDocument, columns: readonly Column[], rows: re
   const fitted = columns.map((column, index) => {
     if (column.share) return 0;
     const paragraphs = [...headingOf(column), ...rows.flatMap(({ cells }) => cells[index] ?? [])];
-    return paragraphs.reduce((most, part) => Math.max(most, document.widthOf(part)), 22) + 2 * PAD_X + 3;
+    return (
+      paragraphs.reduce((most, paragraph) => Math.max(most, document.widthOf(paragraph)), 22) + 2 * PAD_X + 3
+    );
   });
   const wanted = fitted.reduce((sum, width) => sum + width, 0);
   const spare = Math.max(LEAST_TEXT_WIDTH, PAGE.width - wanted);
