@@ -9,6 +9,8 @@ import { CHANGES, saved, tap } from "./tab";
 const HOLIDAY = { from: "2027-03-26", to: "2027-03-26", name: "Good Friday" };
 
 test("an empty work week is refused, and a six-day one is saved", async () => {
+  // A tick animates by the clock, and would never finish on a stopped one.
+  jest.spyOn(Date, "now").mockRestore();
   const app = await renderScreen(<CalendarPanel />, {
     responses: { "PATCH /company": { ...COMPANY, workWeek: [1, 2, 3, 4, 5, 6] } },
   });
