@@ -1,9 +1,9 @@
 import { runAround } from "../../src/screens/reports/charts/columns";
 import {
   abbreviate,
+  abbreviateDollars,
   nameColumn,
   nameRange,
-  roughDollars,
   showCoverage,
 } from "../../src/screens/reports/wording";
 
@@ -32,12 +32,12 @@ test("large figures shorten to three digits, carrying into the next unit", () =>
   ]);
 });
 
-test("rough amounts keep every whole digit", () => {
-  expect([0, 7740, 48_600, 99_800, 113_400].map(roughDollars)).toEqual([
+test("both charts round dollars to three digits", () => {
+  expect([0, 7740, 48_600, 99_800, 113_400].map(abbreviateDollars)).toEqual([
     "$0",
-    "$7.7k",
-    "$49k",
-    "$100k",
+    "$7.74k",
+    "$48.6k",
+    "$99.8k",
     "$113k",
   ]);
 });

@@ -79,12 +79,6 @@ export function abbreviateDollars(dollars: number): string {
   return `$${abbreviate(dollars)}`;
 }
 
-/** Shorter still, for two figures over one column: "$49k", "$7.7k", "$113k". */
-export function roughDollars(dollars: number): string {
-  const hasThreeWholeDigits = Math.floor(Math.log10(Math.max(dollars, 1))) % 3 === 2;
-  return abbreviateDollars(hasThreeWholeDigits ? dollars : Number(dollars.toPrecision(2)));
-}
-
 /** For the length of a bar only. Figures that people read keep their exact cents. */
 export function toDollars(money: Money): number {
   return moneyToCents(money) / 100;

@@ -8,7 +8,7 @@ import { ColumnChart } from "../charts/ColumnChart";
 import { type Column, periodColumn, UNFINISHED } from "../charts/columns";
 import { Meter } from "../charts/Meter";
 import { HOW_COUNTED } from "../counting";
-import { abbreviateDollars, roughDollars, toDollars } from "../wording";
+import { abbreviateDollars, toDollars } from "../wording";
 import { type CardProps, COMPLETED } from "./card-props";
 import { Headline } from "./Headline";
 import { UnderWayRow } from "./UnderWayRow";
@@ -25,8 +25,8 @@ export function QuotedCard({ report, showJobs }: CardProps): ReactElement {
       ...periodColumn(period, report),
       value,
       whole,
-      figure: roughDollars(value),
-      note: whole > 0 ? `of ${roughDollars(whole)}` : undefined,
+      figure: abbreviateDollars(value),
+      note: whole > 0 ? `of ${abbreviateDollars(whole)}` : undefined,
       reading: `${showMoney(period.completedValue)} of ${showMoney(period.quotedValue)} quoted`,
     };
   });
