@@ -6,6 +6,7 @@ import { chromium } from "playwright-core";
 import { findChromium } from "./chromium.mjs";
 import { Account } from "./sample/client.js";
 import { fillSampleCompany } from "./sample/company.js";
+import { addReviews } from "./sample/reviews.js";
 import { startScratchServer } from "./sample/server.js";
 import { signIn } from "./sample/sign-in.js";
 
@@ -18,7 +19,7 @@ const server = await startScratchServer({ now: () => now });
 const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const owner = await Account.register(server.url, { timeZone: zone });
-  await fillSampleCompany(owner, zone, now);
+  await addReviews(owner, await fillSampleCompany(owner, zone, now), zone, now);
   for (const [device, viewport] of Object.entries(sizes)) {
     const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, timezoneId: zone });
     await page.clock.setSystemTime(now);

@@ -13,8 +13,13 @@ import type { Account } from "./client.js";
 const LEFT_TO_REVIEW = 5;
 
 /** Adds two cracked jobs and sends the older for rework. Passes the clean jobs, but for the latest few. */
-export async function addReviews(owner: Account, crew: Account[], zone: string): Promise<void> {
-  const today = dayOf(new Date(), zone);
+export async function addReviews(
+  owner: Account,
+  crew: Account[],
+  zone: string,
+  now = new Date(),
+): Promise<void> {
+  const today = dayOf(now, zone);
   const addCrackedJob = (daysAgo: number, address: string): Promise<Job> => {
     const at = (hour: number): string => instantAt(addDays(today, -daysAgo), hour * HOUR_MS, zone);
     return owner.addJob({
