@@ -180,7 +180,7 @@ test("a forecast week opens its shares, and the forecast downloads as CSV", asyn
   const csv = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
   expect(csv).toContain("2027-03-15,1,66.66,");
 
-  await button(page, /^22–28 Mar, Next week/).click();
+  await button(page, /^22 Mar \$33 /).click();
   await button(page, /^Ana, Mon 22 Mar: J-0001/).waitFor();
   await button(page, /^See jobs/).click();
   await button(page, /^J-0001 Footpath.*1 of 3 days of \$100 \$33\.34 Unmeasured/).waitFor();

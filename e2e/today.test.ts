@@ -26,7 +26,7 @@ test("the owner sees work arrive, reaches the latest photo in two taps, and keep
   await sees(page, "Started by Crew A, 6:55 am");
   await sees(page, "2 photos");
   expect(await seriousViolations(page)).toEqual([]);
-  await taps.on(button(page, /photo of J-0001$/).first());
+  await taps.on(button(page, /(Before|Boxing) \d:\d\d am$/).first());
   await sees(page.getByRole("dialog"), "1 of 2");
   await sees(page.getByRole("dialog"), /8:10 am/);
   expect(taps.count).toBe(2);

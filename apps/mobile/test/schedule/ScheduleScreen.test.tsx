@@ -11,7 +11,7 @@ test("opens on the forecast and what needs attention, and fetches the weeks on e
   const app = await show();
   expect(await screen.findByText("$12,000")).toBeOnTheScreen();
   expect(screen.getByText("24.0+ m³")).toBeOnTheScreen();
-  expect(screen.getByLabelText(/3 unmeasured/)).toBeOnTheScreen();
+  expect(screen.getByHintText(/3 unmeasured/)).toBeOnTheScreen();
   expect(screen.getByText("1 overdue · 1 needs concrete")).toBeOnTheScreen();
   await waitFor(() =>
     expect(app.callsTo("GET /schedule").map(({ query }) => query.week)).toEqual(

@@ -53,7 +53,7 @@ export const ForecastWeekButton = memo(function ForecastWeekButton({
 
   return (
     <Tappable
-      aria-label={words.whole}
+      accessibilityHint={words.hint}
       aria-current={selected}
       accessibilityState={{ selected }}
       onPress={() => onSelect(weekStart)}

@@ -46,8 +46,8 @@ export interface WeekWords {
   jobs: string;
   /** Absent once the week is over. */
   free?: string;
-  /** For a screen reader. */
-  whole: string;
+  /** For a screen reader: what the bar and the marks show. */
+  hint: string;
 }
 
 export function weekWords(week: ForecastWeek, today: Day): WeekWords {
@@ -57,14 +57,11 @@ export function weekWords(week: ForecastWeek, today: Day): WeekWords {
   const concrete = showConcrete(week.concreteM3, unmeasuredCount);
   const jobs = jobCount === 0 ? "No jobs" : showCount(jobCount, "job");
   const isOver = weekStart < mondayOf(today);
-  const whole = dotted(
-    `${dates}, ${when}`,
-    value,
+  const hint = dotted(
+    when,
     moneyToCents(week.doneValue) > 0 && `${showDollars(week.doneValue)} done`,
-    concrete,
-    jobs,
     unmeasuredCount > 0 && `${unmeasuredCount} unmeasured`,
     !isOver && showCount(freeDays, "free day"),
   );
-  return { dates, when, value, concrete, jobs, free: isOver ? undefined : `${freeDays} free`, whole };
+  return { dates, when, value, concrete, jobs, free: isOver ? undefined : `${freeDays} free`, hint };
 }

@@ -30,7 +30,7 @@ export function SitePhotos({ job, zone, onView }: SitePhotosProps): ReactElement
         return (
           <Tappable
             key={photo.id}
-            aria-label={`${stage} ${time}: photo of ${job.ref}`}
+            accessibilityHint={`Opens this photo of ${job.ref}`}
             onPress={() => onView(photo.id)}
             style={styles.thumb}
           >
