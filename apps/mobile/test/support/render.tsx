@@ -1,4 +1,5 @@
 import type { Role } from "@concrete/domain";
+import NetInfo from "@react-native-community/netinfo";
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -63,6 +64,8 @@ export async function signInToStandIn({
   const window = { ...SIZES[size], scale: 2, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   const standIn = serveStandIn(role, responses);
+  // As the app does at its start. Otherwise a lost call starts the library's own probe, which never ends.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   networkStore.setState({ online: true });
   setServerUrl(SERVER_URL);
   await openSession(signedInAs(role));
