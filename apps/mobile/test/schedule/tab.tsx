@@ -14,7 +14,12 @@ export const SHORT = job(2, 18, 18, { assigneeIds: ["ana", "ben"], bookedM3: 2, 
 const TO_SATURDAY = job(3, 17, 20, { status: "in_progress", assigneeIds: ["cal"] });
 const STARTED = job(4, 17, 18, { status: "in_progress", assigneeIds: ["ben"] });
 
-beforeEach(() => void jest.spyOn(Date, "now").mockReturnValue(Date.parse(NOW)));
+const realNow = Date.now;
+// The clock runs on from NOW, because an animation never ends on one that stands still.
+beforeEach(() => {
+  const offset = Date.parse(NOW) - realNow();
+  jest.spyOn(Date, "now").mockImplementation(() => realNow() + offset);
+});
 
 export function show(responses: Responses = {}, size?: Setting["size"]): Promise<Rendered> {
   return renderScreen(<ScheduleScreen />, {
