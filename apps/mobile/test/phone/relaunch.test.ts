@@ -29,10 +29,9 @@ test("a sign-in leads to Jobs, wherever the last user was, and so does the launc
 
 test("a launch fetches ahead only the sheets whose tags have changed", async () => {
   const server = await signIn("crew", JOB, {
+    "GET /jobs/open": ({ query }) => ({ tags: ["same"], items: query.held ? [] : [JOB] }),
     "GET /jobs/sheet-tags": { job: "first" },
   });
-  // No bucket of the list has changed.
-  server.responses["GET /jobs/open"] = { tags: [], items: [] };
   const fetches = (): number => server.callsTo("GET /jobs/job").length;
   expect(fetches()).toBe(1);
   await killAndRelaunch();
