@@ -133,13 +133,11 @@ export function findTable(sheets: Sheet[], choices: ImportChoices): Table {
     headings,
     fields: matchFields(headings, choices.columns),
     above: used.flatMap((sheet) =>
-      sheet.rows
-        .slice(0, sheet.headerAt)
-        .map(({ number, cells }) => ({
-          place: { row: number, sheet: nameOf(sheet) },
-          cells,
-          overflows: false,
-        })),
+      sheet.rows.slice(0, sheet.headerAt).map(({ number, cells }) => ({
+        place: { row: number, sheet: nameOf(sheet) },
+        cells,
+        overflows: false,
+      })),
     ),
     rows: used.flatMap((sheet) => rowsOf(sheet, headings, nameOf(sheet))),
     sheets:
