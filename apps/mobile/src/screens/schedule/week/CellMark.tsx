@@ -10,7 +10,7 @@ import type { WeekCell } from "./week-layout";
 function markOf(cell: WeekCell, roomy: boolean): { word: string; icon?: IconName; dashed?: true } | null {
   if (cell.jobs.length > 0 || cell.leave) return null;
   if (cell.closedFor !== undefined) return isWeekend(cell.day) ? null : { word: "Closed" };
-  if (cell.rainedOut) return { word: roomy ? "Rained out" : "Rain", icon: "cloud-rain" };
+  if (cell.rainedOut) return { word: "Rained out", icon: roomy ? "cloud-rain" : undefined };
   return cell.free ? { word: "Free", dashed: true } : null;
 }
 
@@ -21,7 +21,7 @@ export function CellMark({ cell, metrics }: { cell: WeekCell; metrics: GridMetri
   return (
     <View style={[styles.mark, mark.dashed && styles.dashed, { height: metrics.laneHeight - 6 }]}>
       {mark.icon && <Icon name={mark.icon} size={14} color={colors.secondary} />}
-      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <AppText variant="caption" align="center" numberOfLines={2} maxFontSizeMultiplier={1.1}>
         {mark.word}
       </AppText>
     </View>
