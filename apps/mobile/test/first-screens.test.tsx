@@ -8,6 +8,7 @@ import { signOut } from "../src/session/session";
 import { sheet } from "./offline/fixtures";
 import { BUSY } from "./reports/sample";
 import { draft, draftsPage, forecastOf, job, NOW, TODAY, trouble, weekWith } from "./schedule/fixtures";
+import { startClockAt } from "./support/clock";
 import { renderScreen, type Setting } from "./support/render";
 import type { Responses } from "./support/stand-in";
 
@@ -23,7 +24,7 @@ const TABS = {
   Reports: { Screen: ReportsScreen, shows: /^QA coverage$/ },
 };
 
-beforeEach(() => void jest.spyOn(Date, "now").mockReturnValue(Date.parse(NOW)));
+beforeEach(() => startClockAt(NOW));
 
 /** Everyone has a job this week. Half of the other jobs are overdue, and half are drafts. */
 function companyOf({ people, openJobs }: Size): Responses {

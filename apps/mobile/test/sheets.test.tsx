@@ -8,6 +8,7 @@ import { ScheduleScreen } from "../src/screens/schedule/ScheduleScreen";
 import { BUSY, NOW } from "./reports/sample";
 import { forecastOf, job, TODAY, weekWith } from "./schedule/fixtures";
 import { presentations } from "./support/device/modal";
+import { startClockAt } from "./support/clock";
 import { renderScreen, settle } from "./support/render";
 
 /** Android has no report to wait for. */
@@ -15,7 +16,7 @@ const GONE = Platform.OS === "ios" ? ["dismiss", "dismissed"] : ["dismiss"];
 const PATIENTLY = { timeout: 20_000 };
 
 beforeEach(() => {
-  jest.spyOn(Date, "now").mockReturnValue(NOW);
+  startClockAt(NOW);
   presentations.length = 0;
 });
 

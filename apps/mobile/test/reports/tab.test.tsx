@@ -5,6 +5,7 @@ import { networkStore } from "../../src/session/state";
 import { ReportJobsScreen } from "../../src/screens/reports/ReportJobsScreen";
 import { ReportsScreen } from "../../src/screens/reports/ReportsScreen";
 import { disk } from "../support/device/file-system";
+import { startClockAt } from "../support/clock";
 import { type Rendered, renderScreen, settle } from "../support/render";
 import { type Responses, Refusal } from "../support/stand-in";
 import { BUSY, busyReport, emptyReport, FIXABLE, NOW, pageOf } from "./sample";
@@ -13,8 +14,7 @@ const MARCH = { from: "2027-03-01", to: "2027-03-31" };
 const PATIENTLY = { timeout: 20_000 };
 
 beforeEach(() => {
-  const started = performance.now();
-  jest.spyOn(Date, "now").mockImplementation(() => NOW + Math.round(performance.now() - started));
+  startClockAt(NOW);
   jest.mocked(shareAsync).mockClear();
 });
 

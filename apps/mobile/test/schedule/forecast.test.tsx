@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
 import { forecastOf, MONDAY } from "./fixtures";
+import { startClockAt } from "../support/clock";
 import { show, tap } from "./tab";
 
 test("the forecast is rounded, and gives free days, drafts and later work", async () => {
@@ -22,7 +23,7 @@ test("the forecast is rounded, and gives free days, drafts and later work", asyn
 });
 
 test("last week's forecast does not call this week one of the next 4", async () => {
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2027-03-22T07:00:00+11:00"));
+  startClockAt("2027-03-22T07:00:00+11:00");
   await show();
   expect(await screen.findByText("Booked work, 22 Mar–18 Apr")).toBeOnTheScreen();
   expect(screen.getByHintText("Last week")).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import type { PlanRequest } from "@concrete/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ScheduleScreen } from "../../src/screens/schedule/ScheduleScreen";
+import { startClockAt } from "../support/clock";
 import { type Rendered, renderScreen, type Setting, settle } from "../support/render";
 import type { Responses } from "../support/stand-in";
 import { turnPicker } from "../support/system-picker";
@@ -14,12 +15,7 @@ export const SHORT = job(2, 18, 18, { assigneeIds: ["ana", "ben"], bookedM3: 2, 
 const TO_SATURDAY = job(3, 17, 20, { status: "in_progress", assigneeIds: ["cal"] });
 const STARTED = job(4, 17, 18, { status: "in_progress", assigneeIds: ["ben"] });
 
-const realNow = Date.now;
-// The clock runs on from NOW, because an animation never ends on one that stands still.
-beforeEach(() => {
-  const offset = Date.parse(NOW) - realNow();
-  jest.spyOn(Date, "now").mockImplementation(() => realNow() + offset);
-});
+beforeEach(() => startClockAt(NOW));
 
 export function show(responses: Responses = {}, size?: Setting["size"]): Promise<Rendered> {
   return renderScreen(<ScheduleScreen />, {
