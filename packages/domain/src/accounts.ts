@@ -1,7 +1,7 @@
 /** The codes that let someone in, and the names that members are shown by. */
 import type { CompanySettings, Instant, Invite, Member } from "./records.js";
-import { nameKey } from "./search.js";
-import { bareCode, INVITE_CODE_LENGTH, type Reading } from "./typed-input.js";
+import { nameKey } from "./text/search.js";
+import { bareCode, INVITE_CODE_LENGTH, type Reading } from "./text/typed-input.js";
 import type { QaStage } from "./vocabulary.js";
 
 /** A manager issues a reset code to a colleague, and keeps a recovery code for themselves. */

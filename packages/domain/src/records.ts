@@ -1,6 +1,6 @@
 /** The records that the API sends, and the bodies that make them. */
-import type { SheetReviews } from "./reviews.js";
-import type { WorkCalendar } from "./calendar.js";
+import type { SheetReviews } from "./quality/reviews.js";
+import type { WorkCalendar } from "./schedule/calendar.js";
 import type {
   AlertKind,
   JobStatus,
@@ -12,7 +12,7 @@ import type {
   Unit,
   UploadState,
 } from "./vocabulary.js";
-import type { OwnDays } from "./working-days.js";
+import type { OwnDays } from "./schedule/working-days.js";
 
 /** A day in the company's time zone, as YYYY-MM-DD. Days compare correctly as strings. */
 export type Day = string;

@@ -2,10 +2,10 @@
  * The limits on each record, for forms and services alike. A field that is undefined is not
  * checked, so these serve for whole records, for patches and for a single input.
  */
-import type { ClosedDaysFields } from "./calendar.js";
-import { addYears } from "./days.js";
-import { showCount } from "./format.js";
-import { plannedSpan } from "./job-figures.js";
+import type { ClosedDaysFields } from "./schedule/calendar.js";
+import { addYears } from "./time/days.js";
+import { showCount } from "./text/format.js";
+import { plannedSpan } from "./jobs/job-figures.js";
 import { LIMITS } from "./limits.js";
 import type {
   CompanySettings,
@@ -16,10 +16,10 @@ import type {
   Place,
   Problem,
 } from "./records.js";
-import { decimalsError, readEmail, readMoney } from "./typed-input.js";
+import { decimalsError, readEmail, readMoney } from "./text/typed-input.js";
 import type { DayRange } from "./views.js";
 import { SIGN_OFF_STAGES } from "./vocabulary.js";
-import { dayOf, epochMs, findZone, type When } from "./zone.js";
+import { dayOf, epochMs, findZone, type When } from "./time/zone.js";
 
 type FieldError = string | null | undefined | false;
 type Maybe<T> = T | null | undefined;

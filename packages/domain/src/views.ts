@@ -1,7 +1,7 @@
 /** What the owner's views share, and what the Reports routes take and return. */
-import type { ConcreteShape, Quantities } from "./quantities.js";
+import type { ConcreteShape, Quantities } from "./measures/quantities.js";
 import type { Day, Money, Page } from "./records.js";
-import type { ReviewState } from "./reviews.js";
+import type { ReviewState } from "./quality/reviews.js";
 import type { Grouping, JobStatus, QaStage } from "./vocabulary.js";
 
 /** Enough of a job to name it in a row. */
