@@ -126,6 +126,9 @@ describe("the 24-hour reminder", () => {
   }
 
   it("comes by itself when the time arrives", async () => {
+    api.hasReminderTimer = true;
+    await api.restart();
+    api.hasReminderTimer = false;
     const job = await firm.scheduled();
     const order = await addOrder(job);
     await sweepAt(24.01);

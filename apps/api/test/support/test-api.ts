@@ -1,9 +1,11 @@
 import type { Db } from "@concrete/database";
 import type { Company, Instant, Invite, Profile, SignedIn } from "@concrete/domain";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
+import { SchedulerRegistry } from "@nestjs/schedule";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 import { DatabaseService } from "../../src/infra/database/database.service.js";
+import { DeliveryReminders } from "../../src/modules/materials/delivery-reminders.js";
 import { startServer, type RunningServer } from "../../src/server.js";
 import type { Environment } from "../../src/settings.js";
 import { Client } from "./client.js";
@@ -51,6 +53,8 @@ export function newEmail(): string {
 export class TestApi {
   readonly clock = new TestClock();
   readonly nobody = new Client(this);
+  /** Off unless a test restarts with it on, so that no reminder lands among the alerts that a test counts. */
+  hasReminderTimer = false;
   private stores!: ScratchStores;
   private server!: RunningServer;
 
@@ -122,6 +126,7 @@ export class TestApi {
       env: { ...this.stores.env, ...this.env },
       now: () => this.clock.now(),
     });
+    if (!this.hasReminderTimer) this.app.get(SchedulerRegistry).deleteInterval(DeliveryReminders.name);
   }
 }
 

@@ -101,7 +101,7 @@ export class DeliveryReminders implements OnApplicationBootstrap, BeforeApplicat
     });
   }
 
-  @Interval(SWEEP_EVERY_MS)
+  @Interval(DeliveryReminders.name, SWEEP_EVERY_MS)
   async sweep(): Promise<void> {
     if (this.stopped || this.sweeping) return;
     this.sweeping = this.sendDue().catch((error: unknown) => this.logger.error(describeFault(error)));
