@@ -40,6 +40,7 @@ const NOT_A_FIGURE = /J-\d|^Review \d|^\d+ (in progress|completed with gaps)/;
 const FIGURE_IN_NAME = [
   /^QA coverage: \S+ (\d+) of/,
   /^Largest overruns.*, (.+) over$/,
+  /^Under way.*\. (\S+) worked$/,
   /In full, [^$]*(\$[\d,.]*\d)/,
   /^(?:[^:]*: |of )?(\$?[\d,.]*\d(?: m³)?)/,
 ];
