@@ -37,7 +37,8 @@ export async function openSchedule(app, owner, options?) {
 export async function scrollTo(page, row) {
   const { width, height } = page.viewportSize();
   await page.mouse.move(width / 2, height / 2);
-  const isMounted = async () => (await page.mouse.wheel(0, 400), (await row.count()) > 0);
-  await expect.poll(isMounted, { timeout: 30_000, interval: 100 }).toBe(true);
-  await row.scrollIntoViewIfNeeded();
+  // One step in the page, because the list may unmount a row between finding it and scrolling to it.
+  const reach = ([found]) => (found?.scrollIntoView({ block: "center" }), found !== undefined);
+  const isReached = async () => (await row.evaluateAll(reach)) || (await page.mouse.wheel(0, 400), false);
+  await expect.poll(isReached, { timeout: 30_000, interval: 100 }).toBe(true);
 }
