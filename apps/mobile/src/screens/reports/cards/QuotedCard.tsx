@@ -26,7 +26,7 @@ export function QuotedCard({ report, showJobs }: CardProps): ReactElement {
       value,
       whole,
       figure: abbreviateDollars(value),
-      note: whole > 0 ? `of ${abbreviateDollars(whole)}` : undefined,
+      note: whole > value ? `of ${abbreviateDollars(whole)}` : undefined,
       reading: `${showMoney(period.completedValue)} of ${showMoney(period.quotedValue)} quoted`,
     };
   });
