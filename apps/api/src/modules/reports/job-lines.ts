@@ -9,7 +9,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import { type JobSelector, selectJobs } from "../jobs/core/select-jobs.js";
 import { matchingJobs } from "./report-filter.js";
 
-const ROWS_PER_PAGE = 250;
+const ROWS_PER_PAGE = 1000;
 const NUMBERS_PER_SCAN = 4000;
 const PAGES_AT_ONCE = 3;
 const LINE_COLUMNS = [
