@@ -1,5 +1,6 @@
 import type { ExtractTablesWithRelations } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT, PgTransaction } from "drizzle-orm/pg-core";
+import type { ReadPrepared } from "./prepared.js";
 
 /** What a raw `execute` gives on both engines. */
 interface Rows<Row> {
@@ -19,5 +20,6 @@ export type Queryable = Db | Tx;
 
 export interface OpenDatabase {
   db: Db;
+  readPrepared: ReadPrepared;
   close(): Promise<void>;
 }

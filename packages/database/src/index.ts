@@ -5,5 +5,6 @@ export * from "./failures.js";
 export { FolderInUse } from "./folder-lock.js";
 export { latestSchemaVersion, migrateToLatest, schemaVersionOf } from "./migrations.js";
 export * from "./open-database.js";
+export type { ReadPrepared } from "./prepared.js";
 export * from "./schema.js";
 export { withScratchDatabase } from "./scratch-database.js";

@@ -1,8 +1,10 @@
 /** Account rows as the API sends them. Fields are named one by one, so that a hash can never slip out. */
-import type { CompanyRow, UserRow } from "@concrete/database";
-import { toInstant, type Company, type Member, type Profile, type Role } from "@concrete/domain";
+import type { UserRow } from "@concrete/database";
+import { toInstant, type Company, type Member, type Profile, type Role, type When } from "@concrete/domain";
 
-export function toCompany(row: CompanyRow): Company {
+export type StoredCompany = Omit<Company, "createdAt"> & { createdAt: When };
+
+export function toCompany(row: StoredCompany): Company {
   const { id, name, timeZone, financialYearStartMonth, qaStages, workWeek, closedDays } = row;
   return {
     id,

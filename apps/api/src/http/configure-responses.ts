@@ -8,6 +8,8 @@ import { Clock } from "../common/clock.js";
 
 /** As quick as gzip, and smaller. The usual window would take megabytes for each response in flight. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } };
+/** Up to this size, compressing takes less of the server's thread than setting up a stream for it. */
+const COMPRESSED_AT_ONCE_BYTES = 65_536;
 
 /** Caching and compression for every response. Data is never run as a page, so it needs no page's headers. */
 export async function configureResponses(app: NestFastifyApplication): Promise<void> {
@@ -23,6 +25,7 @@ export async function configureResponses(app: NestFastifyApplication): Promise<v
   await app.register(compress, {
     encodings: ["br", "gzip"],
     brotliOptions: BROTLI,
+    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
     globalDecompression: false,
   });
   app

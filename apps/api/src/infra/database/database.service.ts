@@ -1,10 +1,12 @@
-import type { Db, OpenDatabase, Tx } from "@concrete/database";
+import type { Db, OpenDatabase, ReadPrepared, Tx } from "@concrete/database";
 
 export class DatabaseService {
   readonly db: Db;
+  readonly readPrepared: ReadPrepared;
 
   constructor(opened: OpenDatabase) {
     this.db = opened.db;
+    this.readPrepared = opened.readPrepared;
   }
 
   /** Inside `work`, use only `tx`: the embedded database has one connection, so `db` would wait for ever. */

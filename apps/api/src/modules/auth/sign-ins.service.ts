@@ -1,50 +1,41 @@
-import { companies, type Db, signIns, users, type Tx, type UserRow } from "@concrete/database";
-import { DAY_MS, type SignedIn } from "@concrete/domain";
+import { companies, type CompanyRow, signIns, users, type Tx, type UserRow } from "@concrete/database";
+import { DAY_MS, type SignedIn, toInstant } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { JwtService } from "@nestjs/jwt";
-import { and, eq, gt, sql } from "drizzle-orm";
-import { toCompany, toProfile } from "../../common/account-mappers.js";
-import type { SignedCaller } from "../../common/caller.js";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { type StoredCompany, toCompany, toProfile } from "../../common/account-mappers.js";
+import type { Caller, SignedCaller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
+import { jsonObject } from "../../common/json-object.js";
+import { JsonQuery } from "../../common/json-query.js";
 import { onlyRow } from "../../common/only-row.js";
+import { prepareQuery } from "../../common/prepared-query.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 
 const LIFETIME_MS = 365 * DAY_MS;
 
-/** Every request runs this, so its SQL is built once. It has no name, which a connection pooler could lose. */
-function callerQuery(db: Db): (tokenId: string, oldest: Date) => Promise<SignedCaller | null> {
-  const { id, name, role, companyId, defaultWastePct } = users;
-  const query = db
-    .select({ user: { id, name, role, companyId, defaultWastePct }, company: companies })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .innerJoin(companies, eq(companies.id, users.companyId))
-    .where(
-      and(
-        eq(signIns.id, sql.placeholder("tokenId")),
-        gt(signIns.createdAt, sql.placeholder("oldest")),
-        eq(users.active, true),
-      ),
-    )
-    .prepare("");
-  return async (tokenId, oldest) => {
-    const [found] = await query.execute({ tokenId, oldest: oldest.toISOString() });
-    return found ? { tokenId, company: toCompany(found.company), ...found.user } : null;
-  };
-}
+type CallerFields = Omit<Caller, "company">;
+
+const USER_FIELDS = ["id", "name", "role", "companyId", "defaultWastePct"] as const;
+const COMPANY_FIELDS = Object.keys(getTableColumns(companies)) as (keyof CompanyRow)[];
+
+const readCaller = prepareQuery(["tokenId", "oldest"], ({ tokenId, oldest }) =>
+  JsonQuery.of<[CallerFields, StoredCompany] | null>(sql`
+    select json_build_array(${jsonObject(users, USER_FIELDS)}, ${jsonObject(companies, COMPANY_FIELDS)})
+    from ${signIns}
+    join ${users} on ${users.id} = ${signIns.userId}
+    join ${companies} on ${companies.id} = ${users.companyId}
+    where ${signIns.id} = ${tokenId} and ${signIns.createdAt} > ${oldest} and ${users.active}`),
+);
 
 /** A token only names its row. The row decides whether it works, so ending a sign-in acts at once. */
 @Injectable()
 export class SignInsService {
-  private readonly readCaller: ReturnType<typeof callerQuery>;
-
   constructor(
     private readonly database: DatabaseService,
     private readonly jwt: JwtService,
     private readonly clock: Clock,
-  ) {
-    this.readCaller = callerQuery(database.db);
-  }
+  ) {}
 
   async begin(tx: Tx, user: UserRow): Promise<SignedIn> {
     const { id } = onlyRow(
@@ -55,8 +46,10 @@ export class SignInsService {
     return { token, user: toProfile(user), company: toCompany(company) };
   }
 
-  findCaller(tokenId: string): Promise<SignedCaller | null> {
-    return this.readCaller(tokenId, new Date(this.clock.now().getTime() - LIFETIME_MS));
+  async findCaller(tokenId: string): Promise<SignedCaller | null> {
+    const oldest = toInstant(this.clock.now().getTime() - LIFETIME_MS);
+    const found = await readCaller(this.database, { tokenId, oldest });
+    return found && { tokenId, company: toCompany(found[1]), ...found[0] };
   }
 
   async end({ tokenId }: SignedCaller): Promise<void> {

@@ -9,6 +9,7 @@ import {
 } from "@concrete/domain";
 import { and, eq, sql } from "drizzle-orm";
 
+import { queryRows } from "../../common/query-rows.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { jobPages } from "./job-lines.js";
 
@@ -21,20 +22,28 @@ export interface MeasurementLine {
 }
 
 const readJobs = selectJobs(JOB_COLUMNS);
+const queryMeasurements = queryRows(measurements, [
+  "jobId",
+  "label",
+  "shape",
+  "lengthM",
+  "widthM",
+  "depthM",
+  "wastePct",
+  "bulking",
+]);
 
 export async function* measurementLinePages(
   db: Queryable,
   company: Company,
   filter: ReportFilter,
 ): AsyncGenerator<MeasurementLine[]> {
-  const { jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking } = measurements;
   for await (const page of jobPages(db, company, { ...filter, status: "completed" }, readJobs)) {
     const ids = `{${page.map(({ id }) => id).join()}}`;
-    const counted = await db
-      .select({ jobId, label, shape, lengthM, widthM, depthM, wastePct, bulking })
-      .from(measurements)
-      .where(and(sql`${jobId} = any(${ids}::uuid[])`, eq(measurements.uncounted, false)))
-      .orderBy(measurements.seq);
+    const counted = await queryMeasurements({
+      where: and(sql`${measurements.jobId} = any(${ids}::uuid[])`, eq(measurements.uncounted, false)),
+      orderBy: [measurements.seq],
+    }).run(db);
     const byJob = new Map(page.map((job) => [job.id, { job, own: [] as MeasurementFields[] }]));
     for (const measurement of counted) byJob.get(measurement.jobId)?.own.push(measurement);
     yield [...byJob.values()].flatMap(({ job, own }) =>

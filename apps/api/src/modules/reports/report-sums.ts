@@ -1,4 +1,4 @@
-/** A report's figures, from one query that sums the jobs' stored figures in small groups. */
+/** A report's figures, from the jobs' stored figures, summed in small groups. */
 import { jobs, type Queryable } from "@concrete/database";
 import {
   type Company,
@@ -11,40 +11,41 @@ import {
   type QaStage,
   type Report,
   type ReportFilter,
+  type ReportJobsFilter,
   type ReportJobsPage,
   stagesToBits,
   sumAsMoney,
   toQuantities,
   type Totals,
 } from "@concrete/domain";
-import { type Column, count, type SQL, sql } from "drizzle-orm";
+import { count, type SQL, sql, type SQLWrapper, sum } from "drizzle-orm";
 
+import { querySelected } from "../../common/query-rows.js";
 import { matchingJobs, stageBitsIn } from "./report-filter.js";
 
-function sumOf(column: Column): SQL<number> {
-  return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
-}
-
-export const SUM_COLUMNS = {
+const SUM_COLUMNS = {
   count: count(),
   /** Text, because a sum of cents can outgrow a double. */
-  cents: sql<string>`coalesce(sum(${jobs.priceCents}), 0)::text`,
-  measuredLitres: sumOf(jobs.measuredLitres),
-  bookedLitres: sumOf(jobs.bookedLitres),
-  spoilLitres: sumOf(jobs.spoilLitres),
-  overrunLitres: sumOf(jobs.overrunLitres),
-  slabDm2: sumOf(jobs.slabDm2),
-  kerbMm: sumOf(jobs.kerbMm),
-  footingMm: sumOf(jobs.footingMm),
+  cents: sql`sum(${jobs.priceCents})::text`,
+  measuredLitres: sum(jobs.measuredLitres),
+  bookedLitres: sum(jobs.bookedLitres),
+  spoilLitres: sum(jobs.spoilLitres),
+  overrunLitres: sum(jobs.overrunLitres),
+  slabDm2: sum(jobs.slabDm2),
+  kerbMm: sum(jobs.kerbMm),
+  footingMm: sum(jobs.footingMm),
 };
 
 type Sums = Record<Exclude<keyof typeof SUM_COLUMNS, "cents">, number> & { cents: string };
 
-/** Jobs that are alike in everything that a report tells apart. */
-export interface JobGroup extends Sums {
-  /** An index into the periods, or -1 before the first. */
-  period: number;
+export interface StatusGroup extends Sums {
   status: JobStatus;
+}
+
+/** Jobs that are alike in everything that a report tells apart. */
+export interface JobGroup extends StatusGroup {
+  /** An index into the periods. */
+  period: number;
   requiredStageBits: number;
   missingStageBits: number;
   unmeasured: boolean;
@@ -53,37 +54,54 @@ export interface JobGroup extends Sums {
   isReviewed: boolean;
 }
 
+function sumGroups<Group extends Sums>(
+  db: Queryable,
+  likeness: Record<Exclude<keyof Group, keyof Sums>, SQLWrapper>,
+  where: SQL | undefined,
+): Promise<Group[]> {
+  const columns = { ...likeness, ...SUM_COLUMNS };
+  const positions = sql.raw(
+    Object.keys(likeness)
+      .map((_, index) => index + 1)
+      .join(),
+  );
+  const cells = sql.join(Object.values<SQLWrapper>(columns), sql`, `);
+  const query = querySelected<Group>(Object.keys(columns) as (keyof Group & string)[]);
+  return query(sql`select ${cells} from ${jobs} where ${where} group by ${positions}`).run(db);
+}
+
+export function readStatusGroups(
+  db: Queryable,
+  company: Company,
+  filter: ReportJobsFilter,
+): Promise<StatusGroup[]> {
+  return sumGroups<StatusGroup>(db, { status: jobs.status }, matchingJobs(company, filter));
+}
+
 export function readGroups(
   db: Queryable,
   company: Company,
   filter: ReportFilter,
   periods: readonly DayRange[],
 ): Promise<JobGroup[]> {
-  const firstDays = `{${periods.map((period) => period.from).join(",")}}`;
-  // As a subquery the list is parsed once. A bare cast would parse it again for every job.
-  const starts = sql`(select ${firstDays}::text::date[])`;
+  const starts = sql`${`{${periods.map((period) => period.from).join()}}`}::date[]`;
   const likeness = {
-    period: sql<number>`width_bucket(${jobs.reportDay}, ${starts}) - 1`,
+    period: sql`width_bucket(${jobs.reportDay}, ${starts}) - 1`,
     status: jobs.status,
     unmeasured: jobs.unmeasured,
-    overran: sql<boolean>`${jobs.overrunLitres} > 0`,
+    overran: sql`${jobs.overrunLitres} > 0`,
     hasConcern: jobs.hasConcern,
-    isReviewed: sql<boolean>`${jobs.reviewOutcome} is not null`,
+    isReviewed: sql`${jobs.reviewOutcome} is not null`,
     ...stageBitsIn(company),
   };
-  const positions = Object.keys(likeness).map((_, index) => sql.raw(String(index + 1)));
-  return db
-    .select({ ...likeness, ...SUM_COLUMNS })
-    .from(jobs)
-    .where(matchingJobs(company, filter))
-    .groupBy(...positions);
+  return sumGroups<JobGroup>(db, likeness, matchingJobs(company, filter));
 }
 
 type Sum = Omit<ReportJobsPage["sum"], "completedValue">;
 
 function addUp(groups: readonly Sums[]): Sum {
   const total = (key: Exclude<keyof Sums, "cents">): number =>
-    groups.reduce((sum, group) => sum + group[key], 0);
+    groups.reduce((soFar, group) => soFar + group[key], 0);
   return {
     count: total("count"),
     value: sumAsMoney(groups.map((group) => group.cents)),
@@ -94,8 +112,6 @@ function addUp(groups: readonly Sums[]): Sum {
     ...toQuantities({ slabDm2: total("slabDm2"), kerbMm: total("kerbMm"), footingMm: total("footingMm") }),
   };
 }
-
-type StatusGroup = Sums & Pick<JobGroup, "status">;
 
 function completed<Group extends StatusGroup>(
   groups: readonly Group[],
@@ -112,7 +128,7 @@ function coveredCount(groups: readonly JobGroup[]): number {
   return completed(groups, (group) => group.missingStageBits === 0).count;
 }
 
-export function totalsOf(groups: readonly JobGroup[]): Totals {
+export function totalsOf(groups: readonly StatusGroup[]): Totals {
   const done = completed(groups);
   return {
     completedCount: done.count,

@@ -15,8 +15,8 @@ import {
   periodTotals,
   qaCoverage,
   readGroups,
+  readStatusGroups,
   statusTotals,
-  SUM_COLUMNS,
   totalsOf,
   unmeasuredTotal,
 } from "./report-sums.js";
@@ -37,20 +37,20 @@ export class ReportsService {
     const filter = readFilter(query, today);
     const periods = periodsOf(filter, filter.groupBy);
     const previous = previousRange(filter);
-    const [bothRanges, fixable, largest, underWay] = await Promise.all([
-      readGroups(db, caller.company, { ...filter, from: previous.from }, periods),
+    const [groups, groupsBefore, fixable, largest, underWay] = await Promise.all([
+      readGroups(db, caller.company, filter, periods),
+      readStatusGroups(db, caller.company, { ...filter, ...previous }),
       db.$count(jobs, matchingJobs(caller.company, { ...filter, qa: "fixable" })),
       readReportJobs(db, caller.company, { ...filter, overrun: true }, { limit: LARGEST_OVERRUNS }),
       readUnderWay(db, caller.company, underWayFilter(filter, today)),
     ]);
-    const groups = bothRanges.filter((group) => group.period >= 0);
     return {
       today,
       from: filter.from,
       to: filter.to,
       groupBy: filter.groupBy,
       totals: totalsOf(groups),
-      previous: { ...previous, ...totalsOf(bothRanges.filter((group) => group.period < 0)) },
+      previous: { ...previous, ...totalsOf(groupsBefore) },
       byStatus: statusTotals(groups),
       periods: periodTotals(groups, periods),
       qa: { ...qaCoverage(groups, caller.company.qaStages), fixable },
@@ -69,11 +69,7 @@ export class ReportsService {
     const filter = query.underWay ? underWayFilter(asked, today) : asked;
     const [page, sums] = await Promise.all([
       readReportJobs(db, caller.company, filter, query),
-      db
-        .select({ status: jobs.status, ...SUM_COLUMNS })
-        .from(jobs)
-        .where(matchingJobs(caller.company, filter))
-        .groupBy(jobs.status),
+      readStatusGroups(db, caller.company, filter),
     ]);
     if (!filter.underWay) return { ...page, sum: listSum(sums) };
     const { total, shares } = await readUnderWay(db, caller.company, filter);

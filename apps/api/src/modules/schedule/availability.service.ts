@@ -7,7 +7,6 @@ import {
   dayOf,
   type DayRange,
   daysOnLeave,
-  eachDay,
   earlierDay,
   endOfDay,
   findOpenings,
@@ -34,12 +33,13 @@ import { eq } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { refuse, refuseField, requireValid } from "../../common/errors.js";
+import { JsonQuery } from "../../common/json-query.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { findVisibleJob } from "../jobs/core/access.js";
 import type { RosterEntry } from "../jobs/core/roster.js";
 import type { AvailabilityQuery, OpeningsQuery } from "./dto/schedule.dto.js";
-import { readLostDays, readPlannedJobs } from "./planned-jobs.js";
-import { onScheduleOrLate, readStaffing, type Staffing } from "./staffing.js";
+import { queryLostDays, queryPlannedJobs, readPlannedJobs } from "./planned-jobs.js";
+import { onScheduleOrLate, queryStaff, type Staffing } from "./staffing.js";
 
 const OPENINGS_OFFERED = 3;
 
@@ -119,7 +119,7 @@ export class AvailabilityService {
       refuseField(404, "assigneeIds", "Choose the crew from your own team.");
     }
     const theirs = others.filter((job) => job.assigneeIds.some((id) => assigneeIds.includes(id)));
-    const lost = await readLostDays(this.database.db, caller.companyId, eachDay(range.from, range.to));
+    const lost = await queryLostDays(caller.companyId, range).run(this.database.db);
     const lostDays = lost.map(({ day }) => day);
     const openings = findOpenings({ assigneeIds, dayCount }, range, { ...staffing, jobs: theirs }, lostDays);
     return { items: openings.slice(0, OPENINGS_OFFERED) };
@@ -139,12 +139,11 @@ export class AvailabilityService {
     range: DayRange,
     jobId?: string,
   ): Promise<[PlannedJob[], Staffing]> {
-    const { db } = this.database;
     const today = this.clock.today(caller.company);
-    const [openJobs, staffing] = await Promise.all([
-      readPlannedJobs(db, onScheduleOrLate(caller.companyId, OPEN_STATUSES, range, today)),
-      readStaffing(db, caller.company, range, today),
-    ]);
-    return [openJobs.filter(({ id }) => id !== jobId), staffing];
+    const { openJobs, staff } = await JsonQuery.all({
+      openJobs: queryPlannedJobs(onScheduleOrLate(caller.companyId, OPEN_STATUSES, range, today)),
+      staff: queryStaff(caller.companyId, range),
+    }).run(this.database.db);
+    return [openJobs.filter(({ id }) => id !== jobId), { today, calendar: caller.company, ...staff }];
   }
 }

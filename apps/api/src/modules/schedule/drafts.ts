@@ -1,26 +1,26 @@
 /** The work that is not yet scheduled. A company may have thousands of drafts, so they come by the page. */
 import { jobs, type Queryable } from "@concrete/database";
 import { centsToMoney, type DraftsPage, type DraftTotal, workingDayNumbers } from "@concrete/domain";
-import { and, count, gt, type SQL, sum } from "drizzle-orm";
+import { and, gt, type SQL, sql } from "drizzle-orm";
 
 import type { Caller } from "../../common/caller.js";
-import { onlyRow } from "../../common/only-row.js";
+import { JsonQuery } from "../../common/json-query.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
-import { selectJobs } from "../jobs/core/select-jobs.js";
+import type { Bound } from "../../common/prepared-query.js";
+import { queryRows } from "../../common/query-rows.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { matchesSearch } from "../jobs/job-search.js";
 import type { DraftsQuery } from "./dto/schedule.dto.js";
 import { DAY_COLUMNS, isDated, onSchedule } from "./planned-jobs.js";
 
-const readDrafts = selectJobs([...SUMMARY_COLUMNS, ...DAY_COLUMNS, "priceCents", "assigneeIds"]);
+const queryDrafts = queryRows(jobs, [...SUMMARY_COLUMNS, ...DAY_COLUMNS, "priceCents", "assigneeIds"]);
 
-export async function readDraftTotal(db: Queryable, companyId: string, only?: SQL): Promise<DraftTotal> {
-  const rows = await db
-    .select({ count: count(), cents: sum(jobs.priceCents) })
-    .from(jobs)
-    .where(and(onSchedule(companyId, ["draft"]), only));
-  const total = onlyRow(rows);
-  return { count: total.count, value: centsToMoney(BigInt(total.cents ?? 0)) };
+export function queryDraftTotal(companyId: Bound<string>, only?: SQL): JsonQuery<DraftTotal> {
+  return JsonQuery.of<[count: number, cents: string]>(
+    sql`
+    select json_build_array(count(*), coalesce(sum(${jobs.priceCents}), 0)::text)
+    from ${jobs} where ${and(onSchedule(companyId, ["draft"]), only)}`,
+  ).map(([count, cents]) => ({ count, value: centsToMoney(cents) }));
 }
 
 export async function readDraftsPage(
@@ -35,10 +35,10 @@ export async function readDraftsPage(
     matching,
     after ? gt(jobs.number, after[0]) : undefined,
   );
-  const [rows, total] = await Promise.all([
-    readDrafts(db, { where, orderBy: [jobs.number], limit: limit + 1 }),
-    readDraftTotal(db, caller.companyId, matching),
-  ]);
+  const { rows, total } = await JsonQuery.all({
+    rows: queryDrafts({ where, orderBy: [jobs.number], limit: limit + 1 }),
+    total: queryDraftTotal(caller.companyId, matching),
+  }).run(db);
   const page = toPage(
     rows,
     limit,

@@ -1,5 +1,6 @@
 import { jobs } from "@concrete/database";
 import {
+  addDays,
   centsToMoney,
   type Commitments,
   type Day,
@@ -18,22 +19,37 @@ import {
   type WeekShares,
 } from "@concrete/domain";
 import { Injectable, type StreamableFile } from "@nestjs/common";
-import { and, gt } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { csvDownload } from "../../common/csv-download.js";
+import { JsonQuery } from "../../common/json-query.js";
+import { prepareQuery } from "../../common/prepared-query.js";
+import { queryRows } from "../../common/query-rows.js";
 import { type Columns, decimalCell, tableOf } from "../../common/table-cells.js";
-import { selectJobs } from "../jobs/core/select-jobs.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { readDraftTotal } from "./drafts.js";
-import { DAY_COLUMNS, isDated, onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
-import { onScheduleOrLate, readStaffing } from "./staffing.js";
+import { queryDraftTotal } from "./drafts.js";
+import { DAY_COLUMNS, endsFrom, isDated, onSchedule, SCHEDULE_ORDER } from "./planned-jobs.js";
+import { onScheduleOrLate, queryStaff, type Staffing } from "./staffing.js";
 
 const BOOKED_COLUMNS = [...DAY_COLUMNS, "assigneeIds", "priceCents", "needLitres", "unmeasured"] as const;
-const readBookings = selectJobs(["status", ...BOOKED_COLUMNS]);
-const readBookingSummaries = selectJobs([...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
+const queryBookings = queryRows(jobs, ["status", ...BOOKED_COLUMNS]);
+const queryBookingSummaries = queryRows(jobs, [...SUMMARY_COLUMNS, ...BOOKED_COLUMNS]);
+
+const readForecast = prepareQuery(
+  ["companyId", "today", "from", "to", "dayAfter"],
+  ({ companyId, today, dayAfter, ...range }) =>
+    JsonQuery.all({
+      rows: queryBookings({ where: onScheduleOrLate(companyId, LIVE_STATUSES, range, today) }),
+      staff: queryStaff(companyId, range),
+      drafts: queryDraftTotal(companyId),
+      laterCount: JsonQuery.of<number>(
+        sql`select count(*) from ${jobs} where ${and(onSchedule(companyId, OPEN_STATUSES), endsFrom(dayAfter))}`,
+      ),
+    }),
+);
 
 const FORECAST_FILE: Columns<ForecastWeek> = {
   "Week start": (week) => week.weekStart,
@@ -44,6 +60,14 @@ const FORECAST_FILE: Columns<ForecastWeek> = {
   "Free days": (week) => week.freeDays,
 };
 
+/** A day for each active member with the Crew role who is free on it. */
+function freeCrewDays(range: DayRange, commitments: Staffing & Commitments): Day[] {
+  const freeDaysOf = freeDaysIn(range, commitments);
+  return commitments.roster.flatMap(({ id, role, active }) =>
+    active && role === "crew" ? freeDaysOf(id) : [],
+  );
+}
+
 @Injectable()
 export class ForecastService {
   constructor(
@@ -52,17 +76,13 @@ export class ForecastService {
   ) {}
 
   async forecast(caller: Caller, from: Day = this.clock.today(caller.company)): Promise<Forecast> {
-    const { db } = this.database;
     const { companyId, company } = caller;
     const range = forecastRange(from);
-    const today = this.clock.today(caller.company);
-    const [rows, drafts, laterCount] = await Promise.all([
-      readBookings(db, { where: onScheduleOrLate(companyId, LIVE_STATUSES, range, today) }),
-      readDraftTotal(db, companyId),
-      db.$count(jobs, and(onSchedule(companyId, OPEN_STATUSES), gt(jobs.lastDay, range.to))),
-    ]);
+    const today = this.clock.today(company);
+    const asked = { companyId, today, dayAfter: addDays(range.to, 1), ...range };
+    const { rows, staff, drafts, laterCount } = await readForecast(this.database, asked);
     const liveJobs = rows.filter(isDated);
-    const freeDays = await this.freeCrewDays(caller, range, liveJobs);
+    const freeDays = freeCrewDays(range, { jobs: liveJobs, today, calendar: company, ...staff });
     return {
       today,
       ...forecastFrom(from, liveJobs, company, freeDays),
@@ -77,12 +97,17 @@ export class ForecastService {
   }
 
   async shares(caller: Caller, day: Day = this.clock.today(caller.company)): Promise<WeekShares> {
+    const { companyId, company } = caller;
     const week = weekOf(day);
-    const where = onScheduleOrLate(caller.companyId, LIVE_STATUSES, week, this.clock.today(caller.company));
-    const liveJobs = await readBookingSummaries(this.database.db, { where, orderBy: SCHEDULE_ORDER });
-    const dated = liveJobs.filter(isDated);
-    const shares = shareOut(dated, caller.company)(week);
-    const freeDays = await this.freeCrewDays(caller, week, dated);
+    const today = this.clock.today(company);
+    const where = onScheduleOrLate(companyId, LIVE_STATUSES, week, today);
+    const { rows, staff } = await JsonQuery.all({
+      rows: queryBookingSummaries({ where, orderBy: SCHEDULE_ORDER }),
+      staff: queryStaff(companyId, week),
+    }).run(this.database.db);
+    const liveJobs = rows.filter(isDated);
+    const shares = shareOut(liveJobs, company)(week);
+    const freeDays = freeCrewDays(week, { jobs: liveJobs, today, calendar: company, ...staff });
     return {
       week: forecastWeek(week.from, shares, freeDays.length),
       items: shares.map(({ job, daysInRange, daysInAll, cents, litres }) =>
@@ -96,19 +121,5 @@ export class ForecastService {
         }),
       ),
     };
-  }
-
-  /** A day for each active member with the Crew role who is free on it. */
-  private async freeCrewDays(caller: Caller, range: DayRange, liveJobs: Commitments["jobs"]): Promise<Day[]> {
-    const staffing = await readStaffing(
-      this.database.db,
-      caller.company,
-      range,
-      this.clock.today(caller.company),
-    );
-    const freeDaysOf = freeDaysIn(range, { ...staffing, jobs: liveJobs });
-    return staffing.roster.flatMap(({ id, role, active }) =>
-      active && role === "crew" ? freeDaysOf(id) : [],
-    );
   }
 }

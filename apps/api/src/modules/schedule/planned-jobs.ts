@@ -13,9 +13,11 @@ import {
   type PlannedJob,
   toInstant,
 } from "@concrete/domain";
-import { and, arrayOverlaps, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
 
-import { selectJobs } from "../jobs/core/select-jobs.js";
+import type { JsonQuery } from "../../common/json-query.js";
+import type { Bound, BoundFields } from "../../common/prepared-query.js";
+import { queryRows } from "../../common/query-rows.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
@@ -27,20 +29,25 @@ export function isDated<Row extends Record<keyof DaySpan, Day | null>>(row: Row)
   return row.firstDay !== null && row.lastDay !== null;
 }
 
+/** Every job meets the upper bound. A prepared plan takes a range for a few jobs, but an open end for a third. */
+export function endsFrom(day: Bound<Day>): SQL {
+  return between(jobs.lastDay, day, sql`(select 'infinity'::date)`);
+}
+
 /** The company's jobs with these statuses, and with a day in the range if one is given. */
 export function onSchedule(
-  companyId: string,
+  companyId: Bound<string>,
   statuses: readonly JobStatus[],
-  range?: DayRange,
+  range?: BoundFields<DayRange>,
 ): SQL | undefined {
   return and(
     eq(jobs.companyId, companyId),
     inArray(jobs.status, statuses),
-    range && and(gte(jobs.lastDay, range.from), lte(jobs.firstDay, range.to)),
+    range && and(endsFrom(range.from), lte(jobs.firstDay, range.to)),
   );
 }
 
-const readPlans = selectJobs([
+const queryPlans = queryRows(jobs, [
   ...SUMMARY_COLUMNS,
   ...DAY_COLUMNS,
   ...(["startAt", "endAt", "assigneeIds"] as const),
@@ -48,41 +55,46 @@ const readPlans = selectJobs([
 ]);
 
 /** A draft without dates is left out. */
-export async function readPlannedJobs(db: Queryable, where: SQL | undefined): Promise<PlannedJob[]> {
-  const rows = await readPlans(db, { where, orderBy: SCHEDULE_ORDER });
-  return rows.flatMap((row) =>
-    row.startAt && row.endAt && row.firstDay && row.lastDay
-      ? toJobSummary(row, {
-          startAt: row.startAt.toISOString(),
-          endAt: row.endAt.toISOString(),
-          firstDay: row.firstDay,
-          lastDay: row.lastDay,
-          skippedDays: row.skippedDays,
-          extraDays: row.extraDays,
-          assigneeIds: row.assigneeIds,
-          needM3: litresToM3(row.needLitres),
-          bookedM3: litresToM3(row.bookedLitres),
-          toOrderM3: litresToM3(row.toOrderLitres),
-          unmeasured: row.unmeasured,
-        })
-      : [],
+export function queryPlannedJobs(where: SQL | undefined): JsonQuery<PlannedJob[]> {
+  return queryPlans({ where, orderBy: SCHEDULE_ORDER }).map((rows) =>
+    rows.flatMap((row) =>
+      row.startAt && row.endAt && row.firstDay && row.lastDay
+        ? toJobSummary(row, {
+            startAt: row.startAt.toISOString(),
+            endAt: row.endAt.toISOString(),
+            firstDay: row.firstDay,
+            lastDay: row.lastDay,
+            skippedDays: row.skippedDays,
+            extraDays: row.extraDays,
+            assigneeIds: row.assigneeIds,
+            needM3: litresToM3(row.needLitres),
+            bookedM3: litresToM3(row.bookedLitres),
+            toOrderM3: litresToM3(row.toOrderLitres),
+            unmeasured: row.unmeasured,
+          })
+        : [],
+    ),
   );
 }
 
-/** The first condition is that of the index. */
-export function hasLostOneOf(days: Day[]): SQL | undefined {
-  return and(sql`${jobs.lostDays} <> '{}'`, arrayOverlaps(jobs.lostDays, days));
+export function readPlannedJobs(db: Queryable, where: SQL | undefined): Promise<PlannedJob[]> {
+  return queryPlannedJobs(where).run(db);
 }
 
-const readLosses = selectJobs([...SUMMARY_COLUMNS, "lostDays", "assigneeIds"]);
+/** The first condition is that of the index. */
+export function hasLostDayIn({ from, to }: BoundFields<DayRange>): SQL {
+  return sql`${jobs.lostDays} <> '{}' and daterange(${from}::date, ${to}::date, '[]') @> any(${jobs.lostDays})`;
+}
 
-/** Each live job's lost days among these days. */
-export async function readLostDays(db: Queryable, companyId: string, days: Day[]): Promise<LostDay[]> {
-  const where = and(onSchedule(companyId, LIVE_STATUSES), hasLostOneOf(days));
-  return (await readLosses(db, { where, orderBy: SCHEDULE_ORDER })).flatMap((row) =>
-    row.lostDays
-      .filter((day) => days.includes(day))
-      .map((day) => toJobSummary(row, { day, assigneeIds: row.assigneeIds })),
+const queryLosses = queryRows(jobs, [...SUMMARY_COLUMNS, "lostDays", "assigneeIds"]);
+
+/** Every lost day of the live jobs that lost one in the range. */
+export function queryLostDays(companyId: Bound<string>, range: BoundFields<DayRange>): JsonQuery<LostDay[]> {
+  const where = and(onSchedule(companyId, LIVE_STATUSES), hasLostDayIn(range));
+  return queryLosses({ where, orderBy: SCHEDULE_ORDER }).map((rows) =>
+    rows.flatMap((row) =>
+      row.lostDays.map((day) => toJobSummary(row, { day, assigneeIds: row.assigneeIds })),
+    ),
   );
 }
 

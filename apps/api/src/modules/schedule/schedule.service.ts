@@ -3,9 +3,9 @@ import {
   attentionItems,
   type Day,
   type DraftsPage,
-  eachDay,
   forecastRange,
   instantAt,
+  isWithin,
   LIVE_STATUSES,
   OPEN_STATUSES,
   weekOf,
@@ -15,15 +15,31 @@ import { Injectable } from "@nestjs/common";
 
 import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
+import { JsonQuery } from "../../common/json-query.js";
+import { prepareQuery } from "../../common/prepared-query.js";
 import { readLeave } from "../calendar/read-leave.js";
 import { activeIdsIn, readRoster } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { readDraftsPage } from "./drafts.js";
 import type { DraftsQuery } from "./dto/schedule.dto.js";
-import { onSchedule, readAwaitedConcrete, readLostDays, readPlannedJobs } from "./planned-jobs.js";
-import { onScheduleOrLate, readStaffing } from "./staffing.js";
+import {
+  onSchedule,
+  queryLostDays,
+  queryPlannedJobs,
+  readAwaitedConcrete,
+  readPlannedJobs,
+} from "./planned-jobs.js";
+import { onScheduleOrLate, queryStaff } from "./staffing.js";
 import { readReviewAttention } from "./review-attention.js";
 import { weekView } from "./week-view.js";
+
+const readWeek = prepareQuery(["companyId", "today", "from", "to"], ({ companyId, today, ...week }) =>
+  JsonQuery.all({
+    liveJobs: queryPlannedJobs(onScheduleOrLate(companyId, LIVE_STATUSES, week, today)),
+    staff: queryStaff(companyId, week),
+    lostDays: queryLostDays(companyId, week),
+  }),
+);
 
 @Injectable()
 export class ScheduleService {
@@ -33,15 +49,13 @@ export class ScheduleService {
   ) {}
 
   async week({ companyId, company }: Caller, day?: Day): Promise<WeekView> {
-    const { db } = this.database;
     const today = this.clock.today(company);
     const week = weekOf(day ?? today);
-    const [liveJobs, staffing, lostDays] = await Promise.all([
-      readPlannedJobs(db, onScheduleOrLate(companyId, LIVE_STATUSES, week, today)),
-      readStaffing(db, company, week, today),
-      readLostDays(db, companyId, eachDay(week.from, week.to)),
-    ]);
-    return { ...weekView(week, liveJobs, staffing), lostDays };
+    const { liveJobs, staff, lostDays } = await readWeek(this.database, { companyId, today, ...week });
+    return {
+      ...weekView(week, liveJobs, { today, calendar: company, ...staff }),
+      lostDays: lostDays.filter((lost) => isWithin(lost.day, week)),
+    };
   }
 
   async attention({ companyId, company }: Caller): Promise<Attention> {

@@ -1,10 +1,12 @@
 /** Who is there to work, and which jobs hold them. */
-import { jobs, type Queryable } from "@concrete/database";
-import type { Commitments, Company, Day, DayRange, JobStatus, Leave } from "@concrete/domain";
+import { jobs } from "@concrete/database";
+import type { Commitments, Day, DayRange, JobStatus, Leave } from "@concrete/domain";
 import { and, lt, or, type SQL } from "drizzle-orm";
 
-import { readLeave } from "../calendar/read-leave.js";
-import { readRoster, type RosterEntry } from "../jobs/core/roster.js";
+import { JsonQuery } from "../../common/json-query.js";
+import type { Bound, BoundFields } from "../../common/prepared-query.js";
+import { queryLeave } from "../calendar/read-leave.js";
+import { queryRoster, type RosterEntry } from "../jobs/core/roster.js";
 import { onSchedule } from "./planned-jobs.js";
 
 export interface Staffing extends Omit<Commitments, "jobs"> {
@@ -13,22 +15,19 @@ export interface Staffing extends Omit<Commitments, "jobs"> {
   leave: Leave[];
 }
 
-export async function readStaffing(
-  db: Queryable,
-  company: Company,
-  range: DayRange,
-  today: Day,
-): Promise<Staffing> {
-  const [roster, leave] = await Promise.all([readRoster(db, company.id), readLeave(db, company.id, range)]);
-  return { roster, leave, today, calendar: company };
+export function queryStaff(
+  companyId: Bound<string>,
+  range: BoundFields<DayRange>,
+): JsonQuery<Pick<Staffing, "roster" | "leave">> {
+  return JsonQuery.all({ roster: queryRoster(companyId), leave: queryLeave(companyId, range) });
 }
 
 /** The jobs of the range, and the overdue ones in progress, which still hold their crews. */
 export function onScheduleOrLate(
-  companyId: string,
+  companyId: Bound<string>,
   statuses: readonly JobStatus[],
-  range: DayRange,
-  today: Day,
+  range: BoundFields<DayRange>,
+  today: Bound<Day>,
 ): SQL | undefined {
   const isLate = and(onSchedule(companyId, ["in_progress"]), lt(jobs.lastDay, today));
   return or(onSchedule(companyId, statuses, range), isLate);

@@ -7,7 +7,7 @@ import { union } from "drizzle-orm/pg-core";
 import { isAmong } from "../../common/is-among.js";
 import { SUMMARY_COLUMNS } from "../jobs/core/mappers.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
-import { DAY_COLUMNS, hasLostOneOf, onSchedule, SCHEDULE_ORDER } from "../schedule/planned-jobs.js";
+import { DAY_COLUMNS, hasLostDayIn, onSchedule, SCHEDULE_ORDER } from "../schedule/planned-jobs.js";
 
 const readJobs = selectJobs([
   ...SUMMARY_COLUMNS,
@@ -38,7 +38,7 @@ export async function readDayFacts(db: Queryable, company: Company, day: Day): P
     idsOf(eq(jobs.reportDay, day)),
     idsOf(eq(jobs.status, "in_progress")),
     idsOf(onDay(jobs.startedAt)),
-    idsOf(hasLostOneOf([day])),
+    idsOf(hasLostDayIn({ from: day, to: day })),
     db.select({ id: photos.jobId }).from(photos).where(onDay(photos.takenAt)),
   );
   const candidates = await readJobs(db, { where: and(isAmong(jobs.id, ids), live), orderBy: SCHEDULE_ORDER });

@@ -26,6 +26,7 @@ import {
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { isAmong } from "../../../common/is-among.js";
+import { jsonObject } from "../../../common/json-object.js";
 import { selectJobs } from "./select-jobs.js";
 import type { ItemTable } from "./items.js";
 
@@ -34,8 +35,7 @@ function itemsOf<Item>(
   table: ItemTable & Record<keyof Item, PgColumn>,
   names: (keyof Item & string)[],
 ): SQL<Item[]> {
-  const pairs = names.map((name) => sql`${sql.raw(`'${name}'`)}, ${table[name]}`);
-  const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  const item = jsonObject(table, names);
   return sql<
     Item[]
   >`(select coalesce(json_agg(${item}), '[]') from ${table} where ${table.jobId} = ${jobs.id})`;
