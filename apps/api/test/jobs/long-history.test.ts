@@ -37,3 +37,11 @@ it("finds one job among thousands, by a ref of any length or by part of its addr
     expect(items.map((job) => job.ref)).toEqual([ref]);
   }
 });
+
+it("still suggests a supplier after thousands of jobs with no order", async () => {
+  const owner = await ownerWithClients(12);
+  const { items } = await owner.get<Page<Job>>("/jobs?q=J-0001");
+  const order = { supplier: "Boral", material: "N32", quantity: 2, unit: "m3" };
+  await owner.post(`/jobs/${items[0]?.id}/materials`, { ...order, deliveryAt: "2027-01-12T00:00:00Z" });
+  expect((await owner.get<Suggestions>("/suggestions")).suppliers).toEqual(["Boral"]);
+});

@@ -1,7 +1,7 @@
 import { jobs, materialOrders } from "@concrete/database";
 import { distinctNames, LIMITS, type Suggestions } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, desc, max } from "drizzle-orm";
+import { and, desc, eq, exists, max } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { isAmong } from "../../common/is-among.js";
 import { visibleTo } from "./core/access.js";
@@ -39,10 +39,12 @@ export class SuggestionsService {
   private async suppliers(caller: Caller): Promise<string[]> {
     const { db } = this.database;
     const { supplier, seq, jobId } = materialOrders;
+    // An import's drafts would otherwise crowd out every job that names a supplier.
+    const hasOrder = exists(db.select({ jobId }).from(materialOrders).where(eq(jobId, jobs.id)));
     const recentJobs = db
       .select({ id: jobs.id })
       .from(jobs)
-      .where(visibleTo(caller))
+      .where(and(visibleTo(caller), hasOrder))
       .orderBy(desc(jobs.number))
       .limit(SUPPLIERS_FROM_JOBS);
     const spellings = await db
