@@ -4,6 +4,7 @@ import deburr from "lodash/deburr.js";
 import { readJobRef } from "../jobs/job-ref.js";
 import type { Job } from "../records.js";
 
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /[`\u00b4\u02bb\u02bc\u2018-\u201b\u2032]/g;
 const QUOTES = /[\u00ab\u00bb\u201c-\u201f\u2033]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
@@ -16,8 +17,8 @@ const PUNCTUATION_AROUND = /^[-.:#(]+|[-.:)]+$/g;
  * dashes. Jobs store it, so raise `FIGURES_VERSION` when it changes.
  */
 export function nameKey(name: string): string {
-  return deburr(name.normalize("NFD"))
-    .normalize("NFC")
+  const unaccented = BEYOND_ASCII.test(name) ? deburr(name.normalize("NFD")).normalize("NFC") : name;
+  return unaccented
     .toLowerCase()
     .replace(APOSTROPHES, "'")
     .replace(QUOTES, '"')
