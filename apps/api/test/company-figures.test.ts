@@ -26,7 +26,7 @@ const ENTRIES: JobEntry[] = [
 /** Their numbers are spread out, so that they lie at the edges of several batches. */
 async function ownerWithJobs(): Promise<Person> {
   const owner = await api.newOwner();
-  const numbers = [1, 500, 501, 1000, 1700, 2001];
+  const numbers = [1, 201, 202, 1000, 1700, 2001];
   for (const entry of ENTRIES) {
     const { id } = await enterJob(owner, entry);
     await api.db.update(jobs).set({ number: numbers.shift() }).where(eq(jobs.id, id));

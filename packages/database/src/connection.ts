@@ -1,6 +1,7 @@
 import type { ExtractTablesWithRelations } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT, PgTransaction } from "drizzle-orm/pg-core";
 import type { ReadPrepared } from "./prepared.js";
+import type { InSteps } from "./steps.js";
 
 /** What a raw `execute` gives on both engines. */
 interface Rows<Row> {
@@ -21,5 +22,6 @@ export type Queryable = Db | Tx;
 export interface OpenDatabase {
   db: Db;
   readPrepared: ReadPrepared;
+  inSteps: InSteps;
   close(): Promise<void>;
 }

@@ -11,6 +11,7 @@ import { causeChain } from "./failures.js";
 import { lockFolder } from "./folder-lock.js";
 import { migrateToLatest, schemaVersionOf } from "./migrations.js";
 import { preparedOnEmbedded } from "./prepared.js";
+import { stepsOnEmbedded } from "./steps.js";
 import { keepTidy } from "./upkeep.js";
 
 export interface EmbeddedPlace {
@@ -84,9 +85,11 @@ export async function openEmbedded(place: EmbeddedPlace): Promise<OpenDatabase> 
     throw error;
   });
   const stopTidying = keepTidy(client);
+  const db = drizzle(client);
   return {
-    db: drizzle(client),
+    db,
     readPrepared: preparedOnEmbedded(client),
+    inSteps: stepsOnEmbedded(db),
     close: async (): Promise<void> => {
       await stopTidying();
       await client.close();

@@ -4,6 +4,7 @@ import type { Db, OpenDatabase } from "./connection.js";
 import { isDatabaseDown, isReadOnly } from "./failures.js";
 import { migrateToLatest } from "./migrations.js";
 import { preparedOnPostgres } from "./prepared.js";
+import { stepsOnPostgres } from "./steps.js";
 
 const MIGRATION_LOCK = 20_270_106;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -50,5 +51,10 @@ export async function openPostgres(url: string): Promise<OpenDatabase> {
   pool.on("error", survive).on("connect", (client) => client.on("error", survive));
   const db: Db = drizzle(pool);
   db.transaction = transactionsOn(pool);
-  return { db, readPrepared: preparedOnPostgres(pool), close: () => pool.end() };
+  return {
+    db,
+    readPrepared: preparedOnPostgres(pool),
+    inSteps: stepsOnPostgres(db),
+    close: () => pool.end(),
+  };
 }

@@ -101,6 +101,9 @@ export const jobs = pgTable(
       .on(table.companyId)
       .where(sql`${table.lostDays} <> '{}'`),
     index("jobs_by_report_day").on(table.companyId, table.reportDay, table.number),
+    index("jobs_by_overrun")
+      .on(table.companyId, table.overrunLitres.desc().nullsFirst(), table.number)
+      .where(sql`${table.overrunLitres} > 0`),
     index("jobs_by_start").on(table.companyId, table.startedAt),
     index("jobs_by_status").on(table.companyId, table.status, table.number),
     index("jobs_by_client").on(table.companyId, table.clientKey, table.number),
@@ -117,6 +120,11 @@ export const jobCounters = pgTable("job_counters", {
     .primaryKey()
     .references(() => companies.id),
   lastNumber: integer("last_number").notNull(),
+  /** The drafts of an import that is being saved or undone. Read jobs through `jobsOf`, which leaves them out. */
+  hiddenNumbers: integer("hidden_numbers")
+    .array()
+    .notNull()
+    .default(sql`'{}'::integer[]`),
 });
 
 export type JobRow = typeof jobs.$inferSelect;

@@ -1,5 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { companies } from "@concrete/database";
+import { companies, nextTurn } from "@concrete/database";
 import {
   type BeforeApplicationShutdown,
   Injectable,

@@ -11,12 +11,13 @@ import { Injectable } from "@nestjs/common";
 import { bodyHash } from "../jobs/core/body-hash.js";
 import { refuse } from "../../common/errors.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
-import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import { takeJobNumbers } from "../jobs/core/new-drafts.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
+import { showHiddenDrafts } from "./hidden-drafts.js";
+import { ImportStepsService } from "./import-steps.service.js";
 import type { ImportUpload } from "./import-upload.js";
 import { insertDrafts } from "./insert-drafts.js";
-import { findNewJobs } from "./new-jobs.js";
+import { findNewJobs, readComparable } from "./new-jobs.js";
 import { type FileContents, type JobInFile, readJobs } from "./read-jobs.js";
 import { readSheets } from "./read-sheets.js";
 
@@ -59,36 +60,44 @@ function toPreview(contents: FileContents, fresh: JobInFile[]): ImportPreview {
   };
 }
 
-/** Makes drafts from a spreadsheet. The file is read and checked before the transaction opens. */
+/** Makes drafts from a spreadsheet. The file is read and checked before anything is written. */
 @Injectable()
 export class ImportService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly transactions: JobTransactionService,
+    private readonly steps: ImportStepsService,
   ) {}
 
   async import(sent: WriteRequest, { fields, bytes }: ImportUpload): Promise<ImportResult> {
     const { company } = sent.caller;
-    const contents = readJobs(await readSheets(bytes), fields, company.timeZone);
+    const contents = await readJobs(await readSheets(bytes), fields, company.timeZone);
     const isUnsettled = contents.questions.length > 0 && !fields.dryRun;
     if (!fields.skipBadRows || isUnsettled) refuseProblems(contents);
-    if (fields.dryRun)
-      return toPreview(contents, await findNewJobs(this.database.db, company.id, contents.jobs));
+    if (fields.dryRun) {
+      const stored = await readComparable(this.database.db, company.id, contents.jobs);
+      return toPreview(contents, await findNewJobs(contents.jobs, stored));
+    }
 
     const file = createHash("sha256").update(bytes).digest("base64url");
     const request = { ...sent, bodyHash: bodyHash({ ...fields, file }) };
-    return this.transactions.withJobs(request, { jobIds: [] }, async (context) => {
-      // This locks the company's counter, so that two people who import one file take turns.
-      await takeJobNumbers(context, 0);
-      const fresh = await findNewJobs(context.tx, company.id, contents.jobs);
-      if (fresh.length === 0) return toResult(contents, fresh, null);
-      const importId = randomUUID();
-      await insertDrafts(
-        context,
-        importId,
-        fresh.map(({ job }) => job),
-      );
-      return toResult(contents, fresh, importId);
+    return this.steps.run(request, async (steps) => {
+      const stored = await steps.unseen(async (context) => {
+        // This locks the company's counter, so that two people who import one file take turns.
+        await takeJobNumbers(context, 0);
+        return readComparable(context.tx, company.id, contents.jobs);
+      });
+      const fresh = await findNewJobs(contents.jobs, stored);
+      const importId = fresh.length > 0 ? randomUUID() : null;
+      if (importId)
+        await insertDrafts(
+          steps,
+          importId,
+          fresh.map(({ job }) => job),
+        );
+      return steps.decisive(async ({ tx }) => {
+        await showHiddenDrafts(tx, company.id);
+        return toResult(contents, fresh, importId);
+      });
     });
   }
 }

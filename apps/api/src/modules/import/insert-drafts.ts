@@ -1,40 +1,33 @@
-import { type JobRow, jobs } from "@concrete/database";
+import { jobs } from "@concrete/database";
 import { type ImportedJob, moneyToCents } from "@concrete/domain";
 import { sql } from "drizzle-orm";
 import chunk from "lodash/chunk.js";
+import { insertMany } from "../../common/bulk-write.js";
+import type { WriteSteps } from "../jobs/core/job-transaction.service.js";
 import { toDate } from "../jobs/core/mappers.js";
-import type { WriteContext } from "../jobs/core/write-context.js";
 import { BLANK_JOB, newDraftRow, takeJobNumbers } from "../jobs/core/new-drafts.js";
+import { DRAFTS_PER_STEP, hideDrafts } from "./hidden-drafts.js";
 
-/** The embedded database blocks the server during a statement, and keeps the memory that its largest one took. */
-const ROWS_PER_STATEMENT = 1000;
-
-/** The rows travel as one JSON value, which is many times quicker than a parameter for each cell. */
-async function insertRows({ tx }: WriteContext, rows: Partial<JobRow>[]): Promise<void> {
-  const names = Object.keys(rows[0] ?? {}) as (keyof JobRow)[];
-  const columns = sql.raw(names.map((name) => `"${jobs[name].name}"`).join());
-  const shape = sql.raw(names.map((name) => `"${name}" ${jobs[name].getSQLType()}`).join());
-  await tx.execute(
-    sql`insert into ${jobs} (${columns}) select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as fresh (${shape})`,
-  );
-}
-
-export async function insertDrafts(
-  context: WriteContext,
-  importId: string,
-  fresh: ImportedJob[],
-): Promise<void> {
-  let number = await takeJobNumbers(context, fresh.length);
-  for (const part of chunk(fresh, ROWS_PER_STATEMENT)) {
-    const rows = part.map(({ quotedPrice, startAt, endAt, ...text }) => {
-      const read = {
-        importId,
-        priceCents: moneyToCents(quotedPrice),
-        startAt: toDate(startAt),
-        endAt: toDate(endAt),
-      };
-      return newDraftRow(context, number++, Object.assign({}, BLANK_JOB, text, read));
+/** Leaves them hidden. */
+export async function insertDrafts(steps: WriteSteps, importId: string, fresh: ImportedJob[]): Promise<void> {
+  let number = await steps.unseen(async (context) => {
+    const first = await takeJobNumbers(context, fresh.length);
+    const numbers = sql`select generate_series(${first}::int, ${first + fresh.length - 1}::int)`;
+    await hideDrafts(context.tx, context.company.id, numbers);
+    return first;
+  });
+  for (const part of chunk(fresh, DRAFTS_PER_STEP)) {
+    await steps.unseen((context) => {
+      const rows = part.map(({ quotedPrice, startAt, endAt, ...text }) => {
+        const read = {
+          importId,
+          priceCents: moneyToCents(quotedPrice),
+          startAt: toDate(startAt),
+          endAt: toDate(endAt),
+        };
+        return newDraftRow(context, number++, Object.assign({}, BLANK_JOB, text, read));
+      });
+      return insertMany(context.tx, jobs, rows);
     });
-    await insertRows(context, rows);
   }
 }

@@ -1,14 +1,15 @@
 import { jobs } from "@concrete/database";
 import { type Page, type RecentImport, toInstant, type UndoneImport } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, count, desc, eq, isNotNull, max, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, max, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { refuse } from "../../common/errors.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { visibleTo } from "../jobs/core/access.js";
 import { ITEM_TABLES } from "../jobs/core/items.js";
-import { JobTransactionService } from "../jobs/core/job-transaction.service.js";
 import type { WriteRequest } from "../jobs/core/write-request.js";
+import { hideDrafts } from "./hidden-drafts.js";
+import { ImportStepsService } from "./import-steps.service.js";
 
 const IMPORTS_LISTED = 5;
 
@@ -25,7 +26,7 @@ const IS_UNTOUCHED = and(
 export class PastImportsService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly transactions: JobTransactionService,
+    private readonly steps: ImportStepsService,
   ) {}
 
   /** The latest of those that still have something to undo. */
@@ -47,19 +48,18 @@ export class PastImportsService {
   }
 
   undo(request: WriteRequest, importId: string): Promise<UndoneImport> {
-    return this.transactions.withJobs(request, { jobIds: [] }, async ({ tx, caller }) => {
-      const ofImport = and(visibleTo(caller), eq(jobs.importId, importId));
-      // A statement of its own, so that the delete sees what any write that it waited for has added.
-      const locked = await tx
-        .select({ id: jobs.id })
-        .from(jobs)
-        .where(ofImport)
-        .orderBy(jobs.id)
-        .for("update");
-      if (locked.length === 0)
-        refuse(404, "None of that import's jobs are left. It may have been undone already.");
-      const removed = await tx.delete(jobs).where(and(ofImport, IS_UNTOUCHED)).returning({ id: jobs.id });
-      return { removed: removed.length, kept: locked.length - removed.length };
-    });
+    return this.steps.run(request, (steps) =>
+      steps.decisive(async ({ tx, caller }) => {
+        const ofImport = and(visibleTo(caller), eq(jobs.importId, importId));
+        const numbers = (which: SQL | undefined): SQL =>
+          sql`select ${jobs.number} from ${jobs} where ${which}`;
+        // A statement of its own, so that the next sees what any write that it waited for has added.
+        const locked = await tx.$count(sql`(${numbers(ofImport)} order by ${jobs.id} for update) locked`);
+        if (locked === 0)
+          refuse(404, "None of that import's jobs are left. It may have been undone already.");
+        const removed = await hideDrafts(tx, caller.companyId, numbers(and(ofImport, IS_UNTOUCHED)));
+        return { removed, kept: locked - removed };
+      }),
+    );
   }
 }

@@ -1,4 +1,5 @@
 /** Turns a file's sheets into jobs and problems. It touches no database. */
+import { nextTurn } from "@concrete/database";
 import {
   type DateOrder,
   dayOf,
@@ -21,6 +22,7 @@ import {
   settledDateOrder,
 } from "@concrete/domain";
 import { refuseField } from "../../common/errors.js";
+import { mapInTurns } from "../../common/map-in-turns.js";
 import { hasDecimalComma, readPrice, readRef, readText, readTimes } from "./cell-values.js";
 import { holdsMoney } from "./headings.js";
 import { splitRows } from "./job-rows.js";
@@ -145,7 +147,7 @@ function readJob(rules: FileRules, row: TableRow): { job: ImportedJob; problems:
   return { job, problems };
 }
 
-export function readJobs(sheets: Sheet[], choices: ImportChoices, zone: string): FileContents {
+export async function readJobs(sheets: Sheet[], choices: ImportChoices, zone: string): Promise<FileContents> {
   const table = findTable(sheets, choices);
   const { jobs: rows, others } = splitRows(table);
   const [firstRow] = rows;
@@ -157,7 +159,9 @@ export function readJobs(sheets: Sheet[], choices: ImportChoices, zone: string):
     );
   if (rows.length > LIMITS.importRows) refuseFile("tooLarge");
 
+  await nextTurn();
   const dates = findDateOrder(table, rows);
+  await nextTurn();
   const rules: FileRules = {
     table,
     columns: describeColumns(table, rows, choices),
@@ -179,8 +183,7 @@ export function readJobs(sheets: Sheet[], choices: ImportChoices, zone: string):
     IMPORT_FIELDS.map((field) => [field, table.headings[table.fields[field] ?? -1]]),
   );
   const jobs: JobInFile[] = [];
-  for (const row of rows) {
-    const read = readJob(rules, row);
+  for (const [row, read] of await mapInTurns(rows, (row) => [row, readJob(rules, row)] as const)) {
     if (read.problems.length === 0) jobs.push({ place: row.place, job: read.job });
     for (const { field, message } of read.problems) {
       if (isMissing.has(field) || problems.length >= LIMITS.importProblems) continue;

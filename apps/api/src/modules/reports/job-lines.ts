@@ -1,8 +1,7 @@
 /** The jobs of a file, a page at a time. */
 import { Readable } from "node:stream";
-import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { type JobRow, jobs, type Queryable } from "@concrete/database";
+import { type JobRow, jobs, nextTurn, type Queryable } from "@concrete/database";
 import { type Company, type Day, listAt, type ReportJobsFilter } from "@concrete/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 

@@ -18,6 +18,7 @@ import {
 import { and, between, eq, gt, inArray, isNotNull, isNull, lte, or, type SQL, sql } from "drizzle-orm";
 
 import { requireValid } from "../../common/errors.js";
+import { jobsOf } from "../jobs/core/company-jobs.js";
 
 const QUANTITY_COLUMNS = { slab: jobs.slabDm2, kerb: jobs.kerbMm, footing: jobs.footingMm };
 
@@ -68,7 +69,7 @@ function inRange({ from, to, qa, underWay }: ReportJobsFilter): SQL | undefined 
 export function matchingJobs(company: Company, filter: ReportJobsFilter): SQL | undefined {
   const { client, status, qa, stage, photo, overrun, unmeasured, shape } = filter;
   const { requiredStageBits, missingStageBits } = stageBitsIn(company);
-  const conditions = [eq(jobs.companyId, company.id), inRange(filter)];
+  const conditions = [jobsOf(company.id), inRange(filter)];
   if (client) conditions.push(eq(jobs.clientKey, nameKey(client)));
   if (status) conditions.push(hasStatus(status));
   if (qa) conditions.push(isInQaList(qa, missingStageBits));

@@ -18,6 +18,7 @@ import { and, between, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm"
 import type { JsonQuery } from "../../common/json-query.js";
 import type { Bound, BoundFields } from "../../common/prepared-query.js";
 import { queryRows } from "../../common/query-rows.js";
+import { jobsOf } from "../jobs/core/company-jobs.js";
 import { SUMMARY_COLUMNS, toJobSummary } from "../jobs/core/mappers.js";
 
 export const SCHEDULE_ORDER = [jobs.firstDay, jobs.startAt, jobs.number];
@@ -41,7 +42,7 @@ export function onSchedule(
   range?: BoundFields<DayRange>,
 ): SQL | undefined {
   return and(
-    eq(jobs.companyId, companyId),
+    statuses.includes("draft") ? jobsOf(companyId) : eq(jobs.companyId, companyId),
     inArray(jobs.status, statuses),
     range && and(endsFrom(range.from), lte(jobs.firstDay, range.to)),
   );

@@ -4,6 +4,7 @@ import { isClosed, type Problem, STATUS_LABELS } from "@concrete/domain";
 import { and, arrayContains, eq, ne, type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
+import { jobsOf } from "./company-jobs.js";
 import { readRoster } from "./roster.js";
 
 export function isHiddenFromCrew(job: JobRow): boolean {
@@ -12,7 +13,7 @@ export function isHiddenFromCrew(job: JobRow): boolean {
 
 /** The company's jobs, whoever is on them. Drafts are for managers only. */
 export function companyJobsFor(caller: Caller): SQL {
-  const inCompany = eq(jobs.companyId, caller.companyId);
+  const inCompany = jobsOf(caller.companyId);
   if (caller.role === "manager") return inCompany;
   const leftDraft = and(ne(jobs.status, "draft"), eq(jobs.cancelledAsDraft, false));
   return sql`(${inCompany} and ${leftDraft})`;

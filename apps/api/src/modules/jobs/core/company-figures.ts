@@ -1,6 +1,5 @@
 /** Recomputes the stored figures of all of a company's jobs. */
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { companies, jobs, type Tx } from "@concrete/database";
+import { companies, jobs, nextTurn, type Tx } from "@concrete/database";
 import { FIGURES_VERSION } from "@concrete/domain";
 import { between, eq, lt, max, type SQL, sql } from "drizzle-orm";
 import { blankDeletedResponses } from "./deleted-responses.js";
@@ -9,7 +8,7 @@ import type { FigureSettings } from "./write-context.js";
 import { onlyRow } from "../../../common/only-row.js";
 import { correctStoredTimes } from "./stored-times.js";
 
-const JOBS_PER_BATCH = 500;
+const JOBS_PER_BATCH = 200;
 
 async function lastJobNumber(tx: Tx, companyId: string): Promise<number> {
   const rows = await tx

@@ -11,6 +11,8 @@ import {
 } from "@concrete/database";
 import { epochMs, type JobItemList } from "@concrete/domain";
 import { and, eq } from "drizzle-orm";
+import pick from "lodash/pick.js";
+import { updateMany } from "../../../common/bulk-write.js";
 import { refuse, refuseField } from "../../../common/errors.js";
 import type { WriteContext } from "./write-context.js";
 
@@ -75,28 +77,46 @@ export function changedFields<Row extends object>(row: Row, changes: Partial<Row
   );
 }
 
-/** Writes the fields that differ, stamps each with its editor, and returns the new row. */
-export async function saveChanges<Table extends EditableTable>(
-  { tx, caller, now }: WriteContext,
-  table: Table,
-  row: RowOf<Table>,
-  changes: Partial<RowOf<Table>>,
-): Promise<RowOf<Table>> {
+/** The fields that differ, each stamped with its editor. Null if none does. */
+export function stampedChanges<Row extends RowOf<EditableTable>>(
+  { caller, now }: WriteContext,
+  row: Row,
+  changes: Partial<Row>,
+): Partial<Row> | null {
   const fields = changedFields(row, changes);
-  if (fields.length === 0) return row;
+  if (fields.length === 0) return null;
   // Always later than the version before, even within one millisecond or after the clock steps back.
   const updatedAt = new Date(Math.max(now.getTime(), row.updatedAt.getTime() + 1));
   const fieldEdits: FieldEdits = { ...row.fieldEdits };
   for (const field of fields) {
     fieldEdits[field] = { ...fieldEdits[field], [caller.id]: updatedAt.toISOString() };
   }
-  const values = {
-    ...Object.fromEntries(fields.map((field) => [field, changes[field]])),
-    updatedAt,
-    fieldEdits,
-  };
-  await tx.update<EditableTable>(table).set(values).where(eq(table.id, row.id));
+  return { ...(pick(changes, fields) as Partial<Row>), updatedAt, fieldEdits };
+}
+
+/** Writes the fields that differ, and returns the new row. */
+export async function saveChanges<Table extends EditableTable>(
+  context: WriteContext,
+  table: Table,
+  row: RowOf<Table>,
+  changes: Partial<RowOf<Table>>,
+): Promise<RowOf<Table>> {
+  const values = stampedChanges(context, row, changes);
+  if (!values) return row;
+  await context.tx.update<EditableTable>(table).set(values).where(eq(table.id, row.id));
   return { ...row, ...values };
+}
+
+/** Writes values to many locked rows in one statement. A field that only some of them change is kept in the rest. */
+export function saveValues<Table extends EditableTable>(
+  { tx }: WriteContext,
+  table: Table,
+  edits: [row: RowOf<Table>, values: Partial<RowOf<Table>> | null][],
+): Promise<void> {
+  const changed = edits.filter(([, values]) => values);
+  const fields = [...new Set(changed.flatMap(([, values]) => Object.keys(values ?? {})))];
+  const rows = changed.map(([row, values]) => ({ id: row.id, ...pick(row, fields), ...values }));
+  return updateMany<EditableTable>(tx, table, rows);
 }
 
 /** Every user's last edit of each of these fields, newest first. */

@@ -1,4 +1,4 @@
-import { companies, type JobRow, jobs, type Tx } from "@concrete/database";
+import { companies, type JobRow, jobs, type Transact, type Tx } from "@concrete/database";
 import type { Instant } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
@@ -11,7 +11,7 @@ import { refreshJobFigures } from "./stored-figures.js";
 import { claimIdempotencyKey, saveResponse } from "./idempotency.js";
 import type { WriteContext } from "./write-context.js";
 import type { WriteRequest } from "./write-request.js";
-import { admitEvidence, alertLateEvidence, type EvidenceKind, recordDepartures } from "./late-evidence.js";
+import { admitEvidence, alertLateEvidence, type EvidenceKind } from "./late-evidence.js";
 
 /** Locks these jobs for the rest of the write, and has their stored figures refreshed at its end. */
 export type LockJobs = (ids: readonly string[]) => Promise<JobRow[]>;
@@ -22,6 +22,18 @@ interface WriteOptions {
   among?: SQL;
   /** Keeps the company's other job writes out. */
   isExclusive?: boolean;
+  /** By default, a transaction of its own. */
+  transact?: Transact;
+}
+
+type Step = <T>(change: (context: WriteContext) => Promise<T>) => Promise<T>;
+
+/** The parts of a write that is too long for one transaction of the embedded database. */
+export interface WriteSteps {
+  /** May be committed by itself, so it must change nothing that anyone can see. All of these share one `now`. */
+  unseen: Step;
+  /** The one step in which the write takes effect, with its idempotency key. */
+  decisive: Step;
 }
 
 class DryRunEnd<T> extends Error {
@@ -121,28 +133,42 @@ export class JobTransactionService {
     });
   }
 
+  /** For use within `DatabaseService.inSteps`. */
+  stepsOf(request: WriteRequest, transact: Transact): WriteSteps {
+    const { caller } = request;
+    const now = this.clock.now();
+    return {
+      unseen: (change) =>
+        transact(async (tx) => change({ tx, caller, now, company: await lockSettings(tx, caller, false) })),
+      decisive: (change) => this.run(request, { transact }, change),
+    };
+  }
+
   private async run<T>(
     request: WriteRequest,
-    { dryRun = false, among = visibleTo(request.caller), isExclusive = false }: WriteOptions,
+    {
+      dryRun = false,
+      among = visibleTo(request.caller),
+      isExclusive = false,
+      transact = (work) => this.database.transaction(work),
+    }: WriteOptions,
     change: (context: WriteContext, lock: LockJobs) => Promise<T>,
   ): Promise<T> {
     const { caller } = request;
     try {
-      return await this.database.transaction(async (tx) => {
+      return await transact(async (tx) => {
         const saved = dryRun ? null : await claimIdempotencyKey<T>(tx, request, this.clock.now());
         if (saved) return saved.value;
         const company = await lockSettings(tx, caller, isExclusive);
-        const locked: JobRow[] = [];
+        const ids: string[] = [];
         const lock: LockJobs = async (jobIds) => {
           const rows = await lockJobs(tx, among, [...new Set(jobIds)]);
-          locked.push(...rows);
+          ids.push(...rows.map(({ id }) => id));
           return rows;
         };
         const context = { tx, caller, company, now: this.clock.now() };
         const response = await change(context, lock);
         if (dryRun) throw new DryRunEnd(response);
-        const ids = locked.map(({ id }) => id);
-        await recordDepartures(context, locked);
         if (ids.length > 0) await refreshJobFigures(tx, company.timeZone, inArray(jobs.id, ids));
         if (request.route.startsWith("DELETE ")) await blankDeletedResponses(tx, ids);
         await saveResponse(tx, request, response);

@@ -1,7 +1,7 @@
 /** Photos and measurements that were saved in time, but arrive after their author could no longer add them. */
-import { alerts, type JobRow, jobs, type Queryable, users } from "@concrete/database";
+import { alerts, type JobRow, type Queryable, users } from "@concrete/database";
 import { epochMs, type Instant, isClosed, LIMITS } from "@concrete/domain";
-import { and, eq, inArray, like, max, notExists } from "drizzle-orm";
+import { and, eq, like, max, notExists } from "drizzle-orm";
 import type { Caller } from "../../../common/caller.js";
 import { refuse } from "../../../common/errors.js";
 import { refuseUnseenJob, requireEditable } from "./access.js";
@@ -15,20 +15,10 @@ export type EvidenceKind = "photo" | "defect photo" | "measurement";
 
 const WINDOW_MS = LIMITS.lateEvidenceDays * 24 * 3_600_000;
 
-/** Notes who has left each crew since `before`, by whatever route. A draft's crew never saw it. */
-export async function recordDepartures({ tx, now }: WriteContext, before: readonly JobRow[]): Promise<void> {
-  const seen = new Map(before.filter((job) => job.status !== "draft").map((job) => [job.id, job]));
-  if (seen.size === 0) return;
-  const crews = await tx
-    .select({ id: jobs.id, assigneeIds: jobs.assigneeIds, leftCrewAt: jobs.leftCrewAt })
-    .from(jobs)
-    .where(inArray(jobs.id, [...seen.keys()]));
-  for (const { id, assigneeIds, leftCrewAt } of crews) {
-    const left = seen.get(id)?.assigneeIds.filter((userId) => !assigneeIds.includes(userId)) ?? [];
-    if (left.length === 0) continue;
-    for (const userId of left) leftCrewAt[userId] = now.toISOString();
-    await tx.update(jobs).set({ leftCrewAt }).where(eq(jobs.id, id));
-  }
+/** The job's `leftCrewAt` once it has this crew. A draft's crew never saw it. */
+export function departuresFrom(job: JobRow, crew: readonly string[], now: Date): JobRow["leftCrewAt"] {
+  const left = job.status === "draft" ? [] : job.assigneeIds.filter((userId) => !crew.includes(userId));
+  return { ...job.leftCrewAt, ...Object.fromEntries(left.map((userId) => [userId, now.toISOString()])) };
 }
 
 /** Null for someone who was never on the crew. A removal from before `leftCrewAt` was kept is known by its alert. */

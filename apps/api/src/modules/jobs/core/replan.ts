@@ -18,8 +18,10 @@ import {
   taskHolder,
   worksOn,
 } from "@concrete/domain";
+import { insertMany } from "../../../common/bulk-write.js";
 import { activeAmong, mayBeAlerted } from "./alerts.js";
-import { changedFields, saveChanges } from "./items.js";
+import { changedFields, saveValues, stampedChanges } from "./items.js";
+import { departuresFrom } from "./late-evidence.js";
 import { replanAlerts, type PersonAlert } from "./replan-alerts.js";
 import { toWorkedSpan } from "./mappers.js";
 import type { WriteContext } from "./write-context.js";
@@ -117,13 +119,36 @@ export async function previewReplans(
   return plans.map((plan) => outcomeOf(context, plan, { activeIds, leaveOrderIds, ...itemsOf(plan.row.id) }));
 }
 
+function jobValues(context: WriteContext, [row, changes]: Edit<JobRow>): Partial<JobRow> | null {
+  const values = stampedChanges(context, row, changes);
+  return values?.assigneeIds
+    ? { leftCrewAt: departuresFrom(row, values.assigneeIds, context.now), ...values }
+    : values;
+}
+
+/** One statement for each table, however many jobs there are. */
 export async function saveReplans(context: WriteContext, outcomes: readonly ReplanOutcome[]): Promise<void> {
-  for (const outcome of outcomes) {
-    const job = await saveChanges(context, jobs, ...outcome.job);
-    for (const order of outcome.orders) await saveChanges(context, materialOrders, ...order);
-    for (const task of outcome.tasks) await saveChanges(context, tasks, ...task);
-    const about = { jobId: job.id, kind: "assignment", sentAt: context.now } as const;
-    const rows = outcome.alerts.map((alert) => ({ ...alert, ...about }));
-    if (rows.length > 0) await context.tx.insert(alerts).values(rows);
-  }
+  const stamped = <Row extends OrderRow | TaskRow>([row, changes]: Edit<Row>): [Row, Partial<Row> | null] => [
+    row,
+    stampedChanges(context, row, changes),
+  ];
+  await saveValues(
+    context,
+    jobs,
+    outcomes.map(({ job }) => [job[0], jobValues(context, job)]),
+  );
+  await saveValues(
+    context,
+    materialOrders,
+    outcomes.flatMap((outcome) => outcome.orders.map(stamped)),
+  );
+  await saveValues(
+    context,
+    tasks,
+    outcomes.flatMap((outcome) => outcome.tasks.map(stamped)),
+  );
+  const toSend = outcomes.flatMap(({ job: [{ id: jobId }], alerts: theirs }) =>
+    theirs.map((alert) => ({ jobId, kind: "assignment" as const, sentAt: context.now, ...alert })),
+  );
+  await insertMany(context.tx, alerts, toSend);
 }

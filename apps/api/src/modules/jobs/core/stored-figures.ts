@@ -23,8 +23,9 @@ import {
   type TaskFields,
   undoneTaskAssignees,
 } from "@concrete/domain";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { updateMany } from "../../../common/bulk-write.js";
 import { isAmong } from "../../../common/is-among.js";
 import { jsonObject } from "../../../common/json-object.js";
 import { selectJobs } from "./select-jobs.js";
@@ -69,21 +70,6 @@ function namesIn(derived: Derived): (keyof JobRow)[] {
   return Object.keys(derived) as (keyof JobRow)[];
 }
 
-/** Writes any number of rows in one statement. `among` saves it from scanning the whole table. */
-async function storeDerived(tx: Tx, among: SQL, rows: Derived[]): Promise<void> {
-  if (!rows[0]) return;
-  const names = namesIn(rows[0]);
-  const records = rows.map((row) => Object.fromEntries(names.map((name) => [jobs[name].name, row[name]])));
-  const columns = names
-    .filter((name) => name !== "id")
-    .map((name): [string, SQL] => [name, sql`fresh.${sql.identifier(jobs[name].name)}`]);
-  await tx
-    .update(jobs)
-    .set(Object.fromEntries(columns))
-    .from(sql`json_populate_recordset(null::${jobs}, ${JSON.stringify(records)}::text::json) as fresh`)
-    .where(and(among, eq(jobs.id, sql`fresh.id`)));
-}
-
 function unlessStored(derived: Derived, job: Partial<JobRow>): Derived[] {
   return namesIn(derived).every((name) => isDeepStrictEqual(derived[name], job[name])) ? [] : [derived];
 }
@@ -100,7 +86,7 @@ export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promi
     const openTaskAssigneeIds = undoneTaskAssignees(facts.tasks);
     return unlessStored({ id: job.id, signedBy, openTaskAssigneeIds, ...figures }, job);
   });
-  await storeDerived(tx, which, stale);
+  await updateMany(tx, jobs, stale);
 }
 
 const readDays = selectJobs([
@@ -121,5 +107,5 @@ export async function refreshJobDays(tx: Tx, zone: string, which: SQL): Promise<
     const days = jobDays({ startAt, endAt, createdAt, signedAt: signed?.at?.[id] ?? null }, zone);
     return unlessStored({ id, ...days }, job);
   });
-  await storeDerived(tx, which, stale);
+  await updateMany(tx, jobs, stale);
 }

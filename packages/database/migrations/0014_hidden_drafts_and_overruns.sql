@@ -1,0 +1,2 @@
+ALTER TABLE "job_counters" ADD COLUMN "hidden_numbers" integer[] DEFAULT '{}'::integer[] NOT NULL;--> statement-breakpoint
+CREATE INDEX "jobs_by_overrun" ON "jobs" USING btree ("company_id","overrun_litres" DESC NULLS FIRST,"number") WHERE "jobs"."overrun_litres" > 0;
