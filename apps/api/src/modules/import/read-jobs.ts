@@ -149,6 +149,7 @@ function readJob(rules: FileRules, row: TableRow): { job: ImportedJob; problems:
 
 export async function readJobs(sheets: Sheet[], choices: ImportChoices, zone: string): Promise<FileContents> {
   const table = findTable(sheets, choices);
+  await nextTurn();
   const { jobs: rows, others } = splitRows(table);
   const [firstRow] = rows;
   if (!firstRow)

@@ -67,7 +67,7 @@ async function readPage<Row extends Numbered>(
     sql`${jobs.number} = any(${`{${numbers.join()}}`}::int[])`,
   );
   const byNumber = new Map((await readRows(db, { where })).map((row) => [row.number, row]));
-  return numbers.flatMap((number) => byNumber.get(number) ?? []);
+  return numbers.map((number) => byNumber.get(number)).filter((row) => row !== undefined);
 }
 
 export async function* jobPages<Row extends Numbered>(

@@ -15,6 +15,7 @@ import {
 } from "@concrete/domain";
 import { and, between, eq, gte, inArray, lte, type SQL, sql } from "drizzle-orm";
 
+import { isAmong } from "../../common/is-among.js";
 import type { JsonQuery } from "../../common/json-query.js";
 import type { Bound, BoundFields } from "../../common/prepared-query.js";
 import { queryRows } from "../../common/query-rows.js";
@@ -99,26 +100,27 @@ export function queryLostDays(companyId: Bound<string>, range: BoundFields<DayRa
   );
 }
 
+const queryLoads = queryRows(materialOrders, [
+  "id",
+  "jobId",
+  "supplier",
+  "material",
+  "quantity",
+  "unit",
+  "deliveryAt",
+]);
+
 /** The ordered and confirmed concrete of these jobs from this time on, earliest first. */
-export async function readAwaitedConcrete(
-  db: Queryable,
-  which: SQL | undefined,
-  from: Date,
-): Promise<AwaitedDelivery[]> {
-  const { id, jobId, supplier, material, quantity, unit, deliveryAt, status, isConcrete } = materialOrders;
-  const rows = await db
-    .select({ id, jobId, supplier, material, quantity, unit, deliveryAt })
-    .from(materialOrders)
-    .innerJoin(jobs, eq(jobs.id, jobId))
-    .where(
-      and(
-        which,
-        gte(deliveryAt, from),
-        inArray(status, AWAITED_ORDER_STATUSES),
-        eq(isConcrete, true),
-        eq(unit, "m3"),
-      ),
-    )
-    .orderBy(deliveryAt, materialOrders.seq);
-  return rows.map((row) => ({ ...row, deliveryAt: toInstant(row.deliveryAt) }));
+export function queryAwaitedConcrete(which: SQL | undefined, from: Date): JsonQuery<AwaitedDelivery[]> {
+  const { jobId, unit, deliveryAt, status, isConcrete } = materialOrders;
+  return queryLoads({
+    where: and(
+      isAmong(jobId, sql`(select ${jobs.id} from ${jobs} where ${which})`),
+      gte(deliveryAt, from),
+      inArray(status, AWAITED_ORDER_STATUSES),
+      eq(isConcrete, true),
+      eq(unit, "m3"),
+    ),
+    orderBy: [deliveryAt, materialOrders.seq],
+  }).map((rows) => rows.map((row) => ({ ...row, deliveryAt: toInstant(row.deliveryAt) })));
 }

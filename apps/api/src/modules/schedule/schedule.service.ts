@@ -17,20 +17,13 @@ import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { JsonQuery } from "../../common/json-query.js";
 import { prepareQuery } from "../../common/prepared-query.js";
-import { readLeave } from "../calendar/read-leave.js";
-import { activeIdsIn, readRoster } from "../jobs/core/roster.js";
+import { activeIdsIn } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { readDraftsPage } from "./drafts.js";
 import type { DraftsQuery } from "./dto/schedule.dto.js";
-import {
-  onSchedule,
-  queryLostDays,
-  queryPlannedJobs,
-  readAwaitedConcrete,
-  readPlannedJobs,
-} from "./planned-jobs.js";
+import { onSchedule, queryLostDays, queryPlannedJobs, queryAwaitedConcrete } from "./planned-jobs.js";
 import { onScheduleOrLate, queryStaff } from "./staffing.js";
-import { readReviewAttention } from "./review-attention.js";
+import { queryReviewAttention } from "./review-attention.js";
 import { weekView } from "./week-view.js";
 
 const readWeek = prepareQuery(["companyId", "today", "from", "to"], ({ companyId, today, ...week }) =>
@@ -59,17 +52,16 @@ export class ScheduleService {
   }
 
   async attention({ companyId, company }: Caller): Promise<Attention> {
-    const { db } = this.database;
     const zone = company.timeZone;
     const today = this.clock.today(company);
     const open = onSchedule(companyId, OPEN_STATUSES);
-    const [openJobs, deliveries, roster, leave, toReview] = await Promise.all([
-      readPlannedJobs(db, open),
-      readAwaitedConcrete(db, open, new Date(instantAt(today, 0, zone))),
-      readRoster(db, companyId),
-      readLeave(db, companyId, forecastRange(today)),
-      readReviewAttention(db, companyId, today),
-    ]);
+    const { openJobs, deliveries, staff, toReview } = await JsonQuery.all({
+      openJobs: queryPlannedJobs(open),
+      deliveries: queryAwaitedConcrete(open, new Date(instantAt(today, 0, zone))),
+      staff: queryStaff(companyId, forecastRange(today)),
+      toReview: queryReviewAttention(companyId, today),
+    }).run(this.database.db);
+    const { roster, leave } = staff;
     const facts = { activeUserIds: activeIdsIn(roster), deliveries, leave, today, calendar: company };
     return { today, items: [...attentionItems(openJobs, facts), ...toReview] };
   }
