@@ -11,9 +11,17 @@ export interface RowChoice {
   where: SQL | undefined;
   orderBy?: SQLWrapper[];
   limit?: number;
+  /** Locks the rows, in their order. */
+  lock?: "no key update";
 }
 
 export type RowsQuery<Row> = (choice: RowChoice) => JsonQuery<Row[]>;
+
+export function instantsOf(table: PgTable): string[] {
+  return Object.entries(getTableColumns(table)).flatMap(([name, { dataType }]) =>
+    dataType === "date" ? name : [],
+  );
+}
 
 /** For any SELECT whose columns are these fields, in this order. Those in `instants` become dates. */
 export function querySelected<Row>(
@@ -48,11 +56,12 @@ export function queryRows<Table extends PgTable, Name extends keyof Table["$infe
 ): RowsQuery<Pick<Table["$inferSelect"], Name>> {
   const columns = getTableColumns(table);
   const cells = sql.raw(names.map((name) => `"${columns[name]?.name}"`).join());
-  const instants = names.filter((name) => columns[name]?.dataType === "date");
-  const query = querySelected<Pick<Table["$inferSelect"], Name>>(names, instants);
+  const query = querySelected<Pick<Table["$inferSelect"], Name>>(names, instantsOf(table));
 
-  return ({ where, orderBy, limit }) => {
+  return ({ where, orderBy, limit, lock }) => {
     const order = orderBy && sql`order by ${sql.join(orderBy, sql`, `)}`;
-    return query(sql`select ${cells} from ${table} where ${where} ${order} limit ${limit ?? null}`);
+    return query(
+      sql`select ${cells} from ${table} where ${where} ${order} limit ${limit ?? null} ${lock && sql.raw(`for ${lock}`)}`,
+    );
   };
 }

@@ -45,13 +45,18 @@ export function* pushLater<Candidate extends PushCandidate>(
   calendarBefore: WorkCalendar = calendar,
 ): Generator<[Candidate, Retiming | null]> {
   const movers = new Map<PushCandidate, Mover>();
-  const moversOf = new Map<string, PushCandidate[]>();
+  const moversOf = new Map<string, Mover[]>();
   const markMoved = (candidate: PushCandidate, job: CrewedJob): void => {
     const { before } = candidate;
-    if (!movers.has(candidate))
-      for (const userId of job.assigneeIds) listAt(moversOf, userId).push(candidate);
     const slot = slotOf(job, calendar);
-    movers.set(candidate, { before, slot, since: Math.min(epochMs(before.startAt), slot.start) });
+    const mover = { before, slot, since: Math.min(epochMs(before.startAt), slot.start) };
+    const known = movers.get(candidate);
+    if (known) {
+      Object.assign(known, mover);
+    } else {
+      movers.set(candidate, mover);
+      for (const userId of job.assigneeIds) listAt(moversOf, userId).push(mover);
+    }
   };
   for (const job of openJobs) if (job.after !== job.before) markMoved(job, job.after);
 
@@ -62,9 +67,12 @@ export function* pushLater<Candidate extends PushCandidate>(
   for (const { candidate, oldStart } of scheduled) {
     const { before, after } = candidate;
     const start = epochMs(after.startAt);
-    const earlier = [...new Set(after.assigneeIds.flatMap((userId) => moversOf.get(userId) ?? []))]
-      .flatMap((other) => (other === candidate ? [] : (movers.get(other) ?? [])))
-      .filter(({ since, slot }) => since <= oldStart && slot.end > start);
+    const own = movers.get(candidate);
+    const mayBeInTheWay = (other: Mover): boolean =>
+      other !== own && other.since <= oldStart && other.slot.end > start;
+    const earlier = [
+      ...new Set(after.assigneeIds.flatMap((id) => listAt(moversOf, id).filter(mayBeInTheWay))),
+    ];
     const isInTheWay: InTheWay = (slot) =>
       earlier.some(
         (mover) => overlapDays(slot, mover.slot).length > 0 && !clashOf(before, mover.before, calendarBefore),

@@ -35,9 +35,13 @@ export function zoneNames(): string[] {
   return moment.tz.names();
 }
 
+/** Kept, because moment respells the name at every look-up. */
+const rulesByZone = new Map<string, moment.MomentZone>();
+
 function rulesOf(zone: string): moment.MomentZone {
-  const rules = moment.tz.zone(zone);
+  const rules = rulesByZone.get(zone) ?? moment.tz.zone(zone);
   if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
+  rulesByZone.set(zone, rules);
   return rules;
 }
 

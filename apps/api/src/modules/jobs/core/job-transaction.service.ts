@@ -7,6 +7,7 @@ import type { Caller } from "../../../common/caller.js";
 import { Clock } from "../../../common/clock.js";
 import { blankDeletedResponses } from "./deleted-responses.js";
 import { companyJobsFor, refuseUnseenJob, requireEditable, visibleTo } from "./access.js";
+import { JOB_COLUMNS, selectJobs } from "./select-jobs.js";
 import { refreshJobFigures } from "./stored-figures.js";
 import { claimIdempotencyKey, saveResponse } from "./idempotency.js";
 import type { WriteContext } from "./write-context.js";
@@ -53,15 +54,13 @@ async function lockSettings(tx: Tx, caller: Caller, isExclusive: boolean): Promi
   return settings ?? caller.company;
 }
 
+const readWholeJobs = selectJobs(JOB_COLUMNS);
+
 /** In id order, so that two writes to overlapping sets of jobs cannot deadlock. */
 async function lockJobs(tx: Tx, among: SQL, ids: string[]): Promise<JobRow[]> {
   if (ids.length === 0) return [];
-  const rows = await tx
-    .select()
-    .from(jobs)
-    .where(and(inArray(jobs.id, ids), among))
-    .orderBy(jobs.id)
-    .for("no key update");
+  const where = and(inArray(jobs.id, ids), among);
+  const rows = await readWholeJobs(tx, { where, orderBy: [jobs.id], lock: "no key update" });
   return rows.length === ids.length ? rows : refuseUnseenJob();
 }
 

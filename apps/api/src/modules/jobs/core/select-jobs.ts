@@ -1,4 +1,5 @@
 import { type JobRow, jobs, type Queryable } from "@concrete/database";
+import { getTableColumns } from "drizzle-orm";
 
 import { queryRows, type RowChoice } from "../../../common/query-rows.js";
 
@@ -11,3 +12,5 @@ export function selectJobs<Name extends keyof JobRow>(
   const query = queryRows(jobs, names);
   return (db, choice) => query(choice).run(db);
 }
+
+export const JOB_COLUMNS = Object.keys(getTableColumns(jobs)) as (keyof JobRow)[];

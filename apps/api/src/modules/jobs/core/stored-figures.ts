@@ -20,15 +20,17 @@ import {
   type OrderAmount,
   type PhotoFields,
   type ReviewFacts,
+  type SignOff,
   type TaskFields,
   undoneTaskAssignees,
 } from "@concrete/domain";
-import { eq, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { updateMany } from "../../../common/bulk-write.js";
 import { isAmong } from "../../../common/is-among.js";
 import { jsonObject } from "../../../common/json-object.js";
-import { selectJobs } from "./select-jobs.js";
+import { instantsOf, querySelected } from "../../../common/query-rows.js";
+import { JOB_COLUMNS, selectJobs } from "./select-jobs.js";
 import type { ItemTable } from "./items.js";
 
 /** Some columns of a job's items as one JSON array, so that one query reads all of its facts. */
@@ -43,10 +45,9 @@ function itemsOf<Item>(
 }
 
 const FACTS = {
-  job: jobs,
-  signedAt: signOffs.signedAt,
-  signedBy: signOffs.signedBy,
-  checklist: signOffs.checklist,
+  signOff: sql<Pick<SignOff, "signedAt" | "signedBy" | "checklist"> | null>`(
+    select ${jsonObject(signOffs, ["signedAt", "signedBy", "checklist"])}
+    from ${signOffs} where ${signOffs.jobId} = ${jobs.id})`,
   lastReview: sql<ReviewFacts["lastReview"]>`(
     select json_build_object('outcome', ${reviews.outcome}, 'defectCount', ${reviews.defectCount})
     from ${reviews} where ${reviews.jobId} = ${jobs.id} order by ${reviews.seq} desc limit 1)`,
@@ -64,6 +65,18 @@ const FACTS = {
   tasks: itemsOf<Pick<TaskFields, "assigneeId" | "done">>(tasks, ["assigneeId", "done"]),
 };
 
+type Facts = { [Name in keyof typeof FACTS]: (typeof FACTS)[Name]["_"]["type"] };
+
+/** A job's own columns, and then its facts. */
+const FACT_CELLS = sql.join(
+  [sql.raw(JOB_COLUMNS.map((name) => `"${jobs[name].name}"`).join()), ...Object.values(FACTS)],
+  sql`, `,
+);
+const queryFacts = querySelected<JobRow & Facts>(
+  [...JOB_COLUMNS, ...(Object.keys(FACTS) as (keyof Facts)[])],
+  instantsOf(jobs),
+);
+
 type Derived = Pick<JobRow, "id"> & Partial<JobRow>;
 
 function namesIn(derived: Derived): (keyof JobRow)[] {
@@ -75,15 +88,12 @@ function unlessStored(derived: Derived, job: Partial<JobRow>): Derived[] {
 }
 
 export async function refreshJobFigures(tx: Tx, zone: string, which: SQL): Promise<void> {
-  const rows = await tx.select(FACTS).from(jobs).leftJoin(signOffs, eq(signOffs.jobId, jobs.id)).where(which);
-  const stale = rows.flatMap((facts) => {
-    const { job, signedBy, signedAt, orders, checklist, lastReview } = facts;
-    const photoStages = facts.photos.map((photo) => photo.stage);
-    const figures = jobFigures(
-      { signedAt, measurements: facts.measurements, orders, photoStages, checklist, lastReview, ...job },
-      zone,
-    );
-    const openTaskAssigneeIds = undoneTaskAssignees(facts.tasks);
+  const rows = await queryFacts(sql`select ${FACT_CELLS} from ${jobs} where ${which}`).run(tx);
+  const stale = rows.flatMap((job) => {
+    const { signedAt = null, signedBy = null, checklist = null } = job.signOff ?? {};
+    const photoStages = job.photos.map((photo) => photo.stage);
+    const figures = jobFigures({ signedAt, checklist, photoStages, ...job }, zone);
+    const openTaskAssigneeIds = undoneTaskAssignees(job.tasks);
     return unlessStored({ id: job.id, signedBy, openTaskAssigneeIds, ...figures }, job);
   });
   await updateMany(tx, jobs, stale);
