@@ -114,7 +114,7 @@ export const ROUTES: Record<string, Route> = {
   "GET /suggestions": { who: "manager" },
 
   "GET /jobs": { who: "member", fields: () => ({ ...PAGE, status: "open", q: "", mine: false }) },
-  "GET /jobs/sheet-tags": { who: "member", fields: () => ({ through: "2027-01-31" }) },
+  "GET /jobs/sheet-tags": { who: "member", fields: () => ({ refs: "J-0001" }) },
   "GET /jobs/open": { who: "member", fields: () => ({ held: "" }) },
   "POST /jobs": { who: "manager", fields: withId(job) },
   "GET /jobs/:id": { who: "crew" },

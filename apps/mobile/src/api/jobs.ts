@@ -1,6 +1,5 @@
 import {
   applyUnclosedJobsUpdate,
-  type Day,
   type Job,
   type UnclosedJobsUpdate,
   type PhotoRequestResult,
@@ -27,9 +26,9 @@ export async function getUnclosedJobs(cached: UnclosedJobs | undefined): Promise
   return applyUnclosedJobsUpdate(tagged, update);
 }
 
-/** By job id. A tag changes whenever anything on that job's sheet does. */
-export function getSheetTags(through: Day): Promise<Record<string, string>> {
-  return get(withQuery("/jobs/sheet-tags", { through }));
+/** By ref. A tag changes whenever anything on that job's sheet does. */
+export function getSheetTags(refs: readonly string[]): Promise<Record<string, string>> {
+  return get(withQuery("/jobs/sheet-tags", { refs: refs.join(".") }));
 }
 
 export function closedJobsPath(q = ""): string {

@@ -46,8 +46,10 @@ export function Tabs(): ReactElement {
   const { lastTab } = useSessionStatus();
   return (
     <Tab.Navigator
-      initialRouteName={REOPENED.find((name) => name === lastTab && tabs.includes(name))}
-      screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
+      initialRouteName={tabs.find((name) => name === lastTab)}
+      screenListeners={({ route }) => ({
+        focus: () => rememberTab(REOPENED.includes(route.name) ? route.name : null),
+      })}
       tabBar={(props) => (isTablet ? <NavySidebar {...props} /> : <BottomBar {...props} />)}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route }) => ({

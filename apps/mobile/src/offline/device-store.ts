@@ -1,5 +1,5 @@
 import type { OutboxItem, OutboxStorage } from "./outbox/outbox-item";
-import type { CacheStorage } from "./cache/read-cache";
+import type { CacheStorage } from "./cache/cache-storage";
 
 /** What the device keeps between runs. An owner is a user's id, which is the same at any address of their server. */
 export interface DeviceStore {

@@ -2,12 +2,13 @@
 import { type AlertPage, type JobSheet, toInstant } from "@concrete/domain";
 
 import { ALERTS_PATH } from "../api/alerts";
-import { jobPath } from "../api/jobs";
+import { jobPath, UNCLOSED_JOBS_PATH } from "../api/jobs";
 import { reportCrash } from "../platform/crash-reports";
 import { pushService } from "../platform/push";
 import { openDeviceStore } from "../platform/storage/device-store";
 import { alertsToRaise, type SeenAlerts, NO_SEEN_ALERTS, unseenAlerts, withReminders } from "./seen-alerts";
-import { createPrefetcher, ownJobIds } from "./prefetch";
+import { ownJobs } from "./needed-paths";
+import { createPrefetcher } from "./prefetch";
 import { overlaySheet } from "../offline/outbox/overlay";
 import { syncReminders, remindersFor } from "./reminders";
 import { refreshIdentity } from "./session";
@@ -59,8 +60,12 @@ export async function createPoller(workspace: Workspace, userId: string): Promis
   });
 
   async function scheduleReminders(): Promise<void> {
+    await cache.load([UNCLOSED_JOBS_PATH]);
+    const jobIds = ownJobs(cache, userId).map(({ id }) => id);
+    await cache.load(jobIds.map(jobPath));
+    if (!isCurrent()) return;
     const { items } = outbox.store.getState();
-    const sheets = ownJobIds(cache, userId).flatMap((jobId) => {
+    const sheets = jobIds.flatMap((jobId) => {
       const unsent = items.filter(({ change, flag }) => change.jobId === jobId && !flag);
       return overlaySheet(cache.peek<JobSheet>(jobPath(jobId)), unsent, userId) ?? [];
     });

@@ -1,5 +1,6 @@
 /** Delivery reminders that are scheduled on the device, so that they fire when the app is closed. */
 import {
+  compareText,
   AWAITED_ORDER_STATUSES,
   DAY_MS,
   epochMs,
@@ -39,7 +40,7 @@ export function remindersFor(sheets: readonly JobSheet[], zone: string, nowMs: n
         }),
     )
     .filter(({ sentAt }) => epochMs(sentAt) > nowMs)
-    .sort((a, b) => a.sentAt.localeCompare(b.sentAt))
+    .sort((a, b) => compareText(a.sentAt, b.sentAt))
     .slice(0, MAX_REMINDERS);
 }
 

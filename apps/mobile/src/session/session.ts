@@ -25,6 +25,7 @@ import { forgetViewedPhotos } from "../platform/photo-cache";
 import { openDeviceStore } from "../platform/storage/device-store";
 import { readToken, writeToken } from "../platform/storage/token";
 import { describeKeptWork, readKeptWork, rememberName } from "./kept-work";
+import { launchPaths } from "./needed-paths";
 import { queueSignOut, sendPendingSignOuts } from "./pending-sign-outs";
 import { readServerUrl } from "./server-address";
 import { networkStore, requireAccount, sessionStore, signedInAccount, type Workspace } from "./state";
@@ -88,14 +89,11 @@ async function activateWorkspace(
   const workspace: Workspace = await openWorkspace({ serverUrl, token }, user.id, () =>
     onRejectedToken(workspace),
   );
+  const account = { user, company, workspace };
+  await workspace.cache.load(launchPaths(account, lastTab === null));
   signedInAccount()?.workspace.sender.stop();
   setClientHost(host);
-  sessionStore.setState({
-    status: "signedIn",
-    account: { user, company, workspace },
-    signOutNotice: null,
-    lastTab,
-  });
+  sessionStore.setState({ status: "signedIn", account, signOutNotice: null, lastTab });
 }
 
 /** Remembers a sign-in on this device, and enters it. */
@@ -126,7 +124,8 @@ export async function restoreSession(): Promise<void> {
   else sessionStore.setState({ status: "signedOut", signOutNotice: describeKeptWork(await readKeptWork()) });
 }
 
-export function rememberTab(name: string): void {
+/** Null makes the next launch open on Jobs. */
+export function rememberTab(name: string | null): void {
   openDeviceStore()
     .then((device) => device.writeSetting(TAB_SETTING, name))
     .catch(reportCrash);

@@ -33,7 +33,7 @@ export interface SessionState {
   account: Account | null;
   /** For the sign-in screen: why the user was signed out, and what is still unsent. */
   signOutNotice: string | null;
-  /** The tab that was open when the app last closed. A sign-in has none. */
+  /** The tab to reopen on. With none, as after a sign-in, the app opens on Jobs. */
   lastTab: string | null;
 }
 

@@ -3,7 +3,7 @@ import { ALERTS_PATH, syncAlerts } from "../api/alerts";
 import { createTransport, isEvidence } from "../api/changes";
 import { getIfChanged, getAllPages } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
-import { closedJobsPath, getUnclosedJobs, jobPath, UNCLOSED_JOBS_PATH } from "../api/jobs";
+import { closedJobsPath, getUnclosedJobs, UNCLOSED_JOBS_PATH } from "../api/jobs";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../platform/crash-reports";
 import { newId } from "../platform/ids";
@@ -12,7 +12,7 @@ import { openDeviceStore } from "../platform/storage/device-store";
 import { removeKeptFile } from "../platform/storage/files";
 import { dropOutdatedResponses } from "../offline/cache/cache-versions";
 import { createDeviceClock, type DeviceClock, inServerTime } from "../offline/outbox/device-clock";
-import { prefetchPaths } from "./prefetch";
+import { prefetchPaths, unsentSheetPaths } from "./needed-paths";
 import { readKeptWork } from "./kept-work";
 import { createOutbox } from "../offline/outbox/outbox";
 import { resendLateEvidence } from "../offline/outbox/outbox-upgrade";
@@ -59,11 +59,18 @@ export async function openWorkspace(
       if (path === ALERTS_PATH) return syncAlerts(cache.peek(path));
       return path === TEAM_PATH ? getAllPages(path) : getIfChanged(path, cache.peek(path));
     },
-    keptPaths: () => {
-      const unsent = outbox.store.getState().items.map(({ change }) => jobPath(change.jobId));
+    async keptPaths() {
+      await cache.load([UNCLOSED_JOBS_PATH]);
       const account = signedInAccount();
       const ahead = account ? prefetchPaths(account) : [];
-      return [UNCLOSED_JOBS_PATH, TEAM_PATH, closedJobsPath(), ALERTS_PATH, ...ahead, ...unsent];
+      return [
+        UNCLOSED_JOBS_PATH,
+        TEAM_PATH,
+        closedJobsPath(),
+        ALERTS_PATH,
+        ...ahead,
+        ...unsentSheetPaths(outbox),
+      ];
     },
     onError: reportCrash,
   });
@@ -78,9 +85,11 @@ export async function openWorkspace(
     onUnauthorised,
     onError: reportCrash,
   });
-  const cacheLoaded = dropOutdatedResponses(device, owner).then(() => cache.load());
-  await Promise.all([outbox.load(), cacheLoaded.catch(() => cache.clear())]);
-  await resendLateEvidence(outbox);
-  const keptForOthers = (await readKeptWork()).filter((work) => work.userId !== userId);
+  const [keptWork] = await Promise.all([
+    readKeptWork(),
+    outbox.load().then(() => resendLateEvidence(outbox)),
+    dropOutdatedResponses(device, owner).catch(() => cache.clear()),
+  ]);
+  const keptForOthers = keptWork.filter((work) => work.userId !== userId);
   return { owner, connection, cache, outbox, sender, keptForOthers };
 }

@@ -45,7 +45,8 @@ interface Saved {
 
 /** Gives null if the change leaves nothing to send. */
 async function storeChange(workspace: Workspace, change: Change): Promise<Saved | null> {
-  const { outbox } = workspace;
+  const { outbox, cache } = workspace;
+  await cache.load([jobPath(change.jobId), UNCLOSED_JOBS_PATH]);
   const refused = refusedCreate(outbox, recordId(change));
   if (refused && change.op === "delete") {
     await outbox.discard(refused.id);

@@ -33,7 +33,9 @@ describe.each([
     for (const owner of ["cal", "cal 2"]) await store.cacheOf(owner).put(response);
     await store.cacheOf("cal").clear();
     expect(await store.cacheOf("cal").list()).toEqual([]);
-    expect(await store.cacheOf("cal 2").list()).toMatchObject([response]);
+    expect(await store.cacheOf("cal").get(["/jobs"])).toEqual([]);
+    expect(await store.cacheOf("cal 2").list()).toEqual([{ path: "/jobs", size: 2, fetchedAt: AT }]);
+    expect(await store.cacheOf("cal 2").get(["/jobs", "/team"])).toMatchObject([response]);
     expect(await store.outboxOf("cal").list()).toHaveLength(1);
   });
 

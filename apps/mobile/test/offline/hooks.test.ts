@@ -1,7 +1,8 @@
 import { act, renderHook } from "@testing-library/react-native";
 
 import { useAlerts } from "../../src/hooks/useAlerts";
-import { useCached, usePaged } from "../../src/hooks/useCached";
+import { useCached } from "../../src/hooks/useCached";
+import { usePaged } from "../../src/hooks/usePaged";
 import { useIsMine, useJobList, useJobSheet } from "../../src/hooks/useJobs";
 import { useThrottled } from "../../src/hooks/useThrottled";
 import { requireAccount } from "../../src/session/state";

@@ -30,13 +30,13 @@ test("a sign-in leads to Jobs, wherever the last user was, and so does the launc
 test("a launch fetches ahead only the sheets whose tags have changed", async () => {
   const server = await signIn("crew", JOB, {
     "GET /jobs/open": ({ query }) => ({ tags: ["same"], items: query.held ? [] : [JOB] }),
-    "GET /jobs/sheet-tags": { job: "first" },
+    "GET /jobs/sheet-tags": { [JOB.ref]: "first" },
   });
   const fetches = (): number => server.callsTo("GET /jobs/job").length;
   expect(fetches()).toBe(1);
   await killAndRelaunch();
   expect(fetches()).toBe(1);
-  server.responses["GET /jobs/sheet-tags"] = { job: "second" };
+  server.responses["GET /jobs/sheet-tags"] = { [JOB.ref]: "second" };
   await killAndRelaunch();
   expect(fetches()).toBe(2);
 });

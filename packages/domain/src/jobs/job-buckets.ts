@@ -3,6 +3,7 @@
  * no cursor, so a late commit or a job that left the list cannot be missed.
  */
 import type { Job } from "../records.js";
+import { jobNumber } from "./job-ref.js";
 
 export const JOB_BUCKETS = 16;
 
@@ -25,6 +26,5 @@ export function applyUnclosedJobsUpdate(
   { tags, items }: UnclosedJobsUpdate,
 ): UnclosedJobsUpdate {
   const kept = cached?.items.filter((job) => cached.tags[jobBucket(job)] === tags[jobBucket(job)]) ?? [];
-  const numberOf = (job: Job): number => Number(job.ref.replace(/\D/g, ""));
-  return { tags, items: [...kept, ...items].sort((a, b) => numberOf(b) - numberOf(a)) };
+  return { tags, items: [...kept, ...items].sort((a, b) => jobNumber(b.ref) - jobNumber(a.ref)) };
 }

@@ -1,7 +1,7 @@
 import { jobs } from "@concrete/database";
-import { CLOSED_STATUSES, endOfDay } from "@concrete/domain";
+import { jobNumber, jobRef } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
-import { and, arrayContains, lte, notInArray, or, sql } from "drizzle-orm";
+import { and, inArray, sql } from "drizzle-orm";
 import type { Caller } from "../../common/caller.js";
 import { visibleTo } from "./core/access.js";
 import { ITEM_TABLES } from "./core/items.js";
@@ -20,18 +20,11 @@ const TAG = sql<string>`left(md5(concat(${jobs.updatedAt}, ${jobs.status}, ${sql
 export class SheetTagsService {
   constructor(private readonly database: DatabaseService) {}
 
-  async list(caller: Caller, { through }: SheetTagsQuery): Promise<Record<string, string>> {
-    const isSoon = lte(jobs.startAt, new Date(endOfDay(through, caller.company.timeZone)));
+  async list(caller: Caller, { refs }: SheetTagsQuery): Promise<Record<string, string>> {
     const rows = await this.database.db
-      .select({ id: jobs.id, tag: TAG })
+      .select({ number: jobs.number, tag: TAG })
       .from(jobs)
-      .where(
-        and(
-          visibleTo(caller),
-          notInArray(jobs.status, [...CLOSED_STATUSES]),
-          or(isSoon, arrayContains(jobs.assigneeIds, [caller.id])),
-        ),
-      );
-    return Object.fromEntries(rows.map(({ id, tag }) => [id, tag]));
+      .where(and(visibleTo(caller), inArray(jobs.number, refs.map(jobNumber))));
+    return Object.fromEntries(rows.map(({ number, tag }) => [jobRef(number), tag]));
   }
 }

@@ -4,20 +4,9 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { untagged } from "../../api/client";
 import { errorMessage, hasStatus } from "../../api/http";
+import { type Bounds, withBounds } from "./bounded-storage";
+import type { CacheStorage, StoredResponse } from "./cache-storage";
 import { shareEqualValues } from "./structural-sharing";
-
-export interface StoredResponse {
-  path: string;
-  json: string;
-  fetchedAt: Instant;
-}
-
-export interface CacheStorage {
-  list(): Promise<StoredResponse[]>;
-  put(response: StoredResponse): Promise<void>;
-  remove(path: string): Promise<void>;
-  clear(): Promise<void>;
-}
 
 export interface CacheEntry {
   data?: unknown;
@@ -33,6 +22,7 @@ export interface CacheEntry {
 }
 
 export interface CacheState {
+  /** A path has none until the disk has been asked for it. */
   entries: Record<string, CacheEntry>;
   /** Goes up whenever what is on screen may be out of date. */
   revision: number;
@@ -42,14 +32,16 @@ export interface CacheDependencies {
   storage: CacheStorage;
   read(path: string): Promise<unknown>;
   /** The paths that must open with no signal, which are never evicted. */
-  keptPaths(): string[];
+  keptPaths(): Promise<string[]>;
   onError(error: unknown): void;
-  bounds?: { entries: number; size: number };
+  bounds?: Bounds;
 }
 
 export interface ReadCache {
   store: StoreApi<CacheState>;
-  load(): Promise<void>;
+  /** Reads these paths from the disk, unless that has been done. Never rejects. */
+  load(paths: readonly string[]): Promise<void>;
+  /** Knows only the paths that have been loaded, which `refresh` and `edit` also do. */
   peek<T>(path: string): T | undefined;
   /** Never rejects: a failure is kept in the entry, beside the older response. */
   refresh(path: string): Promise<void>;
@@ -64,19 +56,18 @@ export interface ReadCache {
 
 type Age = Pick<StoredResponse, "fetchedAt"> & Pick<CacheEntry, "revision">;
 
-const DEFAULT_BOUNDS = { entries: 300, size: 8_000_000 };
 const IDLE: CacheEntry = { loading: false, error: null };
 
 export function createReadCache(dependencies: CacheDependencies): ReadCache {
-  const { storage, onError, bounds = DEFAULT_BOUNDS } = dependencies;
+  const { onError } = dependencies;
+  const storage = withBounds(dependencies.storage, dependencies.bounds);
   const store = createStore<CacheState>(() => ({ entries: {}, revision: 0 }));
   const entries = (): CacheState["entries"] => store.getState().entries;
   const pendingRequests = new Map<string, { requestId: number; revision: number; done: Promise<void> }>();
   /** The request that gave each path its data. A response to an earlier request is late, and is ignored. */
   const storedRequestIds = new Map<string, number>();
   const pendingWrites = new Map<string, Promise<void>>();
-  /** The length of each path's JSON on disk. */
-  const sizes = new Map<string, number>();
+  const pendingLoads = new Map<string, Promise<void>>();
   const watched: string[] = [];
   let lastRequestId = 0;
   let clearedAt = 0;
@@ -89,35 +80,50 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
     return requestId < Math.max(clearedAt, storedRequestIds.get(path) ?? 0);
   }
 
-  async function evict(): Promise<void> {
-    const all = Object.entries(entries());
-    let count = all.length;
-    let size = all.reduce((sum, [path]) => sum + (sizes.get(path) ?? 0), 0);
-    const fits = (): boolean => count <= bounds.entries && size <= bounds.size;
-    if (fits()) return;
-    const spared = new Set([...dependencies.keptPaths(), ...watched, ...pendingRequests.keys()]);
-    const gone = new Set<string>();
-    all.sort(([, a], [, b]) => (a.fetchedAt ?? "").localeCompare(b.fetchedAt ?? ""));
-    for (const [path] of all) {
-      if (fits() || spared.has(path)) continue;
-      gone.add(path);
-      storedRequestIds.delete(path);
-      count -= 1;
-      size -= sizes.get(path) ?? 0;
-      sizes.delete(path);
+  /** A response that cannot be read counts as absent, so the next one replaces it. */
+  function toEntry({ path, json, fetchedAt }: StoredResponse): [string, CacheEntry] {
+    try {
+      return [path, { ...IDLE, data: JSON.parse(json) as unknown, fetchedAt }];
+    } catch (error) {
+      onError(error);
+      return [path, IDLE];
     }
-    store.setState({ entries: Object.fromEntries(all.filter(([path]) => !gone.has(path))) });
-    await Promise.all([...gone].map((path) => storage.remove(path).catch(onError)));
+  }
+
+  async function readFromDisk(paths: string[]): Promise<void> {
+    const requestId = ++lastRequestId;
+    const stored = await storage.get(paths).catch((error: unknown) => (onError(error), []));
+    if (requestId < clearedAt) return;
+    const loaded = [...paths.map((path) => [path, IDLE] as const), ...stored.map(toEntry)];
+    for (const path of paths) pendingLoads.delete(path);
+    store.setState({ entries: { ...Object.fromEntries(loaded), ...entries() } });
+  }
+
+  async function load(paths: readonly string[]): Promise<void> {
+    const unread = paths.filter((path) => !entries()[path] && !pendingLoads.has(path));
+    const reading = unread.length > 0 && readFromDisk(unread);
+    if (reading) for (const path of unread) pendingLoads.set(path, reading);
+    await Promise.all(paths.flatMap((path) => pendingLoads.get(path) ?? []));
+  }
+
+  async function evict(): Promise<void> {
+    const kept = await dependencies.keptPaths();
+    const gone = storage.excess(new Set([...kept, ...watched, ...pendingRequests.keys()]));
+    const left = { ...entries() };
+    for (const path of gone) {
+      storedRequestIds.delete(path);
+      delete left[path];
+    }
+    store.setState({ entries: left });
+    await Promise.all(gone.map((path) => storage.remove(path).catch(onError)));
   }
 
   async function writeEntry(path: string): Promise<void> {
     pendingWrites.delete(path);
     const { data, fetchedAt } = entries()[path] ?? IDLE;
     if (!fetchedAt) return;
-    const json = JSON.stringify(data);
-    sizes.set(path, json.length);
-    await storage.put({ path, json, fetchedAt }).catch(onError);
-    await evict();
+    await storage.put({ path, json: JSON.stringify(data), fetchedAt }).catch(onError);
+    if (storage.isFull()) await evict();
   }
 
   /** Changes that are made to a path in one go share one write to the disk. */
@@ -133,12 +139,13 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
   async function drop(path: string, requestId: number): Promise<void> {
     storedRequestIds.set(path, requestId);
     patch(path, { data: undefined, fetchedAt: undefined, revision: undefined });
-    sizes.delete(path);
     await storage.remove(path).catch(onError);
   }
 
   async function fetchEntry(path: string, requestId: number, revision: number): Promise<void> {
     let saved: Promise<void> | undefined;
+    await load([path]);
+    if (!isLate(path, requestId)) patch(path, { loading: true });
     try {
       const data = await dependencies.read(path);
       if (!isLate(path, requestId))
@@ -160,24 +167,18 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
   return {
     store,
     peek: <T>(path: string) => entries()[path]?.data as T | undefined,
-    async load() {
-      const stored = (await storage.list()).map(({ path, json, fetchedAt }): [string, CacheEntry] => {
-        sizes.set(path, json.length);
-        return [path, { ...IDLE, data: JSON.parse(json) as unknown, fetchedAt }];
-      });
-      store.setState({ entries: { ...Object.fromEntries(stored), ...entries() } });
-    },
+    load,
     refresh(path) {
       const { revision } = store.getState();
       const pending = pendingRequests.get(path);
       if (pending?.revision === revision && !isLate(path, pending.requestId)) return pending.done;
       const requestId = ++lastRequestId;
-      const done = Promise.resolve().then(() => fetchEntry(path, requestId, revision));
+      const done = fetchEntry(path, requestId, revision);
       pendingRequests.set(path, { requestId, revision, done });
-      patch(path, { loading: true });
       return done;
     },
     async edit<T>(path: string, change: (cached: T | undefined) => T | undefined) {
+      if (!entries()[path]) await load([path]);
       const entry = entries()[path];
       const data = untagged(change(entry?.data as T | undefined));
       if (data !== undefined)
@@ -198,7 +199,7 @@ export function createReadCache(dependencies: CacheDependencies): ReadCache {
       clearedAt = ++lastRequestId;
       pendingRequests.clear();
       storedRequestIds.clear();
-      sizes.clear();
+      pendingLoads.clear();
       store.setState(({ revision }) => ({ entries: {}, revision: revision + 1 }));
       await storage.clear().catch(onError);
     },

@@ -71,6 +71,7 @@ export async function cacheSavedRecord(
 ): Promise<void> {
   if (hasOnlyIds(savedRecord)) return;
   const { jobId } = change;
+  await cache.load([jobPath(jobId), UNCLOSED_JOBS_PATH, closedJobsPath()]);
   const edits = [
     change.entity === "job" && !savedRecord
       ? cache.drop(jobPath(jobId))

@@ -2,7 +2,7 @@
 import { type DBSchema, type IDBPDatabase, openDB } from "idb";
 
 import type { OutboxItem } from "../../offline/outbox/outbox-item";
-import type { StoredResponse } from "../../offline/cache/read-cache";
+import type { StoredResponse } from "../../offline/cache/cache-storage";
 
 interface Schema extends DBSchema {
   settings: { key: string; value: unknown };

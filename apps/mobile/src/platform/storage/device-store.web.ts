@@ -30,7 +30,15 @@ export async function openDeviceStore(): Promise<DeviceStore> {
       },
     }),
     cacheOf: (owner) => ({
-      list: () => db.getAllFromIndex("answers", "owner", owner),
+      async get(paths) {
+        const { store } = db.transaction("answers");
+        const responses = await Promise.all(paths.map((path) => store.get([owner, path])));
+        return responses.filter((response) => response !== undefined);
+      },
+      async list() {
+        const responses = await db.getAllFromIndex("answers", "owner", owner);
+        return responses.map(({ path, json, fetchedAt }) => ({ path, size: json.length, fetchedAt }));
+      },
       async put(response) {
         await db.put("answers", { ...response, owner });
       },

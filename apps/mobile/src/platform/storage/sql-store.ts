@@ -1,6 +1,6 @@
 /** The device store on SQLite. */
 import type { OutboxItem } from "../../offline/outbox/outbox-item";
-import type { StoredResponse } from "../../offline/cache/read-cache";
+import type { ResponseInfo, StoredResponse } from "../../offline/cache/cache-storage";
 import type { DeviceStore } from "../../offline/device-store";
 
 /** The part of expo-sqlite's database that is used. */
@@ -39,6 +39,10 @@ function dropAddress(table: string, column: string): string {
 const UPGRADE =
   dropAddress("unsent", "owner") + dropAddress("answers", "owner") + dropAddress("settings", "name");
 
+function placeholders(values: readonly string[]): string {
+  return values.map(() => "?").join();
+}
+
 export async function createSqlStore(db: SqlDatabase): Promise<DeviceStore> {
   await db.execAsync(SCHEMA + UPGRADE);
 
@@ -66,11 +70,19 @@ export async function createSqlStore(db: SqlDatabase): Promise<DeviceStore> {
       append: (item) =>
         run("INSERT INTO unsent (id, owner, json) VALUES (?, ?, ?)", item.id, owner, JSON.stringify(item)),
       replace: (item) => run("UPDATE unsent SET json = ? WHERE id = ?", JSON.stringify(item), item.id),
-      remove: (ids) => run(`DELETE FROM unsent WHERE id IN (${ids.map(() => "?").join()})`, ...ids),
+      remove: (ids) => run(`DELETE FROM unsent WHERE id IN (${placeholders(ids)})`, ...ids),
     }),
     cacheOf: (owner) => ({
+      get: (paths) =>
+        db.getAllAsync<StoredResponse>(
+          `SELECT path, json, fetchedAt FROM answers WHERE owner = ? AND path IN (${placeholders(paths)})`,
+          [owner, ...paths],
+        ),
       list: () =>
-        db.getAllAsync<StoredResponse>("SELECT path, json, fetchedAt FROM answers WHERE owner = ?", [owner]),
+        db.getAllAsync<ResponseInfo>(
+          "SELECT path, length(json) AS size, fetchedAt FROM answers WHERE owner = ?",
+          [owner],
+        ),
       put: ({ path, json, fetchedAt }) =>
         run(
           "REPLACE INTO answers (owner, path, json, fetchedAt) VALUES (?, ?, ?, ?)",
