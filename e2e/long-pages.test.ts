@@ -1,7 +1,7 @@
 /** A long page keeps its place and all its rows across changes of week, tab and screen. */
 import { beforeAll, expect, test } from "vitest";
 
-import { openTab, realApp, sees, SIZES } from "./support/browser.js";
+import { openTab, realApp, scrollTo, sees, SIZES } from "./support/browser.js";
 import { button, TODAY_7AM } from "./support/jobs.js";
 
 const app = realApp();
@@ -22,7 +22,7 @@ beforeAll(async () => {
 async function openSchedule() {
   const page = await app.open(owner);
   await openTab(page, "Schedule");
-  await sees(page, "Concrete this week");
+  await button(page, /^Crew 10, Wed 17 Mar/).waitFor();
   return page;
 }
 
@@ -60,11 +60,12 @@ test("a week that was fetched ahead is refreshed when it is turned to", async ()
 test("the page is still scrolled to its end after another tab, and after a job sheet", async () => {
   const page = await openSchedule();
   const line = button(page, /^J-0003 Footpath/);
+  await scrollTo(page, line);
   await button(page, "Refresh").scrollIntoViewIfNeeded();
   const top = await topOf(line);
 
   await openTab(page, "Reports");
-  await sees(page, "Jobs by status");
+  await sees(page, "QA coverage");
   expect(await line.count()).toBe(0);
   await openTab(page, "Schedule");
   expect(await topOf(line)).toBe(top);
@@ -78,7 +79,7 @@ test("the page is still scrolled to its end after another tab, and after a job s
 test("a tab behind the open one is out of the keyboard's reach", async () => {
   const page = await openSchedule();
   await openTab(page, "Reports");
-  await sees(page, "Jobs by status");
+  await sees(page, "QA coverage");
   expect(await page.locator('[aria-label="Next week"]').evaluate(isFocusable)).toBe(false);
 });
 
@@ -89,4 +90,20 @@ test("large values stay on their status's line on a tablet", async () => {
     (await button(page, new RegExp(`^Jobs with status ${status}`)).boundingBox()).height;
   await expect.poll(async () => (await heightOf("Scheduled")) - (await heightOf("Draft"))).toBe(0);
   expect(await button(page, /^Jobs with status Scheduled/).textContent()).toContain("$4,992,840.32");
+});
+
+test("Reports mounts a card as it nears the screen, and the card then keeps its state", async () => {
+  const { ref } = await owner.addJob({ assigneeIds: [owner.id], startAt: TODAY_7AM, status: "completed" });
+  const page = await app.open(owner, { viewport: SIZES.small });
+  await openTab(page, "Reports");
+  await sees(page, "Completed per week");
+  expect(await button(page, /^Slab area/).count()).toBe(0);
+
+  const gaps = button(page, "1 completed with gaps");
+  await scrollTo(page, gaps);
+  await gaps.click();
+  await scrollTo(page, button(page, /^Spoil dug out/));
+  await scrollTo(page, button(page, /^Range: /));
+  await scrollTo(page, button(page, new RegExp(`^${ref} .*Missing`)));
+  expect(await gaps.getAttribute("aria-expanded")).toBe("true");
 });

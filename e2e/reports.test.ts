@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { beforeAll, expect, test } from "vitest";
 
-import { openTab, realApp, sees, seriousViolations, SIZES, tapCounter } from "./support/browser.js";
+import { openTab, realApp, scrollTo, sees, seriousViolations, SIZES, tapCounter } from "./support/browser.js";
 
 const app = realApp();
 const ALL_STAGES = ["before", "boxing", "pour", "finish"];
@@ -232,6 +232,7 @@ test("the largest price and a 300-character address stay inside a 320-wide scree
       expect(height).toBeLessThan(32);
     }
   };
+  await scrollTo(page, button(page, /^Spoil dug out/));
   await expectAmountsWhole();
   await button(page, /^Completed value:/).click();
   await page.getByLabel(/^Total:/).waitFor();

@@ -4,6 +4,7 @@ import {
   fillSampleCompany,
   openTab,
   realApp,
+  scrollTo,
   sees,
   seriousViolations,
   signIn,
@@ -12,7 +13,7 @@ import {
   ZONE,
 } from "./support/browser.js";
 import { button } from "./support/jobs.js";
-import { at, companyOf, concrete, days, openSchedule, scrollTo } from "./support/schedule.js";
+import { at, companyOf, concrete, days, openSchedule } from "./support/schedule.js";
 
 /** Today is Wednesday 17 March 2027. */
 const app = realApp();

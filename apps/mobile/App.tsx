@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmHost } from "./src/components/dialogs/confirm";
 import { CrashBoundary } from "./src/components/feedback/CrashBoundary";
@@ -14,7 +14,7 @@ import { paperTheme } from "./src/theme/library-themes";
 
 export function App(): ReactElement {
   return (
-    <SafeAreaProvider style={styles.root}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
       <DoubleTapGuard>
         <PaperProvider theme={paperTheme}>
           <StatusBar style="dark" />

@@ -86,6 +86,16 @@ export async function sees(scope, text) {
   await scope.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+/** Turns the wheel until a row that is mounted only near the view is on the screen. */
+export async function scrollTo(page, row) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  // One step in the page, because the list may unmount a row between finding it and scrolling to it.
+  const reach = ([found]) => (found?.scrollIntoView({ block: "center" }), found !== undefined);
+  const isReached = async () => (await row.evaluateAll(reach)) || (await page.mouse.wheel(0, 400), false);
+  await expect.poll(isReached, { timeout: 30_000, interval: 100 }).toBe(true);
+}
+
 /** `await taps.on(locator)` clicks and counts. */
 export function tapCounter() {
   const taps = {

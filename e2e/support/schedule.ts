@@ -1,5 +1,4 @@
 import { HOUR_MS, instantAt } from "@concrete/domain";
-import { expect } from "vitest";
 
 import { openTab, ZONE } from "./browser.js";
 import { button } from "./jobs.js";
@@ -31,14 +30,4 @@ export async function openSchedule(app, owner, options?) {
   await button(page, "Today 17 March").waitFor();
   await button(page, /^See jobs/).waitFor();
   return page;
-}
-
-/** Turns the wheel until a row that is mounted only near the view is on the screen. */
-export async function scrollTo(page, row) {
-  const { width, height } = page.viewportSize();
-  await page.mouse.move(width / 2, height / 2);
-  // One step in the page, because the list may unmount a row between finding it and scrolling to it.
-  const reach = ([found]) => (found?.scrollIntoView({ block: "center" }), found !== undefined);
-  const isReached = async () => (await row.evaluateAll(reach)) || (await page.mouse.wheel(0, 400), false);
-  await expect.poll(isReached, { timeout: 30_000, interval: 100 }).toBe(true);
 }

@@ -76,3 +76,15 @@ describe.each(["phone", "tablet"] as const)("on a %s", (size) => {
     },
   );
 });
+
+test("a phone mounts no row or card that starts below its first screen", async () => {
+  await renderScreen(<ScheduleScreen />, { responses: companyOf(SMALL) });
+  expect(screen.getAllByText(/^Crew \d+$/)).toHaveLength(6);
+  expect(screen.queryByText("Concrete this week")).toBeNull();
+  await cleanupAsync();
+  await signOut();
+
+  await renderScreen(<ReportsScreen />, { responses: companyOf(SMALL) });
+  const cards = screen.getAllByRole("heading").map(({ children }) => children.join(""));
+  expect(cards).toEqual(["Reports", "Completed per week", "Quoted against completed"]);
+});

@@ -1,10 +1,10 @@
-import type { Alert, AlertPage } from "@concrete/domain";
+import type { AlertPage } from "@concrete/domain";
 import { useMemo } from "react";
 
 import { ALERTS_PATH, type CachedAlerts, type ReadMark } from "../api/alerts";
 import type { ReadCache } from "../offline/cache/read-cache";
 import { withMark } from "../offline/cache/read-marks";
-import { type Paged, usePaged } from "./useCached";
+import { useCachedData } from "./useCached";
 import { useWorkspace } from "./useSession";
 
 /** None rejects: with no connection, the server is told later. */
@@ -14,12 +14,9 @@ interface Marking {
   markAllRead: () => Promise<void>;
 }
 
-export interface Alerts extends Paged<Alert, AlertPage>, Marking {
-  unreadCount: number;
-  unreadJobIds: string[];
+export interface Alerts extends Omit<AlertPage, "nextCursor">, Marking {
+  refresh: () => Promise<void>;
 }
-
-const NO_JOBS: string[] = [];
 
 function createMarking(cache: ReadCache): Marking {
   let lastJobMark = "";
@@ -44,14 +41,11 @@ function createMarking(cache: ReadCache): Marking {
   };
 }
 
+/** What is unread, from the newest page of alerts. */
 export function useAlerts(): Alerts {
   const { cache } = useWorkspace();
-  const alerts = usePaged<Alert, AlertPage>(ALERTS_PATH);
+  const { data, refresh } = useCachedData<AlertPage>(ALERTS_PATH);
   const marking = useMemo(() => createMarking(cache), [cache]);
-  return {
-    ...alerts,
-    ...marking,
-    unreadCount: alerts.data?.unreadCount ?? 0,
-    unreadJobIds: alerts.data?.unreadJobIds ?? NO_JOBS,
-  };
+  const { items = [], unreadCount = 0, unreadJobIds = [] } = data ?? {};
+  return { ...marking, items, unreadCount, unreadJobIds, refresh };
 }

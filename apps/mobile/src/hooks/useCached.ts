@@ -1,44 +1,39 @@
-import type { Instant, Page } from "@concrete/domain";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import type { Instant } from "@concrete/domain";
+import { useCallback, useEffect } from "react";
+import { useShallow } from "zustand/react/shallow";
 
-import { get } from "../api/client";
-import { errorMessage, withQuery } from "../api/http";
+import type { CacheEntry } from "../offline/cache/read-cache";
 import { signedInAccount } from "../session/state";
 import { useScreenFocus, useStoreInView } from "./useInView";
 import { useWorkspace } from "./useSession";
 
-export interface LoadStatus {
+/** What the body of a screen draws. It stays equal while a refresh only comes and goes. */
+export interface LoadResult<T> {
+  /** The same object for as long as the responses are equal. */
+  data: T | undefined;
+  /** Why the last load failed. Older data may still be there. */
+  error: string | null;
+  /** The disk has not yet said whether it has a copy. */
+  readingDisk: boolean;
+  refresh: () => Promise<void>;
+}
+
+export interface LoadStatus extends Pick<LoadResult<unknown>, "error" | "refresh"> {
   /** When the server gave the data that is shown. */
   fetchedAt: Instant | undefined;
   /** Also true while older data is shown. */
   loading: boolean;
-  /** Why the last load failed. Older data may still be there. */
-  error: string | null;
-  refresh: () => Promise<void>;
 }
 
-export interface Cached<T> extends LoadStatus {
-  /** The same object for as long as the responses are equal. */
-  data: T | undefined;
+export interface Cached<T> extends LoadResult<T>, LoadStatus {
   /** Differs for each response. */
   requestId: number | undefined;
   /** There is no such thing, or not for this user, so trying again will not help. */
   denied: boolean;
 }
 
-/** What the body of a screen draws. It stays equal while a refresh only comes and goes. */
-export type LoadResult<T> = Pick<Cached<T>, "data" | "error" | "refresh">;
-
-export function toLoadResult<T>({ data, error, refresh }: Cached<T>): LoadResult<T> {
-  return { data, error, refresh };
-}
-
-export interface Paged<T, P> extends Cached<P> {
-  /** From every page so far; `data` is the first page. */
-  items: T[];
-  hasMore: boolean;
-  loadingMore: boolean;
-  loadMore: () => void;
+export function toLoadResult<T>({ data, error, readingDisk, refresh }: Cached<T>): LoadResult<T> {
+  return { data, error, readingDisk, refresh };
 }
 
 /** Fetches a path ahead of its screen, unless that was done since the last thing that could outdate it. */
@@ -49,12 +44,24 @@ export function prefetch(path: string): void {
   if (entries[path]?.revision !== revision) void cache.refresh(path);
 }
 
-/** A GET through the read cache. It refreshes on focus, on reconnection and after any write. */
-export function useCached<T>(path: string | null): Cached<T> {
+/** The device's copy of a response, if it has one. It asks the server for nothing. */
+export function useCachedCopy<T>(path: string): T | undefined {
   const { cache } = useWorkspace();
-  const entry = useStoreInView(cache.store, (state) => (path ? state.entries[path] : undefined));
+  useEffect(() => void cache.load([path]), [cache, path]);
+  return useStoreInView(cache.store, () => cache.peek<T>(path));
+}
+
+/** Keeps a path fresh while its screen is in view, and follows the chosen fields of its entry. */
+function useEntry<Fields extends object>(
+  path: string | null,
+  select: (entry: CacheEntry | undefined) => Fields,
+): Fields & Pick<LoadResult<unknown>, "refresh"> {
+  const { cache } = useWorkspace();
   const { isInView, onReturn } = useScreenFocus();
-  const revision = useStoreInView(cache.store, (state) => state.revision);
+  const { revision, ...fields } = useStoreInView(
+    cache.store,
+    useShallow((state) => ({ ...select(path ? state.entries[path] : undefined), revision: state.revision })),
+  );
   const refresh = useCallback(async () => {
     if (path) await cache.refresh(path);
   }, [cache, path]);
@@ -65,83 +72,29 @@ export function useCached<T>(path: string | null): Cached<T> {
     return onReturn(() => void refresh());
   }, [refresh, revision, isInView, onReturn]);
 
+  return { ...(fields as Fields), refresh };
+}
+
+function resultOf<T>(path: string | null, entry: CacheEntry | undefined): Omit<LoadResult<T>, "refresh"> {
   return {
     data: entry?.data as T | undefined,
-    requestId: entry?.requestId,
-    denied: entry?.denied ?? false,
-    fetchedAt: entry?.fetchedAt,
-    loading: entry?.loading ?? path !== null,
     error: entry?.error ?? null,
-    refresh,
+    readingDisk: path !== null && !entry,
   };
 }
 
-interface LaterPages<T> {
-  path: string;
-  /** The first page that these follow on from. */
-  first: Page<T>;
-  pages: Page<T>[];
-  error: string | null;
+/** A GET through the read cache. It refreshes on focus, on reconnection and after any write. */
+export function useCachedData<T>(path: string | null): LoadResult<T> {
+  return useEntry(path, (entry) => resultOf<T>(path, entry));
 }
 
-/** Fetches pages until there are `count` after the first, keeping those that follow the same first page. */
-async function extend<T>(
-  path: string,
-  first: Page<T>,
-  count: number,
-  previous: LaterPages<T> | null,
-): Promise<LaterPages<T>> {
-  const pages = previous?.first === first ? [...previous.pages] : [];
-  try {
-    let cursor = (pages.at(-1) ?? first).nextCursor;
-    while (cursor && pages.length < count) {
-      const page: Page<T> = await get(withQuery(path, { cursor }));
-      pages.push(page);
-      cursor = page.nextCursor;
-    }
-    return { path, first, pages, error: null };
-  } catch (error) {
-    return { path, first, pages, error: errorMessage(error) };
-  }
-}
-
-/** A list by pages. The first is cached; the later ones are fetched again whenever it is. */
-export function usePaged<T extends { id: string }, P extends Page<T> = Page<T>>(
-  path: string | null,
-): Paged<T, P> {
-  const cached = useCached<P>(path);
-  const { data, requestId } = cached;
-  // An equal first page says nothing of the later ones, so each fetch of it counts as a new one.
-  const first = useMemo(() => data && { ...data, requestId }, [data, requestId]);
-  const [wanted, setWanted] = useState({ path, count: 0 });
-  const [fetched, setFetched] = useState<LaterPages<T> | null>(null);
-  const later = fetched?.path === path ? fetched : null;
-  const count = wanted.path === path ? wanted.count : 0;
-  const fetchedCount = later?.pages.length ?? 0;
-  const hasMore = Boolean((later?.pages.at(-1) ?? first)?.nextCursor);
-  const isOutdated = later !== null && later.first !== first;
-  const loadingMore = isOutdated || (hasMore && fetchedCount < count && !later?.error);
-
-  useEffect(() => {
-    if (!path || !first || !loadingMore) return undefined;
-    let isCurrent = true;
-    void extend(path, first, count, later).then((next) => isCurrent && setFetched(next));
-    return () => {
-      isCurrent = false;
-    };
-  }, [path, first, count, later, loadingMore]);
-
-  const items = useMemo(() => {
-    const all = data ? [data, ...(later?.pages ?? [])].flatMap((page) => page.items) : [];
-    const seen = new Set<string>();
-    return all.filter(({ id }) => !seen.has(id) && seen.add(id));
-  }, [data, later]);
-
-  const loadMore = useCallback(() => {
-    if (!hasMore || loadingMore) return;
-    setFetched((previous) => (previous?.error ? { ...previous, error: null } : previous));
-    setWanted({ path, count: fetchedCount + 1 });
-  }, [hasMore, loadingMore, path, fetchedCount]);
-
-  return { ...cached, error: cached.error ?? later?.error ?? null, items, hasMore, loadingMore, loadMore };
+/** The same, for a view that shows how the load is going. It is redrawn as each refresh starts and ends. */
+export function useCached<T>(path: string | null): Cached<T> {
+  return useEntry(path, (entry) => ({
+    ...resultOf<T>(path, entry),
+    requestId: entry?.requestId,
+    denied: entry?.denied ?? false,
+    fetchedAt: entry?.fetchedAt,
+    loading: path !== null && (entry?.loading === true || !(entry?.fetchedAt ?? entry?.error)),
+  }));
 }

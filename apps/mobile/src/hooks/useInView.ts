@@ -23,13 +23,22 @@ export function useScreenFocus(): ScreenFocus {
 
 /** Follows a store while the screen is in view, and catches up as it returns. */
 export function useStoreInView<State, Slice>(store: StoreApi<State>, select: (state: State) => Slice): Slice {
-  const { isInView, onReturn } = useScreenFocus();
+  const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stops = [store.subscribe(() => isInView() && onChange()), onReturn(onChange)];
-      return () => stops.forEach((stop) => stop());
+      // Asking the navigator is too slow to do for every change of the store.
+      let isInView = navigation?.isFocused() ?? true;
+      const stops = [
+        store.subscribe(() => isInView && onChange()),
+        navigation?.addListener("blur", () => (isInView = false)),
+        navigation?.addListener("focus", () => {
+          isInView = true;
+          onChange();
+        }),
+      ];
+      return () => stops.forEach((stop) => stop?.());
     },
-    [store, isInView, onReturn],
+    [store, navigation],
   );
   return useSyncExternalStore(subscribe, () => select(store.getState()));
 }

@@ -17,7 +17,8 @@ import {
   type ShownJob,
   type ShownSheet,
 } from "../offline/outbox/overlay";
-import { type Cached, type LoadStatus, useCached, usePaged } from "./useCached";
+import { type Cached, type LoadStatus, useCached } from "./useCached";
+import { usePaged } from "./usePaged";
 import { useUnsentItems } from "./useConnection";
 import { useStoreInView } from "./useInView";
 import { useSession, useWorkspace } from "./useSession";

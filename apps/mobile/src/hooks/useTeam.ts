@@ -2,10 +2,10 @@ import type { ListedMember, Member, Page } from "@concrete/domain";
 import { useMemo } from "react";
 
 import { TEAM_PATH } from "../api/team";
-import { type Cached, useCached } from "./useCached";
+import { type LoadResult, useCachedData } from "./useCached";
 import { useSession } from "./useSession";
 
-export interface Team extends Cached<Page<Member>> {
+export interface Team extends LoadResult<Page<Member>> {
   /** Deactivated members included. Those who share a name have their distinct one. */
   members: Member[];
   /** Marks a deactivated member. */
@@ -14,7 +14,7 @@ export interface Team extends Cached<Page<Member>> {
 
 export function useTeam(): Team {
   const { user } = useSession();
-  const team = useCached<Page<ListedMember>>(TEAM_PATH);
+  const team = useCachedData<Page<ListedMember>>(TEAM_PATH);
   const people = useMemo(() => {
     const members = (team.data?.items ?? []).map((member) => ({
       ...member,

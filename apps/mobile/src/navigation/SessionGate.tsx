@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { Spinner } from "../components/feedback/LoadState";
 import { useSessionStatus } from "../hooks/useSession";
 import { AuthScreen } from "../screens/auth/AuthScreen";
 import { RootStack } from "./RootStack";
 
-export function SessionGate(): ReactElement {
+export function SessionGate(): ReactElement | null {
   const { status } = useSessionStatus();
-  if (status === "starting") return <Spinner />;
+  // Starting reads only the device's own disk, so a spinner would just flash.
+  if (status === "starting") return null;
   return status === "signedIn" ? <RootStack /> : <AuthScreen />;
 }

@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 function openTab(responses?: Responses): Promise<Rendered> {
-  return renderScreen(<ReportsScreen />, { responses: { ...BUSY, ...responses } });
+  return renderScreen(<ReportsScreen />, { size: "tallPhone", responses: { ...BUSY, ...responses } });
 }
 
 async function press(name: string | RegExp): Promise<void> {

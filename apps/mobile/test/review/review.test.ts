@@ -4,7 +4,7 @@ import { reviewStateOf } from "../../src/screens/review/review-state";
 import { AT, sheet } from "../offline/fixtures";
 import { JOB, photo, SLAB } from "../phone/site";
 import { busyReport, FIXABLE, pageOf } from "../reports/sample";
-import { loseSignal, pass, runPhone, shows, signIn, tap, type, ui } from "../support/phone";
+import { loseSignal, pass, runPhone, shows, signIn, stretchScreen, tap, type, ui } from "../support/phone";
 import type { SeenCall } from "../support/stand-in";
 
 const STAGES = ["before", "boxing", "pour", "finish"] as const;
@@ -54,6 +54,7 @@ async function signInWithJobs() {
       pageOf(unreviewed().map((job) => ({ ...FIXABLE, ...reviewStateOf(job), id: job.id, ref: job.ref }))),
   });
   const outcomes = () => jobs.map(({ reviews }) => reviews?.[0]?.outcome);
+  await stretchScreen();
   await tap(/Reports/, "tab");
   await pass(1000);
   await tap("Review 5 jobs");

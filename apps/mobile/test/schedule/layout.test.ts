@@ -1,4 +1,8 @@
-import { attentionEntries, attentionSummary } from "../../src/screens/schedule/attention/attention-entries";
+import {
+  attentionEntry,
+  attentionSummary,
+  withoutMirroredClashes,
+} from "../../src/screens/schedule/attention/attention-entries";
 import { weekConcrete } from "../../src/screens/schedule/concrete/week-concrete";
 import { listOf, weekDates, weekFromNow } from "../../src/screens/schedule/wording";
 import { job, march, TODAY, trouble } from "./fixtures";
@@ -15,14 +19,15 @@ test("two jobs that name each other are one clash, under the job not yet started
     trouble("clash", third, started),
     trouble("unmeasured", third),
   ];
-  const entries = attentionEntries(items, TODAY, () => "Ana", "Australia/Sydney");
+  const listed = withoutMirroredClashes(items);
+  const entries = listed.map((item) => attentionEntry(item, TODAY, () => "Ana", "Australia/Sydney"));
   expect(entries.map((entry) => [entry.job.ref, entry.detail])).toEqual([
     ["J-0001", "Ana is also on J-0002, tomorrow"],
     ["J-0003", "Ana is also on J-0002, tomorrow"],
     ["J-0003", "Starts tomorrow"],
   ]);
   expect(entries[0]).toMatchObject({ fix: "move", otherFix: "changeCrew" });
-  expect(attentionSummary(entries)).toMatch(/^2\sclashes · 1\sunmeasured$/);
+  expect(attentionSummary(listed)).toMatch(/^2\sclashes · 1\sunmeasured$/);
 });
 
 test("the week's concrete leaves out finished jobs and excavation, and adds up exactly", () => {

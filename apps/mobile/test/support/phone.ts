@@ -48,6 +48,13 @@ async function launch(now: number): Promise<void> {
   await pass();
 }
 
+/** Jest lays nothing out, so a list never gets past its first screen. This makes that screen hold a whole page. */
+export async function stretchScreen(): Promise<void> {
+  const window = { ...WINDOW, height: 8000 };
+  const { Dimensions } = require("react-native") as typeof ReactNative;
+  await ui().act(async () => Dimensions.set({ window, screen: window }));
+}
+
 /** The system ends the app without warning, and the user opens it again. */
 export async function killAndRelaunch(): Promise<void> {
   await ui().cleanupAsync();

@@ -36,7 +36,12 @@ const ROUTES: (keyof RootRoutes)[] = [
   "Alerts",
   "Settings",
 ];
-const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+const SIZES = {
+  phone: { width: 390, height: 844 },
+  /** Jest lays nothing out, so a list never gets past its first screen. On this one, that is the whole page. */
+  tallPhone: { width: 390, height: 8000 },
+  tablet: { width: 1180, height: 820 },
+};
 
 export interface Setting {
   role?: Role;

@@ -16,6 +16,7 @@ export function Tappable({ style, children, ...rest }: TappableProps): ReactElem
       role="button"
       borderless
       rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
       {...rest}
       style={[styles.target, style]}
     >

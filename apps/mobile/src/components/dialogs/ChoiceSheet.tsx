@@ -9,7 +9,7 @@ import type { IconName } from "../display/icon-set";
 import { ListRow } from "../layout/ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
 import { afterSheetCloses } from "./SheetModal";
-import { TextBox } from "../form/TextBox";
+import { SearchBox } from "../form/SearchBox";
 
 const SEARCH_FROM = 15;
 
@@ -65,14 +65,7 @@ function ChoiceList<Value>({
     <>
       {choices.length >= SEARCH_FROM && (
         <View style={styles.padded}>
-          <TextBox
-            aria-label="Search"
-            placeholder="Search"
-            icon="search"
-            autoCorrect={false}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchBox label="Search" value={search} onChange={setSearch} />
         </View>
       )}
       <FlatList

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { SystemPicker } from "../form/SystemPicker";
 
 export interface DayPickerSheetProps {
-  visible?: boolean;
   title: string;
   /** The day that the calendar opens on. */
   value: Day;
@@ -13,14 +12,7 @@ export interface DayPickerSheetProps {
   onClose: () => void;
 }
 
-export function DayPickerSheet({
-  visible = true,
-  title,
-  value,
-  onPick,
-  onClose,
-}: DayPickerSheetProps): ReactElement | null {
-  if (!visible) return null;
+export function DayPickerSheet({ title, value, onPick, onClose }: DayPickerSheetProps): ReactElement {
   return (
     <SystemPicker
       mode="date"

@@ -21,19 +21,13 @@ import { Tappable } from "../buttons/Tappable";
 
 const DAYS_SHOWN = 42;
 
-export function DayPickerSheet({
-  visible,
-  title,
-  value,
-  onPick,
-  onClose,
-}: DayPickerSheetProps): ReactElement {
+export function DayPickerSheet({ title, value, onPick, onClose }: DayPickerSheetProps): ReactElement {
   const pick = (day: string): void => {
     onClose();
     void onPick(day);
   };
   return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <MonthGrid key={title} value={value} onPick={pick} />
     </Sheet>
   );

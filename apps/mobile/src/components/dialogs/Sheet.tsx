@@ -12,8 +12,6 @@ import { IconAction } from "../buttons/IconAction";
 import { SheetModal } from "./SheetModal";
 
 export interface SheetProps {
-  /** Leave it out to show the sheet for as long as it is mounted. */
-  visible?: boolean;
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -27,9 +25,8 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet on a phone and a centred dialog on a tablet. */
+/** A bottom sheet on a phone and a centred dialog on a tablet. It shows for as long as it is mounted. */
 export function Sheet({
-  visible = true,
   title,
   subtitle,
   icon,
@@ -38,10 +35,9 @@ export function Sheet({
   scroll = true,
   tall,
   children,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const { isTablet } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <SheetModal title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

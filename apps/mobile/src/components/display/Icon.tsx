@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { colors } from "../../theme";
 import { type IconName, ICONS } from "./icon-set";
@@ -12,11 +12,14 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 18, color = colors.navy, strokeWidth }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 18,
+  color = colors.navy,
+  strokeWidth,
+}: IconProps): ReactElement {
   const Drawing = ICONS[name];
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={color} strokeWidth={strokeWidth} />
-    </View>
-  );
-}
+  return <Drawing aria-hidden size={size} color={color} strokeWidth={strokeWidth} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -15,16 +15,13 @@ interface LoadStateProps {
 
 /** Stands where data has not arrived: a spinner, or the failure with Retry. */
 export function LoadState({ what = "this", error, onRetry }: LoadStateProps): ReactElement {
-  if (!error) return <Spinner />;
+  if (!error)
+    return <ActivityIndicator aria-label="Loading" size="large" color={colors.navy} style={styles.spinner} />;
   return (
     <EmptyState icon="circle-alert" title={`Could not load ${what}`} message={errorText(error)}>
       <ActionButton icon="refresh-cw" label="Retry" onPress={onRetry} />
     </EmptyState>
   );
-}
-
-export function Spinner(): ReactElement {
-  return <ActivityIndicator aria-label="Loading" size="large" color={colors.navy} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: 32 } });

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Snackbar } from "react-native-paper";
 import { create } from "zustand";
 
-import { space } from "../../theme";
+import { ToastMessage } from "./ToastMessage";
 
-const SHOWN_MS = 5000;
 /** Clears the tab bar and a form's buttons. */
 const LIFT = 76;
 
@@ -22,18 +20,11 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={styles.stage}>
       {shown && (
-        <Snackbar
+        <ToastMessage
           key={shown.key}
-          visible
-          duration={SHOWN_MS}
+          message={shown.message}
           onDismiss={() => useToast.setState({ shown: null })}
-          accessibilityLiveRegion="none"
-          pointerEvents="none"
-          wrapperStyle={styles.column}
-          style={styles.toast}
-        >
-          {shown.message}
-        </Snackbar>
+        />
       )}
     </View>
   );
@@ -41,7 +32,4 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { ...StyleSheet.absoluteFill, bottom: LIFT, alignItems: "center", pointerEvents: "none" },
-  column: { maxWidth: space.column },
-  // Without the fade, it can be read from the first frame.
-  toast: { opacity: 1 },
 });

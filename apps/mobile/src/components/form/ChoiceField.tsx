@@ -33,14 +33,15 @@ export function ChoiceField<Values extends FieldValues>({
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />
-      <ChoiceSheet
-        visible={open}
-        title={label}
-        choices={choices}
-        selected={chosen?.value}
-        onChoose={field.onChange}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <ChoiceSheet
+          title={label}
+          choices={choices}
+          selected={chosen?.value}
+          onChoose={field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }

@@ -63,17 +63,18 @@ export const CountingInfo = memo(function CountingInfo({
         onPress={() => setOpen(true)}
         style={styles.info}
       />
-      <Sheet
-        visible={open}
-        title="How this is counted"
-        subtitle={title}
-        onClose={close}
-        footer={<ActionButton label="Got it" onPress={close} />}
-      >
-        {[explanation].flat().map((paragraph) => (
-          <AppText key={paragraph}>{paragraph}</AppText>
-        ))}
-      </Sheet>
+      {open && (
+        <Sheet
+          title="How this is counted"
+          subtitle={title}
+          onClose={close}
+          footer={<ActionButton label="Got it" onPress={close} />}
+        >
+          {[explanation].flat().map((paragraph) => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
+        </Sheet>
+      )}
     </>
   );
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ALERTS_PATH } from "../../api/alerts";
 import {
   ActionButton,
   AppText,
@@ -18,6 +19,7 @@ import {
 } from "../../components";
 import { useAlerts } from "../../hooks/useAlerts";
 import { useLayout } from "../../hooks/useLayout";
+import { usePaged } from "../../hooks/usePaged";
 import { useSession, useToday } from "../../hooks/useSession";
 import { useAppNavigation } from "../../navigation/routes";
 import { colors, radii, space } from "../../theme";
@@ -30,13 +32,14 @@ const KIND_ICONS: Record<AlertKind, IconName> = {
 };
 
 export function AlertsScreen(): ReactElement {
-  const alerts = useAlerts();
+  const { unreadCount, markRead, markAllRead } = useAlerts();
+  const alerts = usePaged<Alert>(ALERTS_PATH);
   const navigation = useAppNavigation();
   const { gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
 
   const open = ({ id, jobId, kind, read }: Alert): void => {
-    if (!read) void alerts.markRead(id);
+    if (!read) void markRead(id);
     if (jobId)
       navigation.navigate("JobSheet", { jobId, section: kind === "material" ? "materials" : undefined });
   };
@@ -56,10 +59,10 @@ export function AlertsScreen(): ReactElement {
           { paddingHorizontal: gutter, paddingTop: gap, paddingBottom: gap + bottom },
         ]}
         ListHeaderComponent={
-          alerts.unreadCount > 0 ? (
+          unreadCount > 0 ? (
             <View style={styles.summary}>
-              <AppText variant="section">{alerts.unreadCount} unread</AppText>
-              <ActionButton variant="link" icon="check" label="Mark all read" onPress={alerts.markAllRead} />
+              <AppText variant="section">{unreadCount} unread</AppText>
+              <ActionButton variant="link" icon="check" label="Mark all read" onPress={markAllRead} />
             </View>
           ) : null
         }

@@ -54,14 +54,15 @@ function Calculator({ wastePct }: { wastePct: number }): ReactElement {
         <ActionButton variant="outline" label="Clear" onPress={() => form.reset()} />
         <ActionButton label="Save to job" busy={busy} onPress={saving(() => setChoosing(true))} />
       </ButtonRow>
-      <ChoiceSheet
-        visible={choosing}
-        title="Save to which job?"
-        subtitle={jobs.data ? undefined : (jobs.error ?? "Loading your jobs…")}
-        choices={choices}
-        onChoose={saveTo}
-        onClose={() => setChoosing(false)}
-      />
+      {choosing && (
+        <ChoiceSheet
+          title="Save to which job?"
+          subtitle={jobs.data ? undefined : (jobs.error ?? "Loading your jobs…")}
+          choices={choices}
+          onChoose={saveTo}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Page>
   );
 }

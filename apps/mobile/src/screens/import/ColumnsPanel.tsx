@@ -50,14 +50,15 @@ export function ColumnsPanel({ columns, choices, onChange }: ColumnsPanelProps):
           }}
         />
       ))}
-      <ChoiceSheet
-        visible={open}
-        title={`Use "${column?.heading ?? ""}" as`}
-        choices={USES}
-        selected={column?.field ?? (column?.inNotes ? "inNotes" : "leftOut")}
-        onChoose={choose}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <ChoiceSheet
+          title={`Use "${column?.heading ?? ""}" as`}
+          choices={USES}
+          selected={column?.field ?? (column?.inNotes ? "inNotes" : "leftOut")}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Panel>
   );
 }

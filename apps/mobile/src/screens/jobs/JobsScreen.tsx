@@ -12,6 +12,7 @@ import { JobSheetBody } from "./sheet/JobSheetBody";
 
 function ListBesideSheet(): ReactElement {
   const [jobId, setJobId] = useState<string | null>(null);
+  const close = useCallback(() => setJobId(null), []);
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.split}>
@@ -20,7 +21,7 @@ function ListBesideSheet(): ReactElement {
       </View>
       <View style={[layout.fill, { paddingTop: top }]}>
         {jobId ? (
-          <JobSheetBody key={jobId} jobId={jobId} onDeleted={() => setJobId(null)} />
+          <JobSheetBody key={jobId} jobId={jobId} onDeleted={close} />
         ) : (
           <EmptyState
             icon="file-text"

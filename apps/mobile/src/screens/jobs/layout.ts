@@ -1,8 +1,5 @@
 import { StyleSheet } from "react-native";
 
-/** How many screens of a long list's rows stay mounted. */
-export const MOUNTED_SCREENS = 3;
-
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   stack: { gap: 8 },

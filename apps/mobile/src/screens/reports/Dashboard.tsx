@@ -1,8 +1,8 @@
 import type { Report } from "@concrete/domain";
-import { Fragment, memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Panel } from "../../components";
+import { CardList, Panel } from "../../components";
 import { useLayout } from "../../hooks/useLayout";
 import { useAppNavigation } from "../../navigation/routes";
 import type { CardProps } from "./cards/card-props";
@@ -19,74 +19,80 @@ import type { ReportFilters } from "./useReport";
 import { CardWidth } from "./useWidth";
 
 const NARROWEST_CARD = 280;
+/** The least height of a card, and of all that the first screen holds above the cards. */
+const SHORTEST_CARD = 300;
+const ABOVE_CARDS = 260;
 
-/** The tiles, then the cards in as many columns as fit. */
-export const Dashboard = memo(function Dashboard({
-  report,
-  filters,
-}: {
-  report: Report;
+function cardsOf(card: CardProps, filters: ReportFilters, columns: number, gap: number): ReactElement[] {
+  const { report } = card;
+  const photos = <PhotoQaCard key="photos" {...card} scope={filters.scope} roomy={columns > 1} />;
+  if (report.byStatus.every(({ count }) => count === 0)) {
+    const last =
+      report.underWay.count > 0 ? (
+        <Panel key="underWay" flush title="Work under way" explanation={HOW_COUNTED.underWay}>
+          <UnderWayRow {...card} />
+        </Panel>
+      ) : (
+        <NothingCard key="nothing" filters={filters} />
+      );
+    return report.qa.fixable > 0 ? [photos, last] : [last];
+  }
+
+  const completed = <CompletedCard key="completed" {...card} onGroup={filters.chooseGrouping} />;
+  const quoted = <QuotedCard key="quoted" {...card} />;
+  const status = <StatusCard key="status" {...card} />;
+  const quantities = <QuantitiesCard key="quantities" {...card} />;
+  if (columns === 1) return [completed, quoted, photos, status, quantities];
+  const stacks =
+    columns === 2
+      ? [
+          [completed, status, quantities],
+          [quoted, photos],
+        ]
+      : [[completed, status], [quoted, quantities], [photos]];
+  return [
+    <View key="columns" style={[styles.columns, { gap }]}>
+      {stacks.map((stack, index) => (
+        <View key={index} style={[styles.column, { gap }]}>
+          {stack}
+        </View>
+      ))}
+    </View>,
+  ];
+}
+
+interface DashboardProps {
+  report: Report | undefined;
   filters: ReportFilters;
-}): ReactElement {
+  /** What goes above the figures, or in their place. Each needs a key. */
+  above: (ReactElement | false)[];
+  onRefresh: () => unknown;
+}
+
+/** The tab's scrolling body: the tiles, then the cards in as many columns as fit. */
+export function Dashboard({ report, filters, above, onRefresh }: DashboardProps): ReactElement {
   const navigation = useAppNavigation();
-  const { contentWidth, gutter, gap } = useLayout();
+  const { height, contentWidth, gutter, gap } = useLayout();
   const { fontScale } = useWindowDimensions();
   const width = contentWidth - 2 * gutter;
-  const columns = Math.floor((width + gap) / (NARROWEST_CARD * Math.max(1, fontScale) + gap));
-  const card: CardProps = {
+  const fitting = Math.floor((width + gap) / (NARROWEST_CARD * Math.max(1, fontScale) + gap));
+  const columns = Math.min(3, Math.max(1, fitting));
+  const card: CardProps | undefined = report && {
     report,
     showJobs: (title, figure, filter) =>
       navigation.navigate("ReportJobs", { title, figure, filter: { ...filters.scope, ...filter } }),
   };
-
-  const tiles = <Tiles {...card} width={width} />;
-  const photos = <PhotoQaCard {...card} scope={filters.scope} roomy={columns > 1} />;
-  if (report.byStatus.every(({ count }) => count === 0)) {
-    return (
-      <>
-        {tiles}
-        {report.qa.fixable > 0 && photos}
-        {report.underWay.count > 0 ? (
-          <Panel flush title="Work under way" explanation={HOW_COUNTED.underWay}>
-            <UnderWayRow {...card} />
-          </Panel>
-        ) : (
-          <NothingCard filters={filters} />
-        )}
-      </>
-    );
-  }
-
-  const completed = <CompletedCard {...card} onGroup={filters.chooseGrouping} />;
-  const quoted = <QuotedCard {...card} />;
-  const status = <StatusCard {...card} />;
-  const quantities = <QuantitiesCard {...card} />;
-  const stack = (...cards: ReactNode[]): ReactElement => (
-    <View style={[columns > 1 && styles.column, { gap }]}>
-      {cards.map((content, index) => (
-        <Fragment key={index}>{content}</Fragment>
-      ))}
-    </View>
-  );
+  const top = [...above, card !== undefined && <Tiles key="tiles" {...card} width={width} />];
   return (
-    <CardWidth value={Math.round((width + gap) / Math.min(3, Math.max(1, columns)) - gap)}>
-      {tiles}
-      {columns <= 1 && stack(completed, quoted, photos, status, quantities)}
-      {columns === 2 && (
-        <View style={[styles.columns, { gap }]}>
-          {stack(completed, status, quantities)}
-          {stack(quoted, photos)}
-        </View>
-      )}
-      {columns > 2 && (
-        <View style={[styles.columns, { gap }]}>
-          {stack(completed, status)}
-          {stack(quoted, quantities)}
-          {stack(photos)}
-        </View>
-      )}
+    <CardWidth value={Math.round((width + gap) / columns - gap)}>
+      <CardList
+        cards={[...top, ...(card ? cardsOf(card, filters, columns, gap) : [])]}
+        inView={top.filter(Boolean).length + Math.ceil((height - ABOVE_CARDS) / SHORTEST_CARD)}
+        onRefresh={onRefresh}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: gap, gap }}
+      />
     </CardWidth>
   );
-});
+}
 
 const styles = StyleSheet.create({ columns: { flexDirection: "row" }, column: { flex: 1 } });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reportJobsPath } from "../../api/reports";
-import { usePaged } from "../../hooks/useCached";
+import { usePaged } from "../../hooks/usePaged";
 import { useLayout } from "../../hooks/useLayout";
 import { type ScreenProps, useAppNavigation } from "../../navigation/routes";
 import { colors } from "../../theme";

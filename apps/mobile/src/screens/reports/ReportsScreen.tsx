@@ -2,15 +2,7 @@ import { dayOf, type Report, showDayAndTime, showDayRange, showTime } from "@con
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import {
-  ActionButton,
-  EmptyState,
-  LoadState,
-  Notice,
-  Page,
-  ShareProgress,
-  TabHeader,
-} from "../../components";
+import { ActionButton, EmptyState, LoadState, Notice, ShareProgress, TabHeader } from "../../components";
 import { type LoadResult, toLoadResult } from "../../hooks/useCached";
 import { useOnline } from "../../hooks/useConnection";
 import { useFileShare } from "../../hooks/useFileShare";
@@ -86,54 +78,46 @@ const Pickers = memo(function Pickers({
   );
 });
 
-type FiguresProps = LoadResult<Report> & { filters: ReportFilters };
-
-const Body = memo(function Body({
-  withPickers,
-  ...figures
-}: FiguresProps & { withPickers: boolean }): ReactElement {
-  const { gap } = useLayout();
-  return (
-    <Page onRefresh={figures.refresh}>
-      {withPickers && (
-        <View style={[styles.pickers, { gap }]}>
-          <Pickers filters={figures.filters} />
-        </View>
-      )}
-      <Figures {...figures} />
-    </Page>
-  );
-});
-
-function Figures({ data: report, error, refresh, filters }: FiguresProps): ReactElement {
-  const online = useOnline();
-  if (!report) {
-    if (online) return <LoadState what="the report" error={error} onRetry={refresh} />;
-    return (
-      <EmptyState
-        icon="wifi-off"
-        title="No saved figures for this range"
-        message="They load when you are back online. Ranges that you have opened before still open."
-      />
-    );
-  }
-  return (
-    <>
-      {online && error && (
-        <Notice tone="warning" title="Could not update these figures" lines={[error]}>
-          <ActionButton
-            variant="outline"
-            icon="refresh-cw"
-            label="Retry"
-            onPress={refresh}
-            style={styles.retry}
-          />
-        </Notice>
-      )}
-      <Dashboard report={report} filters={filters} />
-    </>
-  );
+interface BodyProps extends LoadResult<Report> {
+  filters: ReportFilters;
+  withPickers: boolean;
 }
+
+const Body = memo(function Body(props: BodyProps): ReactElement {
+  const { data: report, error, refresh, readingDisk, filters, withPickers } = props;
+  const { gap } = useLayout();
+  const online = useOnline();
+  const above = [
+    withPickers && (
+      <View key="pickers" style={[styles.pickers, { gap }]}>
+        <Pickers filters={filters} />
+      </View>
+    ),
+    report !== undefined && online && error !== null && (
+      <Notice key="stale" tone="warning" title="Could not update these figures" lines={[error]}>
+        <ActionButton
+          variant="outline"
+          icon="refresh-cw"
+          label="Retry"
+          onPress={refresh}
+          style={styles.retry}
+        />
+      </Notice>
+    ),
+    !report &&
+      (online || readingDisk ? (
+        <LoadState key="waiting" what="the report" error={error} onRetry={refresh} />
+      ) : (
+        <EmptyState
+          key="waiting"
+          icon="wifi-off"
+          title="No saved figures for this range"
+          message="They load when you are back online. Ranges that you have opened before still open."
+        />
+      )),
+  ];
+  return <Dashboard report={report} filters={filters} above={above} onRefresh={refresh} />;
+});
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },

@@ -3,7 +3,8 @@ import { useEffect, useState } from "react";
 
 import { jobPath } from "../../api/jobs";
 import { reportJobsPath } from "../../api/reports";
-import { type Paged, useCached, usePaged } from "../../hooks/useCached";
+import { useCachedData } from "../../hooks/useCached";
+import { type Paged, usePaged } from "../../hooks/usePaged";
 import type { ScreenProps } from "../../navigation/routes";
 
 const PAGE_SIZE = 50;
@@ -32,7 +33,7 @@ export function useReviewQueue({ scope, firstJobId }: ScreenProps<"Review">): Re
   if (!jobId && nextId) setJobId(nextId);
 
   // The next sheet is fetched while this one is read.
-  useCached(nextId ? jobPath(nextId) : null);
+  useCachedData(nextId ? jobPath(nextId) : null);
   const { loadMore, error } = list;
   useEffect(() => {
     if (!nextId && !error) loadMore();

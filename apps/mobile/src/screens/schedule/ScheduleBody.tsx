@@ -1,8 +1,8 @@
 import type { Day } from "@concrete/domain";
 import { memo, type ReactElement, useCallback } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { LoadState, Panel } from "../../components";
+import { CardList, LoadState, Panel } from "../../components";
 import { useOnline } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { isEqualData } from "../../offline/cache/structural-sharing";
@@ -19,6 +19,8 @@ import { WeekList } from "./week/WeekList";
 
 const SIDE_PANEL_FROM = 880;
 const SIDE_PANEL_WIDTH = 300;
+/** The least height of an entry under Needs attention. */
+const SHORTEST_ENTRY = 85;
 
 interface ScheduleBodyProps {
   data: ScheduleData;
@@ -36,7 +38,7 @@ export const ScheduleBody = memo(function ScheduleBody({
 }: ScheduleBodyProps): ReactElement {
   const { attention, forecast, week, drafts, nameOf } = data;
   const online = useOnline();
-  const { isTablet, contentWidth, gutter, gap } = useLayout();
+  const { isTablet, height, contentWidth, gutter, gap } = useLayout();
   const hasSidePanel = isTablet && contentWidth >= SIDE_PANEL_FROM;
   const mainWidth = contentWidth - 2 * gutter - (hasSidePanel ? SIDE_PANEL_WIDTH + gap : 0);
   const seeJobs = useCallback(
@@ -50,31 +52,26 @@ export const ScheduleBody = memo(function ScheduleBody({
     forecast.data?.laterCount === 0 &&
     forecast.data.weeks.every(({ jobCount }) => jobCount === 0);
 
-  const today = <TodayGroup onOpenJob={actions.openJob} />;
-  const news = (
-    <>
-      {hasSidePanel && today}
-      {nothingBooked ? (
-        <NothingBooked alone={week.data?.rows.length === 1} />
-      ) : attention.data ? (
-        <AttentionGroup
-          attention={attention.data}
-          initiallyOpen={hasSidePanel}
-          nameOf={nameOf}
-          actions={actions}
-        />
-      ) : (
-        <Panel>
-          <LoadState what="what needs attention" error={attention.error} onRetry={attention.refresh} />
-        </Panel>
-      )}
-      {!hasSidePanel && today}
-    </>
+  const today = <TodayGroup key="today" onOpenJob={actions.openJob} />;
+  const news = nothingBooked ? (
+    <NothingBooked key="news" alone={week.data?.rows.length === 1} />
+  ) : attention.data ? (
+    <AttentionGroup
+      key="news"
+      attention={attention.data}
+      initiallyOpen={hasSidePanel}
+      nameOf={nameOf}
+      actions={actions}
+    />
+  ) : (
+    <Panel key="news">
+      <LoadState what="what needs attention" error={attention.error} onRetry={attention.refresh} />
+    </Panel>
   );
   const above = (
     <>
       {online && staleError && <RefreshFailure error={staleError} onRetry={data.refresh} />}
-      {!hasSidePanel && news}
+      {!hasSidePanel && [news, today]}
       {forecast.data ? (
         <ForecastPanel
           forecast={forecast.data}
@@ -90,12 +87,11 @@ export const ScheduleBody = memo(function ScheduleBody({
       )}
     </>
   );
-  const followUps = (
-    <>
-      {week.data && <ConcretePanel week={week.data} actions={actions} />}
-      <DraftsPanel drafts={drafts} actions={actions} />
-    </>
-  );
+  const followUps = [
+    week.data !== undefined && <ConcretePanel key="concrete" week={week.data} actions={actions} />,
+    <DraftsPanel key="drafts" drafts={drafts} actions={actions} />,
+  ];
+  const newsFillsPanel = (attention.data?.items.length ?? 0) * SHORTEST_ENTRY > height;
 
   return (
     <View style={[styles.columns, isTablet && { gap, paddingHorizontal: gutter }]}>
@@ -113,10 +109,11 @@ export const ScheduleBody = memo(function ScheduleBody({
       </View>
       {hasSidePanel && (
         <View style={styles.side}>
-          <ScrollView contentContainerStyle={styles.cards}>
-            {news}
-            {followUps}
-          </ScrollView>
+          <CardList
+            cards={[today, news, ...followUps]}
+            inView={newsFillsPanel ? 2 : 4}
+            contentContainerStyle={styles.cards}
+          />
         </View>
       )}
     </View>

@@ -11,7 +11,14 @@ import { useCallback, useEffect } from "react";
 
 import { ATTENTION_PATH, FIRST_DRAFTS_PATH, forecastPath, siteDayPath, weekPath } from "../../api/schedule";
 import { TEAM_PATH } from "../../api/team";
-import { type LoadResult, toLoadResult, type LoadStatus, prefetch, useCached } from "../../hooks/useCached";
+import {
+  type LoadResult,
+  toLoadResult,
+  type LoadStatus,
+  prefetch,
+  useCached,
+  useCachedData,
+} from "../../hooks/useCached";
 import { useScreenFocus } from "../../hooks/useInView";
 import { useToday, useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
@@ -34,15 +41,17 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
   const attention = useCached<Attention>(ATTENTION_PATH);
   const forecast = useCached<Forecast>(forecastPath());
   const week = useCached<WeekView>(weekPath(weekStart));
-  const drafts = useCached<DraftsPage>(FIRST_DRAFTS_PATH);
+  const drafts = useCachedData<DraftsPage>(FIRST_DRAFTS_PATH);
   const team = useTeam();
   const figures = [attention, forecast, week];
   const { isInView } = useScreenFocus();
+  const loading = figures.some((result) => result.loading);
 
+  // The neighbouring weeks wait for what is on show, which would otherwise share a weak signal with them.
   useEffect(() => {
-    if (week.fetchedAt && isInView())
+    if (week.requestId !== undefined && !loading && isInView())
       for (const days of [7, -7]) prefetch(weekPath(addDays(weekStart, days)));
-  }, [weekStart, week.fetchedAt, isInView]);
+  }, [weekStart, week.requestId, loading, isInView]);
 
   const today = useToday();
   const { cache } = useWorkspace();
@@ -62,10 +71,10 @@ export function useScheduleData(weekStart: Day): ScheduleData & LoadStatus {
     attention: toLoadResult(attention),
     forecast: toLoadResult(forecast),
     week: toLoadResult(week),
-    drafts: toLoadResult(drafts),
+    drafts,
     nameOf: team.nameOf,
     fetchedAt: oldest(figures.map((result) => result.fetchedAt)),
-    loading: figures.some((result) => result.loading),
+    loading,
     error: figures.find((result) => result.error)?.error ?? null,
     refresh,
   };

@@ -63,23 +63,25 @@ export function CompanyPanel(): ReactElement {
         />
       </Panel>
       <AttemptNotice attempt={attempt} />
-      <ChoiceSheet
-        visible={open === "zone"}
-        title="Time zone"
-        subtitle="Every day and week is counted in this zone."
-        choices={zones}
-        selected={company.timeZone}
-        onChoose={(timeZone) => change({ timeZone })}
-        onClose={close}
-      />
-      <ChoiceSheet
-        visible={open === "year"}
-        title="Financial year starts in"
-        choices={MONTHS}
-        selected={company.financialYearStartMonth}
-        onChoose={(financialYearStartMonth) => change({ financialYearStartMonth })}
-        onClose={close}
-      />
+      {open === "zone" && (
+        <ChoiceSheet
+          title="Time zone"
+          subtitle="Every day and week is counted in this zone."
+          choices={zones}
+          selected={company.timeZone}
+          onChoose={(timeZone) => change({ timeZone })}
+          onClose={close}
+        />
+      )}
+      {open === "year" && (
+        <ChoiceSheet
+          title="Financial year starts in"
+          choices={MONTHS}
+          selected={company.financialYearStartMonth}
+          onChoose={(financialYearStartMonth) => change({ financialYearStartMonth })}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

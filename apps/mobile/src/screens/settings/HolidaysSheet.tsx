@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { type HolidayRegion, holidaysPath } from "../../api/calendar";
 import { ChoiceSheet, FieldFrame, Group, ListRow, LoadState, PickerButton } from "../../components";
-import { useCached } from "../../hooks/useCached";
+import { useCachedData } from "../../hooks/useCached";
 import { useToday } from "../../hooks/useSession";
 import { ClosingSheet } from "./ClosingSheet";
 import { showClosure } from "./closures";
@@ -27,14 +27,15 @@ function RegionPicker({ label, regions, chosen, onChoose }: RegionPickerProps): 
         aria-label={`${label}: ${name}`}
         onPress={() => setOpen(true)}
       />
-      <ChoiceSheet
-        visible={open}
-        title={label}
-        choices={regions.map((region) => ({ value: region.code, label: region.name }))}
-        selected={chosen ?? undefined}
-        onChoose={onChoose}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <ChoiceSheet
+          title={label}
+          choices={regions.map((region) => ({ value: region.code, label: region.name }))}
+          selected={chosen ?? undefined}
+          onChoose={onChoose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }
@@ -42,7 +43,7 @@ function RegionPicker({ label, regions, chosen, onChoose }: RegionPickerProps): 
 export function HolidaysSheet({ onClose }: { onClose: () => void }): ReactElement {
   const today = useToday();
   const [region, setRegion] = useState<HolidayRegion>({});
-  const { data, error, refresh } = useCached<Holidays>(holidaysPath(region));
+  const { data, error, refresh } = useCachedData<Holidays>(holidaysPath(region));
   const items = data?.items ?? [];
   const counted = showCount(items.length, "holiday");
   return (

@@ -13,7 +13,7 @@ import {
   showFailure,
   TextField,
 } from "../../components";
-import { useCached } from "../../hooks/useCached";
+import { useCachedData } from "../../hooks/useCached";
 import { useSession, useToday } from "../../hooks/useSession";
 import { CodeCard } from "../team/CodeCard";
 
@@ -68,7 +68,7 @@ function RecoveryCodeSheet({ hasOne, onClose }: { hasOne: boolean; onClose: () =
 export function RecoveryCodeRow(): ReactElement {
   const { timeZone } = useSession().company;
   const today = useToday();
-  const status = useCached<RecoveryCodeStatus>(RECOVERY_CODE_PATH).data;
+  const status = useCachedData<RecoveryCodeStatus>(RECOVERY_CODE_PATH).data;
   const [open, setOpen] = useState(false);
   const detail = status?.createdAt
     ? `Made ${showDay(dayOf(status.createdAt, timeZone), today)}`

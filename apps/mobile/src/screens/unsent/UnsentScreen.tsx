@@ -2,14 +2,13 @@ import { memo, type ReactElement } from "react";
 import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { EmptyState, pageStyles } from "../../components";
+import { EmptyState, MOUNTED_SCREENS, pageStyles } from "../../components";
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
 import { useThrottled } from "../../hooks/useThrottled";
 import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
 import { blockersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
-import { MOUNTED_SCREENS } from "../jobs/layout";
 import { UnsentCard } from "./UnsentCard";
 import { UnsentHeader } from "./UnsentHeader";
 

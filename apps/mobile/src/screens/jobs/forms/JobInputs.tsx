@@ -5,7 +5,7 @@ import { Platform, View } from "react-native";
 
 import { SUGGESTIONS_PATH } from "../../../api/jobs";
 import { ActionButton, DateTimeField, TextField, toast } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 import { currentPlace } from "../../../platform/location";
 import { layout } from "../layout";
 import { CrewField } from "./CrewField";
@@ -69,7 +69,7 @@ export function JobInputs({
   edited?: EditedJob;
 }): ReactElement {
   const { control } = form;
-  const clients = useCached<Suggestions>(SUGGESTIONS_PATH).data?.clients ?? [];
+  const clients = useCachedData<Suggestions>(SUGGESTIONS_PATH).data?.clients ?? [];
   return (
     <>
       <SuggestField control={control} name="jobType" label="Job type" suggestions={JOB_TYPES} />

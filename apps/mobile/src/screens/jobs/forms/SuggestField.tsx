@@ -49,13 +49,14 @@ export function SuggestField<Values extends FieldValues>({
           )}
         </View>
       )}
-      <ChoiceSheet
-        visible={listOpen}
-        title={input.label}
-        choices={matches.map((text) => ({ value: text, label: text }))}
-        onChoose={field.onChange}
-        onClose={() => setListOpen(false)}
-      />
+      {listOpen && (
+        <ChoiceSheet
+          title={input.label}
+          choices={matches.map((text) => ({ value: text, label: text }))}
+          onChoose={field.onChange}
+          onClose={() => setListOpen(false)}
+        />
+      )}
     </View>
   );
 }

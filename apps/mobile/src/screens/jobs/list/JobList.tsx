@@ -5,27 +5,32 @@ import { FlatList, StyleSheet, View } from "react-native";
 import {
   ActionButton,
   GroupHeader,
-  IconAction,
   LoadState,
+  MOUNTED_SCREENS,
   PullToRefresh,
   RefreshButton,
+  SearchBox,
   STATUS_ICONS,
   TabHeader,
-  TextBox,
   ToggleChip,
 } from "../../../components";
 import { useAlerts } from "../../../hooks/useAlerts";
 import { useDebounced } from "../../../hooks/useDebounced";
 import { type ShownJob, useIsMine, useJobList } from "../../../hooks/useJobs";
+import { useLayout } from "../../../hooks/useLayout";
 import { useSession, useToday } from "../../../hooks/useSession";
 import { useAppNavigation } from "../../../navigation/routes";
 import { radii, space, statusTones } from "../../../theme";
-import { layout, MOUNTED_SCREENS } from "../layout";
+import { layout } from "../layout";
 import { StaleNotice } from "../StaleNotice";
 import { type ListRow, listRows } from "./job-rows";
 import { JobCard } from "./JobCard";
 import { NoJobs } from "./NoJobs";
 import { ConnectionStrip } from "../../unsent/ConnectionStrip";
+
+/** The least height of a card, and of the header, search box and first heading together. */
+const SHORTEST_CARD = 92;
+const AROUND_CARDS = 175;
 
 interface JobListProps {
   selectedId: string | null;
@@ -36,6 +41,7 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
   const navigation = useAppNavigation();
   const { user, company } = useSession();
   const today = useToday();
+  const { height } = useLayout();
   const alerts = useAlerts();
   const [search, setSearch] = useState("");
   const [mine, setMine] = useState(false);
@@ -95,25 +101,7 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
       <ConnectionStrip />
       <View style={styles.filters}>
         <View style={layout.fill}>
-          <TextBox
-            aria-label="Search jobs"
-            placeholder="Search jobs"
-            icon="search"
-            autoCorrect={false}
-            returnKeyType="search"
-            value={search}
-            onChangeText={setSearch}
-            trailing={
-              search !== "" && (
-                <IconAction
-                  icon="x"
-                  label="Clear search"
-                  onPress={() => setSearch("")}
-                  style={styles.clear}
-                />
-              )
-            }
-          />
+          <SearchBox label="Search jobs" value={search} onChange={setSearch} />
         </View>
         {!isManager && (
           <ToggleChip
@@ -127,8 +115,8 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
       </View>
       <FlatList
         data={rows}
-        extraData={renderRow}
         renderItem={({ item }) => renderRow(item)}
+        initialNumToRender={1 + Math.ceil((height - AROUND_CARDS) / SHORTEST_CARD)}
         windowSize={MOUNTED_SCREENS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -163,7 +151,6 @@ export function JobList({ selectedId, onOpen }: JobListProps): ReactElement {
 const { gutter } = space.phone;
 const styles = StyleSheet.create({
   filters: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: gutter, paddingTop: 10 },
-  clear: { marginRight: -12 },
   rows: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: 4 },
   heading: { marginTop: 8, marginBottom: 8, borderRadius: radii.card },
 });

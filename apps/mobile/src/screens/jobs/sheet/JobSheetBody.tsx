@@ -1,5 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ComponentType, type ReactElement, useDeferredValue, useEffect, useRef } from "react";
+import {
+  type ComponentType,
+  memo,
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from "react";
 import { type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -51,28 +59,48 @@ interface JobSheetBodyProps extends ScreenProps<"JobSheet"> {
 /** The job sheet without a header, for a screen of its own or a tablet's pane. */
 export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): ReactElement {
   const sheet = useJobSheet(jobId);
-  const isManager = useSession().user.role === "manager";
   const { gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const page = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
-  const isWhole = useDeferredValue(true, section !== undefined);
   useReadAlerts(jobId);
 
-  const job = sheet.data;
-  if (!job) return <JobLoadState sheet={sheet} />;
+  const reveal = useCallback(
+    (y: number) => {
+      if (!hasScrolled.current) page.current?.scrollTo({ y: y - gap, animated: false });
+      hasScrolled.current = true;
+    },
+    [gap],
+  );
 
-  const reveal = (name: string, y: number): void => {
-    if (name !== section || hasScrolled.current) return;
-    hasScrolled.current = true;
-    page.current?.scrollTo({ y: y - gap, animated: false });
-  };
+  if (!sheet.data) return <JobLoadState sheet={sheet} />;
   return (
     <Page ref={page} narrow onRefresh={sheet.refresh} contentContainerStyle={{ paddingBottom: gap + bottom }}>
       <StaleNotice {...sheet} />
       <EditNotices jobId={jobId} />
       <BlockedNotice jobId={jobId} />
       <KeptWorkNotice jobId={jobId} />
+      <JobCards job={sheet.data} section={section} onSectionPlaced={reveal} onDeleted={onDeleted} />
+    </Page>
+  );
+}
+
+interface JobCardsProps extends Omit<JobSheetBodyProps, "jobId"> {
+  job: ShownSheet;
+  /** Told where `section` begins. */
+  onSectionPlaced: (y: number) => void;
+}
+
+const JobCards = memo(function JobCards({
+  job,
+  section,
+  onSectionPlaced,
+  onDeleted,
+}: JobCardsProps): ReactElement {
+  const isManager = useSession().user.role === "manager";
+  const isWhole = useDeferredValue(true, section !== undefined);
+  return (
+    <>
       <JobSummary job={job} />
       <ReworkLinks job={job} />
       <ReviewSection job={job} />
@@ -80,13 +108,18 @@ export function JobSheetBody({ jobId, section, onDeleted }: JobSheetBodyProps): 
       {Object.entries(SECTIONS)
         .slice(0, isWhole ? undefined : FIRST_SECTIONS)
         .map(([name, Section]) => (
-          <View key={name} onLayout={({ nativeEvent }) => reveal(name, nativeEvent.layout.y)}>
+          <View
+            key={name}
+            onLayout={
+              name === section ? ({ nativeEvent }) => onSectionPlaced(nativeEvent.layout.y) : undefined
+            }
+          >
             <Section job={job} />
           </View>
         ))}
       {isManager && isWhole && (
         <EndJobButton job={job} onEnded={job.status === "draft" ? onDeleted : undefined} />
       )}
-    </Page>
+    </>
   );
-}
+});

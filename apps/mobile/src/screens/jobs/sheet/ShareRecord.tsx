@@ -38,23 +38,24 @@ export function ShareRecord({ job }: { job: ShownSheet }): ReactElement {
     <>
       <ActionButton variant="outline" icon="share" label="Share record" busy={share.busy} onPress={open} />
       <ShareProgress share={share} />
-      <Sheet
-        visible={isOpen}
-        title="Share record"
-        subtitle={jobHeading(job)}
-        onClose={() => setOpen(false)}
-        footer={<ActionButton icon="share" label="Share PDF" disabled={!online} onPress={send} />}
-      >
-        <AppText>
-          A PDF of the measurements, the sign-off and every photo, defects too. It never holds notes, orders
-          or reviews.
-        </AppText>
-        <TickRow label="Show the price" checked={prices} onChange={setPrices} />
-        {!online && <Notice tone="warning" icon="wifi-off" title="Sharing needs a connection" />}
-        {online && hasUnsent && (
-          <Notice tone="warning" title="Changes that this device has not yet sent will be left out" />
-        )}
-      </Sheet>
+      {isOpen && (
+        <Sheet
+          title="Share record"
+          subtitle={jobHeading(job)}
+          onClose={() => setOpen(false)}
+          footer={<ActionButton icon="share" label="Share PDF" disabled={!online} onPress={send} />}
+        >
+          <AppText>
+            A PDF of the measurements, the sign-off and every photo, defects too. It never holds notes, orders
+            or reviews.
+          </AppText>
+          <TickRow label="Show the price" checked={prices} onChange={setPrices} />
+          {!online && <Notice tone="warning" icon="wifi-off" title="Sharing needs a connection" />}
+          {online && hasUnsent && (
+            <Notice tone="warning" title="Changes that this device has not yet sent will be left out" />
+          )}
+        </Sheet>
+      )}
     </>
   );
 }

@@ -54,14 +54,15 @@ export function CompletedCard({
         tick={measure.abbreviate}
         onOpen={({ from, to }) => showJobs(measure.title, measureName, { ...COMPLETED, from, to })}
       />
-      <ChoiceSheet
-        visible={choosing}
-        title="Group by"
-        choices={GROUPINGS.map((value) => ({ value, label: GROUPING_LABELS[value] }))}
-        selected={report.groupBy}
-        onChoose={onGroup}
-        onClose={() => setChoosing(false)}
-      />
+      {choosing && (
+        <ChoiceSheet
+          title="Group by"
+          choices={GROUPINGS.map((value) => ({ value, label: GROUPING_LABELS[value] }))}
+          selected={report.groupBy}
+          onChoose={onGroup}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Panel>
   );
 }

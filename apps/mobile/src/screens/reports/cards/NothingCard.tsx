@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { ActionButton, EmptyState, Panel } from "../../../components";
 import { useAppNavigation } from "../../../navigation/routes";
@@ -10,7 +9,7 @@ export function NothingCard({ filters }: { filters: ReportFilters }): ReactEleme
   const navigation = useAppNavigation();
   const { scope, rangeChoice } = filters;
   return (
-    <Panel style={styles.card}>
+    <Panel>
       {scope.client !== undefined ? (
         <EmptyState
           icon="building-2"
@@ -51,5 +50,3 @@ export function NothingCard({ filters }: { filters: ReportFilters }): ReactEleme
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

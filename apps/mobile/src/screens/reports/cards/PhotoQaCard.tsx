@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { firstJobsPath } from "../../../api/reports";
 import { ActionButton, Group, ListRow, LoadState, Panel } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 import { useAppNavigation } from "../../../navigation/routes";
 import { colors, space } from "../../../theme";
 import { HOW_COUNTED } from "../counting";
@@ -111,7 +111,7 @@ export function PhotoQaCard({ report, showJobs, scope, roomy }: PhotoQaCardProps
 
 function FirstJobs({ path, onSeeAll }: { path: string; onSeeAll: () => void }): ReactElement {
   const navigation = useAppNavigation();
-  const { data, error, refresh } = useCached<ReportJobsPage>(path);
+  const { data, error, refresh } = useCachedData<ReportJobsPage>(path);
   if (!data) return <LoadState what="these jobs" error={error} onRetry={refresh} />;
   return (
     <>

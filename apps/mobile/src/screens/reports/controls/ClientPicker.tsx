@@ -24,14 +24,15 @@ export function ClientPicker({ client, onChoose, style }: ClientPickerProps): Re
         onPress={() => setOpen(true)}
         style={style}
       />
-      <ClientSheet
-        visible={open}
-        title="Client"
-        first={{ value: "", label: ALL_CLIENTS }}
-        selected={client ?? ""}
-        onChoose={(name) => onChoose(name || undefined)}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <ClientSheet
+          title="Client"
+          first={{ value: "", label: ALL_CLIENTS }}
+          selected={client ?? ""}
+          onChoose={(name) => onChoose(name || undefined)}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 
 import { SUGGESTIONS_PATH } from "../../../api/jobs";
 import { ActionButton, type Choice, ChoiceSheet } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 
 interface ClientSheetProps {
-  visible?: boolean;
   title: string;
   /** Offered above the clients. */
   first?: Choice<string>;
@@ -20,7 +19,7 @@ function earlierClient(name: string): Choice<string> {
 }
 
 export function ClientSheet({ first, ...sheet }: ClientSheetProps): ReactElement {
-  const { data, error, refresh } = useCached<Suggestions>(SUGGESTIONS_PATH);
+  const { data, error, refresh } = useCachedData<Suggestions>(SUGGESTIONS_PATH);
   const names = [...(data?.clients ?? [])].sort((a, b) => a.localeCompare(b));
   const failure = data ? null : error;
   return (

@@ -37,10 +37,10 @@ export function RangePicker({ choice, range, onChoose, style }: RangePickerProps
   const [sheet, setSheet] = useState<"presets" | "custom" | null>(null);
   const close = (): void => setSheet(null);
 
-  const presets = RANGE_PRESETS.map((value): Choice<RangePreset | "custom"> => {
+  const presetChoice = (value: RangePreset): Choice<RangePreset> => {
     const { from, to } = presetRange(value, today, financialYearStartMonth);
     return { value, label: RANGE_PRESET_LABELS[value], detail: showDayRange(from, to, today) };
-  });
+  };
   const isPreset = typeof choice === "string";
   const label = isPreset ? RANGE_PRESET_LABELS[choice] : showDayRange(range.from, range.to, today);
   return (
@@ -53,17 +53,18 @@ export function RangePicker({ choice, range, onChoose, style }: RangePickerProps
         onPress={() => setSheet("presets")}
         style={style}
       />
-      <ChoiceSheet<RangePreset | "custom">
-        visible={sheet === "presets"}
-        title="Range"
-        choices={[
-          ...presets,
-          { value: "custom", label: "Custom range", detail: "Choose the first and last day" },
-        ]}
-        selected={isPreset ? choice : "custom"}
-        onChoose={(value) => (value === "custom" ? setSheet("custom") : onChoose(value))}
-        onClose={close}
-      />
+      {sheet === "presets" && (
+        <ChoiceSheet<RangePreset | "custom">
+          title="Range"
+          choices={[
+            ...RANGE_PRESETS.map(presetChoice),
+            { value: "custom", label: "Custom range", detail: "Choose the first and last day" },
+          ]}
+          selected={isPreset ? choice : "custom"}
+          onChoose={(value) => (value === "custom" ? setSheet("custom") : onChoose(value))}
+          onClose={close}
+        />
+      )}
       {sheet === "custom" && <CustomRangeSheet range={range} onChoose={onChoose} onClose={close} />}
     </>
   );

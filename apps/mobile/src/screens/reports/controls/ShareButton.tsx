@@ -37,37 +37,39 @@ export function ShareButton({ filter, covers, share }: ShareButtonProps): ReactE
   return (
     <>
       <ActionButton icon="share" label="Share" disabled={!online} busy={share.busy} onPress={open} />
-      <Sheet visible={sheet === "files"} title="Share" subtitle={covers} onClose={close}>
-        <View style={styles.files}>
-          <ListRow
-            icon="file-text"
-            title="Job records PDF"
-            detail={`${client ? "This" : "One"} client's completed jobs: quantities, sign-offs and every photo, defects too`}
-            trailing={client && <Icon name="share" />}
-            onPress={() =>
-              client ? send(packFile(filter, prices)) : afterSheetCloses(() => setSheet("client"))
-            }
-            style={styles.file}
-          />
-          <TickRow
-            label="Show prices in the PDF"
-            checked={prices}
-            onChange={setPrices}
-            style={styles.prices}
-          />
-          {SPREADSHEETS.map((file) => (
+      {sheet === "files" && (
+        <Sheet title="Share" subtitle={covers} onClose={close}>
+          <View style={styles.files}>
             <ListRow
-              key={file.route}
-              icon={file.icon}
-              title={file.title}
-              detail={file.detail(filter)}
-              trailing={<Icon name="share" />}
-              onPress={() => send(spreadsheetFile(file, filter))}
+              icon="file-text"
+              title="Job records PDF"
+              detail={`${client ? "This" : "One"} client's completed jobs: quantities, sign-offs and every photo, defects too`}
+              trailing={client && <Icon name="share" />}
+              onPress={() =>
+                client ? send(packFile(filter, prices)) : afterSheetCloses(() => setSheet("client"))
+              }
               style={styles.file}
             />
-          ))}
-        </View>
-      </Sheet>
+            <TickRow
+              label="Show prices in the PDF"
+              checked={prices}
+              onChange={setPrices}
+              style={styles.prices}
+            />
+            {SPREADSHEETS.map((file) => (
+              <ListRow
+                key={file.route}
+                icon={file.icon}
+                title={file.title}
+                detail={file.detail(filter)}
+                trailing={<Icon name="share" />}
+                onPress={() => send(spreadsheetFile(file, filter))}
+                style={styles.file}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
       {sheet === "client" && (
         <ClientSheet
           title="Whose job records?"

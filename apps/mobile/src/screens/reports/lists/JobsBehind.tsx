@@ -19,7 +19,7 @@ import {
   PullToRefresh,
   RefreshButton,
 } from "../../../components";
-import type { Paged } from "../../../hooks/useCached";
+import type { Paged } from "../../../hooks/usePaged";
 import { useOnline } from "../../../hooks/useConnection";
 import { useToday } from "../../../hooks/useSession";
 import type { ReportFigure } from "../../../navigation/routes";

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { jobPath } from "../../../api/jobs";
 import { LoadState, Page } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 import { ReviewSection } from "../../review/ReviewSection";
 import { ReworkLinks } from "../../review/ReworkLinks";
 import { SignOffSection } from "../../sign-off/SignOffSection";
@@ -13,7 +13,7 @@ import { StagePanels } from "./StagePanels";
 
 /** A job's proof of work by stage. Like the report, it shows only photos that have reached the server. */
 export function JobProof({ jobId }: { jobId: string }): ReactElement {
-  const { data: job, error, refresh } = useCached<JobSheet>(jobPath(jobId));
+  const { data: job, error, refresh } = useCachedData<JobSheet>(jobPath(jobId));
   const { bottom } = useSafeAreaInsets();
   return (
     <Page onRefresh={refresh} style={{ marginBottom: bottom }}>

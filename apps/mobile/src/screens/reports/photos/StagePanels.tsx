@@ -1,4 +1,4 @@
-import { isOneOf, type JobSheet, QA_STAGES } from "@concrete/domain";
+import { compareText, isOneOf, type JobSheet, QA_STAGES } from "@concrete/domain";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +15,7 @@ export function StagePanels({ job }: { job: JobSheet }): ReactElement {
   const { gap } = useLayout();
   const missing = useGaps(job);
   const [viewedId, setViewedId] = useState<string | null>(null);
-  const oldestFirst = [...job.photos].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
+  const oldestFirst = [...job.photos].sort((a, b) => compareText(a.takenAt, b.takenAt));
   const stages = STAGE_ORDER.map((stage) => ({
     stage,
     photos: oldestFirst.filter((photo) => photo.stage === stage),

@@ -10,7 +10,13 @@ import { Flag } from "../Flag";
 import { JobLine, type LineAction } from "../JobLine";
 import type { JobActions } from "../useJobActions";
 import { jobSite, type NameOf } from "../wording";
-import { attentionEntries, type AttentionEntry, attentionSummary, type Fix } from "./attention-entries";
+import {
+  attentionEntry,
+  type AttentionEntry,
+  attentionSummary,
+  type Fix,
+  withoutMirroredClashes,
+} from "./attention-entries";
 
 const FIRST_OF_EACH_KIND = 4;
 
@@ -99,26 +105,29 @@ export const AttentionGroup = memo(function AttentionGroup({
 }: AttentionGroupProps): ReactElement {
   const today = useToday();
   const zone = useSession().company.timeZone;
-  const entries = useMemo(
-    () => attentionEntries(attention.items, today, nameOf, zone),
-    [attention, today, nameOf, zone],
-  );
-  if (entries.length === 0) return <Notice tone="good" title="Nothing needs your attention" />;
+  const items = useMemo(() => withoutMirroredClashes(attention.items), [attention]);
+  if (items.length === 0) return <Notice tone="good" title="Nothing needs your attention" />;
   return (
     <Group
       title="Needs attention"
       tone="warning"
       icon="triangle-alert"
-      count={entries.length}
-      summary={attentionSummary(entries)}
+      count={items.length}
+      summary={attentionSummary(items)}
       initiallyOpen={initiallyOpen}
     >
       {ATTENTION_KINDS.map((kind) => {
-        const ofKind = entries.filter((entry) => entry.kind === kind);
+        const ofKind = items.filter((item) => item.kind === kind);
         if (ofKind.length === 0) return null;
         return (
           <Capped key={kind} items={ofKind} first={FIRST_OF_EACH_KIND} what={KINDS[kind].many}>
-            {(entry) => <EntryLine key={entry.key} entry={entry} actions={actions} />}
+            {(item) => (
+              <EntryLine
+                key={item.jobId}
+                entry={attentionEntry(item, today, nameOf, zone)}
+                actions={actions}
+              />
+            )}
           </Capped>
         );
       })}

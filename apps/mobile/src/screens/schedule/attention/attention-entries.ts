@@ -22,7 +22,6 @@ import { dotted, jobTitle, listOf, type NameOf, nearDay, whoIs } from "../wordin
 export type Fix = Exclude<JobAction, "open" | "choose" | "days">;
 
 export interface AttentionEntry {
-  key: string;
   kind: AttentionKind;
   job: PlannedJob;
   title: string;
@@ -62,7 +61,7 @@ function troubleOf(
   today: Day,
   nameOf: NameOf,
   zone: string,
-): Omit<AttentionEntry, "key" | "kind" | "job" | "title"> {
+): Omit<AttentionEntry, "kind" | "job" | "title"> {
   const newDays = job.status === "in_progress" ? "newEnd" : "move";
   switch (kind) {
     case "overdue":
@@ -122,7 +121,7 @@ function troubleOf(
  * The server lists a clash under both jobs, but one fix settles it. Of two jobs that name each other, the
  * entry stays with the one that is easier to hand over: not yet started, or else starting later.
  */
-function withoutMirroredClashes(items: readonly AttentionItem[]): AttentionItem[] {
+export function withoutMirroredClashes(items: readonly AttentionItem[]): AttentionItem[] {
   const clashing = new Map(items.filter((item) => item.clash).map((item) => [item.jobId, item]));
   const ease = ({ job }: AttentionItem): string =>
     `${Number(job.status === "scheduled")} ${job.startAt} ${job.ref}`;
@@ -132,26 +131,25 @@ function withoutMirroredClashes(items: readonly AttentionItem[]): AttentionItem[
   });
 }
 
-export function attentionEntries(
-  items: readonly AttentionItem[],
+export function attentionEntry(
+  item: AttentionItem,
   today: Day,
   nameOf: NameOf,
   zone: string,
-): AttentionEntry[] {
-  return withoutMirroredClashes(items).map((item) => ({
-    key: `${item.kind} ${item.jobId}`,
+): AttentionEntry {
+  return {
     kind: item.kind,
     job: item.job,
     title: jobTitle(item.job),
     ...troubleOf(item, today, nameOf, zone),
-  }));
+  };
 }
 
 /** "2 overdue · 1 clash · 3 need concrete" */
-export function attentionSummary(entries: readonly AttentionEntry[]): string {
+export function attentionSummary(items: readonly AttentionItem[]): string {
   return dotted(
     ...ATTENTION_KINDS.map((kind) => {
-      const count = entries.filter((entry) => entry.kind === kind).length;
+      const count = items.filter((item) => item.kind === kind).length;
       return count > 0 && showCount(count, ...COUNTED[kind]).replaceAll(" ", NO_BREAK_SPACE);
     }),
   );

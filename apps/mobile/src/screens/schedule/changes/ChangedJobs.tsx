@@ -1,4 +1,4 @@
-import { type ChangedJob, showCount, showDay, showDayRange } from "@concrete/domain";
+import { compareText, type ChangedJob, showCount, showDay, showDayRange } from "@concrete/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -48,7 +48,7 @@ export function ChangedJobs({
   const rank = (job: ChangedJob): string => `${(job.was ?? job).firstDay} ${job.ref}`;
   const listed = [...jobs, ...stayed]
     .filter((job) => job.cause === cause)
-    .sort((a, b) => rank(a).localeCompare(rank(b)));
+    .sort((a, b) => compareText(rank(a), rank(b)));
   if (listed.length === 0) return null;
   const isTicked = ({ id }: ChangedJob): boolean => !plan.leftJobIds.includes(id);
   const [one, many] = HEADINGS[cause];

@@ -23,13 +23,9 @@ export function DayButton({ label, day, onPick }: DayButtonProps): ReactElement 
         aria-label={`${label}: ${shown}. Choose another day`}
         onPress={() => setPicking(true)}
       />
-      <DayPickerSheet
-        visible={picking}
-        title={label}
-        value={day}
-        onPick={onPick}
-        onClose={() => setPicking(false)}
-      />
+      {picking && (
+        <DayPickerSheet title={label} value={day} onPick={onPick} onClose={() => setPicking(false)} />
+      )}
     </>
   );
 }

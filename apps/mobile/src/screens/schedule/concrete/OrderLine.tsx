@@ -9,10 +9,9 @@ import {
 import type { ReactElement, ReactNode } from "react";
 
 import { jobPath } from "../../../api/jobs";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData, useCachedCopy } from "../../../hooks/useCached";
 import { useUnsentItems } from "../../../hooks/useConnection";
-import { useStoreInView } from "../../../hooks/useInView";
-import { useSession, useWorkspace } from "../../../hooks/useSession";
+import { useSession } from "../../../hooks/useSession";
 import { overlaySheet } from "../../../offline/outbox/overlay";
 import { Flag, type FlagProps } from "../Flag";
 import { JobLine } from "../JobLine";
@@ -20,15 +19,14 @@ import type { JobActions } from "../useJobActions";
 
 /** What is left to order, counting the orders that this device knows of and the schedule's figures do not. */
 function useShortfall(job: PlannedJob): { toOrderM3: number; note?: Omit<FlagProps, "tone"> } {
-  const { cache } = useWorkspace();
   const userId = useSession().user.id;
   const items = useUnsentItems().filter(({ change }) => change.jobId === job.id);
   const path = jobPath(job.id);
-  const served = useStoreInView(cache.store, () => cache.peek<JobSheet>(path));
+  const served = useCachedCopy<JobSheet>(path);
   const sentLitres = jobConcrete([], served?.materials ?? []).bookedLitres;
   const hasMoreOnSheet = sentLitres > m3ToLitres(job.bookedM3);
   // The sheet may be the one that is out of date, so it is fetched again while the two disagree.
-  useCached(hasMoreOnSheet ? path : null);
+  useCachedData(hasMoreOnSheet ? path : null);
 
   const shown = served && overlaySheet(served, items, userId);
   if (!shown) return { toOrderM3: job.toOrderM3 };

@@ -1,4 +1,4 @@
-import { isOpen, litresToM3, m3ToLitres, type WeekJob } from "@concrete/domain";
+import { compareText, isOpen, litresToM3, m3ToLitres, type WeekJob } from "@concrete/domain";
 
 export interface WeekConcrete {
   short: WeekJob[];
@@ -10,7 +10,7 @@ export interface WeekConcrete {
 
 /** Sorts a week's open jobs by whether their concrete is booked. Excavation needs none, so it is left out. */
 export function weekConcrete(jobs: readonly WeekJob[]): WeekConcrete {
-  const open = jobs.filter((job) => isOpen(job.status)).sort((a, b) => a.startAt.localeCompare(b.startAt));
+  const open = jobs.filter((job) => isOpen(job.status)).sort((a, b) => compareText(a.startAt, b.startAt));
   const booked = open.filter((job) => job.needM3 > 0 && job.toOrderM3 === 0);
   return {
     short: open.filter((job) => job.toOrderM3 > 0),

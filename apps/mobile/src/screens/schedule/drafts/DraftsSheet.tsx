@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { draftsPath } from "../../../api/schedule";
-import { EmptyState, LoadState, Sheet, TextBox } from "../../../components";
-import { usePaged } from "../../../hooks/useCached";
+import { EmptyState, LoadState, MOUNTED_SCREENS, SearchBox, Sheet } from "../../../components";
+import { usePaged } from "../../../hooks/usePaged";
 import { useToday } from "../../../hooks/useSession";
 import { useDebounced } from "../../../hooks/useDebounced";
 import { useTeam } from "../../../hooks/useTeam";
@@ -12,8 +12,6 @@ import { space } from "../../../theme";
 import type { JobActions, JobStart } from "../useJobActions";
 import { dotted } from "../wording";
 import { DraftLine } from "./DraftLine";
-
-const MOUNTED_SCREENS = 3;
 
 interface DraftsSheetProps {
   /** The person and day that the chosen draft is for. */
@@ -48,14 +46,11 @@ export function DraftsSheet({ start, actions, onClose }: DraftsSheetProps): Reac
       onClose={onClose}
     >
       <View style={styles.search}>
-        <TextBox
-          aria-label="Search drafts"
+        <SearchBox
+          label="Search drafts"
           placeholder="Street, client or ref"
-          icon="search"
-          autoCorrect={false}
-          returnKeyType="search"
           value={search}
-          onChangeText={setSearch}
+          onChange={setSearch}
         />
       </View>
       <FlatList

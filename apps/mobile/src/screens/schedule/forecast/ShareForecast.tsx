@@ -50,14 +50,15 @@ export function ShareForecast({ share }: { share: FileShare }): ReactElement {
         busy={share.busy}
         onPress={() => (online ? setSheet("files") : toast("Sharing needs a connection."))}
       />
-      <ChoiceSheet
-        visible={sheet === "files"}
-        title="Share"
-        subtitle="This week and the next 4"
-        choices={FILES}
-        onChoose={(file) => (file === "forecast" ? shareForecast() : setSheet("client"))}
-        onClose={close}
-      />
+      {sheet === "files" && (
+        <ChoiceSheet
+          title="Share"
+          subtitle="This week and the next 4"
+          choices={FILES}
+          onChoose={(file) => (file === "forecast" ? shareForecast() : setSheet("client"))}
+          onClose={close}
+        />
+      )}
       {sheet === "client" && (
         <ClientSheet
           title="Whose programme?"

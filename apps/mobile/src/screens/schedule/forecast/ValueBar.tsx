@@ -1,7 +1,5 @@
 import { type ForecastWeek, moneyToCents } from "@concrete/domain";
-import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { colors, tones } from "../../../theme";
@@ -20,22 +18,19 @@ interface ValueBarProps {
 
 /** A week's value, with the part that is signed off in green. The words beside it give the same figures. */
 export function ValueBar({ week, mostCents, selected, size }: ValueBarProps): ReactElement {
-  const percent = scaleLinear([0, Math.max(1, mostCents)], [0, 100]);
   const segments = [
     { cents: moneyToCents(week.quotedValue), fill: selected ? colors.navy : tones.info.solid },
     { cents: moneyToCents(week.doneValue), fill: tones.good.solid },
   ].filter(({ cents }) => cents > 0);
   return (
-    <View aria-hidden>
-      <Svg width="100%" {...size}>
-        {(segments.length > 0 ? segments : [{ cents: 0, fill: colors.axis }]).map(({ cents, fill }) => {
-          const length = Math.max(LEAST_PERCENT, percent(cents));
-          const extent = size.width
-            ? { y: `${100 - length}%`, width: "100%", height: `${length}%` }
-            : { width: `${length}%`, height: "100%" };
-          return <Rect key={fill} {...extent} rx={3} fill={fill} />;
-        })}
-      </Svg>
-    </View>
+    <Svg aria-hidden width="100%" {...size}>
+      {(segments.length > 0 ? segments : [{ cents: 0, fill: colors.axis }]).map(({ cents, fill }) => {
+        const length = Math.max(LEAST_PERCENT, (100 * cents) / Math.max(1, mostCents));
+        const extent = size.width
+          ? { y: `${100 - length}%`, width: "100%", height: `${length}%` }
+          : { width: `${length}%`, height: "100%" };
+        return <Rect key={fill} {...extent} rx={3} fill={fill} />;
+      })}
+    </Svg>
   );
 }

@@ -13,7 +13,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { weekSharesPath } from "../../../api/schedule";
 import { AppText, EmptyState, LoadState, Sheet, Tappable } from "../../../components";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 import { useToday } from "../../../hooks/useSession";
 import { colors, space } from "../../../theme";
 import { dotted, jobTitle } from "../wording";
@@ -63,7 +63,7 @@ function ShareRow({ share, onPress }: { share: WeekShare; onPress: () => void })
 /** Each job's part of a week's booked work, above the total that they add up to. */
 export function WeekSharesSheet({ weekStart, onOpenJob, onClose }: WeekSharesSheetProps): ReactElement {
   const today = useToday();
-  const { data, error, refresh } = useCached<WeekShares>(weekSharesPath(weekStart));
+  const { data, error, refresh } = useCachedData<WeekShares>(weekSharesPath(weekStart));
   const total = data && data.items.length > 0 && (
     <View style={styles.line}>
       <AppText variant="section" style={styles.words}>

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { bookLeave, LEAVE_PATH, removeLeave } from "../../../api/schedule";
 import { ActionButton, AppText, AttemptNotice, ListRow, Sheet, toast } from "../../../components";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useCached } from "../../../hooks/useCached";
+import { useCachedData } from "../../../hooks/useCached";
 import { useOnline } from "../../../hooks/useConnection";
 import { useToday } from "../../../hooks/useSession";
 import { useTeam } from "../../../hooks/useTeam";
@@ -29,7 +29,7 @@ export function LeaveSheet({ personId, day, booked, onClose }: LeaveSheetProps):
   const [range, setRange] = useState({ from: day, to: day });
   const fields = { userId: personId, ...range };
   const [problem] = leaveProblems(fields);
-  const others = useCached<{ items: Leave[] }>(LEAVE_PATH).data?.items.filter(
+  const others = useCachedData<{ items: Leave[] }>(LEAVE_PATH).data?.items.filter(
     ({ id, userId }) => userId === personId && id !== booked?.id,
   );
   const dates = ({ from, to }: Pick<Leave, "from" | "to">): string => showDayRange(from, to, today);

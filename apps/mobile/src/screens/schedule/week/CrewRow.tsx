@@ -1,8 +1,8 @@
 import type { Day } from "@concrete/domain";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
-import { AppText, Tappable } from "../../../components";
+import { AppText } from "../../../components";
 import { isEqualData } from "../../../offline/cache/structural-sharing";
 import { colors, tones } from "../../../theme";
 import { cellLabel } from "./cell-wording";
@@ -52,16 +52,18 @@ export const CrewRow = memo(function CrewRow({
       </View>
       <View style={[styles.beside, !namesAbove && styles.grow, { minHeight: barsHeight }]}>
         {row.cells.map((cell, column) => (
-          <Tappable
+          <Pressable
             key={column}
+            role="button"
             aria-label={cellLabel(row, cell, today)}
             onPress={() => onPressCell(row, cell)}
-            style={[
+            style={({ pressed }) => [
               styles.cell,
               { width: spanShare(metrics, column, column + 1) },
               cell.day === today && styles.today,
               !cell.isBusinessDay && styles.dayOff,
               cell.clash && styles.clash,
+              pressed && styles.pressed,
             ]}
           >
             <CellMark cell={cell} metrics={metrics} />
@@ -75,7 +77,7 @@ export const CrewRow = memo(function CrewRow({
                 +{cell.hiddenCount}
               </AppText>
             )}
-          </Tappable>
+          </Pressable>
         ))}
         <View aria-hidden style={styles.bars}>
           {row.bars.map((bar, index) => (
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
   today: { backgroundColor: colors.selected },
   dayOff: { backgroundColor: colors.muted },
   clash: { backgroundColor: tones.error.fill },
+  pressed: { backgroundColor: colors.pressed },
   more: {
     marginHorizontal: 2,
     marginBottom: 3,

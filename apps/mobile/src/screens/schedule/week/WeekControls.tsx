@@ -48,13 +48,14 @@ export function WeekControls({ weekStart, onSelectWeek, children }: WeekControls
       />
       <ActionButton variant="outline" label="Today" onPress={() => onSelectWeek(mondayOf(today))} />
       {children && <View style={styles.end}>{children}</View>}
-      <DayPickerSheet
-        visible={picking}
-        title="Go to a date"
-        value={weekStart === mondayOf(today) ? today : weekStart}
-        onPick={(day) => onSelectWeek(mondayOf(day))}
-        onClose={() => setPicking(false)}
-      />
+      {picking && (
+        <DayPickerSheet
+          title="Go to a date"
+          value={weekStart === mondayOf(today) ? today : weekStart}
+          onPick={(day) => onSelectWeek(mondayOf(day))}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { Day, WeekView } from "@concrete/domain";
-import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { SectionList, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { LoadState, PullToRefresh, RefreshButton } from "../../../components";
+import { countInView, LoadState, MOUNTED_SCREENS, PullToRefresh, RefreshButton } from "../../../components";
 import type { LoadResult } from "../../../hooks/useCached";
 import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useSession";
@@ -16,9 +16,10 @@ import { Legend } from "./Legend";
 import { type LaidOutRow, layOutWeek, type WeekCell } from "./week-layout";
 import { WeekControls } from "./WeekControls";
 
-/** The headings and a screen of rows. */
-const FIRST_ITEMS = 15;
-const MOUNTED_SCREENS = 3;
+/** The least height that the header, the cards, the day headings and any tab bar take from the first screen. */
+const AROUND_ROWS = { besidePanel: 340, oneColumn: 600 };
+/** Few enough that a tap does not have to wait while they are drawn. */
+const ROWS_PER_BATCH = 4;
 
 interface WeekListProps {
   week: LoadResult<WeekView>;
@@ -30,6 +31,7 @@ interface WeekListProps {
   onRefresh: () => unknown;
   /** The cards that scroll with the grid. */
   above: ReactNode;
+  /** Absent where a side panel has these. */
   below: ReactNode;
 }
 
@@ -40,8 +42,11 @@ export function WeekList(props: WeekListProps): ReactElement {
   const today = useToday();
   const { isTablet, height, gutter } = useLayout();
   const { fontScale } = useWindowDimensions();
-  const sections = useMemo(() => [{ data: week ? layOutWeek(week, today) : [] }], [week, today]);
+  const sections = useMemo(() => [{ data: week ? layOutWeek(week, today) : [] }] as const, [week, today]);
   const metrics = week && gridMetrics(week, width, isTablet, fontScale);
+  const heights = sections[0].data.map(({ laneCount }) => laneCount * (metrics?.laneHeight ?? 0));
+  const rowsInView = countInView(heights, height - AROUND_ROWS[below ? "oneColumn" : "besidePanel"]);
+  const [hasNearedEnd, setNearedEnd] = useState(false);
   const pressCell = useCallback(
     (row: LaidOutRow, cell: WeekCell) => actions.show({ kind: "cell", row, cell }),
     [actions],
@@ -86,14 +91,18 @@ export function WeekList(props: WeekListProps): ReactElement {
       }
       renderSectionFooter={() => foot}
       stickySectionHeadersEnabled
-      initialNumToRender={FIRST_ITEMS}
+      // The headings and the legend are items too.
+      initialNumToRender={rowsInView + (rowsInView === heights.length ? 2 : 1)}
+      onEndReached={() => setNearedEnd(true)}
+      onEndReachedThreshold={1}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={MOUNTED_SCREENS}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={<View style={cards}>{above}</View>}
       ListFooterComponent={
         <View style={cards}>
-          {below}
+          {(hasNearedEnd || rowsInView === heights.length) && below}
           <RefreshButton onRefresh={onRefresh} />
         </View>
       }

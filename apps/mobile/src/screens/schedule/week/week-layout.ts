@@ -1,5 +1,6 @@
 /** Works out where each bar sits in the grid, and what each cell holds. */
 import {
+  compareText,
   closedOn,
   type Day,
   isOpen,
@@ -53,7 +54,7 @@ export function isOverdue(job: Pick<PlannedJob, "status" | "lastDay">, today: Da
 }
 
 export function byStart(a: PlannedJob, b: PlannedJob): number {
-  return a.startAt.localeCompare(b.startAt) || a.ref.localeCompare(b.ref);
+  return compareText(a.startAt, b.startAt) || compareText(a.ref, b.ref);
 }
 
 export function leaveOn(day: Day, row: WeekRow): Leave | undefined {
