@@ -1,4 +1,11 @@
-import { applyUnclosedJobsUpdate, type Job, type UnclosedJobsUpdate, type Page } from "@concrete/domain";
+import {
+  applyAttentionUpdate,
+  applyUnclosedJobsUpdate,
+  type AttentionUpdate,
+  type Job,
+  type UnclosedJobsUpdate,
+  type Page,
+} from "@concrete/domain";
 import { expect, it } from "vitest";
 import type { Client } from "../support/client.js";
 import { useTestApi } from "../support/test-api.js";
@@ -47,4 +54,28 @@ it("gives crew their own jobs without prices, and takes away one that they leave
 it("sends everything when the held tags are garbled", async () => {
   await firm.draft();
   expect(await firm.owner.get("/jobs/open?held=x..-")).toEqual(await firm.owner.get("/jobs/open"));
+});
+
+it("keeps a held list of what needs attention whole and in order, and sends only what differs", async () => {
+  const { owner } = firm;
+  const jobs = await Promise.all(Array.from({ length: 20 }, () => firm.scheduled()));
+  let held = await owner.get<AttentionUpdate>("/attention");
+  const refresh = async () => {
+    const update = await owner.get<AttentionUpdate>(`/attention?held=${held.tags.join(".")}`);
+    held = applyAttentionUpdate(held, update);
+    expect(held).toEqual(await owner.get("/attention"));
+    return update.items.length;
+  };
+  expect(new Set(held.items.map(({ kind }) => kind)).size).toBeGreaterThan(1);
+  expect(await refresh()).toBe(0);
+
+  await owner.patch(`/jobs/${jobs[9]?.id}`, { suburb: "Ryde" });
+  const sent = await refresh();
+  expect(sent).toBeGreaterThan(0);
+  expect(sent).toBeLessThan(held.items.length / 2);
+
+  await owner.post(`/jobs/${jobs[0]?.id}/cancel`);
+  await firm.scheduled();
+  await refresh();
+  expect(await refresh()).toBe(0);
 });

@@ -203,7 +203,7 @@ export const ROUTES: Record<string, Route> = {
       changes: [{ jobId: scene.job.id, moveTo: "2027-01-18" }],
     }),
   },
-  "GET /attention": { who: "manager" },
+  "GET /attention": { who: "manager", fields: () => ({ held: "" }) },
   "GET /forecast": { who: "manager", fields: () => ({ from: "2027-01-11" }) },
   "GET /forecast.csv": { who: "manager", fields: () => ({ from: "2027-01-11" }) },
   "GET /programme.csv": { who: "manager", fields: () => ({ from: "2027-01-11", client: "" }) },

@@ -1,6 +1,15 @@
-import type { BookedLeave, Day, Instant, LeaveFields, PlanRequest, PlanResult } from "@concrete/domain";
+import {
+  applyAttentionUpdate,
+  type AttentionUpdate,
+  type BookedLeave,
+  type Day,
+  type Instant,
+  type LeaveFields,
+  type PlanRequest,
+  type PlanResult,
+} from "@concrete/domain";
 
-import { callApi, write } from "./client";
+import { callApi, get, write } from "./client";
 import { ApiError, hasStatus, withQuery } from "./http";
 
 type Plan = Omit<PlanRequest, "dryRun">;
@@ -18,6 +27,12 @@ export interface AvailabilityQuery {
   dayCount?: number;
   startAt?: Instant;
   endAt?: Instant;
+}
+
+/** Fetches only the buckets of the list that differ from the cached ones. */
+export async function getAttention(cached: AttentionUpdate | undefined): Promise<AttentionUpdate> {
+  if (!cached?.tags) return get(ATTENTION_PATH);
+  return applyAttentionUpdate(cached, await get(withQuery(ATTENTION_PATH, { held: cached.tags.join(".") })));
 }
 
 export function weekPath(week: Day): string {

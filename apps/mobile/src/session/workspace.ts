@@ -4,6 +4,7 @@ import { createTransport, isEvidence } from "../api/changes";
 import { getIfChanged, getAllPages } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
 import { closedJobsPath, getUnclosedJobs, UNCLOSED_JOBS_PATH } from "../api/jobs";
+import { ATTENTION_PATH, getAttention } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
 import { reportCrash } from "../platform/crash-reports";
 import { newId } from "../platform/ids";
@@ -56,6 +57,7 @@ export async function openWorkspace(
     storage: device.cacheOf(owner),
     read(path) {
       if (path === UNCLOSED_JOBS_PATH) return getUnclosedJobs(cache.peek(path));
+      if (path === ATTENTION_PATH) return getAttention(cache.peek(path));
       if (path === ALERTS_PATH) return syncAlerts(cache.peek(path));
       return path === TEAM_PATH ? getAllPages(path) : getIfChanged(path, cache.peek(path));
     },

@@ -26,9 +26,9 @@ import { listItems } from "./core/items.js";
 import { isCount, readCursor, toPage } from "../../common/paging.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { readSheetReviews } from "../reviews/sheet-reviews.js";
-import type { JobListQuery, UnclosedJobsQuery } from "./dto/job.dto.js";
+import type { JobListQuery } from "./dto/job.dto.js";
 import { matchesSearch } from "./job-search.js";
-import { unclosedJobsUpdate } from "./job-buckets.js";
+import { changedBuckets, type HeldBucketsQuery } from "./core/job-buckets.js";
 
 const readRecords = selectJobs(JOB_RECORD_COLUMNS);
 /** Listed, because an index cannot find "not closed". */
@@ -71,13 +71,11 @@ export class JobLookupService {
     );
   }
 
-  async unclosed(caller: Caller, { held: cachedTags = "" }: UnclosedJobsQuery): Promise<UnclosedJobsUpdate> {
+  async unclosed(caller: Caller, query: HeldBucketsQuery): Promise<UnclosedJobsUpdate> {
     const where = and(visibleTo(caller), inArray(jobs.status, UNCLOSED_STATUSES));
     const rows = await readRecords(this.database.db, { where, orderBy: [desc(jobs.number)] });
-    return unclosedJobsUpdate(
-      rows.map((row) => toJobRecord(row, caller.role)),
-      cachedTags.split("."),
-    );
+    const records = rows.map((row) => toJobRecord(row, caller.role));
+    return changedBuckets(records, ({ id }) => id, query);
   }
 
   /** One snapshot, so that a sheet never shows a sign-off on a job that is still in progress. */

@@ -13,7 +13,8 @@ import { type Caller, CurrentCaller } from "../../common/caller.js";
 import { DeleteQuery } from "./core/edit-conflicts.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriteRequest, type WriteRequest } from "./core/write-request.js";
-import { JobListQuery, JobPatchDto, NewJobDto, UnclosedJobsQuery } from "./dto/job.dto.js";
+import { HeldBucketsQuery } from "./core/job-buckets.js";
+import { JobListQuery, JobPatchDto, NewJobDto } from "./dto/job.dto.js";
 import { SignOffDto } from "./dto/sign-off.dto.js";
 import { StartDto } from "./dto/start.dto.js";
 import { JobLookupService } from "./job-lookup.service.js";
@@ -38,7 +39,7 @@ export class JobsController {
 
   @Get("jobs/open")
   @Allow("member")
-  unclosed(@CurrentCaller() caller: Caller, @Query() query: UnclosedJobsQuery): Promise<UnclosedJobsUpdate> {
+  unclosed(@CurrentCaller() caller: Caller, @Query() query: HeldBucketsQuery): Promise<UnclosedJobsUpdate> {
     return this.lookup.unclosed(caller, query);
   }
 

@@ -1,8 +1,16 @@
-import type { Attention, Availability, DraftsPage, Openings, PlanResult, WeekView } from "@concrete/domain";
+import type {
+  AttentionUpdate,
+  Availability,
+  DraftsPage,
+  Openings,
+  PlanResult,
+  WeekView,
+} from "@concrete/domain";
 import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
 
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
+import { HeldBucketsQuery } from "../jobs/core/job-buckets.js";
 import { CurrentWriteRequest, type WriteRequest } from "../jobs/core/write-request.js";
 import { AvailabilityService } from "./availability.service.js";
 import { PlanDto } from "./dto/plan.dto.js";
@@ -46,7 +54,7 @@ export class ScheduleController {
   }
 
   @Get("attention")
-  attention(@CurrentCaller() caller: Caller): Promise<Attention> {
-    return this.schedule.attention(caller);
+  attention(@CurrentCaller() caller: Caller, @Query() query: HeldBucketsQuery): Promise<AttentionUpdate> {
+    return this.schedule.attention(caller, query);
   }
 }

@@ -1,5 +1,6 @@
 import {
-  type Attention,
+  type AttentionUpdate,
+  bucketOrder,
   attentionItems,
   type Day,
   type DraftsPage,
@@ -17,6 +18,7 @@ import type { Caller } from "../../common/caller.js";
 import { Clock } from "../../common/clock.js";
 import { JsonQuery } from "../../common/json-query.js";
 import { prepareQuery } from "../../common/prepared-query.js";
+import { changedBuckets, type HeldBucketsQuery } from "../jobs/core/job-buckets.js";
 import { activeIdsIn } from "../jobs/core/roster.js";
 import { DatabaseService } from "../../infra/database/database.service.js";
 import { readDraftsPage } from "./drafts.js";
@@ -51,7 +53,7 @@ export class ScheduleService {
     };
   }
 
-  async attention({ companyId, company }: Caller): Promise<Attention> {
+  async attention({ companyId, company }: Caller, query: HeldBucketsQuery): Promise<AttentionUpdate> {
     const zone = company.timeZone;
     const today = this.clock.today(company);
     const open = onSchedule(companyId, OPEN_STATUSES);
@@ -63,7 +65,8 @@ export class ScheduleService {
     }).run(this.database.db);
     const { roster, leave } = staff;
     const facts = { activeUserIds: activeIdsIn(roster), deliveries, leave, today, calendar: company };
-    return { today, items: [...attentionItems(openJobs, facts), ...toReview] };
+    const items = [...attentionItems(openJobs, facts), ...toReview];
+    return { today, order: bucketOrder(items), ...changedBuckets(items, ({ jobId }) => jobId, query) };
   }
 
   drafts(caller: Caller, query: DraftsQuery): Promise<DraftsPage> {

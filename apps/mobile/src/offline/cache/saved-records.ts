@@ -39,7 +39,7 @@ function sheetAfter(
 /** The job's bucket of the unclosed list loses its tag, as it is no longer what the server sent under that tag. */
 function placeInLists(cache: ReadCache, jobId: string, job: Job | null): Promise<void>[] {
   const [unclosed, closed] = job && isClosed(job.status) ? [null, job] : [job, null];
-  const bucket = jobBucket({ id: jobId });
+  const bucket = jobBucket(jobId);
   return [
     cache.edit<Page<Job>>(
       closedJobsPath(),

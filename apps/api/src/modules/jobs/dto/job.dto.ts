@@ -49,7 +49,3 @@ export class JobListQuery extends PageQuery {
   @TextField(OPTIONAL) q?: string;
   @FlagField() mine?: boolean;
 }
-
-export class UnclosedJobsQuery {
-  @TextField(OPTIONAL) held?: string;
-}
