@@ -55,6 +55,35 @@ test("a delete that meets a later edit is flagged, and can be forced", async () 
   expect((await stored()).measurements).toEqual([]);
 });
 
+test("a draft's delete takes what its sender saw, but is flagged for a photo that a colleague added since", async () => {
+  const owner = await app.newCompany();
+  const colleague = await owner.hire("Supervisor");
+  await owner.patch(`/team/${colleague.id}`, { role: "manager" });
+  const [seen, unseen] = [await owner.addJob(), await owner.addJob()];
+  await colleague.addPhoto(seen.id, "before");
+  const page = await app.open(owner);
+  const deleteDraft = async () => {
+    await button(page, "Delete draft").click();
+    await button(page.getByRole("dialog"), "Delete draft").click();
+  };
+  await openJob(page, seen);
+  await deleteDraft();
+  await sees(page, "Draft deleted");
+
+  await openJob(page, unseen);
+  await button(page, "Add photo").waitFor();
+  await page.context().setOffline(true);
+  await deleteDraft();
+  await colleague.addPhoto(unseen.id, "before");
+  await page.context().setOffline(false);
+  const item = await openFlagged(page, /Delete/);
+  await sees(item, "Not deleted, because a colleague has since added 1 photo.");
+  expect((await owner.get("/jobs")).items).toMatchObject([{ id: unseen.id }]);
+  await button(item, "Delete anyway").click();
+  await sees(page, "Everything is sent");
+  expect((await owner.get("/jobs")).items).toEqual([]);
+});
+
 test("an edit of a deleted measurement holds the sign-off by name, shows what was typed, and is saved as new", async () => {
   const { manager, page, bayPath, stored, reconnect } = await onSite();
   await editLength(page, "14");

@@ -92,6 +92,22 @@ describe("a delete that names the version that its sender saw", () => {
     expect((await firm.cam.send("DELETE", `${path}?updatedAt=${seenAt}`)).status).toBe(204);
   });
 
+  it("keeps a draft to which a colleague has added what the sender did not see", async () => {
+    const { owner } = firm;
+    const other = await api.newCrew(owner, "Max");
+    await owner.patch(`/team/${other.id}`, { role: "manager" });
+    const draft = await firm.draft();
+    api.clock.advance(1000);
+    const { createdAt } = await addPhoto(other, draft);
+    await owner.post(`/jobs/${draft.id}/materials`, TRUCK);
+    expect(await owner.send("DELETE", `/jobs/${draft.id}?itemsSeenTo=${draft.createdAt}`)).toMatchObject({
+      status: 409,
+      body: { message: "Not deleted, because a colleague has since added 1 photo." },
+    });
+    expect((await sheetOf(owner, draft)).photos).toHaveLength(1);
+    expect((await owner.send("DELETE", `/jobs/${draft.id}?itemsSeenTo=${createdAt}`)).status).toBe(204);
+  });
+
   it("guards tasks, orders, photos and drafts too", async () => {
     const { owner, cam } = firm;
     const other = await api.newCrew(owner, "Max");

@@ -33,8 +33,13 @@ interface Update<Fields> {
   leaveOrderIds?: string[];
 }
 
-/** A delete that gives the `updatedAt` it saw is refused if a colleague has edited the record since. */
-type Edit<Fields> = Update<Fields> | { op: "delete"; updatedAt?: Instant };
+/** A delete that says what it saw is refused if a colleague has since edited the record, or added to a draft. */
+export interface SeenVersion {
+  updatedAt?: Instant;
+  itemsSeenTo?: Instant;
+}
+
+type Edit<Fields> = Update<Fields> | ({ op: "delete" } & SeenVersion);
 
 export type JobChange = { entity: "job"; jobId: string } & (
   | { op: "create"; fields: JobFields }
@@ -121,7 +126,10 @@ function callFor({ change, savedAt }: SavedChange): Call {
       return { method: "PATCH", path, body: { changes, updatedAt, leaveOrderIds } };
     }
     case "delete":
-      return { method: "DELETE", path: withQuery(path, { updatedAt: change.updatedAt }) };
+      return {
+        method: "DELETE",
+        path: withQuery(path, { updatedAt: change.updatedAt, itemsSeenTo: change.itemsSeenTo }),
+      };
     case "command":
       return {
         method: "POST",

@@ -58,7 +58,7 @@ async function storeChange(workspace: Workspace, change: Change): Promise<Saved 
   }
   if (change.op === "update" && Object.keys(change.changes).length === 0) return null;
   const seen = editedRecord(workspace, change);
-  const guarded = change.op === "delete" ? { ...change, updatedAt: seen?.updatedAt } : change;
+  const guarded = change.op === "delete" ? { ...change, ...seen?.version } : change;
   const { id } = await outbox.add(guarded, jobName(workspace, change), seen?.fields);
   await dropReplaced(outbox);
   return { id, undo: () => outbox.discard(id) };
@@ -124,7 +124,9 @@ export async function saveAsNew({ change }: OutboxItem): Promise<void> {
 /** For a delete that met a colleague's later edit. */
 export async function deleteAnyway({ id, change }: OutboxItem): Promise<void> {
   if (change.op !== "delete") return;
-  await requireAccount().workspace.outbox.amend(id, { change: { ...change, updatedAt: undefined } });
+  await requireAccount().workspace.outbox.amend(id, {
+    change: { ...change, updatedAt: undefined, itemsSeenTo: undefined },
+  });
   await retryItem(id);
 }
 

@@ -10,7 +10,7 @@ import type {
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import { Allow } from "../../common/allow.js";
 import { type Caller, CurrentCaller } from "../../common/caller.js";
-import { DeleteQuery } from "./core/edit-conflicts.js";
+import { DraftDeleteQuery } from "./core/unseen-items.js";
 import { IdParam } from "../../common/id-param.js";
 import { CurrentWriteRequest, type WriteRequest } from "./core/write-request.js";
 import { HeldBucketsQuery } from "./core/job-buckets.js";
@@ -77,7 +77,7 @@ export class JobsController {
   remove(
     @CurrentWriteRequest() request: WriteRequest,
     @IdParam() id: string,
-    @Query() seen: DeleteQuery,
+    @Query() seen: DraftDeleteQuery,
   ): Promise<void> {
     return this.jobs.remove(request, id, seen);
   }

@@ -10,7 +10,8 @@ import {
 } from "@concrete/domain";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
-import { type DeleteQuery, reportReplacedEdits, requireNoUnseenEdit } from "./core/edit-conflicts.js";
+import { reportReplacedEdits, requireNoUnseenEdit } from "./core/edit-conflicts.js";
+import { type DraftDeleteQuery, requireNoUnseenItem } from "./core/unseen-items.js";
 import { refuse, requireValid } from "../../common/errors.js";
 import { findVisibleJob, requireEditable } from "./core/access.js";
 import { refreshJobFigures } from "./core/stored-figures.js";
@@ -76,13 +77,14 @@ export class JobsService {
     });
   }
 
-  async remove(request: WriteRequest, id: string, seen: DeleteQuery): Promise<void> {
+  async remove(request: WriteRequest, id: string, seen: DraftDeleteQuery): Promise<void> {
     const storagePaths = await this.transactions.withEditableJob(request, id, async (context, job) => {
       const { tx } = context;
       if (job.status !== "draft") {
         refuse(409, "Only a draft can be deleted. Cancel this job instead, which keeps its records.");
       }
       await requireNoUnseenEdit(context, job, seen.updatedAt);
+      await requireNoUnseenItem(context, id, seen);
       const jobPhotos = await listItems(tx, photos, id);
       // Notices of replaced edits quote its text.
       await tx.delete(alerts).where(eq(alerts.jobId, id));

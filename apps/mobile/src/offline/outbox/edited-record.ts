@@ -1,7 +1,7 @@
 /** Finds the record that an edit or a delete is about, as the user sees it. */
-import { type Instant, JOB_ITEM_KINDS, type JobSheet } from "@concrete/domain";
+import { type Instant, JOB_ITEM_KINDS, JOB_ITEM_LISTS, type JobSheet } from "@concrete/domain";
 
-import { type Change, recordId } from "../../api/changes";
+import { type Change, recordId, type SeenVersion } from "../../api/changes";
 import { jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs } from "../../api/jobs";
 import type { ReadCache } from "../cache/read-cache";
 import type { Outbox } from "./outbox";
@@ -20,10 +20,19 @@ const KEPT_FIELDS = {
   photo: ["stage", "caption"],
 };
 
+/** Colleagues' items arrive only with a whole sheet, so the user has seen all that are older than this. */
+function lastAddedByOthers(sheet: JobSheet, userId: string): Instant {
+  return JOB_ITEM_LISTS.flatMap((list) =>
+    sheet[list].map(({ createdBy, createdAt }) => ({ createdBy, createdAt })),
+  )
+    .filter(({ createdBy }) => createdBy !== userId)
+    .reduce((last, { createdAt }) => (createdAt > last ? createdAt : last), sheet.createdAt);
+}
+
 export function editedRecord(
   { cache, outbox, owner }: { cache: ReadCache; outbox: Outbox; owner: string },
   change: Change,
-): { fields: RecordFields; updatedAt: Instant } | undefined {
+): { fields: RecordFields; version: SeenVersion } | undefined {
   if (change.op !== "update" && change.op !== "delete") return undefined;
   const { entity, jobId } = change;
   const listed = cache.peek<UnclosedJobs>(UNCLOSED_JOBS_PATH)?.items.find(({ id }) => id === jobId);
@@ -34,5 +43,6 @@ export function editedRecord(
     entity === "job" ? sheet : sheet?.[JOB_ITEM_KINDS[entity].list].find(({ id }) => id === recordId(change));
   if (!record) return undefined;
   const fields = Object.entries(record).filter(([field]) => KEPT_FIELDS[entity].includes(field));
-  return { fields: Object.fromEntries(fields), updatedAt: record.updatedAt };
+  const itemsSeenTo = entity === "job" && served ? lastAddedByOthers(served, owner) : undefined;
+  return { fields: Object.fromEntries(fields), version: { updatedAt: record.updatedAt, itemsSeenTo } };
 }
