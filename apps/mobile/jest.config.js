@@ -9,7 +9,11 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/device-mocks.ts"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/ui-mocks.ts", "<rootDir>/test/support/device-resets.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/support/ui-mocks.ts",
+      "<rootDir>/test/support/unmount.ts",
+      "<rootDir>/test/support/device-resets.ts",
+    ],
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$": path.join(lucide, "$1.js"),
       "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/components/display/PaperIcon.tsx",
