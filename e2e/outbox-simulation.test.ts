@@ -187,7 +187,7 @@ test(`every valid item ends on the server exactly once (seed ${SEED})`, { timeou
   expect(saved.length).toBeGreaterThan(1000);
   expect(phones.flatMap((phone) => phone.items.filter(({ flag }) => flag))).toEqual([]);
   expect(phones.flatMap((phone) => [...phone.items, ...phone.files.keys()])).toEqual([]);
-  expect(phones.flatMap(({ log }) => log)).toEqual(expect.arrayContaining([...FAULTS, "401"]));
+  expect(phones.flatMap(({ log }) => log)).toEqual(expect.arrayContaining([...FAULTS, "401", "batch"]));
   expect(new Set(races.flatMap(({ ending, late }) => (late > 0 ? ending : [])))).toEqual(new Set(ENDINGS));
 
   const { items: jobs, nextCursor } = await owner.get<Page<Job>>("/jobs?limit=200");

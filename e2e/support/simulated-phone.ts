@@ -5,14 +5,9 @@ import { setTimeout as pause } from "node:timers/promises";
 import type { SignedIn } from "@concrete/domain";
 import initSqlJs from "sql.js";
 
-import {
-  type Change,
-  createTransport,
-  isNewPhoto,
-  photoFileOf,
-  type Upload,
-} from "../../apps/mobile/src/api/changes.js";
+import { type Change, isNewPhoto, photoFileOf, type SavedChange } from "../../apps/mobile/src/api/changes.js";
 import { type RawResponse, rawResponse } from "../../apps/mobile/src/api/http.js";
+import { createTransport, type Upload } from "../../apps/mobile/src/api/transport.js";
 import { type OutboxItem, sendableItems } from "../../apps/mobile/src/offline/outbox/outbox-item.js";
 import { createOutbox, type Outbox } from "../../apps/mobile/src/offline/outbox/outbox.js";
 import { createSender, type Sender } from "../../apps/mobile/src/offline/outbox/sender.js";
@@ -34,15 +29,17 @@ export const FAULTS = [
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
+const nameOf = ({ change }: SavedChange): string => `${change.op} ${change.entity}`;
 const PICTURE = new Uint8Array(await sitePicture("pour"));
 const NEVER = new Promise<never>(() => undefined);
 const realFetch = globalThis.fetch;
 const phonesByToken = new Map<string, SimulatedPhone>();
 
-/** Stub the global `fetch` with this. Only the Outbox's calls, which carry a key, meet faults. */
+/** Stub the global `fetch` with this. Only the Outbox's calls meet faults. */
 export const unreliableFetch: typeof fetch = (url, init) => {
   const headers = new Headers(init?.headers);
-  const phone = headers.has("idempotency-key") && phonesByToken.get(headers.get("authorization") ?? "");
+  const isOutbox = headers.has("idempotency-key") || String(url).endsWith("/batch");
+  const phone = isOutbox && phonesByToken.get(headers.get("authorization") ?? "");
   return phone ? phone.carry(() => realFetch(url, init)) : realFetch(url, init);
 };
 
@@ -192,9 +189,9 @@ export class SimulatedPhone {
     const transport = createTransport(connection, (upload) => this.upload(upload));
     const sender = createSender({
       outbox,
-      deliver: (item, onProgress) => {
-        this.log.push(`${item.change.op} ${item.change.entity}`);
-        return transport(item, onProgress);
+      transport: {
+        send: (item, onProgress) => (this.log.push(nameOf(item)), transport.send(item, onProgress)),
+        sendBatch: (items) => (this.log.push("batch", ...items.map(nameOf)), transport.sendBatch(items)),
       },
       isOnline: () => this.online,
       onSent: async (_item, savedRecord) =>
@@ -208,8 +205,6 @@ export class SimulatedPhone {
         throw error;
       },
       retryDelayMs: () => 1,
-      // The machine's speed must not decide which items a crash sends again.
-      batchMs: Infinity,
     });
     await outbox.load();
     const end = (): void => {

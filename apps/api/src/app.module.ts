@@ -6,6 +6,7 @@ import { InfraModule } from "./infra/infra.module.js";
 import type { Stores } from "./infra/stores.js";
 import { AlertsModule } from "./modules/alerts/alerts.module.js";
 import { AuthModule } from "./modules/auth/auth.module.js";
+import { BatchModule } from "./modules/batch/batch.module.js";
 import { CalendarModule } from "./modules/calendar/calendar.module.js";
 import { CompanyModule } from "./modules/company/company.module.js";
 import { HealthModule } from "./modules/health/health.module.js";
@@ -35,6 +36,7 @@ import type { Settings } from "./settings.js";
     MeasurementsModule,
     MaterialsModule,
     PhotosModule,
+    BatchModule,
     AlertsModule,
     CalendarModule,
     ScheduleModule,

@@ -1,5 +1,6 @@
 export * from "./accounts.js";
 export * from "./jobs/authorship.js";
+export * from "./jobs/batch.js";
 export * from "./jobs/edit-text.js";
 export * from "./jobs/job-buckets.js";
 export * from "./jobs/job-figures.js";

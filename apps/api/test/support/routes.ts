@@ -114,6 +114,12 @@ export const ROUTES: Record<string, Route> = {
   "GET /suggestions": { who: "manager" },
 
   "GET /jobs": { who: "member", fields: () => ({ ...PAGE, status: "open", q: "", mine: false }) },
+  "POST /batch": {
+    who: "member",
+    fields: () => ({
+      requests: [{ method: "DELETE", path: `/jobs/${randomUUID()}`, idempotencyKey: "key" }],
+    }),
+  },
   "GET /jobs/sheet-tags": { who: "member", fields: () => ({ refs: "J-0001" }) },
   "GET /jobs/open": { who: "member", fields: () => ({ held: "" }) },
   "POST /jobs": { who: "manager", fields: withId(job) },

@@ -1,4 +1,4 @@
-/** Every write to a job or its items, as data that can wait in the Outbox, and how each is sent. */
+/** Every write to a job or its items, as data that can wait in the Outbox. */
 import {
   type Instant,
   JOB_ITEM_KINDS,
@@ -10,18 +10,6 @@ import {
   type SignOffFields,
   type TaskFields,
 } from "@concrete/domain";
-
-import {
-  type Call,
-  type Connection,
-  headersFor,
-  NetworkError,
-  type RawResponse,
-  parseResponse,
-  request,
-  withQuery,
-} from "./http";
-import { jobPath } from "./jobs";
 
 interface Update<Fields> {
   op: "update";
@@ -77,17 +65,6 @@ export interface SavedChange {
 /** The record as the server now has it, or null after a delete. */
 export type SavedRecord = { id: string; editedBy?: string | null } | null;
 
-export interface Upload {
-  url: string;
-  headers: Record<string, string>;
-  fields: Record<string, string>;
-  /** A path within the app's own storage. */
-  file: string;
-  onProgress(fraction: number): void;
-}
-
-export type Uploader = (upload: Upload) => Promise<RawResponse>;
-
 export function recordId(change: Change): string {
   return change.entity === "job" ? change.jobId : change.id;
 }
@@ -104,65 +81,4 @@ export function isEvidence({ entity, op }: Change): boolean {
 /** Where a new photo waits. It is relative, because iOS moves an app's folder on every update. */
 export function photoFileOf(photoId: string): string {
   return `unsent-photos/${photoId}.jpg`;
-}
-
-function listPath(change: Change): string {
-  if (change.entity === "job") return "/jobs";
-  return `${jobPath(change.jobId)}/${change.entity === "signOff" ? "sign-off" : JOB_ITEM_KINDS[change.entity].list}`;
-}
-
-function callFor({ change, savedAt }: SavedChange): Call {
-  const id = recordId(change);
-  const path = `${listPath(change)}/${id}`;
-  switch (change.op) {
-    case "create":
-      return {
-        method: "POST",
-        path: listPath(change),
-        body: { ...change.fields, id, ...(isEvidence(change) && { savedAt }) },
-      };
-    case "update": {
-      const { changes, updatedAt, leaveOrderIds } = change;
-      return { method: "PATCH", path, body: { changes, updatedAt, leaveOrderIds } };
-    }
-    case "delete":
-      return {
-        method: "DELETE",
-        path: withQuery(path, { updatedAt: change.updatedAt, itemsSeenTo: change.itemsSeenTo }),
-      };
-    case "command":
-      return {
-        method: "POST",
-        path: `${path}/${change.command}`,
-        body: change.command === "start" ? { startedAt: savedAt } : undefined,
-      };
-  }
-}
-
-function formFields({ id, fields }: NewPhoto, savedAt: Instant): Record<string, string> {
-  const given = Object.entries({ ...fields, id, savedAt }).filter(([, value]) => value !== null);
-  return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
-}
-
-export type Transport = (item: SavedChange, onProgress: Upload["onProgress"]) => Promise<SavedRecord>;
-
-/** Sends changes as one user. Only a response that names the record counts, as a Wi-Fi portal also says 200. */
-export function createTransport(connection: Connection, upload: Uploader): Transport {
-  return async (item, onProgress) => {
-    const { id: key, change } = item;
-    const response = isNewPhoto(change)
-      ? parseResponse(
-          await upload({
-            url: connection.serverUrl + listPath(change),
-            headers: headersFor(connection, key),
-            fields: formFields(change, item.savedAt),
-            file: photoFileOf(change.id),
-            onProgress,
-          }),
-        )
-      : await request<SavedRecord>(connection, { ...callFor(item), idempotencyKey: key });
-    const isOurs = change.op === "delete" ? response === null : response?.id === recordId(change);
-    if (!isOurs) throw new NetworkError();
-    return response as SavedRecord;
-  };
 }

@@ -1,6 +1,6 @@
 import { UploadType } from "expo-file-system";
 
-import type { Upload } from "../api/changes";
+import type { Upload } from "../api/transport";
 import { NetworkError, type RawResponse } from "../api/http";
 import { keptFile } from "./storage/files";
 import { watchForStall } from "./stall";

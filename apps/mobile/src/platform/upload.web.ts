@@ -1,4 +1,4 @@
-import type { Upload } from "../api/changes";
+import type { Upload } from "../api/transport";
 import { NetworkError, type RawResponse } from "../api/http";
 import { keptBlob } from "./storage/files.web";
 import { watchForStall } from "./stall";

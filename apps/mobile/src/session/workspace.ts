@@ -1,11 +1,12 @@
 /** Puts the cache, the Outbox and its sender together on this device, for one user on one server. */
 import { ALERTS_PATH, syncAlerts } from "../api/alerts";
-import { createTransport, isEvidence } from "../api/changes";
+import { isEvidence, type SavedChange } from "../api/changes";
 import { getIfChanged, getAllPages } from "../api/client";
 import { ApiError, type Connection, request } from "../api/http";
 import { closedJobsPath, getUnclosedJobs, UNCLOSED_JOBS_PATH } from "../api/jobs";
 import { ATTENTION_PATH, getAttention } from "../api/schedule";
 import { TEAM_PATH } from "../api/team";
+import { createTransport, type Transport } from "../api/transport";
 import { reportCrash } from "../platform/crash-reports";
 import { newId } from "../platform/ids";
 import { uploadFile } from "../platform/upload";
@@ -19,20 +20,32 @@ import { createOutbox } from "../offline/outbox/outbox";
 import { resendLateEvidence } from "../offline/outbox/outbox-upgrade";
 import { createReadCache, type ReadCache } from "../offline/cache/read-cache";
 import { cacheSavedRecord } from "../offline/cache/saved-records";
-import { createSender, type SenderDependencies } from "../offline/outbox/sender";
+import { createSender } from "../offline/outbox/sender";
 import { networkStore, signedInAccount, type Workspace } from "./state";
 
 const CLOCK_SETTING = "clock";
 
-/** Compares the clocks first, unless that was just done, or the item carries no time. */
-function deliverInServerTime(connection: Connection, clock: DeviceClock): SenderDependencies["deliver"] {
+function transportInServerTime(connection: Connection, clock: DeviceClock): Transport {
   const transport = createTransport(connection, uploadFile);
-  return async (item, onProgress) => {
-    if (!clock.isFresh() && (isEvidence(item.change) || item.change.entity === "signOff"))
-      await request(connection, { method: "GET", path: "/health" }).catch((error: unknown) => {
-        if (!(error instanceof ApiError)) throw error;
-      });
-    return transport(inServerTime(item, clock.last()), onProgress);
+
+  /** Unless that was just done, or no item carries a time. */
+  async function compareClocks(items: readonly SavedChange[]): Promise<void> {
+    if (clock.isFresh() || !items.some(({ change }) => isEvidence(change) || change.entity === "signOff"))
+      return;
+    await request(connection, { method: "GET", path: "/health" }).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) throw error;
+    });
+  }
+
+  return {
+    async send(item, onProgress) {
+      await compareClocks([item]);
+      return transport.send(inServerTime(item, clock.last()), onProgress);
+    },
+    async sendBatch(items) {
+      await compareClocks(items);
+      return transport.sendBatch(items.map((item) => inServerTime(item, clock.last())));
+    },
   };
 }
 
@@ -78,7 +91,7 @@ export async function openWorkspace(
   });
   const sender = createSender({
     outbox,
-    deliver: deliverInServerTime(connection, clock),
+    transport: transportInServerTime(connection, clock),
     isOnline: () => networkStore.getState().online,
     async onSent(item, savedRecord) {
       await cacheSavedRecord(cache, item.change, savedRecord);

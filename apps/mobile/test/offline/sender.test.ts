@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { type Change, type Transport, createTransport, recordId } from "../../src/api/changes";
+import { type Change, recordId, type SavedChange } from "../../src/api/changes";
 import { ApiError, NetworkError } from "../../src/api/http";
+import { createTransport, type Transport } from "../../src/api/transport";
 import { createOutbox, type Outbox } from "../../src/offline/outbox/outbox";
 import type { OutboxStorage } from "../../src/offline/outbox/outbox-item";
 import { createSender, type Sender } from "../../src/offline/outbox/sender";
@@ -16,21 +17,34 @@ interface Rig {
   storage: OutboxStorage;
   /** The record of each try, in order. */
   tried: string[];
+  /** The size of each batch. */
+  batches: number[];
 }
 
 async function rig(
   changes: Change[],
   fail: (change: Change) => Error | false,
   isOnline = () => true,
+  failBatch: () => Error | false = () => false,
 ): Promise<Rig> {
   const storage = (await openDeviceStore()).outboxOf(randomUUID());
   const outbox = createOutbox({ storage, removeFile: async () => undefined, newId: randomUUID });
   const tried: string[] = [];
-  const deliver: Transport = async ({ change }) => {
+  const batches: number[] = [];
+  const receive = ({ change }: SavedChange): { id: string } => {
     tried.push(recordId(change));
     const error = fail(change);
     if (error) throw error;
     return { id: recordId(change) };
+  };
+  const transport: Transport = {
+    send: async (item) => receive(item),
+    async sendBatch(items) {
+      batches.push(items.length);
+      const error = failBatch();
+      if (error) throw error;
+      return items.map((item) => () => receive(item));
+    },
   };
   const listeners = {
     onSent: jest.fn(),
@@ -38,10 +52,10 @@ async function rig(
     onUnauthorised: jest.fn(),
     onError: jest.fn(),
   };
-  const sender = createSender({ outbox, deliver, isOnline, ...listeners });
+  const sender = createSender({ outbox, transport, isOnline, ...listeners });
   for (const change of changes) await outbox.add(change, "Job");
   await sender.send();
-  return { outbox, sender, storage, tried };
+  return { outbox, sender, storage, tried, batches };
 }
 
 beforeAll(openDeviceStore);
@@ -123,23 +137,54 @@ test.each([
   [204, ""],
   [401, "<html>Log in to use this Wi-Fi</html>"],
 ])("a response of %i %s is not the server's", async (status, text) => {
-  const deliver = createTransport({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
-  await expect(deliver({ id: "key", change: newPhoto("p"), savedAt: AT }, jest.fn())).rejects.toBeInstanceOf(
-    NetworkError,
-  );
+  const transport = createTransport({ serverUrl: SERVER, token: "t" }, async () => ({ status, text }));
+  await expect(
+    transport.send({ id: "key", change: newPhoto("p"), savedAt: AT }, jest.fn()),
+  ).rejects.toBeInstanceOf(NetworkError);
 });
 
-test("items that were sent leave the Outbox before a later one's failure, or a photo's upload", async () => {
-  const { outbox, sender, storage } = await rig([], (change) => {
-    waiting.push(outbox.store.getState().items.length);
-    return recordId(change) === "d" && new NetworkError();
+describe("a backlog", () => {
+  const ids = Array.from({ length: 60 }, (_, n) => `m${n}`);
+  const backlog = (): Change[] => ids.map((id) => newMeasurement(id));
+
+  test("goes in batches, in order, and a photo goes alone", async () => {
+    const changes = [...backlog(), newPhoto("photo"), newMeasurement("last")];
+    const { batches, tried, storage } = await rig(changes, () => false);
+    expect([batches, tried, await storage.list()]).toEqual([[50, 10], [...ids, "photo", "last"], []]);
   });
-  const waiting: number[] = [];
-  const changes = [newMeasurement("a"), newMeasurement("b"), newPhoto("photo"), newMeasurement("c")];
-  for (const change of [...changes, newMeasurement("d")]) await outbox.add(change, "Job");
-  await sender.send();
-  expect(waiting).toEqual([5, 5, 3, 2, 2]);
-  expect((await storage.list()).map(({ change, attempts }) => [recordId(change), attempts])).toEqual([
-    ["d", 1],
-  ]);
+
+  test("flags only the item that was refused, and holds back only what needs it", async () => {
+    const changes = [...backlog().slice(0, 8), editLength("m2", 4), newMeasurement("last")];
+    const { tried, storage } = await rig(changes, (change) => recordId(change) === "m2" && REFUSAL);
+    expect(tried).toEqual([...ids.slice(0, 8), "last"]);
+    expect((await storage.list()).map(({ flag }) => flag?.kind)).toEqual(["refused", undefined]);
+  });
+
+  test("is kept whole when a batch gets no reply, and its first item is then tried alone", async () => {
+    const failBatch = jest.fn<Error | false, []>(() => false).mockReturnValueOnce(new NetworkError());
+    const { batches, tried, storage } = await rig(backlog(), () => false, undefined, failBatch);
+    expect(await storage.list()).toHaveLength(60);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect([batches, tried, await storage.list()]).toEqual([[50, 50, 9], ids, []]);
+  });
+
+  test("goes singly, with nothing flagged, if the batch itself is refused", async () => {
+    const { batches, tried, storage } = await rig(
+      backlog(),
+      () => false,
+      undefined,
+      () => REFUSAL,
+    );
+    expect([batches, tried, await storage.list()]).toEqual([[50], ids, []]);
+  });
+
+  test("of long notes is split to fit the server's limit", async () => {
+    const note = (jobId: string): Change => ({
+      entity: "job",
+      op: "update",
+      jobId,
+      changes: { notes: "ō".repeat(10_000) },
+    });
+    expect((await rig(ids.slice(0, 10).map(note), () => false)).batches).toEqual([5, 5]);
+  });
 });

@@ -1,17 +1,17 @@
-/** Sends one Outbox in order, one item at a time. It knows nothing of React or the device. */
-import { isNewPhoto, type SavedRecord } from "../../api/changes";
+/** Sends one Outbox in order, one request at a time. It knows nothing of React or the device. */
+import type { SavedRecord } from "../../api/changes";
 import { ApiError, errorMessage, hasStatus } from "../../api/http";
+import type { Delivery, Transport } from "../../api/transport";
+import { type Batch, nextBatch } from "./batching";
 import { dropReplaced } from "./corrections";
 import type { Outbox, SendResult } from "./outbox";
 import { type Flag, isRecordGone, type OutboxItem, sendableItems } from "./outbox-item";
 
 export const MAX_RETRIES = 5;
-/** The items that are sent within this time, up to this many, leave the Outbox together. */
-const BATCH = { ms: 2000, items: 50 };
 
 export interface SenderDependencies {
   outbox: Outbox;
-  deliver(item: OutboxItem, onProgress: (fraction: number) => void): Promise<SavedRecord>;
+  transport: Transport;
   isOnline(): boolean;
   /** Runs before the item leaves the Outbox, so that its record never drops off the screen. */
   onSent(item: OutboxItem, savedRecord: SavedRecord): Promise<void>;
@@ -21,7 +21,6 @@ export interface SenderDependencies {
   /** Told of a disk failure. The item stays, and the next `send` tries it again. */
   onError(error: unknown): void;
   retryDelayMs?(attempts: number): number;
-  batchMs?: number;
 }
 
 export interface Sender {
@@ -47,21 +46,31 @@ function doublingDelay(attempts: number): number {
 /** A timeout or "too many requests" says nothing against the item. */
 const TRY_LATER = [408, 429];
 
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500 && !hasStatus(error, ...TRY_LATER);
+}
+
+/** A delete whose record is already gone has what it wanted. */
+function isAlreadyDeleted({ change }: OutboxItem, error: unknown): boolean {
+  return change.op === "delete" && error instanceof ApiError && isRecordGone(change, error);
+}
+
 function flagFor(error: unknown, attempts: number): Flag | null {
-  if (error instanceof ApiError && error.status < 500 && !hasStatus(error, ...TRY_LATER)) {
+  if (isRefusal(error)) {
     return { kind: "refused", status: error.status, message: error.message, problems: error.problems };
   }
   return attempts > MAX_RETRIES ? { kind: "unsent", message: errorMessage(error), problems: [] } : null;
 }
 
 export function createSender(dependencies: SenderDependencies): Sender {
-  const { outbox, retryDelayMs = doublingDelay, batchMs = BATCH.ms } = dependencies;
+  const { outbox, transport, retryDelayMs = doublingDelay } = dependencies;
   const listeners = new Map<string, (result: SendResult) => void>();
   let running: Promise<void> | null = null;
   let isRerunRequested = false;
   let backOff: ReturnType<typeof setTimeout> | null = null;
   let stopped = false;
   let hasResponded = false;
+  let mayBatch = true;
 
   function endBackOff(): void {
     if (backOff) clearTimeout(backOff);
@@ -92,17 +101,26 @@ export function createSender(dependencies: SenderDependencies): Sender {
     }
   }
 
-  async function deliver(item: OutboxItem): Promise<SavedRecord> {
+  async function deliver(items: Batch): Promise<Delivery[]> {
+    const [first] = items;
     const showProgress = (progress: number): void =>
-      outbox.store.setState({ sending: { id: item.id, progress } });
+      outbox.store.setState({ sending: { id: first.id, progress } });
     showProgress(0);
     try {
-      return await dependencies.deliver(item, showProgress);
+      if (items.length > 1) return await transport.sendBatch(items);
+      const savedRecord = await transport.send(first, showProgress);
+      return [() => savedRecord];
     } catch (error) {
-      // A delete whose record is already gone has what it wanted.
-      const isGone = error instanceof ApiError && isRecordGone(item.change, error);
-      if (item.change.op === "delete" && isGone) return null;
-      throw error;
+      // A refusal of the batch itself, as by a proxy, says nothing against its items. They go singly from now on.
+      if (items.length > 1 && isRefusal(error)) {
+        mayBatch = false;
+        return [];
+      }
+      return [
+        () => {
+          throw error;
+        },
+      ];
     }
   }
 
@@ -115,28 +133,25 @@ export function createSender(dependencies: SenderDependencies): Sender {
     for (const { item, savedRecord } of sent) listeners.get(item.id)?.({ outcome: "sent", savedRecord });
   }
 
-  function nextItem(sent: SentItem[] = []): OutboxItem | undefined {
+  function nextItems(): Batch | undefined {
     if (stopped || backOff || !dependencies.isOnline()) return undefined;
-    const sentIds = new Set(sent.map(({ item }) => item.id));
-    return sendableItems(outbox.store.getState().items).find(({ id }) => !sentIds.has(id));
+    const sendable = sendableItems(outbox.store.getState().items);
+    return nextBatch(mayBatch ? sendable : sendable.slice(0, 1));
   }
 
-  /** Writing to the disk after each item would cost more than sending it. A photo is slow, so it goes alone. */
-  async function sendBatch(first: OutboxItem): Promise<void> {
+  async function sendItems(items: Batch): Promise<void> {
+    const deliveries = await deliver(items);
     const sent: SentItem[] = [];
-    const endsAt = Date.now() + batchMs;
-    let item: OutboxItem | undefined = first;
-    do {
+    for (const [index, item] of items.entries()) {
+      const delivery = deliveries[index];
+      if (!delivery) break;
       try {
-        sent.push({ item, savedRecord: await deliver(item) });
+        sent.push({ item, savedRecord: delivery() });
       } catch (error) {
-        await recordSent(sent);
-        return recordFailure(item, error);
+        if (!isAlreadyDeleted(item, error)) return recordSent(sent).then(() => recordFailure(item, error));
+        sent.push({ item, savedRecord: null });
       }
-      const isFull = sent.length === BATCH.items || Date.now() >= endsAt;
-      const isAwaited: boolean = listeners.has(item.id);
-      item = isFull || isAwaited || isNewPhoto(first.change) ? undefined : nextItem(sent);
-    } while (item && !isNewPhoto(item.change));
+    }
     await recordSent(sent);
   }
 
@@ -146,7 +161,7 @@ export function createSender(dependencies: SenderDependencies): Sender {
         isRerunRequested = false;
         await outbox.load();
         await dropReplaced(outbox);
-        for (let item = nextItem(); item; item = nextItem()) await sendBatch(item);
+        for (let items = nextItems(); items; items = nextItems()) await sendItems(items);
       } while (isRerunRequested);
     } catch (error) {
       dependencies.onError(error);

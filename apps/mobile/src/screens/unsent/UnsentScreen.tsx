@@ -1,22 +1,20 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState, MOUNTED_SCREENS, pageStyles } from "../../components";
 import { useUnsentItems } from "../../hooks/useConnection";
 import { useLayout } from "../../hooks/useLayout";
-import { useThrottled } from "../../hooks/useThrottled";
 import { useWorkspace } from "../../hooks/useSession";
 import { useTeam } from "../../hooks/useTeam";
-import { blockersOf, type OutboxItem } from "../../offline/outbox/outbox-item";
+import { blockersOf } from "../../offline/outbox/outbox-item";
 import { UnsentCard } from "./UnsentCard";
 import { UnsentHeader } from "./UnsentHeader";
 
 const SHORTEST_CARD = 120;
-/** Redrawing the list for each item that leaves would take longer than sending it. */
-const REDRAW_MS = 500;
 
-const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }): ReactElement {
+export function UnsentScreen(): ReactElement {
+  const items = useUnsentItems();
   const { height, gutter, gap } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { nameOf } = useTeam();
@@ -43,8 +41,4 @@ const UnsentList = memo(function UnsentList({ items }: { items: OutboxItem[] }):
       renderItem={({ item }) => <UnsentCard item={item} blocker={blockers.get(item)} nameOf={nameOf} />}
     />
   );
-});
-
-export function UnsentScreen(): ReactElement {
-  return <UnsentList items={useThrottled(useUnsentItems(), REDRAW_MS)} />;
 }
