@@ -10,6 +10,7 @@ import { View } from "react-native";
 
 import { AppText, Notice, TickRow } from "../../../components";
 import { useSession, useToday } from "../../../hooks/useSession";
+import { Capped } from "../Capped";
 import { listOf } from "../wording";
 import { planStyles, Shift, Subheading } from "./plan-layout";
 
@@ -40,27 +41,29 @@ export function MovedDeliveries({
             ? `${showCount(moving.length, "delivery moves", "deliveries move")} too`
             : "No delivery moves"}
         </Subheading>
-        {deliveries.map((delivery) => {
-          const was = showDayAndTime(delivery.wasAt, zone, today);
-          const stays = `Stays on ${was}${delivery.moves ? "" : ", as its new time has passed"}`;
-          return (
-            <TickRow
-              key={delivery.id}
-              label={`${showQuantity(delivery.quantity, delivery.unit)} ${delivery.material} for ${delivery.ref}`}
-              detail={
-                willMove(delivery) ? (
-                  <Shift from={was} to={showDayAndTime(delivery.deliveryAt, zone, today)} />
-                ) : (
-                  stays
-                )
-              }
-              checked={willMove(delivery)}
-              disabled={!delivery.moves || disabled}
-              onChange={(moves) => setOrderMoves(delivery.id, moves)}
-              style={planStyles.divided}
-            />
-          );
-        })}
+        <Capped items={deliveries} first={15} what="deliveries">
+          {(delivery) => {
+            const was = showDayAndTime(delivery.wasAt, zone, today);
+            const stays = `Stays on ${was}${delivery.moves ? "" : ", as its new time has passed"}`;
+            return (
+              <TickRow
+                key={delivery.id}
+                label={`${showQuantity(delivery.quantity, delivery.unit)} ${delivery.material} for ${delivery.ref}`}
+                detail={
+                  willMove(delivery) ? (
+                    <Shift from={was} to={showDayAndTime(delivery.deliveryAt, zone, today)} />
+                  ) : (
+                    stays
+                  )
+                }
+                checked={willMove(delivery)}
+                disabled={!delivery.moves || disabled}
+                onChange={(moves) => setOrderMoves(delivery.id, moves)}
+                style={planStyles.divided}
+              />
+            );
+          }}
+        </Capped>
       </View>
       {moving.length > 0 && (
         <Notice tone="warning" icon="phone" title={`Ring ${listOf(suppliers, suppliers.length)}`}>
