@@ -10,6 +10,7 @@ import {
 import { and, eq, sql } from "drizzle-orm";
 
 import { queryRows } from "../../common/query-rows.js";
+import { DIMENSION_COLUMNS } from "../jobs/core/items.js";
 import { selectJobs } from "../jobs/core/select-jobs.js";
 import { jobPages } from "./job-lines.js";
 
@@ -22,16 +23,7 @@ export interface MeasurementLine {
 }
 
 const readJobs = selectJobs(JOB_COLUMNS);
-const queryMeasurements = queryRows(measurements, [
-  "jobId",
-  "label",
-  "shape",
-  "lengthM",
-  "widthM",
-  "depthM",
-  "wastePct",
-  "bulking",
-]);
+const queryMeasurements = queryRows(measurements, ["jobId", "label", ...DIMENSION_COLUMNS]);
 
 export async function* measurementLinePages(
   db: Queryable,

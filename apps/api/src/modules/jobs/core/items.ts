@@ -18,6 +18,9 @@ import type { WriteContext } from "./write-context.js";
 
 export const ITEM_TABLES = { tasks, measurements, photos, materials: materialOrders };
 
+/** What a measurement's volumes are worked out from. */
+export const DIMENSION_COLUMNS = ["shape", "lengthM", "widthM", "depthM", "wastePct", "bulking"] as const;
+
 export type ItemTable = (typeof ITEM_TABLES)[JobItemList];
 type EditableTable = ItemTable | typeof jobs;
 type RowOf<Table extends EditableTable> = Table["$inferSelect"];

@@ -31,7 +31,7 @@ import { isAmong } from "../../../common/is-among.js";
 import { jsonObject } from "../../../common/json-object.js";
 import { instantsOf, querySelected } from "../../../common/query-rows.js";
 import { JOB_COLUMNS, selectJobs } from "./select-jobs.js";
-import type { ItemTable } from "./items.js";
+import { DIMENSION_COLUMNS, type ItemTable } from "./items.js";
 
 /** Some columns of a job's items as one JSON array, so that one query reads all of its facts. */
 function itemsOf<Item>(
@@ -52,12 +52,7 @@ const FACTS = {
     select json_build_object('outcome', ${reviews.outcome}, 'defectCount', ${reviews.defectCount})
     from ${reviews} where ${reviews.jobId} = ${jobs.id} order by ${reviews.seq} desc limit 1)`,
   measurements: itemsOf<Dimensions & Pick<Measurement, "uncounted">>(measurements, [
-    "shape",
-    "lengthM",
-    "widthM",
-    "depthM",
-    "wastePct",
-    "bulking",
+    ...DIMENSION_COLUMNS,
     "uncounted",
   ]),
   orders: itemsOf<OrderAmount>(materialOrders, ["isConcrete", "unit", "status", "quantity"]),
