@@ -38,7 +38,7 @@ export interface AttentionUpdate extends Attention, Pick<UnclosedJobsUpdate, "ta
 }
 
 export function bucketOrder(items: readonly AttentionItem[]): string {
-  return items.map(({ jobId }) => jobId.slice(-1)).join("");
+  return items.map(({ jobId }) => jobBucket(jobId).toString(JOB_BUCKETS)).join("");
 }
 
 /** `cached` is the whole list whose tags were sent. Returns the whole list now. */

@@ -1,5 +1,12 @@
 /** Finds the record that an edit or a delete is about, as the user sees it. */
-import { type Instant, JOB_ITEM_KINDS, JOB_ITEM_LISTS, type JobSheet } from "@concrete/domain";
+import {
+  type Instant,
+  JOB_ITEM_KINDS,
+  JOB_ITEM_LISTS,
+  type JobItemKind,
+  type JobItemOf,
+  type JobSheet,
+} from "@concrete/domain";
 
 import { type Change, recordId, type SeenVersion } from "../../api/changes";
 import { jobPath, UNCLOSED_JOBS_PATH, type UnclosedJobs } from "../../api/jobs";
@@ -22,9 +29,7 @@ const KEPT_FIELDS = {
 
 /** Colleagues' items arrive only with a whole sheet, so the user has seen all that are older than this. */
 function lastAddedByOthers(sheet: JobSheet, userId: string): Instant {
-  return JOB_ITEM_LISTS.flatMap((list) =>
-    sheet[list].map(({ createdBy, createdAt }) => ({ createdBy, createdAt })),
-  )
+  return JOB_ITEM_LISTS.flatMap<JobItemOf<JobItemKind>>((list) => sheet[list])
     .filter(({ createdBy }) => createdBy !== userId)
     .reduce((last, { createdAt }) => (createdAt > last ? createdAt : last), sheet.createdAt);
 }
