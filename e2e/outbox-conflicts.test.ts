@@ -62,18 +62,18 @@ test("a draft's delete takes what its sender saw, but is flagged for a photo tha
   const [seen, unseen] = [await owner.addJob(), await owner.addJob()];
   await colleague.addPhoto(seen.id, "before");
   const page = await app.open(owner);
-  const deleteDraft = async () => {
+  const confirmDelete = async () => {
     await button(page, "Delete draft").click();
     await button(page.getByRole("dialog"), "Delete draft").click();
   };
   await openJob(page, seen);
-  await deleteDraft();
+  await confirmDelete();
   await sees(page, "Draft deleted");
 
   await openJob(page, unseen);
   await button(page, "Add photo").waitFor();
   await page.context().setOffline(true);
-  await deleteDraft();
+  await confirmDelete();
   await colleague.addPhoto(unseen.id, "before");
   await page.context().setOffline(false);
   const item = await openFlagged(page, /Delete/);
